@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { MAX_PRICE_MINOR } from '../money/limits.ts';
+
+export const idSchema = z.uuid();
+export const idParamsSchema = z.strictObject({ id: idSchema });
+
+/** ISO 8601 with the shop's UTC offset at that instant, such as `2026-03-08T23:30:00.000-07:00`. */
+export const timestampSchema = z.string().meta({ format: 'date-time' });
+
+export const versionSchema = z.int().positive();
+
+export const priceMinorSchema = z.int().min(0).max(MAX_PRICE_MINOR);
+
+// Matches text without control characters other than tab, line feed and carriage return.
+const PRINTABLE_TEXT_PATTERN = /^[\t\n\r -~\u00a0-\uffff]*$/;
+
+/** Trimmed text that the owner types. The messages are shown beside the form field. */
+export function createTextSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .max(maxLength, `Use ${maxLength} characters or fewer.`)
+    .regex(PRINTABLE_TEXT_PATTERN, 'Remove the invisible characters, or type the text again.');
+}
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function createPageSchema<Item>(
+  itemSchema: z.ZodType<Item, Item>,
+): z.ZodType<Page<Item>, Page<Item>> {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+}
+
+export const pageLimitSchema = z.coerce.number<number>().int().min(1).max(200).default(50);

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { createTextSchema } from './common.ts';
+
+/** A DNS name, an IPv4 address, or an IPv6 address without brackets. */
+export const hostSchema = z.string().regex(/^[A-Za-z0-9._:-]{1,253}$/);
+
+export const serverAddressSchema = z.object({
+  host: hostSchema,
+  port: z.int().min(1).max(65_535),
+  /** Lowercase hex SHA-256 of the certificate's DER bytes. */
+  certFingerprint: z.string().regex(/^[0-9a-f]{64}$/),
+});
+export type ServerAddress = z.infer<typeof serverAddressSchema>;
+
+const pairingCodeSchema = z.string().min(1).max(128);
+
+export const pairingPayloadSchema = serverAddressSchema.extend({ code: pairingCodeSchema });
+export type PairingPayload = z.infer<typeof pairingPayloadSchema>;
+
+export const pairRequestSchema = z.strictObject({
+  code: pairingCodeSchema,
+  deviceName: createTextSchema(80).min(1),
+});
+export type PairRequest = z.infer<typeof pairRequestSchema>;
+
+export const pairResponseSchema = z.object({ deviceToken: z.string() });
+export type PairResponse = z.infer<typeof pairResponseSchema>;
+
+export const healthSchema = z.object({ status: z.literal('ok') });
+export type Health = z.infer<typeof healthSchema>;

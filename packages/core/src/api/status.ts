@@ -1,0 +1,12 @@
+import { z } from 'zod';
+
+const messengerStatusSchema = z.object({
+  state: z.enum(['connected', 'connecting', 'not_installed', 'not_registered', 'disconnected']),
+});
+export type MessengerStatus = z.infer<typeof messengerStatusSchema>;
+
+export const serverStatusSchema = z.object({
+  messenger: messengerStatusSchema,
+  undeliveredMessageCount: z.number(),
+});
+export type ServerStatus = z.infer<typeof serverStatusSchema>;

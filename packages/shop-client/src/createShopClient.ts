@@ -1,0 +1,25 @@
+import { HttpClient, type ShopClientOptions } from './HttpClient.ts';
+import { createCatalogueResource, type CatalogueResource } from './resources/catalogue.ts';
+import { createOrdersResource, type OrdersResource } from './resources/orders.ts';
+import { createPairingResource, type PairingResource } from './resources/pairing.ts';
+import { createPaymentsResource, type PaymentsResource } from './resources/payments.ts';
+import { createShopResource, type ShopResource } from './resources/shop.ts';
+import type { Transport } from './Transport.ts';
+
+export type ShopClient = CatalogueResource &
+  OrdersResource &
+  PairingResource &
+  PaymentsResource &
+  ShopResource;
+
+/** Methods reject with an `ApiError` for an error response and a `TransportError` for none. */
+export function createShopClient(transport: Transport, options: ShopClientOptions): ShopClient {
+  const http = new HttpClient(transport, options);
+  return {
+    ...createCatalogueResource(http),
+    ...createOrdersResource(http),
+    ...createPairingResource(http),
+    ...createPaymentsResource(http),
+    ...createShopResource(http),
+  };
+}
