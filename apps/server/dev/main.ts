@@ -1,0 +1,63 @@
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { parseArgs } from 'node:util';
+import { createKeyStore } from '../src/adapters/key-store/createKeyStore.ts';
+import { createServer } from '../src/createServer.ts';
+import { openDatabase } from '../src/db/openDatabase.ts';
+import { systemClock } from '../src/runtime/Clock.ts';
+import { createLogger } from '../src/runtime/createLogger.ts';
+import { loadConfig, portSchema, type Config } from '../src/runtime/loadConfig.ts';
+import { registerShutdownHandler, runCommand } from '../src/runtime/runCommand.ts';
+import { serveShop } from '../src/serveShop.ts';
+import { FakeMessenger } from './fakes/FakeMessenger.ts';
+import { startChatSimulator } from './simulator/startChatSimulator.ts';
+
+const DEV_DATA_DIRECTORY = fileURLToPath(new URL('../../../.dev-data', import.meta.url));
+
+const { values: flags } = parseArgs({
+  options: { empty: { type: 'boolean', default: false }, lan: { type: 'boolean', default: false } },
+});
+
+function loadDevConfig(): Config {
+  const dataDirectory = path.resolve(
+    process.env.SHOP_DATA_DIRECTORY ||
+      path.join(DEV_DATA_DIRECTORY, flags.empty ? 'empty' : 'demo'),
+  );
+  return loadConfig({
+    SHOP_DATA_DIRECTORY: dataDirectory,
+    SHOP_KEY_FILE: process.env.SHOP_KEY_FILE || `${dataDirectory}.key`,
+    SHOP_HOST: process.env.SHOP_HOST || (flags.lan ? '0.0.0.0' : '127.0.0.1'),
+    SHOP_PORT: process.env.SHOP_PORT || '8444',
+  });
+}
+
+await runCommand(async () => {
+  const config = loadDevConfig();
+  const database = await openDatabase(config.dataDirectory, createKeyStore(config));
+  const messenger = new FakeMessenger();
+  const server = await createServer({
+    database,
+    messenger,
+    clock: systemClock,
+    logger: createLogger(),
+  });
+
+  if (!flags.empty) {
+    // Imported here so that an empty shop does not load the image renderer.
+    const { seedDemoShop } = await import('./demo/seedDemoShop.ts');
+    seedDemoShop(server.context);
+  }
+
+  const simulatorPort = portSchema.parse(process.env.SHOP_SIMULATOR_PORT || '8445');
+  const simulator = await startChatSimulator(server.context, messenger, simulatorPort);
+  const shop = await serveShop(server, config);
+  registerShutdownHandler(async () => {
+    await simulator.stop();
+    await shop.stop();
+  });
+  console.log(`Chat simulator: ${simulator.url}`);
+
+  // A parent process, such as the preview or an app test, learns the addresses through IPC.
+  process.send?.({ address: shop.address, simulatorUrl: simulator.url });
+  process.once('disconnect', () => process.emit('SIGTERM'));
+});

@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+import type { CreateProductInput, Product, UpdateProductInput } from '@shop/core/api/products';
+import { normalizeText } from '@shop/core/text/normalizeText';
+import { eq } from 'drizzle-orm';
+import { runInTransaction } from '../db/Database.ts';
+import { products } from '../db/schema/catalogue.ts';
+import type { ShopContext } from '../db/ShopContext.ts';
+import { replaceFileReference } from '../files/storedFiles.ts';
+import { getProfile } from '../profile/profile.ts';
+import { assertCurrentVersion, DomainError } from '../runtime/errors.ts';
+import { findProductRow, getProduct } from './productQueries.ts';
+
+function assertShopCurrency(context: ShopContext, currency: string): void {
+  const shopCurrency = getProfile(context).currency;
+  if (currency !== shopCurrency) {
+    throw new DomainError(
+      'validation_failed',
+      `Currency mismatch: currency=${currency}, shopCurrency=${shopCurrency}`,
+      {
+        currency: `This shop’s prices are in ${shopCurrency}.`,
+      },
+    );
+  }
+}
+
+export function createProduct(context: ShopContext, input: CreateProductInput): Product {
+  const { id = randomUUID(), currency, ...fields } = input;
+  return runInTransaction(context.database, () => {
+    if (findProductRow(context, id)) return getProduct(context, id);
+    if (currency !== undefined) assertShopCurrency(context, currency);
+
+    replaceFileReference(context, null, fields.photoId ?? null);
+    context.database
+      .insert(products)
+      .values({
+        ...fields,
+        id,
+        normalizedName: normalizeText(fields.name),
+        updatedAt: context.clock.getTime(),
+      })
+      .run();
+    return getProduct(context, id);
+  });
+}
+
+export function updateProduct(
+  context: ShopContext,
+  productId: string,
+  { version, ...changes }: UpdateProductInput,
+): Product {
+  return runInTransaction(context.database, () => {
+    const product = getProduct(context, productId);
+    assertCurrentVersion('product', product.version, version);
+
+    if (changes.photoId !== undefined) {
+      replaceFileReference(context, product.photoId, changes.photoId);
+    }
+    context.database
+      .update(products)
+      .set({
+        ...changes,
+        normalizedName: normalizeText(changes.name ?? product.name),
+        updatedAt: context.clock.getTime(),
+        version: version + 1,
+      })
+      .where(eq(products.id, productId))
+      .run();
+    return getProduct(context, productId);
+  });
+}
+
+export function deleteProduct(context: ShopContext, productId: string): void {
+  runInTransaction(context.database, () => {
+    replaceFileReference(context, getProduct(context, productId).photoId, null);
+    context.database.delete(products).where(eq(products.id, productId)).run();
+  });
+}

@@ -1,0 +1,84 @@
+import type { Page } from '@shop/core/api/common';
+import type { Product } from '@shop/core/api/products';
+import { eq, sql } from 'drizzle-orm';
+import { cachePreparedQuery } from '../db/Database.ts';
+import { products, type ProductRow } from '../db/schema/catalogue.ts';
+import type { ProfileRow } from '../db/schema/profile.ts';
+import type { ShopContext } from '../db/ShopContext.ts';
+import { getProfile } from '../profile/profile.ts';
+import { requireRecord } from '../runtime/errors.ts';
+import { formatTimestamp } from '../runtime/formatTimestamp.ts';
+
+const getProductQuery = cachePreparedQuery((database) =>
+  database
+    .select()
+    .from(products)
+    .where(eq(products.id, sql.placeholder('productId')))
+    .prepare(),
+);
+
+const getAllProductsQuery = cachePreparedQuery((database) =>
+  database.select().from(products).orderBy(products.normalizedName).prepare(),
+);
+
+const getVisibleProductsQuery = cachePreparedQuery((database) =>
+  database
+    .select()
+    .from(products)
+    .where(eq(products.isHidden, false))
+    .orderBy(products.normalizedName)
+    .prepare(),
+);
+
+function serializeProduct(row: ProductRow, profile: ProfileRow): Product {
+  return {
+    id: row.id,
+    name: row.name,
+    description: row.description,
+    priceMinor: row.priceMinor,
+    currency: profile.currency,
+    stock: row.stock,
+    reserved: row.reserved,
+    category: row.category,
+    photoId: row.photoId,
+    isHidden: row.isHidden,
+    updatedAt: formatTimestamp(row.updatedAt, profile.timeZone),
+    version: row.version,
+  };
+}
+
+export function findProductRow(
+  { database }: ShopContext,
+  productId: string,
+): ProductRow | undefined {
+  return getProductQuery(database).get({ productId });
+}
+
+/** Returns the product unless it is hidden or deleted. */
+export function findVisibleProduct(
+  context: ShopContext,
+  productId: string,
+): ProductRow | undefined {
+  const product = findProductRow(context, productId);
+  return product?.isHidden ? undefined : product;
+}
+
+export function listVisibleProducts({ database }: ShopContext): ProductRow[] {
+  return getVisibleProductsQuery(database).all();
+}
+
+export function hasVisibleProduct({ database }: ShopContext): boolean {
+  return getVisibleProductsQuery(database).get() !== undefined;
+}
+
+export function getProduct(context: ShopContext, productId: string): Product {
+  const row = requireRecord(findProductRow(context, productId), 'Product', productId);
+  return serializeProduct(row, getProfile(context));
+}
+
+/** Returns the whole catalogue as one page, sorted by name. */
+export function listProducts(context: ShopContext): Page<Product> {
+  const profile = getProfile(context);
+  const rows = getAllProductsQuery(context.database).all();
+  return { items: rows.map((row) => serializeProduct(row, profile)), nextCursor: null };
+}

@@ -1,0 +1,34 @@
+import { createPageSchema, idParamsSchema } from '@shop/core/api/common';
+import { createProductSchema, productSchema, updateProductSchema } from '@shop/core/api/products';
+import type { ShopContext } from '../db/ShopContext.ts';
+import type { HttpApp } from '../runtime/HttpApp.ts';
+import { createProduct, deleteProduct, updateProduct } from './productCommands.ts';
+import { getProduct, listProducts } from './productQueries.ts';
+
+export function registerProductRoutes(app: HttpApp, context: ShopContext): void {
+  const params = idParamsSchema;
+  const response = { 200: productSchema };
+
+  app.get('/products', { schema: { response: { 200: createPageSchema(productSchema) } } }, () =>
+    listProducts(context),
+  );
+
+  app.post('/products', { schema: { body: createProductSchema, response } }, (request) =>
+    createProduct(context, request.body),
+  );
+
+  app.get('/products/:id', { schema: { params, response } }, (request) =>
+    getProduct(context, request.params.id),
+  );
+
+  app.post(
+    '/products/:id',
+    { schema: { params, body: updateProductSchema, response } },
+    (request) => updateProduct(context, request.params.id, request.body),
+  );
+
+  app.delete('/products/:id', { schema: { params } }, (request, reply) => {
+    deleteProduct(context, request.params.id);
+    return reply.code(204).send();
+  });
+}

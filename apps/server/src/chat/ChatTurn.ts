@@ -1,0 +1,57 @@
+import type { ChatMessages } from '@shop/core/messages/chat/ChatMessages';
+import { englishChatMessages } from '@shop/core/messages/chat/en';
+import type { Language } from '@shop/core/messages/languages';
+import type { Prompt } from '@shop/core/messages/Prompt';
+import { formatMoney } from '@shop/core/money/formatMoney';
+import { upsertCustomer } from '../customers/customers.ts';
+import { getCustomerLanguage } from '../customers/getCustomerLanguage.ts';
+import type { ConversationRow } from '../db/schema/chat.ts';
+import type { CustomerRow } from '../db/schema/customers.ts';
+import type { FileReference, IncomingMessageRow } from '../db/schema/messaging.ts';
+import type { ProfileRow } from '../db/schema/profile.ts';
+import type { ShopContext } from '../db/ShopContext.ts';
+import { enqueueMessage, findLastPromptSentBefore } from '../messaging/outbox.ts';
+import { getProfile } from '../profile/profile.ts';
+import { getConversation } from './conversations.ts';
+
+/** Everything that the handling of one incoming message works with. */
+export interface ChatTurn {
+  context: ShopContext;
+  message: IncomingMessageRow;
+  customer: CustomerRow;
+  /** Handlers change it in place, and it is saved when the turn ends. */
+  conversation: ConversationRow;
+  /** The prompt that the message can answer. */
+  prompt: Prompt | null;
+  profile: ProfileRow;
+  language: Language;
+  messages: ChatMessages;
+}
+
+export function createChatTurn(context: ShopContext, message: IncomingMessageRow): ChatTurn {
+  const customer = upsertCustomer(context, message.senderId, message.senderName);
+  return {
+    context,
+    message,
+    customer,
+    conversation: getConversation(context, customer.id),
+    prompt: findLastPromptSentBefore(context, message.senderId, message.receivedAt),
+    profile: getProfile(context),
+    language: getCustomerLanguage(context, customer),
+    messages: englishChatMessages,
+  };
+}
+
+/** Queues a reply. Without `prompt`, the customer's previous prompt stays open. */
+export function sendReply(
+  turn: ChatTurn,
+  text: string,
+  prompt?: Prompt,
+  attachments?: FileReference[],
+): void {
+  enqueueMessage(turn.context, turn.customer.messengerHandle, { text, prompt, attachments });
+}
+
+export function formatPrice(turn: ChatTurn, amountMinor: number): string {
+  return formatMoney(amountMinor, turn.profile.currency, turn.language);
+}

@@ -1,0 +1,61 @@
+import { expect, test } from 'vitest';
+import { sendCustomerMessage, sendCustomerMessages, TOM } from '../../../test/chat.ts';
+import { createTestServer } from '../../../test/createTestServer.ts';
+import { createConfirmedOrder, createOpenShop } from '../../../test/shop.ts';
+
+const TWO_ITEM_REQUEST = '2 lavender oil and 1 rosehip';
+
+async function createOilShop() {
+  const shop = await createOpenShop();
+  await shop.client.createProduct({ name: 'Lavender oil', priceMinor: 1000 });
+  await shop.client.createProduct({ name: 'Rosehip face oil', priceMinor: 3000 });
+  return shop;
+}
+
+test('adds several items from one message', async () => {
+  const shop = await createOilShop();
+
+  expect(await sendCustomerMessage(shop, TWO_ITEM_REQUEST)).toContain(
+    '2 × Lavender oil · $20.00\n1 × Rosehip face oil · $30.00\nSubtotal: $50.00',
+  );
+});
+
+test('changes the quantity of the last product', async () => {
+  const shop = await createOilShop();
+
+  expect(await sendCustomerMessages(shop, ['2 lavender', 'make it 3'])).toContain(
+    '3 × Lavender oil',
+  );
+});
+
+test('removes a product', async () => {
+  const shop = await createOilShop();
+
+  expect(await sendCustomerMessages(shop, [TWO_ITEM_REQUEST, 'remove rosehip'])).toContain(
+    '2 × Lavender oil · $20.00\nSubtotal: $20.00',
+  );
+});
+
+test('asks which product is meant and keeps the quantity', async () => {
+  const shop = await createOilShop();
+
+  expect(await sendCustomerMessage(shop, '4 oil')).toContain('Which one do you mean?');
+  expect(await sendCustomerMessage(shop, '2')).toContain('4 × Rosehip face oil');
+});
+
+test('refuses more than stock minus reservations', async () => {
+  const shop = await createOpenShop();
+  await createConfirmedOrder(shop, { sender: TOM, request: '8 test oil' });
+
+  expect(await sendCustomerMessage(shop, '3 test oil')).toContain('only 2 of Test Oil available');
+});
+
+test('keeps the cart across a restart', async () => {
+  const shop = await createOpenShop();
+  await sendCustomerMessage(shop, '2 test oil');
+  await shop.stop();
+
+  const restartedServer = await createTestServer({ directory: shop.directory });
+
+  expect(await sendCustomerMessage(restartedServer, 'cart')).toContain('2 × Test Oil');
+});

@@ -1,0 +1,123 @@
+import type { PaymentMethod } from '@shop/core/api/payments';
+import { formatNumberedList } from '@shop/core/messages/markup';
+import type { PromptOf } from '@shop/core/messages/Prompt';
+import { canApplyTransition } from '@shop/core/orders/transitions';
+import { uniqBy } from 'es-toolkit/array';
+import type { OrderRow } from '../../db/schema/orders.ts';
+import { cancelOrder } from '../../orders/cancelOrder.ts';
+import {
+  getOrderRow,
+  listCustomerRecentOrders,
+  listCustomerUnpaidOrders,
+} from '../../orders/orderRows.ts';
+import { createOrderReference, sendOrderNotice } from '../../orders/recordOrderEvent.ts';
+import { buildPaymentMethodPrompt } from '../../payments/buildPaymentMethodPrompt.ts';
+import { listEnabledPaymentMethods } from '../../payments/paymentSettings.ts';
+import { selectManualPayment } from '../../payments/selectManualPayment.ts';
+import { sendReply, type ChatTurn } from '../ChatTurn.ts';
+import { clearCart } from './cart.ts';
+import { cancelCheckout, startCheckout } from './checkout.ts';
+
+const RECENT_ORDER_COUNT = 3;
+
+type OrderAction = PromptOf<'order_choice'>['action'];
+
+function sendOrderStatuses(turn: ChatTurn, orders: OrderRow[]): void {
+  const statuses = orders.map((order) => ({
+    ...createOrderReference(order, turn.language),
+    state: order.state,
+    trackingText: order.trackingText,
+  }));
+  sendReply(
+    turn,
+    statuses.length === 0 ? turn.messages.noOrders : turn.messages.formatOrderStatuses(statuses),
+  );
+}
+
+export function showOrderStatuses(turn: ChatTurn): void {
+  const { context, customer } = turn;
+  const orders = [
+    ...listCustomerRecentOrders(context, customer.id, RECENT_ORDER_COUNT),
+    ...listCustomerUnpaidOrders(context, customer.id),
+  ];
+  sendOrderStatuses(
+    turn,
+    uniqBy(orders, (order) => order.id),
+  );
+}
+
+/** Asks how to pay or whether to cancel. An order that is past that action gets its status instead. */
+export function startOrderAction(turn: ChatTurn, action: OrderAction, orderId: string): void {
+  const { context, messages, language } = turn;
+  const order = getOrderRow(context, orderId);
+  if (action === 'cancel' && canApplyTransition(order.state, 'cancel')) {
+    sendReply(turn, messages.formatCancelQuestion(createOrderReference(order, language)), {
+      kind: 'cancel_confirmation',
+      orderId,
+    });
+  } else if (action === 'pay' && canApplyTransition(order.state, 'select_payment_method')) {
+    sendOrderNotice(context, order, (orderMessages) =>
+      buildPaymentMethodPrompt(context, order, orderMessages),
+    );
+  } else {
+    sendOrderStatuses(turn, [order]);
+  }
+}
+
+function selectOrderForAction(turn: ChatTurn, action: OrderAction, orders: OrderRow[]): void {
+  const [firstOrder] = orders;
+  if (firstOrder && orders.length === 1) {
+    startOrderAction(turn, action, firstOrder.id);
+    return;
+  }
+  const labels = orders
+    .map((order) => createOrderReference(order, turn.language))
+    .map(({ number, total }) => `#${number} · ${total}`);
+  sendReply(turn, turn.messages.formatWhichOrder(formatNumberedList(labels)), {
+    kind: 'order_choice',
+    action,
+    orderIds: orders.map((order) => order.id),
+  });
+}
+
+export function startPayment(turn: ChatTurn): void {
+  const unpaidOrders = listCustomerUnpaidOrders(turn.context, turn.customer.id);
+  if (unpaidOrders.length > 0) selectOrderForAction(turn, 'pay', unpaidOrders);
+  else if (turn.conversation.cart.length > 0) startCheckout(turn);
+  else sendReply(turn, turn.messages.nothingToPay);
+}
+
+export function selectPaymentMethod(turn: ChatTurn, orderId: string, method: PaymentMethod): void {
+  const isPayable = canApplyTransition(
+    getOrderRow(turn.context, orderId).state,
+    'select_payment_method',
+  );
+  if (isPayable && listEnabledPaymentMethods(turn.context).includes(method)) {
+    selectManualPayment(turn.context, orderId);
+  } else {
+    startOrderAction(turn, 'pay', orderId);
+  }
+}
+
+/** `cancel` ends a checkout; outside one it offers to cancel an unpaid order, or empties the cart. */
+export function startCancellation(turn: ChatTurn): void {
+  const unpaidOrders = listCustomerUnpaidOrders(turn.context, turn.customer.id);
+  if (turn.conversation.checkout !== null) cancelCheckout(turn);
+  else if (unpaidOrders.length > 0) selectOrderForAction(turn, 'cancel', unpaidOrders);
+  else if (turn.conversation.cart.length > 0) clearCart(turn);
+  else sendReply(turn, turn.messages.nothingToCancel);
+}
+
+export function answerCancelQuestion(turn: ChatTurn, orderId: string, isConfirmed: boolean): void {
+  const order = getOrderRow(turn.context, orderId);
+  if (!canApplyTransition(order.state, 'cancel')) {
+    sendOrderStatuses(turn, [order]);
+  } else if (isConfirmed) {
+    cancelOrder(turn.context, orderId, 'customer');
+  } else {
+    sendReply(turn, turn.messages.formatOrderKept(createOrderReference(order, turn.language)), {
+      kind: 'cart',
+      parentPrompt: null,
+    });
+  }
+}

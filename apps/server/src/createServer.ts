@@ -1,0 +1,45 @@
+import type { AddressInfo } from 'node:net';
+import type { ServerAddress } from '@shop/core/api/pairing';
+import { createHttpApp } from './http/createHttpApp.ts';
+import type { ServerContext } from './http/ServerContext.ts';
+import { getCertificateFingerprint, loadCertificate } from './pairing/certificate.ts';
+import { getAdvertisedHost } from './pairing/getAdvertisedHost.ts';
+import { hasErrorCode, StartupError } from './runtime/errors.ts';
+import { WakeSignal } from './runtime/WakeSignal.ts';
+
+/** What an entry point hands in. Production, dev and test entries differ only in these values. */
+export type ServerDependencies = Omit<ServerContext, 'outboxSignal'>;
+
+export interface ShopServer {
+  context: ServerContext;
+  /** Starts accepting HTTPS requests and returns the address for devices. Port 0 picks a free port. */
+  listen(host: string, port: number): Promise<ServerAddress>;
+  close(): Promise<void>;
+}
+
+/** Builds the server without starting a timer; the entry point calls `startWorkers`. */
+export async function createServer(dependencies: ServerDependencies): Promise<ShopServer> {
+  const context: ServerContext = { ...dependencies, outboxSignal: new WakeSignal() };
+  const certificate = await loadCertificate(context);
+  const app = await createHttpApp(context, certificate);
+
+  return {
+    context,
+    async listen(host, port) {
+      try {
+        await app.listen({ host, port });
+      } catch (error) {
+        if (!hasErrorCode(error, 'EADDRINUSE')) throw error;
+        throw new StartupError(
+          `Port ${port} is in use. Stop the program that uses it, or set SHOP_PORT.`,
+        );
+      }
+      return {
+        host: getAdvertisedHost(host),
+        port: (app.server.address() as AddressInfo).port,
+        certFingerprint: getCertificateFingerprint(certificate),
+      };
+    },
+    close: () => app.close(),
+  };
+}

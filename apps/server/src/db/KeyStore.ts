@@ -1,0 +1,8 @@
+/** Holds the database key, as 64 hex digits, outside the data directory. */
+export interface KeyStore {
+  /** Where the key is, in words for an error message. */
+  readonly location: string;
+  /** Resolves to null when no key is stored. */
+  readKey(): Promise<string | null>;
+  writeKey(key: string): Promise<void>;
+}

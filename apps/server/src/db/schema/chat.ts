@@ -1,0 +1,24 @@
+import type { Address } from '@shop/core/api/orders';
+import type { CartItem, OrderQuote } from '@shop/core/orders/OrderQuote';
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { customers } from './customers.ts';
+
+export interface Checkout {
+  deliveryOptionId: string | null;
+  address: Partial<Address>;
+  /** The latest summary. Only a `yes` to the prompt with this `id` places the order. */
+  summary: { id: string; quote: OrderQuote } | null;
+}
+
+export const conversations = sqliteTable('conversations', {
+  customerId: text()
+    .primaryKey()
+    .references(() => customers.id),
+  cart: text({ mode: 'json' }).$type<CartItem[]>().notNull(),
+  /** The product that `add` and `make it 3` refer to. */
+  currentProductId: text(),
+  /** Null outside checkout. */
+  checkout: text({ mode: 'json' }).$type<Checkout>(),
+  isEscalated: integer({ mode: 'boolean' }).notNull().default(false),
+});
+export type ConversationRow = typeof conversations.$inferSelect;

@@ -1,0 +1,54 @@
+import type { TextRange } from '@shop/core/messages/markup';
+import type { Prompt } from '@shop/core/messages/Prompt';
+import { sql } from 'drizzle-orm';
+import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+
+export const incomingMessages = sqliteTable(
+  'incoming_messages',
+  {
+    id: integer().primaryKey({ autoIncrement: true }),
+    senderId: text().notNull(),
+    senderName: text().notNull(),
+    senderTimestamp: integer().notNull(),
+    text: text().notNull(),
+    attachmentKind: text({ enum: ['image', 'voice', 'file'] }),
+    receivedAt: integer().notNull(),
+    handledAt: integer(),
+  },
+  (table) => [
+    uniqueIndex('incoming_messages_sender').on(table.senderId, table.senderTimestamp),
+    index('incoming_messages_unhandled')
+      .on(table.senderId)
+      .where(sql`handled_at is null`),
+  ],
+);
+export type IncomingMessageRow = typeof incomingMessages.$inferSelect;
+
+export interface FileReference {
+  fileId: string;
+  fileName: string;
+}
+
+export const outgoingMessages = sqliteTable(
+  'outgoing_messages',
+  {
+    id: integer().primaryKey({ autoIncrement: true }),
+    recipientId: text().notNull(),
+    text: text().notNull(),
+    boldRanges: text({ mode: 'json' }).$type<TextRange[]>().notNull(),
+    attachments: text({ mode: 'json' }).$type<FileReference[]>().notNull(),
+    prompt: text({ mode: 'json' }).$type<Prompt>(),
+    createdAt: integer().notNull(),
+    sentAt: integer(),
+    failureCount: integer().notNull().default(0),
+    failureCode: text({ enum: ['rate_limited', 'unregistered', 'unavailable'] }),
+    retryAt: integer(),
+  },
+  (table) => [
+    index('outgoing_messages_recipient').on(table.recipientId),
+    index('outgoing_messages_unsent')
+      .on(table.recipientId)
+      .where(sql`sent_at is null`),
+  ],
+);
+export type OutgoingMessageRow = typeof outgoingMessages.$inferSelect;

@@ -1,0 +1,29 @@
+import type { HomeSummary, PendingActionCounts } from '@shop/core/api/home';
+import type { ShopContext } from '../db/ShopContext.ts';
+import { getPaidTotals } from '../orders/getPaidTotals.ts';
+import { listOrders } from '../orders/listOrders.ts';
+import {
+  countManualPaymentsDue,
+  countOpenOrders,
+  countOrdersToFulfil,
+} from '../orders/orderCounts.ts';
+import { getShopReadiness } from '../shop/getShopReadiness.ts';
+
+const RECENT_ORDER_COUNT = 10;
+
+export function getPendingActionCounts(context: ShopContext): PendingActionCounts {
+  return {
+    ordersToFulfil: countOrdersToFulfil(context),
+    manualPaymentsDue: countManualPaymentsDue(context),
+  };
+}
+
+export function getHomeSummary(context: ShopContext): HomeSummary {
+  return {
+    totals: getPaidTotals(context),
+    pendingActionCounts: getPendingActionCounts(context),
+    openOrderCounts: countOpenOrders(context),
+    recentOrders: listOrders(context, { limit: RECENT_ORDER_COUNT }).items,
+    readiness: getShopReadiness(context),
+  };
+}

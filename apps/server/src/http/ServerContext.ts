@@ -1,0 +1,4 @@
+import type { MessagingContext } from '../messaging/Messenger.ts';
+
+/** The union of what every domain needs. */
+export type ServerContext = MessagingContext;

@@ -1,0 +1,63 @@
+import {
+  HTTP_STATUS_BY_ERROR_CODE,
+  type ErrorCode,
+  type ErrorResponse,
+  type FieldErrors,
+} from '@shop/core/api/errors';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import {
+  hasZodFastifySchemaValidationErrors,
+  type ZodFastifySchemaValidationError,
+} from 'fastify-type-provider-zod';
+import { DomainError } from '../runtime/errors.ts';
+
+const ERROR_CODE_BY_FRAMEWORK_STATUS: Partial<Record<number, ErrorCode>> = {
+  413: 'payload_too_large',
+  415: 'unsupported_file_type',
+  429: 'rate_limited',
+};
+
+function collectFieldErrors(issues: ZodFastifySchemaValidationError[]): FieldErrors {
+  const entries = issues
+    .map(
+      (issue) => [issue.instancePath.slice(1).replaceAll('/', '.'), issue.message ?? ''] as const,
+    )
+    .filter(([fieldPath]) => fieldPath !== '');
+  return Object.fromEntries(entries);
+}
+
+function describeError(error: FastifyError | DomainError): ErrorResponse {
+  const { message } = error;
+  if (error instanceof DomainError) {
+    return { code: error.code, message, fieldErrors: error.fieldErrors };
+  }
+  const { statusCode = 500 } = error;
+  if (hasZodFastifySchemaValidationErrors(error)) {
+    return {
+      code: 'validation_failed',
+      message,
+      fieldErrors: collectFieldErrors(error.validation),
+    };
+  }
+  if (statusCode < 500) {
+    return { code: ERROR_CODE_BY_FRAMEWORK_STATUS[statusCode] ?? 'validation_failed', message };
+  }
+  return { code: 'internal_error', message: 'Internal error; the server log has the cause' };
+}
+
+/** Maps every failure to `{code, message, fieldErrors?}`, and hides the details of unexpected ones. */
+export function handleRequestError(
+  error: FastifyError | DomainError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const response = describeError(error);
+  if (response.code === 'internal_error') {
+    // The route pattern is logged instead of the URL, whose query can hold a customer's name.
+    request.log.error({ err: error, route: request.routeOptions.url }, 'Request failed');
+  }
+  // Fastify closes the connection on a rejected body, and a client still uploading would then see
+  // a network error instead of this response.
+  reply.removeHeader('connection');
+  void reply.code(HTTP_STATUS_BY_ERROR_CODE[response.code]).send(response);
+}

@@ -1,0 +1,23 @@
+import { registerDeliveryRoutes } from '../catalogue/deliveryRoutes.ts';
+import { registerProductRoutes } from '../catalogue/productRoutes.ts';
+import { registerPhotoRoutes } from '../files/routes.ts';
+import { registerHomeRoutes } from '../home/routes.ts';
+import { registerOrderRoutes } from '../orders/routes.ts';
+import { registerPairingRoutes } from '../pairing/routes.ts';
+import { registerPaymentRoutes } from '../payments/routes.ts';
+import type { HttpApp } from '../runtime/HttpApp.ts';
+import { registerProfileRoutes } from '../shop/profileRoutes.ts';
+import { registerStatusRoutes } from '../status/routes.ts';
+import type { ServerContext } from './ServerContext.ts';
+
+export function registerRoutes(app: HttpApp, context: ServerContext): void {
+  registerDeliveryRoutes(app, context);
+  registerHomeRoutes(app, context);
+  registerOrderRoutes(app, context);
+  registerPairingRoutes(app, context);
+  registerPaymentRoutes(app, context);
+  registerPhotoRoutes(app, context);
+  registerProductRoutes(app, context);
+  registerProfileRoutes(app, context);
+  registerStatusRoutes(app, context);
+}

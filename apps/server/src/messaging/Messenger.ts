@@ -1,0 +1,62 @@
+import type { MessengerStatus } from '@shop/core/api/status';
+import type { StyledText } from '@shop/core/messages/markup';
+import type { IncomingMessageRow, OutgoingMessageRow } from '../db/schema/messaging.ts';
+import type { ShopContext } from '../db/ShopContext.ts';
+
+/** A direct message from a customer. */
+export interface IncomingMessage {
+  /** The sender's Signal UUID. */
+  senderId: string;
+  /** The name that the sender chose; may be empty. */
+  senderName: string;
+  /** The sender's clock. With `senderId` it identifies the message. */
+  senderTimestamp: number;
+  text: string;
+  attachmentKind: IncomingMessageRow['attachmentKind'];
+  /** How long the messenger service held the message before handing it to this computer. */
+  deliveryDelayMs: number;
+}
+
+export interface Attachment {
+  fileName: string;
+  mimeType: string;
+  content: Buffer;
+}
+
+export interface OutgoingMessage extends StyledText {
+  recipientId: string;
+  attachments: Attachment[];
+}
+
+export type SendFailureCode = NonNullable<OutgoingMessageRow['failureCode']>;
+
+export class SendError extends Error {
+  override readonly name = 'SendError';
+  readonly code: SendFailureCode;
+  /** The delay that the service asked for, if any. */
+  readonly retryAfterMs: number | undefined;
+
+  constructor(code: SendFailureCode, retryAfterMs?: number) {
+    super(`Message was not sent: code=${code}`);
+    this.code = code;
+    this.retryAfterMs = retryAfterMs;
+  }
+}
+
+export interface MessengerListener {
+  /** Stores the message before it returns, and throws when it could not. */
+  onMessage(message: IncomingMessage): void;
+}
+
+export interface Messenger {
+  /** Starts receiving. Failures to connect are reported by `getStatus`. */
+  start(listener: MessengerListener): void;
+  stop(): Promise<void>;
+  getStatus(): MessengerStatus;
+  /** Resolves once the service has accepted the message, and rejects with a `SendError` otherwise. */
+  sendMessage(message: OutgoingMessage): Promise<void>;
+}
+
+export interface MessagingContext extends ShopContext {
+  messenger: Messenger;
+}

@@ -1,0 +1,105 @@
+import type { MessageStatus } from '@shop/core/api/orders';
+import { parseMarkup } from '@shop/core/messages/markup';
+import type { Prompt } from '@shop/core/messages/Prompt';
+import { and, count, desc, eq, isNotNull, isNull, lte, sql } from 'drizzle-orm';
+import { cachePreparedQuery } from '../db/Database.ts';
+import {
+  outgoingMessages,
+  type FileReference,
+  type OutgoingMessageRow,
+} from '../db/schema/messaging.ts';
+import type { ShopContext } from '../db/ShopContext.ts';
+
+export interface MessageContent {
+  /** Text that may contain `formatBold` markup. */
+  text: string;
+  prompt?: Prompt;
+  attachments?: FileReference[];
+}
+
+const isToRecipient = eq(outgoingMessages.recipientId, sql.placeholder('recipientId'));
+
+const getNextUnsentQuery = cachePreparedQuery((database) =>
+  database
+    .select()
+    .from(outgoingMessages)
+    .where(and(isToRecipient, isNull(outgoingMessages.sentAt)))
+    .orderBy(outgoingMessages.id)
+    .prepare(),
+);
+
+const getLastPromptQuery = cachePreparedQuery((database) =>
+  database
+    .select({ prompt: outgoingMessages.prompt })
+    .from(outgoingMessages)
+    .where(
+      and(
+        isToRecipient,
+        isNotNull(outgoingMessages.prompt),
+        lte(outgoingMessages.sentAt, sql.placeholder('timeMs')),
+      ),
+    )
+    .orderBy(desc(outgoingMessages.id))
+    .prepare(),
+);
+
+/** Queues a message and returns its id. Call it in the transaction of the change that it reports. */
+export function enqueueMessage(
+  context: ShopContext,
+  recipientId: string,
+  content: MessageContent,
+): number {
+  const { lastInsertRowid } = context.database
+    .insert(outgoingMessages)
+    .values({
+      recipientId,
+      ...parseMarkup(content.text),
+      attachments: content.attachments ?? [],
+      prompt: content.prompt,
+      createdAt: context.clock.getTime(),
+    })
+    .run();
+  context.outboxSignal.notifyListener();
+  return Number(lastInsertRowid);
+}
+
+export function findLastPromptSentBefore(
+  { database }: ShopContext,
+  recipientId: string,
+  timeMs: number,
+): Prompt | null {
+  return getLastPromptQuery(database).get({ recipientId, timeMs })?.prompt ?? null;
+}
+
+export function listRecipientsWithUnsentMessages({ database }: ShopContext): string[] {
+  return database
+    .selectDistinct({ recipientId: outgoingMessages.recipientId })
+    .from(outgoingMessages)
+    .where(isNull(outgoingMessages.sentAt))
+    .all()
+    .map((row) => row.recipientId);
+}
+
+export function findNextUnsentMessage(
+  { database }: ShopContext,
+  recipientId: string,
+): OutgoingMessageRow | undefined {
+  return getNextUnsentQuery(database).get({ recipientId });
+}
+
+/** Counts the queued messages whose last attempt failed. */
+export function countUndeliveredMessages({ database }: ShopContext): number {
+  const row = database
+    .select({ messageCount: count() })
+    .from(outgoingMessages)
+    .where(and(isNull(outgoingMessages.sentAt), isNotNull(outgoingMessages.failureCode)))
+    .get();
+  return row?.messageCount ?? 0;
+}
+
+export function getMessageStatus(
+  message: Pick<OutgoingMessageRow, 'sentAt' | 'failureCode'>,
+): MessageStatus {
+  if (message.sentAt !== null) return 'sent';
+  return message.failureCode === null ? 'queued' : 'undelivered';
+}

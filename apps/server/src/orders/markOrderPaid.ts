@@ -1,0 +1,26 @@
+import type { Order } from '@shop/core/api/orders';
+import { isAwaitingManualPayment } from '@shop/core/orders/isAwaitingManualPayment';
+import { runInTransaction } from '../db/Database.ts';
+import type { ShopContext } from '../db/ShopContext.ts';
+import { DomainError } from '../runtime/errors.ts';
+import { applyOrderTransition } from './applyOrderTransition.ts';
+import { getOrder } from './getOrder.ts';
+import { getOrderRow } from './orderRows.ts';
+
+/** Records that the owner has received a manual payment. */
+export function markOrderPaid(context: ShopContext, orderId: string): Order {
+  return runInTransaction(context.database, () => {
+    const order = getOrderRow(context, orderId);
+    if (!isAwaitingManualPayment(order)) {
+      throw new DomainError(
+        'invalid_transition',
+        `Order is not awaiting a manual payment: orderId=${orderId}, state=${order.state}, paymentMethod=${order.paymentMethod}`,
+      );
+    }
+    applyOrderTransition(context, orderId, {
+      name: 'pay',
+      buildNotice: (messages, reference) => ({ text: messages.formatPaid(reference) }),
+    });
+    return getOrder(context, orderId);
+  });
+}

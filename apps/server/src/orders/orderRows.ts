@@ -1,0 +1,69 @@
+import { UNPAID_ORDER_STATES } from '@shop/core/orders/transitions';
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { cachePreparedQuery } from '../db/Database.ts';
+import { orderLines, orders, type OrderLineRow, type OrderRow } from '../db/schema/orders.ts';
+import type { ShopContext } from '../db/ShopContext.ts';
+import { requireRecord } from '../runtime/errors.ts';
+
+const isUnpaid = inArray(orders.state, UNPAID_ORDER_STATES);
+
+const getOrderQuery = cachePreparedQuery((database) =>
+  database
+    .select()
+    .from(orders)
+    .where(eq(orders.id, sql.placeholder('orderId')))
+    .prepare(),
+);
+
+const getOrderLinesQuery = cachePreparedQuery((database) =>
+  database
+    .select()
+    .from(orderLines)
+    .where(eq(orderLines.orderNumber, sql.placeholder('orderNumber')))
+    .orderBy(orderLines.id)
+    .prepare(),
+);
+
+export function getOrderRow({ database }: ShopContext, orderId: string): OrderRow {
+  return requireRecord(getOrderQuery(database).get({ orderId }), 'Order', orderId);
+}
+
+export function listOrderLines({ database }: ShopContext, orderNumber: number): OrderLineRow[] {
+  return getOrderLinesQuery(database).all({ orderNumber });
+}
+
+export function hasAnyOrder({ database }: ShopContext): boolean {
+  return database.select({ number: orders.number }).from(orders).get() !== undefined;
+}
+
+export function listUnpaidOrders({ database }: ShopContext): OrderRow[] {
+  return database.select().from(orders).where(isUnpaid).all();
+}
+
+/** Returns the customer's unpaid orders, oldest first. */
+export function listCustomerUnpaidOrders(
+  { database }: ShopContext,
+  customerId: string,
+): OrderRow[] {
+  return database
+    .select()
+    .from(orders)
+    .where(and(eq(orders.customerId, customerId), isUnpaid))
+    .orderBy(orders.number)
+    .all();
+}
+
+/** Returns the customer's latest orders, newest first. */
+export function listCustomerRecentOrders(
+  { database }: ShopContext,
+  customerId: string,
+  limit: number,
+): OrderRow[] {
+  return database
+    .select()
+    .from(orders)
+    .where(eq(orders.customerId, customerId))
+    .orderBy(desc(orders.number))
+    .limit(limit)
+    .all();
+}

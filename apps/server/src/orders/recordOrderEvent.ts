@@ -1,0 +1,55 @@
+import type { OrderEventType } from '@shop/core/api/orders';
+import type { Language } from '@shop/core/messages/languages';
+import { englishOrderMessages } from '@shop/core/messages/orders/en';
+import type { OrderMessages, OrderReference } from '@shop/core/messages/orders/OrderMessages';
+import { formatMoney } from '@shop/core/money/formatMoney';
+import { getCustomer } from '../customers/customers.ts';
+import { getCustomerLanguage } from '../customers/getCustomerLanguage.ts';
+import { orderEvents, type OrderRow } from '../db/schema/orders.ts';
+import type { ShopContext } from '../db/ShopContext.ts';
+import { enqueueMessage, type MessageContent } from '../messaging/outbox.ts';
+
+/** Writes a message about an order in its customer's language. */
+export type NoticeBuilder = (
+  messages: OrderMessages,
+  order: OrderReference,
+  language: Language,
+) => MessageContent;
+
+export function createOrderReference(order: OrderRow, language: Language): OrderReference {
+  return {
+    number: String(order.number),
+    total: formatMoney(order.totalMinor, order.currency, language),
+  };
+}
+
+/** Queues a message to the order's customer and returns its id. */
+export function sendOrderNotice(
+  context: ShopContext,
+  order: OrderRow,
+  buildNotice: NoticeBuilder,
+): number {
+  const customer = getCustomer(context, order.customerId);
+  const language = getCustomerLanguage(context, customer);
+  const notice = buildNotice(englishOrderMessages, createOrderReference(order, language), language);
+  return enqueueMessage(context, customer.messengerHandle, notice);
+}
+
+/** Adds an event to the order's timeline and tells the customer. */
+export function recordOrderEvent(
+  context: ShopContext,
+  order: OrderRow,
+  type: OrderEventType,
+  buildNotice: NoticeBuilder,
+): void {
+  context.database
+    .insert(orderEvents)
+    .values({
+      orderNumber: order.number,
+      type,
+      paymentMethod: order.paymentMethod,
+      noticeId: sendOrderNotice(context, order, buildNotice),
+      createdAt: context.clock.getTime(),
+    })
+    .run();
+}

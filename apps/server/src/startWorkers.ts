@@ -1,0 +1,28 @@
+import { startChatWorker } from './chat/startChatWorker.ts';
+import { deleteExpiredFiles } from './files/storedFiles.ts';
+import type { ServerContext } from './http/ServerContext.ts';
+import { startOutboxWorker } from './messaging/startOutboxWorker.ts';
+import { startExpiryWorker } from './payments/startExpiryWorker.ts';
+import { HOUR_MS } from './runtime/Clock.ts';
+import { startPollingWorker, type Worker } from './runtime/startPollingWorker.ts';
+
+/** Starts the messenger and all background work. */
+export function startWorkers(context: ServerContext): Worker {
+  // Workers stop in this order, so that a send in progress ends before the messenger does.
+  const workers = [
+    startOutboxWorker(context),
+    startChatWorker(context),
+    startExpiryWorker(context),
+    startPollingWorker({
+      name: 'file-cleanup',
+      logger: context.logger,
+      intervalMs: HOUR_MS,
+      runPass: () => deleteExpiredFiles(context),
+    }),
+  ];
+  return {
+    async stop() {
+      for (const worker of workers) await worker.stop();
+    },
+  };
+}
