@@ -30,6 +30,7 @@ CREATE TABLE `conversations` (
 	`current_product_id` text,
 	`checkout` text,
 	`is_escalated` integer DEFAULT false NOT NULL,
+	`is_assistant_paused` integer DEFAULT false NOT NULL,
 	FOREIGN KEY (`customer_id`) REFERENCES `customers`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
@@ -40,6 +41,8 @@ CREATE TABLE `customers` (
 	`search_text` text NOT NULL,
 	`language` text,
 	`saved_address` text,
+	`is_blocked` integer DEFAULT false NOT NULL,
+	`identity_changed_at` integer,
 	`created_at` integer NOT NULL
 );
 --> statement-breakpoint

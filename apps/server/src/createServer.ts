@@ -7,6 +7,9 @@ import { getAdvertisedHost } from './pairing/getAdvertisedHost.ts';
 import { hasErrorCode, StartupError } from './runtime/errors.ts';
 import { WakeSignal } from './runtime/WakeSignal.ts';
 
+// A stalled upload or a kept-alive connection must not hold up a shutdown.
+const CLOSE_TIMEOUT_MS = 2_000;
+
 /** What an entry point hands in. Production, dev and test entries differ only in these values. */
 export type ServerDependencies = Omit<ServerContext, 'outboxSignal'>;
 
@@ -40,6 +43,10 @@ export async function createServer(dependencies: ServerDependencies): Promise<Sh
         certFingerprint: getCertificateFingerprint(certificate),
       };
     },
-    close: () => app.close(),
+    async close() {
+      const timer = setTimeout(() => app.server.closeAllConnections(), CLOSE_TIMEOUT_MS);
+      await app.close();
+      clearTimeout(timer);
+    },
   };
 }

@@ -51,7 +51,10 @@ async function performRequest(
   const [response] = (await once(clientRequest, 'response', { signal })) as [IncomingMessage];
   const status = response.statusCode ?? 0;
   if (downloadPath === undefined || status !== 200) {
-    return { status, body: await readText(response) };
+    const body = await readText(response);
+    // The server has refused an upload before its end.
+    if (!clientRequest.writableEnded) clientRequest.destroy();
+    return { status, body };
   }
   await saveResponseBody(response, downloadPath);
   return { status, body: '' };

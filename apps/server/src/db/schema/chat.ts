@@ -20,5 +20,7 @@ export const conversations = sqliteTable('conversations', {
   /** Null outside checkout. */
   checkout: text({ mode: 'json' }).$type<Checkout>(),
   isEscalated: integer({ mode: 'boolean' }).notNull().default(false),
+  /** While true, messages get no automatic reply. Order notices are still sent. */
+  isAssistantPaused: integer({ mode: 'boolean' }).notNull().default(false),
 });
 export type ConversationRow = typeof conversations.$inferSelect;

@@ -12,6 +12,10 @@ export const customers = sqliteTable('customers', {
   /** Null follows the shop's reply language. */
   language: text({ enum: LANGUAGES }),
   savedAddress: text({ mode: 'json' }).$type<Address>(),
+  /** A blocked customer's messages are ignored. */
+  isBlocked: integer({ mode: 'boolean' }).notNull().default(false),
+  /** When the safety number changed; null once the owner has confirmed the person. */
+  identityChangedAt: integer(),
   createdAt: integer().notNull(),
 });
 export type CustomerRow = typeof customers.$inferSelect;
