@@ -1,0 +1,47 @@
+import type { PlatformServices } from '../../src/platform/PlatformServices.ts';
+import type { KeyValueStore } from '../../src/platform/storage.ts';
+import { FakeKeychain } from '../fakes/FakeKeychain.ts';
+import { bridgeFileStore, bridgeTransport } from './bridge.ts';
+import { browserFilePicker, browserShareSheet } from './browserFiles.ts';
+import { createBrowserCamera } from './createBrowserCamera.tsx';
+
+const localStore: KeyValueStore = {
+  getItem: (key) => Promise.resolve(localStorage.getItem(key)),
+  setItem: (key, value) => Promise.resolve(localStorage.setItem(key, value)),
+  removeItem: (key) => Promise.resolve(localStorage.removeItem(key)),
+};
+
+/** `?camera-denied` in the page's address simulates a refused camera permission. */
+export function createBrowserPlatformServices(searchParameters: URLSearchParams): PlatformServices {
+  const keychain = new FakeKeychain(localStore);
+  return {
+    transport: bridgeTransport,
+    settingsStore: localStore,
+    tokenKeychain: keychain,
+    phraseKeychain: keychain,
+    fileStore: bridgeFileStore,
+    filePicker: browserFilePicker,
+    shareSheet: browserShareSheet,
+    camera: createBrowserCamera(searchParameters.has('camera-denied') ? 'denied' : 'granted'),
+    clipboard: {
+      readText: () => navigator.clipboard.readText(),
+      writeText: (text) => void navigator.clipboard.writeText(text),
+    },
+    haptics: { playFeedback: () => undefined },
+    system: {
+      openAppSettings: () =>
+        Promise.resolve(alert('On a phone, this opens the app’s page in Settings.')),
+      openUrl: (url) => Promise.resolve(void open(url, '_blank', 'noopener')),
+      requestLocalNetworkAccess: () => Promise.resolve(true),
+      setScreenCaptureBlocked: () => undefined,
+    },
+    deviceInfo: {
+      name: 'Browser preview',
+      currency: null,
+      timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    },
+    pdfRenderer: null,
+    textRecognizer: null,
+    languageModel: null,
+  };
+}

@@ -1,0 +1,23 @@
+const preset = require('@react-native/jest-preset');
+
+// These packages ship only ES modules or Flow sources.
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
+  transform: { ...preset.transform, '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
+  setupFiles: ['@shopify/flash-list/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  testTimeout: 90_000,
+  // Each test also runs a server process.
+  maxWorkers: '50%',
+};

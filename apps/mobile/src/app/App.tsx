@@ -1,0 +1,46 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { StatusBar, useColorScheme, View } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import type { AppConfig } from '../connection/AppConfig.ts';
+import { SessionManagerContext } from '../connection/sessionContext.ts';
+import { SessionManager } from '../connection/SessionManager.ts';
+import type { PlatformServices } from '../platform/PlatformServices.ts';
+import { PlatformServicesContext } from '../platform/usePlatformServices.ts';
+import { createThemedStyles } from '../ui/theme.ts';
+import { ToastHost } from '../ui/toast/ToastHost.tsx';
+import { createToastStore, ToastStoreContext } from '../ui/toast/toastStore.ts';
+import { RootNavigator } from './RootNavigator.tsx';
+
+interface AppProps {
+  platformServices: PlatformServices;
+  config: AppConfig;
+}
+
+export function App({ platformServices, config }: AppProps): ReactElement {
+  const styles = useStyles();
+  const [sessionManager] = useState(() => new SessionManager(platformServices, config));
+  const [toastStore] = useState(createToastStore);
+  useEffect(() => {
+    void sessionManager.restoreSession();
+  }, [sessionManager]);
+
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StatusBar barStyle={useColorScheme() === 'dark' ? 'light-content' : 'dark-content'} />
+      <PlatformServicesContext value={platformServices}>
+        <SessionManagerContext value={sessionManager}>
+          <ToastStoreContext value={toastStore}>
+            <View style={styles.root}>
+              <RootNavigator />
+              <ToastHost />
+            </View>
+          </ToastStoreContext>
+        </SessionManagerContext>
+      </PlatformServicesContext>
+    </SafeAreaProvider>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  root: { flex: 1, backgroundColor: colors.background },
+}));

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HasTabBarContext } from '../ui/Screen.tsx';
+import { Text } from '../ui/Text.tsx';
+import { createThemedStyles, PRESSED_OPACITY, spacing, useColors } from '../ui/theme.ts';
+import { TAB_NAMES, TABS, type TabName } from './tabs.ts';
+
+function TabBarItem({ name, isSelected }: { name: TabName; isSelected: boolean }): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { icon: Icon } = TABS[name];
+  const color = isSelected ? 'accent' : 'textSecondary';
+  return (
+    <Pressable
+      role="tab"
+      aria-label={name}
+      aria-selected={isSelected}
+      onPress={() => navigation.navigate(name)}
+      style={({ pressed }) => [styles.item, pressed && styles.pressed]}
+    >
+      <Icon size={24} strokeWidth={isSelected ? 2.3 : 1.8} color={useColors()[color]} />
+      <Text
+        variant={isSelected ? 'captionStrong' : 'caption'}
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+      >
+        {name}
+      </Text>
+    </Pressable>
+  );
+}
+
+interface TabBarLayoutProps {
+  tabName: TabName;
+  isTabBarVisible?: boolean;
+  children: ReactNode;
+}
+
+export function TabBarLayout({
+  tabName,
+  isTabBarVisible = true,
+  children,
+}: TabBarLayoutProps): ReactElement {
+  const styles = useStyles();
+  const paddingBottom = useSafeAreaInsets().bottom;
+  return (
+    <View style={styles.container}>
+      <HasTabBarContext value={isTabBarVisible}>{children}</HasTabBarContext>
+      {isTabBarVisible && (
+        <View role="tablist" style={[styles.tabBar, { paddingBottom }]}>
+          {TAB_NAMES.map((name) => (
+            <TabBarItem key={name} name={name} isSelected={name === tabName} />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { flex: 1 },
+  tabBar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.separator,
+    backgroundColor: colors.surface,
+  },
+  item: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
+  pressed: { opacity: PRESSED_OPACITY },
+}));

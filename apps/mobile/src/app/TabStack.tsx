@@ -1,0 +1,99 @@
+import { useNavigationState } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { Dimensions } from 'react-native';
+import { EmptyState } from '../ui/EmptyState.tsx';
+import { useWindowLayout } from '../ui/layout.ts';
+import { IsPaneRootContext } from '../ui/ScreenHeader.tsx';
+import { ToastHost } from '../ui/toast/ToastHost.tsx';
+import { DETAIL_SCREENS } from './detailScreens.ts';
+import { TabBarLayout } from './TabBarLayout.tsx';
+import { TABS, type TabName } from './tabs.ts';
+import { TabStackLayout } from './TabStackLayout.tsx';
+
+const MIN_TABLET_SIDE = 600;
+
+const Stack = createNativeStackNavigator();
+
+// Chosen by device instead of by window, because a presentation cannot change while it is shown.
+function getEditorOptions(): NativeStackNavigationOptions {
+  const { width, height } = Dimensions.get('screen');
+  const isPhone = Math.min(width, height) < MIN_TABLET_SIDE;
+  return isPhone ? { presentation: 'fullScreenModal', animation: 'slide_from_bottom' } : {};
+}
+
+interface DetailScreenLayoutProps {
+  routeKey: string;
+  isSplit: boolean;
+  children: ReactNode;
+}
+
+function DetailScreenLayout({
+  routeKey,
+  isSplit,
+  children,
+}: DetailScreenLayoutProps): ReactElement {
+  const isFirstDetail = useNavigationState((state) => state.routes[1]?.key === routeKey);
+  return <IsPaneRootContext value={isSplit && isFirstDetail}>{children}</IsPaneRootContext>;
+}
+
+/**
+ * A tab's list and its stack of detail screens. The stack is the same in every layout, so an open
+ * editor keeps its text when a tablet rotates.
+ */
+export function TabStack({
+  tabName,
+  list,
+}: {
+  tabName: TabName;
+  list: ReactElement;
+}): ReactElement {
+  const { icon, placeholder } = TABS[tabName];
+  const isWide = useWindowLayout().isSplit;
+  const isSplit = isWide && placeholder !== undefined;
+  const editorOptions = getEditorOptions();
+
+  function renderFirstScreen(): ReactElement {
+    if (!isWide) return <TabBarLayout tabName={tabName}>{list}</TabBarLayout>;
+    return placeholder ? <EmptyState icon={icon} tone="neutral" {...placeholder} /> : list;
+  }
+
+  return (
+    <Stack.Navigator
+      screenOptions={{
+        headerShown: false,
+        animation: isSplit ? 'fade' : 'default',
+        animationDuration: isSplit ? 120 : undefined,
+      }}
+      layout={({ state, navigation, children }) => (
+        <TabStackLayout
+          tabName={tabName}
+          list={isSplit ? list : null}
+          stackState={state}
+          stackNavigation={navigation}
+        >
+          {children}
+        </TabStackLayout>
+      )}
+    >
+      <Stack.Screen name="TabRoot">{renderFirstScreen}</Stack.Screen>
+      {Object.entries(DETAIL_SCREENS).map(([name, { component, isEditor }]) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={component as ComponentType}
+          options={isEditor ? editorOptions : undefined}
+          layout={({ route, children }) => (
+            <DetailScreenLayout routeKey={route.key} isSplit={isSplit}>
+              {children}
+              {editorOptions.presentation && <ToastHost />}
+            </DetailScreenLayout>
+          )}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}

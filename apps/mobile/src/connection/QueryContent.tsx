@@ -1,0 +1,39 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import type { ReactElement, ReactNode } from 'react';
+import { Button } from '../ui/Button.tsx';
+import { EmptyState } from '../ui/EmptyState.tsx';
+import { Skeleton } from '../ui/Skeleton.tsx';
+import { useAsyncAction } from '../ui/useAsyncAction.ts';
+import { describeError } from './describeError.ts';
+import type { QueryState } from './SessionCache.ts';
+import { useRefreshQueries } from './sessionContext.ts';
+
+function LoadError({ error }: { error: Error }): ReactElement {
+  const retry = useAsyncAction(useRefreshQueries());
+  return (
+    <EmptyState
+      icon={CloudAlert}
+      tone="attention"
+      title="We couldn’t load this"
+      message={describeError(error)}
+    >
+      <Button label="Try again" onPress={retry.run} isBusy={retry.isPending} />
+    </EmptyState>
+  );
+}
+
+interface QueryContentProps<Data> {
+  query: QueryState<Data>;
+  skeleton?: ReactElement;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders a query's data, or its skeleton or error while it has none. */
+export function QueryContent<Data>({
+  query,
+  skeleton = <Skeleton />,
+  children,
+}: QueryContentProps<Data>): ReactNode {
+  if (query.data !== undefined) return children(query.data);
+  return query.error ? <LoadError error={query.error} /> : skeleton;
+}

@@ -1,0 +1,76 @@
+import type { PairingPayload } from '@shop/core/api/pairing';
+import { proxy, ref } from 'valtio';
+import type { PlatformServices } from '../platform/PlatformServices.ts';
+import type { AppConfig } from './AppConfig.ts';
+import { createShopSession, type ShopSession } from './createShopSession.ts';
+import {
+  deleteServerLink,
+  loadServerLink,
+  requestServerLink,
+  saveServerLink,
+  type ServerLink,
+} from './serverLink.ts';
+
+interface SessionState {
+  isRestoring: boolean;
+  session: ShopSession | null;
+  /** True when the server ended the last session by rejecting its token. */
+  wasRevoked: boolean;
+}
+
+/** Starts and ends the session as the device is paired, unpaired or revoked. */
+export class SessionManager {
+  readonly state = proxy<SessionState>({ isRestoring: true, session: null, wasRevoked: false });
+  readonly config: AppConfig;
+  private readonly services: PlatformServices;
+
+  constructor(services: PlatformServices, config: AppConfig) {
+    this.services = services;
+    this.config = config;
+  }
+
+  async restoreSession(): Promise<void> {
+    // An unreadable link leads to the pairing screen, where a new one replaces it.
+    const link = await loadServerLink(this.services).catch(() => null);
+    if (link) this.startSession(link);
+    this.state.isRestoring = false;
+  }
+
+  async pairDevice(payload: PairingPayload): Promise<void> {
+    const link = await requestServerLink(this.services, payload, this.config.requestTimeoutMs);
+    await saveServerLink(this.services, link);
+    this.revokeCurrentToken();
+    this.startSession(link);
+  }
+
+  async unpairDevice(): Promise<void> {
+    this.revokeCurrentToken();
+    await this.endSession();
+  }
+
+  /** The server may be unreachable, which must not stop the owner from leaving it. */
+  private revokeCurrentToken(): void {
+    this.state.session?.client.unpairDevice().catch(() => undefined);
+  }
+
+  private startSession(link: ServerLink): void {
+    const session = createShopSession({
+      transport: this.services.transport,
+      link,
+      timeoutMs: this.config.requestTimeoutMs,
+      onUnauthorized: () => {
+        if (this.state.session !== session) return;
+        this.state.wasRevoked = true;
+        void this.endSession();
+      },
+    });
+    this.state.session = ref(session);
+    this.state.wasRevoked = false;
+  }
+
+  private async endSession(): Promise<void> {
+    this.state.session = null;
+    await deleteServerLink(this.services);
+    await this.services.fileStore.clearCache();
+  }
+}

@@ -1,0 +1,79 @@
+import type { HomeSummary } from '@shop/core/api/home';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { OfflineBanner } from '../../connection/OfflineBanner.tsx';
+import { QueryContent } from '../../connection/QueryContent.tsx';
+import { useRefreshQueries } from '../../connection/sessionContext.ts';
+import { useWindowLayout } from '../../ui/layout.ts';
+import { ContentColumn, Screen, ScrollContent } from '../../ui/Screen.tsx';
+import { LargeHeader } from '../../ui/ScreenHeader.tsx';
+import { Skeleton, SkeletonBlock, SkeletonRows } from '../../ui/Skeleton.tsx';
+import { spacing } from '../../ui/theme.ts';
+import { ShopIdentity } from '../profile/ShopIdentity.tsx';
+import { ServerProblemNotice } from '../server/ServerProblemNotice.tsx';
+import { PendingActions } from './PendingActions.tsx';
+import { useHomeSummaryQuery } from './queries.ts';
+import { RecentOrders } from './RecentOrders.tsx';
+import { SetupChecklist } from './SetupChecklist.tsx';
+import { TotalsCard } from './TotalsCard.tsx';
+
+const HOME_SKELETON = (
+  <Skeleton>
+    <SkeletonBlock height={252} />
+    <SkeletonBlock width={110} height={16} />
+    <SkeletonRows rowCount={5} />
+  </Skeleton>
+);
+
+function HomeHeader(): ReactElement {
+  // The sidebar already shows the shop's name and status.
+  if (useWindowLayout().hasSidebar) return <LargeHeader title="Home" />;
+  return (
+    <ContentColumn>
+      <View style={styles.header}>
+        <ShopIdentity nameVariant="title" />
+      </View>
+    </ContentColumn>
+  );
+}
+
+function HomeContent({ summary }: { summary: HomeSummary }): ReactElement {
+  const { isSplit } = useWindowLayout();
+  const { totals, readiness, pendingActionCounts, recentOrders } = summary;
+  const hasActivity =
+    recentOrders.length > 0 || Object.values(pendingActionCounts).some((count) => count > 0);
+  return (
+    <ScrollContent onRefresh={useRefreshQueries()}>
+      <ServerProblemNotice />
+      <View style={isSplit ? styles.columns : styles.stack}>
+        <View style={[styles.stack, isSplit && styles.column]}>
+          <TotalsCard totals={totals} />
+          <SetupChecklist readiness={readiness} />
+          {hasActivity && <PendingActions counts={pendingActionCounts} />}
+        </View>
+        <View style={isSplit && styles.column}>
+          <RecentOrders orders={recentOrders} />
+        </View>
+      </View>
+    </ScrollContent>
+  );
+}
+
+export function HomeScreen(): ReactElement {
+  return (
+    <Screen width="dashboard">
+      <HomeHeader />
+      <OfflineBanner />
+      <QueryContent query={useHomeSummaryQuery()} skeleton={HOME_SKELETON}>
+        {(summary) => <HomeContent summary={summary} />}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingVertical: spacing.xs },
+  stack: { gap: spacing.md },
+  columns: { flexDirection: 'row', gap: spacing.xl },
+  column: { flex: 1 },
+});

@@ -1,0 +1,66 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { IconTile } from '../../ui/IconTile.tsx';
+import { useIsLargeText } from '../../ui/layout.ts';
+import { Text } from '../../ui/Text.tsx';
+import { createThemedStyles, radii, spacing, type Tone } from '../../ui/theme.ts';
+
+export interface PendingAction {
+  count: number;
+  label: string;
+  pluralLabel?: string;
+  icon: LucideIcon;
+  tone: Tone;
+  onPress: () => void;
+}
+
+export function PendingActionTile({
+  count,
+  label,
+  pluralLabel = label,
+  icon,
+  tone,
+  onPress,
+}: PendingAction): ReactElement {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const caption = count === 1 ? label : pluralLabel;
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${count} ${caption}`}
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.tile,
+        isLargeText && styles.fullWidth,
+        pressed && styles.pressed,
+      ]}
+    >
+      <IconTile icon={icon} tone={tone} />
+      <View style={styles.texts}>
+        <Text variant="title">{count.toLocaleString('en')}</Text>
+        <Text variant="secondary" color="textSecondary">
+          {caption}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  tile: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    paddingRight: spacing.xs,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  fullWidth: { flexBasis: '100%' },
+  pressed: { backgroundColor: colors.surfaceMuted },
+  texts: { flex: 1 },
+}));

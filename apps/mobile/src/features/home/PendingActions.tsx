@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PendingActionCounts } from '@shop/core/api/home';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Check from 'lucide-react-native/icons/check';
+import Package from 'lucide-react-native/icons/package';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../ui/Card.tsx';
+import { IconTile } from '../../ui/IconTile.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { Section } from '../../ui/Section.tsx';
+import { spacing } from '../../ui/theme.ts';
+import { PendingActionTile, type PendingAction } from './PendingActionTile.tsx';
+
+function usePendingActions(counts: PendingActionCounts): PendingAction[] {
+  const navigation = useNavigation();
+  return [
+    {
+      count: counts.ordersToFulfil,
+      label: 'To fulfil',
+      icon: Package,
+      tone: 'success',
+      onPress: () => navigation.navigate('Orders', { filter: 'paid' }),
+    },
+    {
+      count: counts.manualPaymentsDue,
+      label: 'Payment due',
+      pluralLabel: 'Payments due',
+      icon: Banknote,
+      tone: 'attention',
+      onPress: () => navigation.navigate('Orders', { filter: 'manual_payment_due' }),
+    },
+  ];
+}
+
+export function PendingActions({ counts }: { counts: PendingActionCounts }): ReactElement {
+  const actions = usePendingActions(counts).filter((action) => action.count > 0);
+  return (
+    <Section title="Needs you">
+      {actions.length === 0 && (
+        <Card>
+          <ListRow
+            leading={<IconTile icon={Check} tone="success" />}
+            title="You’re all caught up"
+            subtitle="Nothing is waiting for you."
+          />
+        </Card>
+      )}
+      <View style={styles.grid}>
+        {actions.map((action) => (
+          <PendingActionTile key={action.label} {...action} />
+        ))}
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import type { OrderSummary } from '@shop/core/api/orders';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useCallback, type ReactElement } from 'react';
+import { useDetailNavigation } from '../../navigation/useDetailNavigation.ts';
+import { Card } from '../../ui/Card.tsx';
+import { IconTile } from '../../ui/IconTile.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { Section } from '../../ui/Section.tsx';
+import { TextButton } from '../../ui/TextButton.tsx';
+import { OrderRow } from '../orders/OrderRow.tsx';
+
+export function RecentOrders({ orders }: { orders: OrderSummary[] }): ReactElement {
+  const navigation = useNavigation();
+  const { openDetail } = useDetailNavigation();
+  const handleOpenOrder = useCallback(
+    (orderId: string) => openDetail({ name: 'OrderDetail', params: { orderId } }),
+    [openDetail],
+  );
+  return (
+    <Section
+      title="Recent orders"
+      action={
+        orders.length > 0 && (
+          <TextButton
+            label="See all"
+            variant="secondaryStrong"
+            onPress={() => navigation.navigate('Orders', { filter: 'all' })}
+          />
+        )
+      }
+    >
+      <Card>
+        {orders.length === 0 && (
+          <ListRow
+            leading={<IconTile icon={ReceiptText} />}
+            title="No orders yet"
+            subtitle="They appear here as customers order."
+          />
+        )}
+        {orders.map((order) => (
+          <OrderRow key={order.id} order={order} hasDate onPress={handleOpenOrder} />
+        ))}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,92 @@
+import type { ShopReadiness } from '@shop/core/api/home';
+import type { ReactElement } from 'react';
+import { useDetailNavigation, type DetailRoute } from '../../navigation/useDetailNavigation.ts';
+import { Card } from '../../ui/Card.tsx';
+import { CheckCircle } from '../../ui/CheckCircle.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { Section } from '../../ui/Section.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { useProfileQuery } from '../profile/queries.ts';
+import { isMessengerSetUp } from '../server/messengerStatus.ts';
+import { useServerStatusQuery } from '../server/queries.ts';
+
+interface SetupStep {
+  title: string;
+  hint: string;
+  isDone: boolean;
+  route: DetailRoute;
+}
+
+/** The steps before a shop can open. It renders nothing once all are done. */
+export function SetupChecklist({ readiness }: { readiness: ShopReadiness }): ReactElement | null {
+  const { openDetail } = useDetailNavigation();
+  const profile = useProfileQuery().data;
+  const status = useServerStatusQuery().data;
+  if (!profile || !status) return null;
+
+  const steps: SetupStep[] = [
+    {
+      title: 'Name your shop',
+      hint: 'And check its currency and time zone',
+      isDone: profile.name !== '',
+      route: { name: 'ShopDetails' },
+    },
+    {
+      title: 'Connect Signal',
+      hint: 'Where customers chat with your shop',
+      isDone: isMessengerSetUp(status.messenger),
+      route: { name: 'ShopServer' },
+    },
+    {
+      title: 'Add products',
+      hint: 'A name and a price are enough',
+      isDone: readiness.hasProduct,
+      route: { name: 'ProductEditor', params: {} },
+    },
+    {
+      title: 'Add a delivery option',
+      hint: 'Post, courier or pickup',
+      isDone: readiness.hasDeliveryOption,
+      route: { name: 'DeliveryOptionEditor', params: {} },
+    },
+    {
+      title: 'Choose how to get paid',
+      hint: 'Customers pay after they confirm',
+      isDone: readiness.hasPaymentMethod,
+      route: { name: 'Payments' },
+    },
+  ];
+  const doneCount = steps.filter((step) => step.isDone).length;
+  if (doneCount === steps.length) return null;
+
+  return (
+    <Section
+      title="Get ready to open"
+      action={
+        <Text variant="secondaryStrong" color="accent">{`${doneCount} of ${steps.length}`}</Text>
+      }
+    >
+      <Card>
+        {steps.map(({ title, hint, isDone, route }) =>
+          isDone ? (
+            <ListRow
+              key={title}
+              leading={<CheckCircle isChecked label="Done" />}
+              title={title}
+              titleColor="textSecondary"
+            />
+          ) : (
+            <ListRow
+              key={title}
+              leading={<CheckCircle isChecked={false} />}
+              title={title}
+              subtitle={hint}
+              hasChevron
+              onPress={() => openDetail(route)}
+            />
+          ),
+        )}
+      </Card>
+    </Section>
+  );
+}

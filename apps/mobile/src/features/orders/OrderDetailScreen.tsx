@@ -1,0 +1,103 @@
+import type { Order } from '@shop/core/api/orders';
+import { formatMoney } from '@shop/core/money/formatMoney';
+import { isAwaitingManualPayment } from '@shop/core/orders/isAwaitingManualPayment';
+import { canApplyTransition } from '@shop/core/orders/transitions';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { OfflineBanner } from '../../connection/OfflineBanner.tsx';
+import { QueryContent } from '../../connection/QueryContent.tsx';
+import { useRefreshQueries } from '../../connection/sessionContext.ts';
+import { formatOrdinal } from '../../format/numbers.ts';
+import type { DetailScreenProps } from '../../navigation/routes.ts';
+import { useWindowLayout } from '../../ui/layout.ts';
+import { Notice } from '../../ui/Notice.tsx';
+import { Screen, ScreenFooter, ScrollContent } from '../../ui/Screen.tsx';
+import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
+import { Skeleton, SkeletonBlock, SkeletonRows } from '../../ui/Skeleton.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { spacing } from '../../ui/theme.ts';
+import { CancelOrderButton } from './CancelOrderButton.tsx';
+import { MarkFulfilledButton } from './MarkFulfilledButton.tsx';
+import { MarkPaidButton } from './MarkPaidButton.tsx';
+import { OrderDeliverySection } from './OrderDeliverySection.tsx';
+import { OrderItemsSection } from './OrderItemsSection.tsx';
+import { getCustomerName } from './orderLabels.ts';
+import { OrderPaymentSection } from './OrderPaymentSection.tsx';
+import { OrderProgress } from './OrderProgress.tsx';
+import { OrderStateBadge } from './OrderStateBadge.tsx';
+import { CANCEL_REASON_LABELS, OrderTimelineSection } from './OrderTimelineSection.tsx';
+import { useOrderQuery } from './queries.ts';
+
+const ORDER_SKELETON = (
+  <Skeleton>
+    <SkeletonBlock width={140} height={32} />
+    <SkeletonBlock width={190} height={14} />
+    <SkeletonRows rowCount={1} />
+    <SkeletonRows rowCount={3} />
+  </Skeleton>
+);
+
+function renderMainAction(order: Order): ReactElement | null {
+  if (isAwaitingManualPayment(order)) return <MarkPaidButton order={order} />;
+  return canApplyTransition(order.state, 'fulfil') ? <MarkFulfilledButton order={order} /> : null;
+}
+
+function OrderContent({ order }: { order: Order }): ReactElement {
+  return (
+    <ScrollContent onRefresh={useRefreshQueries()}>
+      <View testID="order-headline" style={styles.headline}>
+        <View style={styles.totalRow}>
+          <Text variant="largeTitle" maxFontSizeMultiplier={1.3}>
+            {formatMoney(order.totalMinor, order.currency)}
+          </Text>
+          <OrderStateBadge order={order} />
+        </View>
+        <Text variant="secondary" color="textSecondary">
+          {`${getCustomerName(order)} · ${formatOrdinal(order.customerOrderOrdinal)} order`}
+        </Text>
+      </View>
+      {order.cancelReason ? (
+        <Notice
+          tone="neutral"
+          message={`${CANCEL_REASON_LABELS[order.cancelReason]}. Its items went back on sale.`}
+        />
+      ) : (
+        <OrderProgress order={order} />
+      )}
+      <OrderItemsSection order={order} />
+      <OrderDeliverySection order={order} />
+      <OrderPaymentSection order={order} />
+      <OrderTimelineSection order={order} />
+      {canApplyTransition(order.state, 'cancel') && <CancelOrderButton order={order} />}
+    </ScrollContent>
+  );
+}
+
+export function OrderDetailScreen({ route }: DetailScreenProps<'OrderDetail'>): ReactElement {
+  const query = useOrderQuery(route.params.orderId);
+  const { isSplit } = useWindowLayout();
+  const mainAction = query.data && renderMainAction(query.data);
+  return (
+    <Screen>
+      <ScreenHeader title={query.data ? `Order #${query.data.number}` : 'Order'}>
+        {isSplit && mainAction}
+      </ScreenHeader>
+      <OfflineBanner />
+      <QueryContent query={query} skeleton={ORDER_SKELETON}>
+        {(order) => <OrderContent order={order} />}
+      </QueryContent>
+      {!isSplit && mainAction && <ScreenFooter>{mainAction}</ScreenFooter>}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { paddingHorizontal: spacing.xs },
+  totalRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});

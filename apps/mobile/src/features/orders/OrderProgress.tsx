@@ -1,0 +1,54 @@
+import type { Order } from '@shop/core/api/orders';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { formatTimeOrDate } from '../../format/dates.ts';
+import { Card } from '../../ui/Card.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { createThemedStyles, radii, spacing } from '../../ui/theme.ts';
+
+export function OrderProgress({ order }: { order: Order }): ReactElement {
+  const styles = useStyles();
+  const steps = [
+    { label: 'Confirmed', completedAt: order.confirmedAt },
+    { label: 'Paid', completedAt: order.paidAt },
+    { label: 'Fulfilled', completedAt: order.fulfilledAt },
+  ];
+  const nextStepIndex = steps.findIndex((step) => step.completedAt === null);
+  return (
+    <Card isPadded>
+      <View style={styles.steps}>
+        {steps.map(({ label, completedAt }, index) => (
+          <View key={label} accessible style={styles.step}>
+            <View style={[styles.bar, completedAt !== null && styles.completedBar]} />
+            <Text
+              variant="secondaryStrong"
+              color={completedAt ? 'text' : 'textSecondary'}
+              maxFontSizeMultiplier={1.15}
+            >
+              {label}
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              {completedAt
+                ? formatTimeOrDate(completedAt)
+                : index === nextStepIndex
+                  ? 'Next'
+                  : 'Later'}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  steps: { flexDirection: 'row', gap: 6 },
+  step: { flex: 1 },
+  bar: {
+    height: 5,
+    marginBottom: spacing.sm,
+    borderRadius: radii.full,
+    backgroundColor: colors.surfaceMuted,
+  },
+  completedBar: { backgroundColor: colors.accent },
+}));

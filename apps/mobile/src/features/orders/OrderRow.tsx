@@ -1,0 +1,56 @@
+import type { OrderSummary } from '@shop/core/api/orders';
+import { formatMoney } from '@shop/core/money/formatMoney';
+import { isEqual } from 'es-toolkit/predicate';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { formatTime, formatTimeOrDate } from '../../format/dates.ts';
+import { useIsLargeText } from '../../ui/layout.ts';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { Monogram } from '../../ui/Monogram.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { getCustomerName } from './orderLabels.ts';
+import { OrderStateBadge } from './OrderStateBadge.tsx';
+
+// On a narrower phone the name needs the monogram's space.
+const MIN_WIDTH_WITH_MONOGRAM = 360;
+
+interface OrderRowProps {
+  order: OrderSummary;
+  /** For lists without day headings. */
+  hasDate?: boolean;
+  isSelected?: boolean;
+  onPress: (orderId: string) => void;
+}
+
+export const OrderRow = memo(function OrderRow({
+  order,
+  hasDate,
+  isSelected,
+  onPress,
+}: OrderRowProps): ReactElement {
+  const hasMonogram = useWindowDimensions().width >= MIN_WIDTH_WITH_MONOGRAM;
+  const time = hasDate ? formatTimeOrDate(order.createdAt) : formatTime(order.createdAt);
+  return (
+    <ListRow
+      leading={hasMonogram && <Monogram name={getCustomerName(order)} />}
+      title={getCustomerName(order)}
+      titleLineCount={1}
+      subtitle={`#${order.number} · ${time}`}
+      trailing={
+        <View style={[styles.trailing, useIsLargeText() && styles.stacked]}>
+          <Text variant="button" isTabular>
+            {formatMoney(order.totalMinor, order.currency)}
+          </Text>
+          <OrderStateBadge order={order} />
+        </View>
+      }
+      isSelected={isSelected}
+      onPress={() => onPress(order.id)}
+    />
+  );
+}, isEqual);
+
+const styles = StyleSheet.create({
+  trailing: { alignItems: 'flex-end', gap: 2 },
+  stacked: { alignItems: 'flex-start' },
+});

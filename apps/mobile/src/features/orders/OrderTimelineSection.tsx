@@ -1,0 +1,92 @@
+import type { CancelReason, MessageStatus, Order, OrderEvent } from '@shop/core/api/orders';
+import type { LucideIcon } from 'lucide-react-native';
+import Bell from 'lucide-react-native/icons/bell';
+import Check from 'lucide-react-native/icons/check';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Clock from 'lucide-react-native/icons/clock';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import PackageCheck from 'lucide-react-native/icons/package-check';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { formatDayAndTime } from '../../format/dates.ts';
+import { Card } from '../../ui/Card.tsx';
+import { IconTile } from '../../ui/IconTile.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { Section } from '../../ui/Section.tsx';
+import type { Tone } from '../../ui/theme.ts';
+import { getCustomerFirstName, PAYMENT_METHOD_LABELS } from './orderLabels.ts';
+
+export const CANCEL_REASON_LABELS: Record<CancelReason, string> = {
+  owner: 'Cancelled by you',
+  customer: 'Cancelled by the customer',
+  expired: 'Expired without payment',
+  check_failed: 'Cancelled after a check wasn’t passed',
+};
+
+function describeEvent(
+  event: OrderEvent,
+  order: Order,
+): { title: string; icon: LucideIcon; tone: Tone } {
+  const payment = event.paymentMethod && PAYMENT_METHOD_LABELS[event.paymentMethod];
+  switch (event.type) {
+    case 'create':
+      return { title: 'Ordered in the chat', icon: MessageCircle, tone: 'neutral' };
+    case 'confirm':
+      return { title: 'Order confirmed', icon: CircleDot, tone: 'info' };
+    case 'select_payment_method':
+      return { title: `${payment} chosen`, icon: Clock, tone: 'attention' };
+    case 'remind':
+      return { title: 'Reminder', icon: Bell, tone: 'attention' };
+    case 'pay':
+      return {
+        title: payment ? `${payment} received` : 'Nothing to pay',
+        icon: Check,
+        tone: 'success',
+      };
+    case 'accept_late_payment':
+      return { title: 'Late payment accepted', icon: Check, tone: 'success' };
+    case 'fulfil':
+      return { title: 'Order fulfilled', icon: PackageCheck, tone: 'success' };
+    case 'cancel':
+      return {
+        title: order.cancelReason ? CANCEL_REASON_LABELS[order.cancelReason] : 'Cancelled',
+        icon: X,
+        tone: 'critical',
+      };
+  }
+}
+
+function describeNotice(status: MessageStatus, firstName: string): string {
+  const descriptions: Record<MessageStatus, string> = {
+    sent: `${firstName} was told`,
+    queued: 'Message waiting to be sent',
+    undelivered: 'Message not delivered. The shop keeps trying.',
+  };
+  return descriptions[status];
+}
+
+export function OrderTimelineSection({ order }: { order: Order }): ReactElement {
+  return (
+    <Section title="Timeline">
+      <Card>
+        {[...order.timeline].reverse().map((event) => {
+          const { title, icon, tone } = describeEvent(event, order);
+          const time = formatDayAndTime(event.createdAt);
+          return (
+            <ListRow
+              key={event.id}
+              leading={<IconTile icon={icon} tone={tone} />}
+              title={title}
+              subtitle={
+                event.noticeStatus
+                  ? `${time} · ${describeNotice(event.noticeStatus, getCustomerFirstName(order))}`
+                  : time
+              }
+              subtitleColor={event.noticeStatus === 'undelivered' ? 'critical' : 'textSecondary'}
+            />
+          );
+        })}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,121 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { OrderSummary } from '@shop/core/api/orders';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { OfflineBanner } from '../../connection/OfflineBanner.tsx';
+import { QueryContent } from '../../connection/QueryContent.tsx';
+import { useRefreshQueries } from '../../connection/sessionContext.ts';
+import { formatDay } from '../../format/dates.ts';
+import type { OrderFilter, TabParamList } from '../../navigation/routes.ts';
+import { useDetailNavigation } from '../../navigation/useDetailNavigation.ts';
+import { Button } from '../../ui/Button.tsx';
+import { CardList } from '../../ui/CardList.tsx';
+import { EmptyState } from '../../ui/EmptyState.tsx';
+import { FilterChips } from '../../ui/FilterChips.tsx';
+import { ContentColumn, Screen } from '../../ui/Screen.tsx';
+import { LargeHeader } from '../../ui/ScreenHeader.tsx';
+import { SearchField } from '../../ui/SearchField.tsx';
+import { useDebouncedValue } from '../../ui/useDebouncedValue.ts';
+import { useHomeSummaryQuery } from '../home/queries.ts';
+import { getFilterParameters, listFilterChoices } from './orderFilters.ts';
+import { OrderRow } from './OrderRow.tsx';
+import { useOrderListQuery } from './queries.ts';
+
+function getOrderDay(order: OrderSummary): string {
+  return formatDay(order.createdAt);
+}
+
+function OrderList({
+  orders,
+  onLoadMore,
+}: {
+  orders: OrderSummary[];
+  onLoadMore?: () => void;
+}): ReactElement {
+  const { openDetail, selectedRoute } = useDetailNavigation();
+  const selectedId = selectedRoute?.name === 'OrderDetail' ? selectedRoute.params.orderId : null;
+  const handleOpenOrder = useCallback(
+    (orderId: string) => openDetail({ name: 'OrderDetail', params: { orderId } }),
+    [openDetail],
+  );
+  const renderRow = useCallback(
+    (order: OrderSummary) => (
+      <OrderRow order={order} isSelected={order.id === selectedId} onPress={handleOpenOrder} />
+    ),
+    [selectedId, handleOpenOrder],
+  );
+  return (
+    <CardList
+      items={orders}
+      renderRow={renderRow}
+      getSectionTitle={getOrderDay}
+      onRefresh={useRefreshQueries()}
+      onLoadMore={onLoadMore}
+    />
+  );
+}
+
+export function OrdersScreen({
+  route,
+}: BottomTabScreenProps<TabParamList, 'Orders'>): ReactElement {
+  const [filter, setFilter] = useState<OrderFilter>(route.params?.filter ?? 'all');
+  const [searchText, setSearchText] = useState('');
+  const query = useDebouncedValue(searchText.trim());
+  const listQuery = useOrderListQuery({ ...getFilterParameters(filter), query });
+  const summary = useHomeSummaryQuery().data;
+
+  const resetList = useCallback((nextFilter: OrderFilter) => {
+    setFilter(nextFilter);
+    setSearchText('');
+  }, []);
+  useEffect(() => {
+    if (route.params) resetList(route.params.filter);
+  }, [route.params, resetList]);
+
+  const emptyState =
+    summary?.recentOrders.length === 0 ? (
+      <EmptyState
+        icon={ReceiptText}
+        title="No orders yet"
+        message="When a customer confirms an order in the chat, it appears here."
+      />
+    ) : (
+      <EmptyState
+        icon={SearchX}
+        tone="neutral"
+        title="No matching orders"
+        message="Try another name, number or filter."
+      >
+        <Button label="Show all orders" variant="secondary" onPress={() => resetList('all')} />
+      </EmptyState>
+    );
+
+  return (
+    <Screen>
+      <LargeHeader title="Orders" />
+      <OfflineBanner />
+      <ContentColumn>
+        <SearchField
+          placeholder="Order number or customer"
+          value={searchText}
+          onChange={setSearchText}
+        />
+      </ContentColumn>
+      <FilterChips
+        choices={listFilterChoices(filter, summary)}
+        value={filter}
+        onChange={setFilter}
+      />
+      <QueryContent query={listQuery}>
+        {({ items }) =>
+          items.length === 0 ? (
+            emptyState
+          ) : (
+            <OrderList key={filter} orders={items} onLoadMore={listQuery.loadNextPage} />
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}

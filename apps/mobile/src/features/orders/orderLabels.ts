@@ -1,0 +1,16 @@
+import type { OrderSummary } from '@shop/core/api/orders';
+import type { PaymentMethod } from '@shop/core/api/payments';
+
+export const PAYMENT_METHOD_LABELS: Record<PaymentMethod, string> = {
+  manual: 'Manual payment',
+  card: 'Card payment',
+  crypto: 'Crypto payment',
+};
+
+export function getCustomerName(order: Pick<OrderSummary, 'customerName'>): string {
+  return order.customerName || 'Signal customer';
+}
+
+export function getCustomerFirstName(order: Pick<OrderSummary, 'customerName'>): string {
+  return order.customerName.split(' ')[0] || 'Customer';
+}

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { createShopClient } from '@shop/client';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import type { ReactElement } from 'react';
+import { describeError } from '../../connection/describeError.ts';
+import { useSession } from '../../connection/sessionContext.ts';
+import { usePlatformServices } from '../../platform/usePlatformServices.ts';
+import { Button } from '../../ui/Button.tsx';
+import { EmptyState } from '../../ui/EmptyState.tsx';
+import { Screen, ScreenFooter } from '../../ui/Screen.tsx';
+import { useShowToast } from '../../ui/toast/useShowToast.ts';
+import { useAsyncAction } from '../../ui/useAsyncAction.ts';
+
+export function CertificateMismatchScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { link, connection } = useSession();
+  const { transport } = usePlatformServices();
+  const showToast = useShowToast();
+
+  // The session's own client is blocked, so this check uses one without the token.
+  async function verifyCertificate(): Promise<void> {
+    await createShopClient(transport, link).getHealth();
+    connection.status = 'online';
+  }
+  const verification = useAsyncAction(verifyCertificate, (error) =>
+    showToast('error', describeError(error)),
+  );
+
+  return (
+    <Screen width="form">
+      <EmptyState
+        icon={ShieldAlert}
+        tone="critical"
+        title="We can’t verify this server"
+        message="Its certificate has changed, so nothing was sent. If you reinstalled the shop server, pair again. If not, check which Wi-Fi you’re on."
+      />
+      <ScreenFooter isPlain>
+        <Button label="Pair again" icon={ScanLine} onPress={() => navigation.navigate('Pairing')} />
+        <Button
+          label="Try again"
+          variant="secondary"
+          onPress={verification.run}
+          isBusy={verification.isPending}
+        />
+      </ScreenFooter>
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { screen } from '@testing-library/react-native';
+import { fillField, pressButton, scanQrCode } from '../../../test/owner.ts';
+import { renderApp } from '../../../test/renderApp.tsx';
+import { startTestShop } from '../../../test/startTestShop.ts';
+
+async function pasteCode(text) {
+  await pressButton('Paste code');
+  await fillField('Pairing code', text);
+  await pressButton('Connect');
+}
+
+test('pairs with a pasted payload that has line breaks and curly quotes', async () => {
+  const shop = await startTestShop();
+  await renderApp(null);
+
+  await pasteCode(
+    JSON.stringify(await shop.createPairingPayload())
+      .replaceAll('"', '”')
+      .replace(/.{40}/g, '$&\n'),
+  );
+
+  expect(await screen.findByText('No orders yet')).toBeOnTheScreen();
+});
+
+test('explains a code that the server rejects', async () => {
+  const shop = await startTestShop();
+  await renderApp(null);
+
+  await pasteCode(JSON.stringify({ ...shop.address, code: 'expired' }));
+
+  expect(await screen.findByText(/has expired or was already used/)).toBeOnTheScreen();
+});
+
+test('explains a QR that is not a pairing payload', async () => {
+  await renderApp(null);
+
+  await pressButton('Scan pairing QR');
+  await scanQrCode('hello');
+
+  expect(await screen.findByText(/isn’t a pairing code/)).toBeOnTheScreen();
+});
+
+test('links to Settings when the camera permission is denied', async () => {
+  const { camera, system } = await renderApp(null);
+  camera.requestPermission.mockResolvedValue('denied');
+
+  await pressButton('Scan pairing QR');
+  await pressButton('Open Settings');
+
+  expect(system.openAppSettings).toHaveBeenCalledTimes(1);
+});

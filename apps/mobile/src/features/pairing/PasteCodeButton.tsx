@@ -1,0 +1,51 @@
+import { useState, type ReactElement } from 'react';
+import { usePlatformServices } from '../../platform/usePlatformServices.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Sheet } from '../../ui/Sheet.tsx';
+import { TextField } from '../../ui/TextField.tsx';
+import { usePairing } from './usePairing.ts';
+
+function PasteCodeSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { clipboard } = usePlatformServices();
+  const pairing = usePairing();
+  const [text, setText] = useState('');
+  const handleSubmit = (): void => pairing.run(text);
+  return (
+    <Sheet
+      title="Paste the pairing code"
+      message="It’s the line of text under the QR on your computer."
+      onClose={onClose}
+      footer={
+        <>
+          <Button label="Connect" onPress={handleSubmit} isBusy={pairing.isPending} />
+          <Button
+            label="Paste from clipboard"
+            variant="secondary"
+            onPress={() => void clipboard.readText().then(setText)}
+          />
+        </>
+      }
+    >
+      <TextField
+        label="Pairing code"
+        value={text}
+        onChangeText={setText}
+        error={pairing.errorMessage}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="go"
+        onSubmitEditing={handleSubmit}
+      />
+    </Sheet>
+  );
+}
+
+export function PasteCodeButton(): ReactElement {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <Button label="Paste code" variant="secondary" onPress={() => setIsSheetOpen(true)} />
+      {isSheetOpen && <PasteCodeSheet onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,92 @@
+import type { Product } from '@shop/core/api/products';
+import { filterByWords } from '@shop/core/text/filterByWords';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useRefreshQueries } from '../../connection/sessionContext.ts';
+import { useDetailNavigation } from '../../navigation/useDetailNavigation.ts';
+import { Button } from '../../ui/Button.tsx';
+import { CardList } from '../../ui/CardList.tsx';
+import { EmptyState } from '../../ui/EmptyState.tsx';
+import { FilterChips, type Choice } from '../../ui/FilterChips.tsx';
+import { ContentColumn } from '../../ui/Screen.tsx';
+import { SearchField } from '../../ui/SearchField.tsx';
+import { useDebouncedValue } from '../../ui/useDebouncedValue.ts';
+import { ProductRow } from './ProductRow.tsx';
+import { isLowOnStock, isOutOfStock } from './stockLevel.ts';
+
+const FILTERS = {
+  all: { label: 'All', isMatch: () => true },
+  lowStock: { label: 'Low stock', isMatch: isLowOnStock },
+  outOfStock: { label: 'Out of stock', isMatch: isOutOfStock },
+  hidden: { label: 'Hidden', isMatch: (product: Product) => product.isHidden },
+};
+type ProductFilter = keyof typeof FILTERS;
+
+function listFilterChoices(products: Product[]): Choice<ProductFilter>[] {
+  return (Object.keys(FILTERS) as ProductFilter[]).map((value) => ({
+    value,
+    label: FILTERS[value].label,
+    count: products.filter(FILTERS[value].isMatch).length,
+  }));
+}
+
+function getSearchableText(product: Product): string {
+  return `${product.name} ${product.category ?? ''}`;
+}
+
+/** The catalogue with its search and filters. */
+export function ProductBrowser({ products }: { products: Product[] }): ReactElement {
+  const refreshQueries = useRefreshQueries();
+  const [filter, setFilter] = useState<ProductFilter>('all');
+  const [searchText, setSearchText] = useState('');
+  const query = useDebouncedValue(searchText);
+  const choices = useMemo(() => listFilterChoices(products), [products]);
+  const matches = useMemo(
+    () => filterByWords(products.filter(FILTERS[filter].isMatch), query, getSearchableText),
+    [products, filter, query],
+  );
+
+  const { openDetail, selectedRoute } = useDetailNavigation();
+  const selectedId =
+    selectedRoute?.name === 'ProductEditor' ? selectedRoute.params.productId : null;
+  const handleOpenProduct = useCallback(
+    (productId: string) => openDetail({ name: 'ProductEditor', params: { productId } }),
+    [openDetail],
+  );
+  const renderRow = useCallback(
+    (product: Product) => (
+      <ProductRow
+        product={product}
+        isSelected={product.id === selectedId}
+        onPress={handleOpenProduct}
+      />
+    ),
+    [selectedId, handleOpenProduct],
+  );
+
+  function handleShowAll(): void {
+    setFilter('all');
+    setSearchText('');
+  }
+
+  return (
+    <>
+      <ContentColumn>
+        <SearchField placeholder="Search products" value={searchText} onChange={setSearchText} />
+      </ContentColumn>
+      <FilterChips choices={choices} value={filter} onChange={setFilter} />
+      {matches.length === 0 ? (
+        <EmptyState
+          icon={SearchX}
+          tone="neutral"
+          title="No matching products"
+          message="Try another name or filter."
+        >
+          <Button label="Show all products" variant="secondary" onPress={handleShowAll} />
+        </EmptyState>
+      ) : (
+        <CardList key={filter} items={matches} renderRow={renderRow} onRefresh={refreshQueries} />
+      )}
+    </>
+  );
+}

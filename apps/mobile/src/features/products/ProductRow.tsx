@@ -1,0 +1,37 @@
+import type { Product } from '@shop/core/api/products';
+import { formatMoney } from '@shop/core/money/formatMoney';
+import { isEqual } from 'es-toolkit/predicate';
+import { memo, type ReactElement } from 'react';
+import { Badge } from '../../ui/Badge.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { ProductPhoto } from './ProductPhoto.tsx';
+import { getStockBadge } from './stockLevel.ts';
+
+interface ProductRowProps {
+  product: Product;
+  isSelected: boolean;
+  onPress: (productId: string) => void;
+}
+
+export const ProductRow = memo(function ProductRow({
+  product,
+  isSelected,
+  onPress,
+}: ProductRowProps): ReactElement {
+  const details = [
+    formatMoney(product.priceMinor, product.currency),
+    product.reserved > 0 && `${product.reserved} reserved`,
+    product.isHidden && 'Hidden',
+  ];
+  return (
+    <ListRow
+      leading={<ProductPhoto name={product.name} photoId={product.photoId} size={48} />}
+      title={product.name}
+      titleLineCount={2}
+      subtitle={details.filter(Boolean).join(' · ')}
+      trailing={<Badge {...getStockBadge(product)} />}
+      isSelected={isSelected}
+      onPress={() => onPress(product.id)}
+    />
+  );
+}, isEqual);

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from '../../ui/Text.tsx';
+import { createThemedStyles, radii, spacing } from '../../ui/theme.ts';
+import { useHomeSummaryQuery } from '../home/queries.ts';
+import { useProfileQuery } from './queries.ts';
+import { ShopAvatar } from './ShopAvatar.tsx';
+
+/** The shop's picture and name, and whether it takes orders. */
+export function ShopIdentity({ nameVariant }: { nameVariant: 'title' | 'button' }): ReactElement {
+  const styles = useStyles();
+  const profile = useProfileQuery().data;
+  const readiness = useHomeSummaryQuery().data?.readiness;
+  const closedLabel = profile?.isOpen ? 'Not open yet' : 'Closed';
+  return (
+    <View style={styles.identity}>
+      <ShopAvatar size={44} />
+      <View style={styles.texts}>
+        <Text role="heading" variant={nameVariant} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {profile?.name || 'Your shop'}
+        </Text>
+        {profile && readiness && (
+          <View style={styles.status}>
+            <View style={[styles.dot, readiness.isAcceptingOrders && styles.openDot]} />
+            <Text variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.2}>
+              {readiness.isAcceptingOrders ? 'Open for orders' : closedLabel}
+            </Text>
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  dot: { width: 8, height: 8, borderRadius: radii.full, backgroundColor: colors.outline },
+  openDot: { backgroundColor: colors.accent },
+}));

@@ -1,0 +1,48 @@
+import type { ShopReadiness } from '@shop/core/api/home';
+import type { ShopProfile } from '@shop/core/api/profile';
+import type { ReactElement } from 'react';
+import { useDetailNavigation } from '../../navigation/useDetailNavigation.ts';
+import { Card } from '../../ui/Card.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { SwitchRow } from '../../ui/SwitchRow.tsx';
+import { useHomeSummaryQuery } from '../home/queries.ts';
+import { useSetShopOpen } from './queries.ts';
+import { ShopAvatar } from './ShopAvatar.tsx';
+
+function describeOpenState(
+  isOpen: boolean,
+  readiness: ShopReadiness | undefined,
+): string | undefined {
+  if (!isOpen) return 'Customers can still follow and pay their orders.';
+  if (readiness?.hasProduct === false) return 'Opens once you add a product.';
+  if (readiness?.hasDeliveryOption === false) return 'Opens once you add a delivery option.';
+  if (readiness?.hasPaymentMethod === false) return 'Opens once you choose how to get paid.';
+  return undefined;
+}
+
+export function ShopProfileCard({ profile }: { profile: ShopProfile }): ReactElement {
+  const { openDetail, selectedRoute } = useDetailNavigation();
+  const readiness = useHomeSummaryQuery().data?.readiness;
+  const setShopOpen = useSetShopOpen();
+  // While the request is pending, the switch already shows the requested position.
+  const isOpen = setShopOpen.isPending ? !profile.isOpen : profile.isOpen;
+  return (
+    <Card>
+      <ListRow
+        leading={<ShopAvatar size={52} />}
+        title={profile.name || 'Name your shop'}
+        subtitle={`${profile.currency} · ${profile.timeZone.replaceAll('_', ' ')}`}
+        hasChevron
+        isSelected={selectedRoute?.name === 'ShopDetails'}
+        onPress={() => openDetail({ name: 'ShopDetails' })}
+      />
+      <SwitchRow
+        title="Open for orders"
+        subtitle={describeOpenState(isOpen, readiness)}
+        value={isOpen}
+        onChange={setShopOpen.run}
+        isDisabled={setShopOpen.isDisabled}
+      />
+    </Card>
+  );
+}

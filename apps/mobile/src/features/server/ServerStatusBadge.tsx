@@ -1,0 +1,19 @@
+import Check from 'lucide-react-native/icons/check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { useIsOffline } from '../../connection/sessionContext.ts';
+import { Badge } from '../../ui/Badge.tsx';
+import { useServerStatusQuery } from './queries.ts';
+
+export function ServerStatusBadge(): ReactElement | null {
+  const status = useServerStatusQuery().data;
+  if (useIsOffline()) return <Badge label="Not reachable" tone="attention" icon={WifiOff} />;
+  if (!status) return null;
+  const isWorking = status.messenger.state === 'connected' && status.undeliveredMessageCount === 0;
+  return isWorking ? (
+    <Badge label="All working" tone="success" icon={Check} />
+  ) : (
+    <Badge label="Needs you" tone="attention" icon={TriangleAlert} />
+  );
+}

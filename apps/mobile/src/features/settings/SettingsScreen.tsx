@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import Server from 'lucide-react-native/icons/server';
+import Wifi from 'lucide-react-native/icons/wifi';
+import type { ReactElement } from 'react';
+import { OfflineBanner } from '../../connection/OfflineBanner.tsx';
+import { useSession } from '../../connection/sessionContext.ts';
+import { formatDay } from '../../format/dates.ts';
+import { Card } from '../../ui/Card.tsx';
+import { IconTile } from '../../ui/IconTile.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { Screen, ScrollContent } from '../../ui/Screen.tsx';
+import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
+import { Section } from '../../ui/Section.tsx';
+import { ServerStatusBadge } from '../server/ServerStatusBadge.tsx';
+import { UnpairButton } from './UnpairButton.tsx';
+
+export function SettingsScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { link } = useSession();
+  return (
+    <Screen width="form">
+      <ScreenHeader title="Settings" />
+      <OfflineBanner />
+      <ScrollContent>
+        <Section title="Connection">
+          <Card>
+            <ListRow
+              leading={<IconTile icon={Server} />}
+              title="Shop server"
+              trailing={<ServerStatusBadge />}
+              hasChevron
+              onPress={() => navigation.navigate('ShopServer')}
+            />
+            <ListRow
+              leading={<IconTile icon={Wifi} />}
+              title="Address"
+              value={`${link.host}:${link.port}`}
+            />
+            <ListRow
+              leading={<IconTile icon={ScanLine} />}
+              title="Pair again"
+              subtitle={`Last paired: ${formatDay(link.pairedAt)}`}
+              hasChevron
+              onPress={() => navigation.navigate('Pairing')}
+            />
+          </Card>
+        </Section>
+        <UnpairButton />
+      </ScrollContent>
+    </Screen>
+  );
+}

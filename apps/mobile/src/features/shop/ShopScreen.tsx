@@ -1,0 +1,55 @@
+import Server from 'lucide-react-native/icons/server';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactElement } from 'react';
+import { OfflineBanner } from '../../connection/OfflineBanner.tsx';
+import { useRefreshQueries } from '../../connection/sessionContext.ts';
+import { useDetailNavigation } from '../../navigation/useDetailNavigation.ts';
+import { Card } from '../../ui/Card.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
+import { Screen, ScrollContent } from '../../ui/Screen.tsx';
+import { LargeHeader } from '../../ui/ScreenHeader.tsx';
+import { Section } from '../../ui/Section.tsx';
+import { SkeletonRows } from '../../ui/Skeleton.tsx';
+import { DeliveryMenuRow } from '../delivery/DeliveryMenuRow.tsx';
+import { PaymentsMenuRow } from '../payments/PaymentsMenuRow.tsx';
+import { useProfileQuery } from '../profile/queries.ts';
+import { ShopProfileCard } from '../profile/ShopProfileCard.tsx';
+import { ServerStatusBadge } from '../server/ServerStatusBadge.tsx';
+import { ShopMenuRow } from './ShopMenuRow.tsx';
+
+/** The menu works without data, so that Settings stays reachable while the server is not. */
+export function ShopScreen(): ReactElement {
+  const { openDetail } = useDetailNavigation();
+  const { data: profile, error } = useProfileQuery();
+  return (
+    <Screen>
+      <LargeHeader title="Shop">
+        <IconButton
+          icon={Settings}
+          label="Settings"
+          onPress={() => openDetail({ name: 'Settings' })}
+        />
+      </LargeHeader>
+      <OfflineBanner />
+      <ScrollContent onRefresh={useRefreshQueries()}>
+        {profile ? <ShopProfileCard profile={profile} /> : !error && <SkeletonRows rowCount={2} />}
+        <Section title="Selling">
+          <Card>
+            <PaymentsMenuRow />
+            <DeliveryMenuRow />
+          </Card>
+        </Section>
+        <Section title="Business">
+          <Card>
+            <ShopMenuRow
+              title="Shop server"
+              icon={Server}
+              trailing={<ServerStatusBadge />}
+              route={{ name: 'ShopServer' }}
+            />
+          </Card>
+        </Section>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type OrderFilter =
+  | 'all'
+  | 'paid'
+  | 'awaiting_payment'
+  | 'manual_payment_due'
+  | 'awaiting_checks'
+  | 'confirmed'
+  | 'fulfilled'
+  | 'cancelled';
+
+/** Screens that open above a tab's list on a phone, and beside it on a tablet. */
+export type DetailParamList = {
+  OrderDetail: { orderId: string };
+  ProductEditor: { productId?: string };
+  DeliveryOptions: undefined;
+  DeliveryOptionEditor: { optionId?: string };
+  Payments: undefined;
+  ShopDetails: undefined;
+  ShopServer: undefined;
+  Settings: undefined;
+};
+
+export type TabParamList = {
+  Home: undefined;
+  Orders: { filter: OrderFilter } | undefined;
+  Products: undefined;
+  Shop: undefined;
+};
+
+/** Screens that fill the window. */
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  CertificateMismatch: undefined;
+  Pairing: undefined;
+  PairingScanner: undefined;
+};
+
+export type DetailScreenProps<Name extends keyof DetailParamList> = NativeStackScreenProps<
+  DetailParamList,
+  Name
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation types `useNavigation` through it.
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList, TabParamList, DetailParamList {}
+  }
+}

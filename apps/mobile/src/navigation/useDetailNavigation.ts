@@ -1,0 +1,23 @@
+import { createContext } from 'react';
+import { useRequiredContext } from '../ui/useRequiredContext.ts';
+import type { DetailParamList } from './routes.ts';
+
+export type DetailRoute = {
+  [Name in keyof DetailParamList]: undefined extends DetailParamList[Name]
+    ? { name: Name; params?: DetailParamList[Name] }
+    : { name: Name; params: DetailParamList[Name] };
+}[keyof DetailParamList];
+
+export interface DetailNavigation {
+  /** Pushes the screen on a phone, and replaces the detail pane on a tablet. */
+  openDetail: (route: DetailRoute) => void;
+  /** The route in the detail pane; always undefined on a phone. */
+  selectedRoute: DetailRoute | undefined;
+}
+
+export const DetailNavigationContext = createContext<DetailNavigation | null>(null);
+
+/** For a tab's first screen. Detail screens use `useNavigation`. */
+export function useDetailNavigation(): DetailNavigation {
+  return useRequiredContext(DetailNavigationContext, 'DetailNavigationContext');
+}

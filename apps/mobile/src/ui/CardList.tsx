@@ -1,0 +1,93 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useMemo, type ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Card } from './Card.tsx';
+import { useBottomInset, useContentColumnStyle } from './Screen.tsx';
+import { SectionHeader } from './Section.tsx';
+import { spacing, useColors } from './theme.ts';
+import { useRefreshControl } from './useRefreshControl.tsx';
+
+type Entry<Item> =
+  | { kind: 'header'; key: string; title: string }
+  | { kind: 'row'; key: string; item: Item; isFirst: boolean; isLast: boolean };
+
+interface CardListProps<Item> {
+  items: readonly Item[];
+  /** Keep its identity stable, or every row renders again. */
+  renderRow: (item: Item) => ReactElement;
+  /** Consecutive items with the same title share a card under that heading. */
+  getSectionTitle?: (item: Item) => string;
+  header?: ReactElement;
+  onRefresh?: () => Promise<void>;
+  /** Set while there is a next page. */
+  onLoadMore?: () => void;
+}
+
+function buildEntries<Item extends { id: string }>(
+  items: readonly Item[],
+  getSectionTitle?: (item: Item) => string,
+): Entry<Item>[] {
+  const titles = items.map((item) => getSectionTitle?.(item) ?? '');
+  return items.flatMap((item, index): Entry<Item>[] => {
+    const title = titles[index];
+    const isFirst = title !== titles[index - 1];
+    const row = {
+      kind: 'row',
+      key: item.id,
+      item,
+      isFirst,
+      isLast: title !== titles[index + 1],
+    } as const;
+    return isFirst && title ? [{ kind: 'header', key: `header:${item.id}`, title }, row] : [row];
+  });
+}
+
+/** A virtualized list whose rows are drawn as cards. */
+export function CardList<Item extends { id: string }>(props: CardListProps<Item>): ReactElement {
+  const { items, renderRow, getSectionTitle, header, onRefresh, onLoadMore } = props;
+  const colors = useColors();
+  const paddingBottom = useBottomInset() + spacing.xl;
+  const entries = useMemo(() => buildEntries(items, getSectionTitle), [items, getSectionTitle]);
+  const renderEntry = useCallback(
+    ({ item: entry }: ListRenderItemInfo<Entry<Item>>) =>
+      entry.kind === 'header' ? (
+        <SectionHeader title={entry.title} />
+      ) : (
+        <Card isFirstSlice={entry.isFirst} isLastSlice={entry.isLast}>
+          {renderRow(entry.item)}
+        </Card>
+      ),
+    [renderRow],
+  );
+
+  return (
+    <View style={[useContentColumnStyle(), styles.container]}>
+      <FlashList
+        data={entries}
+        renderItem={renderEntry}
+        keyExtractor={(entry) => entry.key}
+        getItemType={(entry) => entry.kind}
+        contentContainerStyle={{ paddingBottom }}
+        // Otherwise a new first row is inserted above the visible area.
+        maintainVisibleContentPosition={{ disabled: true }}
+        showsVerticalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        refreshControl={useRefreshControl(onRefresh)}
+        onEndReached={onLoadMore}
+        ListHeaderComponent={header}
+        ListFooterComponent={
+          onLoadMore && (
+            <ActivityIndicator
+              aria-label="Loading more"
+              color={colors.accent}
+              style={styles.footer}
+            />
+          )
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { flex: 1 }, footer: { padding: spacing.lg } });

@@ -1,0 +1,138 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { SEPARATOR_WIDTH } from './Card.tsx';
+import { useIsLargeText } from './layout.ts';
+import { Text } from './Text.tsx';
+import {
+  createThemedStyles,
+  DISABLED_OPACITY,
+  spacing,
+  useColors,
+  type ColorName,
+} from './theme.ts';
+
+interface ListRowProps {
+  title: string;
+  titleColor?: ColorName;
+  /** Truncates the title; by default it wraps in full. */
+  titleLineCount?: number;
+  subtitle?: string;
+  subtitleColor?: ColorName;
+  leading?: ReactNode;
+  /** Short secondary text at the end of the row. */
+  value?: string;
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+  isSelected?: boolean;
+  isDisabled?: boolean;
+  onPress?: () => void;
+}
+
+function RowContent(props: ListRowProps): ReactElement {
+  const {
+    title,
+    titleColor,
+    titleLineCount,
+    subtitle,
+    subtitleColor = 'textSecondary',
+    leading,
+    value,
+    trailing,
+    hasChevron,
+  } = props;
+  const styles = useStyles();
+  const colors = useColors();
+  const isLargeText = useIsLargeText();
+  return (
+    <>
+      {leading && <View style={styles.leading}>{leading}</View>}
+      <View style={styles.body}>
+        <View style={isLargeText ? styles.stackedContent : styles.inlineContent}>
+          <View style={!isLargeText && styles.inlineTexts}>
+            <Text variant="bodyMedium" color={titleColor} numberOfLines={titleLineCount}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="secondary" color={subtitleColor}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {value ? (
+            <Text
+              variant="secondary"
+              color="textSecondary"
+              numberOfLines={2}
+              style={!isLargeText && styles.inlineValue}
+            >
+              {value}
+            </Text>
+          ) : null}
+          {trailing}
+        </View>
+        {hasChevron && <ChevronRight size={18} color={colors.outline} />}
+      </View>
+    </>
+  );
+}
+
+/** A row of a `Card`. It is a button when it has `onPress`. */
+export function ListRow(props: ListRowProps): ReactElement {
+  const { onPress, isSelected = false, isDisabled = false } = props;
+  const styles = useStyles();
+  if (!onPress) {
+    return (
+      <View style={styles.row}>
+        <RowContent {...props} />
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role="button"
+      aria-selected={isSelected}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.row,
+        isSelected && styles.selected,
+        pressed && styles.pressed,
+        isDisabled && styles.disabled,
+      ]}
+    >
+      <RowContent {...props} />
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row', gap: spacing.md, paddingLeft: spacing.lg },
+  selected: { backgroundColor: colors.surfaceSelected },
+  pressed: { backgroundColor: colors.surfaceMuted },
+  disabled: { opacity: DISABLED_OPACITY },
+  leading: { justifyContent: 'center', paddingVertical: spacing.md },
+  body: {
+    flex: 1,
+    minHeight: 54,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: 11,
+    paddingRight: spacing.lg,
+    borderTopWidth: SEPARATOR_WIDTH,
+    borderTopColor: colors.separator,
+  },
+  // Trailing content moves under the title when it would leave the title less than its basis.
+  inlineContent: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  stackedContent: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+  inlineTexts: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  inlineValue: { maxWidth: '55%', textAlign: 'right' },
+}));
