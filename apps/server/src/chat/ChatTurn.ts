@@ -9,14 +9,14 @@ import type { ConversationRow } from '../db/schema/chat.ts';
 import type { CustomerRow } from '../db/schema/customers.ts';
 import type { FileReference, IncomingMessageRow } from '../db/schema/messaging.ts';
 import type { ProfileRow } from '../db/schema/profile.ts';
-import type { ShopContext } from '../db/ShopContext.ts';
 import { enqueueMessage, findLastPromptSentBefore } from '../messaging/outbox.ts';
 import { getProfile } from '../profile/profile.ts';
+import type { ChatContext } from './ChatContext.ts';
 import { getConversation } from './conversations.ts';
 
 /** Everything that the handling of one incoming message works with. */
 export interface ChatTurn {
-  context: ShopContext;
+  context: ChatContext;
   message: IncomingMessageRow;
   customer: CustomerRow;
   /** Handlers change it in place, and it is saved when the turn ends. */
@@ -26,9 +26,16 @@ export interface ChatTurn {
   profile: ProfileRow;
   language: Language;
   messages: ChatMessages;
+  /** Set by `deferTurn`. */
+  asyncStep: AsyncStep | null;
 }
 
-export function createChatTurn(context: ShopContext, message: IncomingMessageRow): ChatTurn {
+export type TurnHandler = (turn: ChatTurn) => void;
+
+/** Awaits an adapter, and resolves to the handler that finishes the turn with the result. */
+export type AsyncStep = () => Promise<TurnHandler>;
+
+export function createChatTurn(context: ChatContext, message: IncomingMessageRow): ChatTurn {
   const customer = upsertCustomer(context, message.senderId, message.senderName);
   return {
     context,
@@ -39,7 +46,16 @@ export function createChatTurn(context: ShopContext, message: IncomingMessageRow
     profile: getProfile(context),
     language: getCustomerLanguage(context, customer),
     messages: englishChatMessages,
+    asyncStep: null,
   };
+}
+
+/**
+ * Runs `asyncStep` outside the transaction, and then its handler in a new transaction on a reloaded
+ * turn. Call it before any write or reply, because the message is handled again after a crash.
+ */
+export function deferTurn(turn: ChatTurn, asyncStep: AsyncStep): void {
+  turn.asyncStep = asyncStep;
 }
 
 /** Queues a reply. Without `prompt`, the customer's previous prompt stays open. */

@@ -1,34 +1,44 @@
 import { runInTransaction } from '../db/Database.ts';
 import type { IncomingMessageRow } from '../db/schema/messaging.ts';
-import type { ShopContext } from '../db/ShopContext.ts';
 import { markMessageHandled } from '../messaging/incomingQueue.ts';
-import { createChatTurn, type ChatTurn } from './ChatTurn.ts';
+import type { ChatContext } from './ChatContext.ts';
+import { createChatTurn, type AsyncStep, type ChatTurn, type TurnHandler } from './ChatTurn.ts';
 import { saveConversation } from './conversations.ts';
 import { escalateConversation } from './handlers/escalateConversation.ts';
 import { routeMessage } from './routeMessage.ts';
 
-/** The effects, the replies and the handled mark commit together, so a message is handled once. */
+/**
+ * The effects, the replies and the handled mark commit together, so a message is handled once.
+ * Returns the step that the handler has deferred the turn for, if any.
+ */
 function runChatTurn(
-  context: ShopContext,
+  context: ChatContext,
   message: IncomingMessageRow,
-  handleTurn: (turn: ChatTurn) => void,
-): void {
-  runInTransaction(context.database, () => {
+  handleTurn: TurnHandler,
+): AsyncStep | null {
+  return runInTransaction(context.database, () => {
     const turn = createChatTurn(context, message);
     handleTurn(turn);
     saveConversation(context, turn.conversation);
-    markMessageHandled(context, message.id);
+    if (turn.asyncStep === null) markMessageHandled(context, message.id);
+    return turn.asyncStep;
   });
 }
 
-export function handleIncomingMessage(context: ShopContext, message: IncomingMessageRow): void {
+function reportFailure(turn: ChatTurn): void {
+  escalateConversation(turn, turn.messages.handlingFailed);
+}
+
+export async function handleIncomingMessage(
+  context: ChatContext,
+  message: IncomingMessageRow,
+): Promise<void> {
   try {
-    runChatTurn(context, message, routeMessage);
+    let asyncStep = runChatTurn(context, message, routeMessage);
+    while (asyncStep !== null) asyncStep = runChatTurn(context, message, await asyncStep());
   } catch (error) {
     // The owner takes over, so that a message which always fails cannot block its sender's queue.
     context.logger.error({ err: error, messageId: message.id }, 'Message handling failed');
-    runChatTurn(context, message, (turn) =>
-      escalateConversation(turn, turn.messages.handlingFailed),
-    );
+    runChatTurn(context, message, reportFailure);
   }
 }

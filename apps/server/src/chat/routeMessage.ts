@@ -8,6 +8,7 @@ import { escalateConversation } from './handlers/escalateConversation.ts';
 import { showMenu, showNextMenuPage, showProducts, showWelcome } from './handlers/menu.ts';
 import { showOrderStatuses, startCancellation, startPayment } from './handlers/orders.ts';
 import { runIfShopOpen } from './handlers/runIfShopOpen.ts';
+import { FREE_TEXT_HOOKS, RAW_PROMPT_HOOKS } from './messageHooks.ts';
 import { parseAnswer, parseCommand, type Command } from './parsing/parseCommand.ts';
 import { parseProductRequest } from './parsing/parseProductRequest.ts';
 
@@ -55,7 +56,8 @@ export function routeMessage(turn: ChatTurn): void {
 
   if (message.attachmentKind !== null) escalateConversation(turn, turn.messages.attachmentReceived);
   else if (command !== null) COMMAND_HANDLERS[command](turn);
+  else if (RAW_PROMPT_HOOKS.some((runHook) => runHook(turn))) return;
   else if (isAddressExpected) handleAddressText(turn);
   else if (answer !== null) answerPrompt(turn, prompt, answer);
-  else handleFreeText(turn);
+  else if (!FREE_TEXT_HOOKS.some((runHook) => runHook(turn))) handleFreeText(turn);
 }

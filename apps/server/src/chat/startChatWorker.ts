@@ -3,14 +3,14 @@ import {
   listSendersWithUnhandledMessages,
   storeIncomingMessage,
 } from '../messaging/incomingQueue.ts';
-import type { MessagingContext } from '../messaging/Messenger.ts';
 import type { Worker } from '../runtime/startPollingWorker.ts';
 import { startQueueWorker } from '../runtime/startQueueWorker.ts';
 import { WakeSignal } from '../runtime/WakeSignal.ts';
+import type { ChatContext } from './ChatContext.ts';
 import { handleIncomingMessage } from './handleIncomingMessage.ts';
 
 /** Starts the messenger, stores what it receives, and handles each sender's messages in order. */
-export function startChatWorker(context: MessagingContext): Worker {
+export function startChatWorker(context: ChatContext): Worker {
   const wakeSignal = new WakeSignal();
   const queueWorker = startQueueWorker({
     name: 'chat',
@@ -18,10 +18,10 @@ export function startChatWorker(context: MessagingContext): Worker {
     intervalMs: 5_000,
     wakeSignal,
     listQueueKeys: () => listSendersWithUnhandledMessages(context),
-    processNextItem(senderId) {
+    async processNextItem(senderId) {
       const message = findNextUnhandledMessage(context, senderId);
-      if (message) handleIncomingMessage(context, message);
-      return Promise.resolve(message !== undefined);
+      if (message) await handleIncomingMessage(context, message);
+      return message !== undefined;
     },
   });
 
