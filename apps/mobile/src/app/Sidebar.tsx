@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { InboxCountBadge } from '../features/inbox/InboxCountBadge.tsx';
 import { ShopIdentity } from '../features/profile/ShopIdentity.tsx';
 import { Text } from '../ui/Text.tsx';
 import { createThemedStyles, PRESSED_OPACITY, radii, spacing, useColors } from '../ui/theme.ts';
@@ -28,6 +29,7 @@ function SidebarItem({ name, isSelected }: { name: TabName; isSelected: boolean 
       <Text variant="bodyMedium" color={color} maxFontSizeMultiplier={1.4} style={styles.label}>
         {name}
       </Text>
+      {name === 'Inbox' && <InboxCountBadge />}
     </Pressable>
   );
 }

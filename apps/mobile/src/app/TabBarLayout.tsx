@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { InboxCountBadge } from '../features/inbox/InboxCountBadge.tsx';
 import { HasTabBarContext } from '../ui/Screen.tsx';
 import { Text } from '../ui/Text.tsx';
 import { createThemedStyles, PRESSED_OPACITY, spacing, useColors } from '../ui/theme.ts';
@@ -29,6 +30,7 @@ function TabBarItem({ name, isSelected }: { name: TabName; isSelected: boolean }
       >
         {name}
       </Text>
+      {name === 'Inbox' && <InboxCountBadge style={styles.badge} />}
     </Pressable>
   );
 }
@@ -69,5 +71,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   item: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
+  badge: { position: 'absolute', top: 3, left: '50%', marginLeft: spacing.xs },
   pressed: { opacity: PRESSED_OPACITY },
 }));

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useRefreshQueries, useSessionManager } from '../connection/sessionContext.ts';
 import { useForegroundPolling } from '../connection/useForegroundPolling.ts';
 import { HomeScreen } from '../features/home/HomeScreen.tsx';
+import { InboxScreen } from '../features/inbox/InboxScreen.tsx';
 import { OrdersScreen } from '../features/orders/OrdersScreen.tsx';
 import { ProductsScreen } from '../features/products/ProductsScreen.tsx';
 import { ShopScreen } from '../features/shop/ShopScreen.tsx';
@@ -25,6 +26,9 @@ export function TabNavigator(): ReactElement {
       </Tab.Screen>
       <Tab.Screen name="Products">
         {() => <TabStack tabName="Products" list={<ProductsScreen />} />}
+      </Tab.Screen>
+      <Tab.Screen name="Inbox">
+        {(props) => <TabStack tabName="Inbox" list={<InboxScreen {...props} />} />}
       </Tab.Screen>
       <Tab.Screen name="Shop">{() => <TabStack tabName="Shop" list={<ShopScreen />} />}</Tab.Screen>
     </Tab.Navigator>

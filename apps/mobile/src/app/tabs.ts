@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import House from 'lucide-react-native/icons/house';
+import Inbox from 'lucide-react-native/icons/inbox';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Store from 'lucide-react-native/icons/store';
 import Tag from 'lucide-react-native/icons/tag';
@@ -22,6 +23,10 @@ export const TABS: Record<TabName, TabDefinition> = {
   Products: {
     icon: Tag,
     placeholder: { title: 'No product selected', message: 'Choose a product to edit it.' },
+  },
+  Inbox: {
+    icon: Inbox,
+    placeholder: { title: 'Nothing selected', message: 'Choose a chat or a request to see more.' },
   },
   Shop: {
     icon: Store,

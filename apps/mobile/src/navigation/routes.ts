@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { InboxSegmentName } from '../features/inbox/InboxSegmentName.ts';
 
 export type OrderFilter =
   | 'all'
@@ -27,6 +28,7 @@ export type TabParamList = {
   Home: undefined;
   Orders: { filter: OrderFilter } | undefined;
   Products: undefined;
+  Inbox: { segment: InboxSegmentName } | undefined;
   Shop: undefined;
 };
 

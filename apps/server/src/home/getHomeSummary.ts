@@ -1,5 +1,6 @@
 import type { HomeSummary, PendingActionCounts } from '@shop/core/api/home';
 import type { ShopContext } from '../db/ShopContext.ts';
+import { countConversationsToReview } from '../inbox/conversationsToReview.ts';
 import { getPaidTotals } from '../orders/getPaidTotals.ts';
 import { listOrders } from '../orders/listOrders.ts';
 import {
@@ -15,6 +16,7 @@ export function getPendingActionCounts(context: ShopContext): PendingActionCount
   return {
     ordersToFulfil: countOrdersToFulfil(context),
     manualPaymentsDue: countManualPaymentsDue(context),
+    conversationsToReview: countConversationsToReview(context),
   };
 }
 

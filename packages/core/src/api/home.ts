@@ -28,6 +28,7 @@ export type PaidTotals = z.infer<typeof paidTotalsSchema>;
 const pendingActionCountsSchema = z.object({
   ordersToFulfil: z.number(),
   manualPaymentsDue: z.number(),
+  conversationsToReview: z.number(),
 });
 export type PendingActionCounts = z.infer<typeof pendingActionCountsSchema>;
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { PendingActionCounts } from '@shop/core/api/home';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Check from 'lucide-react-native/icons/check';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Package from 'lucide-react-native/icons/package';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -29,6 +30,14 @@ function usePendingActions(counts: PendingActionCounts): PendingAction[] {
       icon: Banknote,
       tone: 'attention',
       onPress: () => navigation.navigate('Orders', { filter: 'manual_payment_due' }),
+    },
+    {
+      count: counts.conversationsToReview,
+      label: 'Chat',
+      pluralLabel: 'Chats',
+      icon: MessageCircle,
+      tone: 'info',
+      onPress: () => navigation.navigate('Inbox', { segment: 'chats' }),
     },
   ];
 }
