@@ -1,3 +1,30 @@
+CREATE TABLE `alert_account` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`messenger_handle` text,
+	`display_name` text DEFAULT '' NOT NULL,
+	`link_code` text,
+	`link_code_expires_at` integer DEFAULT 0 NOT NULL,
+	`reported_counts` text DEFAULT '{}' NOT NULL,
+	`last_alert_at` integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `invites` (
+	`id` text PRIMARY KEY NOT NULL,
+	`code` text NOT NULL,
+	`label` text NOT NULL,
+	`customer_id` text,
+	`is_revoked` integer DEFAULT false NOT NULL,
+	FOREIGN KEY (`customer_id`) REFERENCES `customers`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `invites_code_unique` ON `invites` (`code`);--> statement-breakpoint
+CREATE INDEX `invites_customer` ON `invites` (`customer_id`);--> statement-breakpoint
+CREATE TABLE `neutral_replies` (
+	`customer_id` text PRIMARY KEY NOT NULL,
+	`sent_at` integer NOT NULL,
+	FOREIGN KEY (`customer_id`) REFERENCES `customers`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `delivery_options` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -75,14 +102,18 @@ CREATE TABLE `outgoing_messages` (
 	`bold_ranges` text NOT NULL,
 	`attachments` text NOT NULL,
 	`prompt` text,
+	`author` text DEFAULT 'shop' NOT NULL,
 	`created_at` integer NOT NULL,
 	`sent_at` integer,
 	`failure_count` integer DEFAULT 0 NOT NULL,
 	`failure_code` text,
-	`retry_at` integer
+	`retry_at` integer,
+	`is_suspended` integer DEFAULT false NOT NULL,
+	`discarded_at` integer
 );
 --> statement-breakpoint
 CREATE INDEX `outgoing_messages_recipient` ON `outgoing_messages` (`recipient_id`);--> statement-breakpoint
+CREATE INDEX `outgoing_messages_prompts` ON `outgoing_messages` (`recipient_id`,`sent_at`) WHERE prompt is not null;--> statement-breakpoint
 CREATE INDEX `outgoing_messages_unsent` ON `outgoing_messages` (`recipient_id`) WHERE sent_at is null;--> statement-breakpoint
 CREATE TABLE `order_events` (
 	`id` integer PRIMARY KEY NOT NULL,
@@ -170,6 +201,10 @@ CREATE TABLE `payment_settings` (
 CREATE TABLE `shop_profile` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`name` text DEFAULT '' NOT NULL,
+	`photo_id` text,
+	`about` text DEFAULT '' NOT NULL,
+	`username` text DEFAULT '' NOT NULL,
+	`access` text DEFAULT 'open' NOT NULL,
 	`currency` text DEFAULT 'USD' NOT NULL,
 	`time_zone` text NOT NULL,
 	`is_open` integer DEFAULT true NOT NULL,
@@ -179,4 +214,14 @@ CREATE TABLE `shop_profile` (
 	`delivery_policy` text DEFAULT '' NOT NULL,
 	`returns_policy` text DEFAULT '' NOT NULL,
 	`version` integer DEFAULT 1 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `synced_profile` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`name` text DEFAULT '' NOT NULL,
+	`about` text DEFAULT '' NOT NULL,
+	`photo_id` text,
+	`username` text DEFAULT '' NOT NULL,
+	`username_link` text,
+	`unavailable_username` text
 );

@@ -1,3 +1,4 @@
+import { registerInviteRoutes } from '../access/routes.ts';
 import { registerDeliveryRoutes } from '../catalogue/deliveryRoutes.ts';
 import { registerProductRoutes } from '../catalogue/productRoutes.ts';
 import { registerPhotoRoutes } from '../files/routes.ts';
@@ -13,6 +14,7 @@ import type { ServerContext } from './ServerContext.ts';
 export function registerRoutes(app: HttpApp, context: ServerContext): void {
   registerDeliveryRoutes(app, context);
   registerHomeRoutes(app, context);
+  registerInviteRoutes(app, context);
   registerOrderRoutes(app, context);
   registerPairingRoutes(app, context);
   registerPaymentRoutes(app, context);

@@ -1,6 +1,7 @@
+import type { SendFailureCode } from '@shop/core/api/messenger';
 import type { MessengerStatus } from '@shop/core/api/status';
 import type { StyledText } from '@shop/core/messages/markup';
-import type { IncomingMessageRow, OutgoingMessageRow } from '../db/schema/messaging.ts';
+import type { IncomingMessageRow } from '../db/schema/messaging.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
 
 /** A direct message from a customer. */
@@ -27,8 +28,6 @@ export interface OutgoingMessage extends StyledText {
   recipientId: string;
   attachments: Attachment[];
 }
-
-export type SendFailureCode = NonNullable<OutgoingMessageRow['failureCode']>;
 
 export class SendError extends Error {
   override readonly name = 'SendError';

@@ -2,7 +2,7 @@ import type { ShopContext } from '../db/ShopContext.ts';
 import { findNextUnhandledMessage } from './incomingQueue.ts';
 import { findNextUnsentMessage } from './outbox.ts';
 
-/** True while a message from this person is unhandled or a message to them is unsent. */
+/** True while a message from this person is unhandled or a message to them is queued. */
 export function hasPendingMessages(context: ShopContext, messengerHandle: string): boolean {
   return (
     findNextUnhandledMessage(context, messengerHandle) !== undefined ||

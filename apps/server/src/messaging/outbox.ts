@@ -1,7 +1,7 @@
 import type { MessageStatus } from '@shop/core/api/orders';
 import { parseMarkup } from '@shop/core/messages/markup';
 import type { Prompt } from '@shop/core/messages/Prompt';
-import { and, count, desc, eq, isNotNull, isNull, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, isNull, lte, sql } from 'drizzle-orm';
 import { cachePreparedQuery } from '../db/Database.ts';
 import {
   outgoingMessages,
@@ -15,15 +15,20 @@ export interface MessageContent {
   text: string;
   prompt?: Prompt;
   attachments?: FileReference[];
+  /** Defaults to `shop`. */
+  author?: OutgoingMessageRow['author'];
+  /** Withholds the message until the owner confirms the recipient's changed identity. */
+  isWithheld?: boolean;
 }
 
 const isToRecipient = eq(outgoingMessages.recipientId, sql.placeholder('recipientId'));
+const isQueued = and(isNull(outgoingMessages.sentAt), eq(outgoingMessages.isSuspended, false));
 
 const getNextUnsentQuery = cachePreparedQuery((database) =>
   database
     .select()
     .from(outgoingMessages)
-    .where(and(isToRecipient, isNull(outgoingMessages.sentAt)))
+    .where(and(isToRecipient, isQueued))
     .orderBy(outgoingMessages.id)
     .prepare(),
 );
@@ -39,7 +44,7 @@ const getLastPromptQuery = cachePreparedQuery((database) =>
         lte(outgoingMessages.sentAt, sql.placeholder('timeMs')),
       ),
     )
-    .orderBy(desc(outgoingMessages.id))
+    .orderBy(desc(outgoingMessages.sentAt), desc(outgoingMessages.id))
     .prepare(),
 );
 
@@ -56,6 +61,9 @@ export function enqueueMessage(
       ...parseMarkup(content.text),
       attachments: content.attachments ?? [],
       prompt: content.prompt,
+      author: content.author,
+      isSuspended: content.isWithheld,
+      failureCode: content.isWithheld ? 'identity_changed' : null,
       createdAt: context.clock.getTime(),
     })
     .run();
@@ -75,26 +83,17 @@ export function listRecipientsWithUnsentMessages({ database }: ShopContext): str
   return database
     .selectDistinct({ recipientId: outgoingMessages.recipientId })
     .from(outgoingMessages)
-    .where(isNull(outgoingMessages.sentAt))
+    .where(isQueued)
     .all()
     .map((row) => row.recipientId);
 }
 
+/** Returns the head of the recipient's queue, which excludes suspended messages. */
 export function findNextUnsentMessage(
   { database }: ShopContext,
   recipientId: string,
 ): OutgoingMessageRow | undefined {
   return getNextUnsentQuery(database).get({ recipientId });
-}
-
-/** Counts the queued messages whose last attempt failed. */
-export function countUndeliveredMessages({ database }: ShopContext): number {
-  const row = database
-    .select({ messageCount: count() })
-    .from(outgoingMessages)
-    .where(and(isNull(outgoingMessages.sentAt), isNotNull(outgoingMessages.failureCode)))
-    .get();
-  return row?.messageCount ?? 0;
 }
 
 export function getMessageStatus(

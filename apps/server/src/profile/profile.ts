@@ -3,6 +3,7 @@ import { IANAZone, SystemZone } from 'luxon';
 import { cachePreparedQuery } from '../db/Database.ts';
 import { shopProfile, type ProfileRow } from '../db/schema/profile.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
+import { replaceFileReference } from '../files/storedFiles.ts';
 import { assertCurrentVersion, DomainError } from '../runtime/errors.ts';
 
 const getProfileQuery = cachePreparedQuery((database) =>
@@ -23,12 +24,15 @@ export function saveProfile(
   context: ShopContext,
   { version, ...changes }: UpdateProfileInput,
 ): void {
-  assertCurrentVersion('profile', getProfile(context).version, version);
+  const profile = getProfile(context);
+  assertCurrentVersion('profile', profile.version, version);
   if (changes.timeZone !== undefined && !IANAZone.isValidZone(changes.timeZone)) {
     throw new DomainError('validation_failed', `Unknown IANA zone: timeZone=${changes.timeZone}`, {
       timeZone: 'Choose a time zone from the list.',
     });
   }
+  if (changes.photoId !== undefined)
+    replaceFileReference(context, profile.photoId, changes.photoId);
   context.database
     .update(shopProfile)
     .set({ ...changes, version: version + 1 })

@@ -1,13 +1,20 @@
 import type { ShopProfile, UpdateProfileInput } from '@shop/core/api/profile';
+import { listInvites } from '../access/invites.ts';
 import { redenominatePrices } from '../catalogue/redenominatePrices.ts';
 import { runInTransaction } from '../db/Database.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
 import { hasAnyOrder } from '../orders/orderRows.ts';
 import { getProfile, saveProfile } from '../profile/profile.ts';
+import { getMessengerProfile } from '../profile/syncedProfile.ts';
 import { DomainError } from '../runtime/errors.ts';
 
 export function getShopProfile(context: ShopContext): ShopProfile {
-  return { ...getProfile(context), isCurrencyLocked: hasAnyOrder(context) };
+  return {
+    ...getProfile(context),
+    isCurrencyLocked: hasAnyOrder(context),
+    invites: listInvites(context).filter((invite) => !invite.isRevoked),
+    messengerProfile: getMessengerProfile(context),
+  };
 }
 
 export function updateShopProfile(context: ShopContext, input: UpdateProfileInput): ShopProfile {

@@ -1,4 +1,4 @@
-import type { MessengerStatus } from '@shop/core/api/status';
+import type { MessengerStatus, ServerStatus } from '@shop/core/api/status';
 import type { BadgeProps } from '../../ui/Badge.tsx';
 
 export const MESSENGER_STATE_DESCRIPTIONS: Record<
@@ -26,4 +26,8 @@ export const MESSENGER_STATE_DESCRIPTIONS: Record<
 
 export function isMessengerSetUp({ state }: MessengerStatus): boolean {
   return state !== 'not_installed' && state !== 'not_registered';
+}
+
+export function hasMessengerProblem({ messenger, undeliveredMessageCount }: ServerStatus): boolean {
+  return messenger.state !== 'connected' || undeliveredMessageCount > 0;
 }

@@ -1,3 +1,4 @@
+import { SEND_FAILURE_CODES } from '@shop/core/api/messenger';
 import type { TextRange } from '@shop/core/messages/markup';
 import type { Prompt } from '@shop/core/messages/Prompt';
 import { sql } from 'drizzle-orm';
@@ -38,14 +39,25 @@ export const outgoingMessages = sqliteTable(
     boldRanges: text({ mode: 'json' }).$type<TextRange[]>().notNull(),
     attachments: text({ mode: 'json' }).$type<FileReference[]>().notNull(),
     prompt: text({ mode: 'json' }).$type<Prompt>(),
+    /** `owner` for a reply that the owner typed, `shop` for an automatic message. */
+    author: text({ enum: ['shop', 'owner'] })
+      .notNull()
+      .default('shop'),
     createdAt: integer().notNull(),
     sentAt: integer(),
     failureCount: integer().notNull().default(0),
-    failureCode: text({ enum: ['rate_limited', 'unregistered', 'unavailable'] }),
+    failureCode: text({ enum: SEND_FAILURE_CODES }),
     retryAt: integer(),
+    /** A suspended message is not attempted and does not block the recipient's later messages. */
+    isSuspended: integer({ mode: 'boolean' }).notNull().default(false),
+    /** When the owner cancelled this undelivered message. It then stays suspended. */
+    discardedAt: integer(),
   },
   (table) => [
     index('outgoing_messages_recipient').on(table.recipientId),
+    index('outgoing_messages_prompts')
+      .on(table.recipientId, table.sentAt)
+      .where(sql`prompt is not null`),
     index('outgoing_messages_unsent')
       .on(table.recipientId)
       .where(sql`sent_at is null`),

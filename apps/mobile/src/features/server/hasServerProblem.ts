@@ -1,0 +1,9 @@
+import type { ServerStatus } from '@shop/core/api/status';
+import { hasMessengerProblem } from './messengerStatus.ts';
+
+/** One predicate for each service on the Shop server screen. */
+const PROBLEM_PREDICATES: ((status: ServerStatus) => boolean)[] = [hasMessengerProblem];
+
+export function hasServerProblem(status: ServerStatus): boolean {
+  return PROBLEM_PREDICATES.some((hasProblem) => hasProblem(status));
+}
