@@ -13,6 +13,7 @@ import { Screen, ScrollContent } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { ServerStatusBadge } from '../server/ServerStatusBadge.tsx';
+import { OnDeviceAiSection } from './OnDeviceAiSection.tsx';
 import { UnpairButton } from './UnpairButton.tsx';
 
 export function SettingsScreen(): ReactElement {
@@ -46,6 +47,7 @@ export function SettingsScreen(): ReactElement {
             />
           </Card>
         </Section>
+        <OnDeviceAiSection />
         <UnpairButton />
       </ScrollContent>
     </Screen>
