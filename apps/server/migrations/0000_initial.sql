@@ -25,6 +25,32 @@ CREATE TABLE `neutral_replies` (
 	FOREIGN KEY (`customer_id`) REFERENCES `customers`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `card_accounts` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`secret_key` text,
+	`webhook_secret` text,
+	`is_test_mode` integer NOT NULL,
+	`state` text NOT NULL,
+	`latest_checkout_at` integer NOT NULL,
+	`polled_at` integer DEFAULT 0 NOT NULL,
+	`poll_attempted_at` integer DEFAULT 0 NOT NULL,
+	`read_count` integer DEFAULT 0 NOT NULL,
+	`read_day_index` integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `card_links` (
+	`id` text PRIMARY KEY NOT NULL,
+	`account_id` integer NOT NULL,
+	`order_id` text NOT NULL,
+	`url` text NOT NULL,
+	`state` text NOT NULL,
+	`updated_at` integer NOT NULL,
+	FOREIGN KEY (`account_id`) REFERENCES `card_accounts`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`order_id`) REFERENCES `orders`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `card_links_order` ON `card_links` (`order_id`);--> statement-breakpoint
+CREATE INDEX `card_links_state` ON `card_links` (`state`,`account_id`,`updated_at`);--> statement-breakpoint
 CREATE TABLE `delivery_options` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -61,6 +87,68 @@ CREATE TABLE `conversations` (
 	FOREIGN KEY (`customer_id`) REFERENCES `customers`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
+CREATE TABLE `chain_statuses` (
+	`chain` text PRIMARY KEY NOT NULL,
+	`is_reachable` integer NOT NULL,
+	`scanned_at` integer DEFAULT 0 NOT NULL,
+	`fully_scanned_at` integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `crypto_invoices` (
+	`order_id` text PRIMARY KEY NOT NULL,
+	`receiving_key_id` integer NOT NULL,
+	`derivation_index` integer NOT NULL,
+	`address` text NOT NULL,
+	`chain` text NOT NULL,
+	`token` text NOT NULL,
+	`issued_pairs` text NOT NULL,
+	`amount_cents` integer NOT NULL,
+	`usd_rate` text NOT NULL,
+	`watch_until` integer,
+	FOREIGN KEY (`order_id`) REFERENCES `orders`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`receiving_key_id`) REFERENCES `receiving_keys`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `crypto_invoices_address_unique` ON `crypto_invoices` (`address`);--> statement-breakpoint
+CREATE INDEX `crypto_invoices_watch` ON `crypto_invoices` (`watch_until`);--> statement-breakpoint
+CREATE TABLE `invoice_balances` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`order_id` text NOT NULL,
+	`chain` text NOT NULL,
+	`token` text NOT NULL,
+	`decimals` integer NOT NULL,
+	`seen_units` text NOT NULL,
+	`seen_block_number` integer NOT NULL,
+	`seen_block_hash` text NOT NULL,
+	`confirmed_units` text NOT NULL,
+	`credited_units` text NOT NULL,
+	`swept_units` text NOT NULL,
+	FOREIGN KEY (`order_id`) REFERENCES `crypto_invoices`(`order_id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `invoice_balances_token` ON `invoice_balances` (`order_id`,`chain`,`token`);--> statement-breakpoint
+CREATE INDEX `invoice_balances_unconfirmed` ON `invoice_balances` (`chain`) WHERE seen_units <> confirmed_units;--> statement-breakpoint
+CREATE INDEX `invoice_balances_funded` ON `invoice_balances` (`id`) WHERE confirmed_units <> swept_units;--> statement-breakpoint
+CREATE TABLE `receiving_keys` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`extended_public_key` text NOT NULL,
+	`first_address` text NOT NULL,
+	`parent_path` text NOT NULL,
+	`next_index` integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `receiving_keys_firstAddress_unique` ON `receiving_keys` (`first_address`);--> statement-breakpoint
+CREATE TABLE `sweep_authorizations` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`balance_id` integer NOT NULL,
+	`nonce` text NOT NULL,
+	`amount_units` text NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`balance_id`) REFERENCES `invoice_balances`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `sweep_authorizations_nonce` ON `sweep_authorizations` (`balance_id`,`nonce`);--> statement-breakpoint
+CREATE INDEX `sweep_authorizations_created` ON `sweep_authorizations` (`created_at`);--> statement-breakpoint
 CREATE TABLE `customers` (
 	`id` text PRIMARY KEY NOT NULL,
 	`messenger_handle` text NOT NULL,
@@ -156,6 +244,9 @@ CREATE TABLE `orders` (
 	`is_pickup` integer NOT NULL,
 	`address` text,
 	`payment_method` text,
+	`is_test_payment` integer DEFAULT false NOT NULL,
+	`refunded_minor` integer DEFAULT 0 NOT NULL,
+	`is_fully_refunded` integer DEFAULT false NOT NULL,
 	`tracking_text` text,
 	`cancel_reason` text,
 	`created_at` integer NOT NULL,
@@ -170,8 +261,9 @@ CREATE TABLE `orders` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `orders_id_unique` ON `orders` (`id`);--> statement-breakpoint
 CREATE INDEX `orders_state` ON `orders` (`state`);--> statement-breakpoint
+CREATE INDEX `orders_fully_refunded` ON `orders` (`state`) WHERE is_fully_refunded;--> statement-breakpoint
 CREATE INDEX `orders_customer` ON `orders` (`customer_id`);--> statement-breakpoint
-CREATE INDEX `orders_paid_totals` ON `orders` (`paid_at`,`total_minor`) WHERE paid_at is not null;--> statement-breakpoint
+CREATE INDEX `orders_paid_totals` ON `orders` (`paid_at`,`total_minor`,`refunded_minor`) WHERE paid_at is not null;--> statement-breakpoint
 CREATE TABLE `certificates` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`certificate_pem` text NOT NULL,
@@ -191,13 +283,62 @@ CREATE TABLE `pairing_codes` (
 	`expires_at` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `order_settlements` (
+	`order_id` text PRIMARY KEY NOT NULL,
+	`payment_id` integer NOT NULL,
+	`amount_minor` integer NOT NULL,
+	FOREIGN KEY (`order_id`) REFERENCES `orders`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`payment_id`) REFERENCES `payments`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `payment_exceptions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`order_id` text NOT NULL,
+	`payment_id` integer NOT NULL,
+	`kind` text NOT NULL,
+	`state` text NOT NULL,
+	`amount_minor` integer NOT NULL,
+	`currency` text NOT NULL,
+	`token_amount` text,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`order_id`) REFERENCES `orders`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`payment_id`) REFERENCES `payments`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `payment_exceptions_order` ON `payment_exceptions` (`order_id`);--> statement-breakpoint
+CREATE INDEX `payment_exceptions_state` ON `payment_exceptions` (`state`);--> statement-breakpoint
 CREATE TABLE `payment_settings` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`manual_enabled` integer DEFAULT false NOT NULL,
 	`manual_text` text DEFAULT '' NOT NULL,
-	`version` integer DEFAULT 1 NOT NULL
+	`card_enabled` integer DEFAULT false NOT NULL,
+	`card_account_id` integer,
+	`crypto_enabled` integer DEFAULT false NOT NULL,
+	`crypto_pairs` text DEFAULT '[{"chain":"base","token":"USDC"}]' NOT NULL,
+	`receiving_key_id` integer,
+	`usd_rate` text DEFAULT '' NOT NULL,
+	`usd_rate_currency` text DEFAULT '' NOT NULL,
+	`version` integer DEFAULT 1 NOT NULL,
+	FOREIGN KEY (`card_account_id`) REFERENCES `card_accounts`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`receiving_key_id`) REFERENCES `receiving_keys`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
+CREATE TABLE `payments` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`reference` text NOT NULL,
+	`order_id` text NOT NULL,
+	`amount_minor` integer NOT NULL,
+	`currency` text NOT NULL,
+	`token_amount` text,
+	`card_account_id` integer,
+	`is_test_mode` integer DEFAULT false NOT NULL,
+	`received_at` integer NOT NULL,
+	FOREIGN KEY (`order_id`) REFERENCES `orders`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`card_account_id`) REFERENCES `card_accounts`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `payments_reference_unique` ON `payments` (`reference`);--> statement-breakpoint
+CREATE INDEX `payments_order` ON `payments` (`order_id`);--> statement-breakpoint
 CREATE TABLE `shop_profile` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`name` text DEFAULT '' NOT NULL,
@@ -225,3 +366,23 @@ CREATE TABLE `synced_profile` (
 	`username_link` text,
 	`unavailable_username` text
 );
+--> statement-breakpoint
+CREATE TABLE `refunds` (
+	`id` text PRIMARY KEY NOT NULL,
+	`order_id` text NOT NULL,
+	`exception_id` text,
+	`card_payment_id` integer,
+	`amount_minor` integer NOT NULL,
+	`currency` text NOT NULL,
+	`token_amount` text,
+	`reason` text DEFAULT '' NOT NULL,
+	`should_restock` integer DEFAULT false NOT NULL,
+	`state` text NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`order_id`) REFERENCES `orders`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`exception_id`) REFERENCES `payment_exceptions`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`card_payment_id`) REFERENCES `payments`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `refunds_order` ON `refunds` (`order_id`);--> statement-breakpoint
+CREATE INDEX `refunds_state` ON `refunds` (`state`);

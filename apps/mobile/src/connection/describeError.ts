@@ -18,6 +18,11 @@ const MESSAGE_BY_ERROR_CODE: Record<ErrorCode | TransportErrorCode, string> = {
   unsupported_file_type: 'That kind of file can’t be used here. Choose another one.',
   currency_locked: 'The currency can’t change after the first order.',
   price_not_representable: 'One of your prices doesn’t fit that currency. Change the price first.',
+  card_key_rejected:
+    'Stripe didn’t accept the key. Copy a current one that can create payment links.',
+  refund_rejected: 'Stripe refused this refund. Check the payment in your Stripe dashboard.',
+  card_processor_unreachable:
+    'Stripe isn’t reachable. Check your computer’s internet, then try again.',
   rate_limited: 'Too many attempts. Wait a minute, then try again.',
   internal_error: 'Something went wrong on the shop server. Try again.',
 };

@@ -45,6 +45,11 @@ export function releaseStock({ database }: ShopContext, { productId, qty }: Cart
   getAdjustReservedQuery(database).run({ productId, qtyDelta: -qty });
 }
 
+/** Puts refunded units back in stock. A deleted or untracked product is left unchanged. */
+export function incrementStock({ database }: ShopContext, { productId, qty }: CartItem): void {
+  getDecrementStockQuery(database).run({ productId, qty: -qty });
+}
+
 /** Takes sold units out of stock, stopping at 0, and returns the number of units that were missing. */
 export function decrementStock(context: ShopContext, { productId, qty }: CartItem): number {
   const stock = findProductRow(context, productId)?.stock ?? null;

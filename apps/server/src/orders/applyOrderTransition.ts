@@ -16,7 +16,9 @@ import { recordOrderEvent, type NoticeBuilder } from './recordOrderEvent.ts';
 
 interface TransitionRequest {
   name: OrderTransitionName;
-  changes?: Partial<Pick<OrderRow, 'paymentMethod' | 'trackingText' | 'cancelReason'>>;
+  changes?: Partial<
+    Pick<OrderRow, 'paymentMethod' | 'isTestPayment' | 'trackingText' | 'cancelReason'>
+  >;
   buildNotice: NoticeBuilder;
 }
 

@@ -11,7 +11,7 @@ const LONGEST_PERIOD_DAYS = 30;
 
 const getPaidSumQuery = cachePreparedQuery((database) =>
   database
-    .select({ totalMinor: sql<number | null>`sum(${orders.totalMinor})` })
+    .select({ totalMinor: sql<number | null>`sum(${orders.totalMinor} - ${orders.refundedMinor})` })
     .from(orders)
     .where(
       and(
@@ -47,6 +47,7 @@ function sumPeriod(dailyTotals: DailyTotal[], dayCount: number): PeriodTotal {
   };
 }
 
+/** A refund lowers the total of the day on which its order was paid. */
 export function getPaidTotals(context: ShopContext): PaidTotals {
   const { currency, timeZone } = getProfile(context);
   const dailyTotals = listDailyTotals(context, timeZone, 2 * LONGEST_PERIOD_DAYS);

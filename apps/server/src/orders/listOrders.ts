@@ -17,6 +17,9 @@ const summaryColumns = {
   state: orders.state,
   paymentMethod: orders.paymentMethod,
   totalMinor: orders.totalMinor,
+  refundedMinor: orders.refundedMinor,
+  isFullyRefunded: orders.isFullyRefunded,
+  isTestPayment: orders.isTestPayment,
   currency: orders.currency,
   createdAt: orders.createdAt,
   stateChangedAt: orders.stateChangedAt,
@@ -27,6 +30,8 @@ function buildListCondition(database: Database, listQuery: OrderListQuery): SQL 
   return and(
     query?.trim() ? buildSearchCondition(database, query) : undefined,
     state ? eq(orders.state, state) : undefined,
+    // The `paid` filter lists the orders to fulfil, and a fully refunded order is not one.
+    state === 'paid' ? eq(orders.isFullyRefunded, false) : undefined,
     paymentMethod ? eq(orders.paymentMethod, paymentMethod) : undefined,
     customerId ? eq(orders.customerId, customerId) : undefined,
     cursor ? lt(orders.number, Number(cursor)) : undefined,

@@ -21,6 +21,14 @@ const getManualPaymentCountQuery = cachePreparedQuery((database) =>
     .prepare(),
 );
 
+const getRefundedPaidCountQuery = cachePreparedQuery((database) =>
+  database
+    .select({ orderCount: count() })
+    .from(orders)
+    .where(and(eq(orders.state, 'paid'), sql`${orders.isFullyRefunded}`))
+    .prepare(),
+);
+
 function countOrdersInState({ database }: ShopContext, state: OrderState): number {
   return getStateCountQuery(database).get({ state })?.orderCount ?? 0;
 }
@@ -30,12 +38,13 @@ export function countOpenOrders(context: ShopContext): OpenOrderCounts {
     awaiting_checks: countOrdersInState(context, 'awaiting_checks'),
     confirmed: countOrdersInState(context, 'confirmed'),
     awaiting_payment: countOrdersInState(context, 'awaiting_payment'),
-    paid: countOrdersInState(context, 'paid'),
+    paid: countOrdersToFulfil(context),
   };
 }
 
 export function countOrdersToFulfil(context: ShopContext): number {
-  return countOrdersInState(context, 'paid');
+  const refundedCount = getRefundedPaidCountQuery(context.database).get()?.orderCount ?? 0;
+  return countOrdersInState(context, 'paid') - refundedCount;
 }
 
 export function countManualPaymentsDue({ database }: ShopContext): number {

@@ -11,6 +11,9 @@ export type OrderSummaryRow = Pick<
   | 'state'
   | 'paymentMethod'
   | 'totalMinor'
+  | 'refundedMinor'
+  | 'isFullyRefunded'
+  | 'isTestPayment'
   | 'currency'
   | 'createdAt'
   | 'stateChangedAt'
@@ -29,6 +32,9 @@ export function serializeOrderSummary(
     state: row.state,
     paymentMethod: row.paymentMethod,
     totalMinor: row.totalMinor,
+    refundedMinor: row.refundedMinor,
+    isFullyRefunded: row.isFullyRefunded,
+    isTestPayment: row.isTestPayment,
     currency: row.currency,
     isOverdue: isOrderOverdue(row, nowMs),
     createdAt: formatTimestamp(row.createdAt, timeZone),

@@ -7,7 +7,7 @@ export function selectManualPayment(context: ShopContext, orderId: string): void
   const { manualText } = getPaymentSettings(context);
   applyOrderTransition(context, orderId, {
     name: 'select_payment_method',
-    changes: { paymentMethod: 'manual' },
+    changes: { paymentMethod: 'manual', isTestPayment: false },
     buildNotice: (messages, reference) => ({
       text: messages.formatManualInstructions(reference, manualText),
     }),

@@ -14,6 +14,9 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   unsupported_file_type: 415,
   currency_locked: 422,
   price_not_representable: 422,
+  card_key_rejected: 422,
+  refund_rejected: 422,
+  card_processor_unreachable: 424,
   rate_limited: 429,
   internal_error: 500,
 } as const;

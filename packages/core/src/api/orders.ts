@@ -17,7 +17,15 @@ export type Address = z.infer<typeof addressSchema>;
 export const CANCEL_REASONS = ['owner', 'customer', 'expired', 'check_failed'] as const;
 export type CancelReason = (typeof CANCEL_REASONS)[number];
 
-export const ORDER_EVENT_TYPES = ['create', 'remind', ...ORDER_TRANSITION_NAMES] as const;
+export const ORDER_EVENT_TYPES = [
+  'create',
+  'remind',
+  'detect_transfer',
+  'drop_transfer',
+  'raise_payment_exception',
+  'refund',
+  ...ORDER_TRANSITION_NAMES,
+] as const;
 export type OrderEventType = (typeof ORDER_EVENT_TYPES)[number];
 
 const orderLineSchema = z.object({
@@ -52,6 +60,10 @@ export const orderSummarySchema = z.object({
   state: z.enum(ORDER_STATES),
   paymentMethod: z.enum(PAYMENT_METHODS).nullable(),
   totalMinor: z.number(),
+  refundedMinor: z.number(),
+  isFullyRefunded: z.boolean(),
+  /** True when the card link or payment is in the processor's test mode, so no money moves. */
+  isTestPayment: z.boolean(),
   currency: z.string(),
   /** True for a manual order that has awaited payment for 72 hours. */
   isOverdue: z.boolean(),

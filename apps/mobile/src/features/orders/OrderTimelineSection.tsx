@@ -4,8 +4,11 @@ import Bell from 'lucide-react-native/icons/bell';
 import Check from 'lucide-react-native/icons/check';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Clock from 'lucide-react-native/icons/clock';
+import Eye from 'lucide-react-native/icons/eye';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import PackageCheck from 'lucide-react-native/icons/package-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { formatDayAndTime } from '../../format/dates.ts';
@@ -45,6 +48,14 @@ function describeEvent(
       };
     case 'accept_late_payment':
       return { title: 'Late payment accepted', icon: Check, tone: 'success' };
+    case 'detect_transfer':
+      return { title: 'Crypto transfer seen', icon: Eye, tone: 'info' };
+    case 'drop_transfer':
+      return { title: 'Transfer dropped by the network', icon: X, tone: 'attention' };
+    case 'raise_payment_exception':
+      return { title: 'Payment didn’t match the order', icon: TriangleAlert, tone: 'critical' };
+    case 'refund':
+      return { title: 'Refund made', icon: Undo2, tone: 'neutral' };
     case 'fulfil':
       return { title: 'Order fulfilled', icon: PackageCheck, tone: 'success' };
     case 'cancel':

@@ -23,6 +23,10 @@ function PaymentsForm({ settings }: { settings: PaymentSettings }): ReactElement
     getValues: (record) => ({
       manualEnabled: record?.manualEnabled ?? false,
       manualText: record?.manualText ?? '',
+      cardEnabled: record?.cardEnabled ?? false,
+      cryptoEnabled: record?.cryptoEnabled ?? false,
+      cryptoPairs: record?.cryptoPairs ?? [],
+      usdRate: record?.usdRate ?? '',
     }),
     fetchRecord: (client) => client.getPaymentSettings(),
     updateRecord: (client, update) => client.updatePaymentSettings(update),

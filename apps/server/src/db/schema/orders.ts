@@ -23,6 +23,10 @@ export const orders = sqliteTable(
     isPickup: integer({ mode: 'boolean' }).notNull(),
     address: text({ mode: 'json' }).$type<Address>(),
     paymentMethod: text({ enum: PAYMENT_METHODS }),
+    /** True when the card link or payment is in the processor's test mode, so no money moves. */
+    isTestPayment: integer({ mode: 'boolean' }).notNull().default(false),
+    refundedMinor: integer().notNull().default(0),
+    isFullyRefunded: integer({ mode: 'boolean' }).notNull().default(false),
     trackingText: text(),
     cancelReason: text({ enum: CANCEL_REASONS }),
     createdAt: integer().notNull(),
@@ -36,9 +40,12 @@ export const orders = sqliteTable(
   },
   (table) => [
     index('orders_state').on(table.state),
+    index('orders_fully_refunded')
+      .on(table.state)
+      .where(sql`is_fully_refunded`),
     index('orders_customer').on(table.customerId),
     index('orders_paid_totals')
-      .on(table.paidAt, table.totalMinor)
+      .on(table.paidAt, table.totalMinor, table.refundedMinor)
       .where(sql`paid_at is not null`),
   ],
 );

@@ -1,0 +1,27 @@
+import { REFUND_STATES, type TokenAmount } from '@shop/core/api/orderPayments';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { orders } from './orders.ts';
+import { paymentExceptions, payments } from './payments.ts';
+
+export const refunds = sqliteTable(
+  'refunds',
+  {
+    id: text().primaryKey(),
+    orderId: text()
+      .notNull()
+      .references(() => orders.id),
+    /** Set when the money never counted towards the order, so its refund leaves totals unchanged. */
+    exceptionId: text().references(() => paymentExceptions.id),
+    /** The payment that the card processor refunds. Null when the owner returns the money. */
+    cardPaymentId: integer().references(() => payments.id),
+    amountMinor: integer().notNull(),
+    currency: text().notNull(),
+    tokenAmount: text({ mode: 'json' }).$type<TokenAmount>(),
+    reason: text().notNull().default(''),
+    shouldRestock: integer({ mode: 'boolean' }).notNull().default(false),
+    state: text({ enum: REFUND_STATES }).notNull(),
+    createdAt: integer().notNull(),
+  },
+  (table) => [index('refunds_order').on(table.orderId), index('refunds_state').on(table.state)],
+);
+export type RefundRow = typeof refunds.$inferSelect;
