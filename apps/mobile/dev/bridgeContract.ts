@@ -6,4 +6,5 @@ export const BRIDGE_PATH = '/bridge';
 export interface PreviewSetup {
   link: ServerLink;
   simulatorUrl: string;
+  baseRpcUrls: string[];
 }

@@ -21,6 +21,9 @@ export async function renderApp(
       services,
       await requestServerLink(services, await shop.createPairingPayload()),
     );
-  await render(<App platformServices={services} config={{ ...TEST_CONFIG, ...config }} />);
+  const baseRpcUrls = shop?.baseRpcUrls ?? [];
+  await render(
+    <App platformServices={services} config={{ ...TEST_CONFIG, baseRpcUrls, ...config }} />,
+  );
   return services;
 }

@@ -15,7 +15,11 @@ import { startChatSimulator } from './simulator/startChatSimulator.ts';
 const DEV_DATA_DIRECTORY = fileURLToPath(new URL('../../../.dev-data', import.meta.url));
 
 const { values: flags } = parseArgs({
-  options: { empty: { type: 'boolean', default: false }, lan: { type: 'boolean', default: false } },
+  options: {
+    empty: { type: 'boolean', default: false },
+    lan: { type: 'boolean', default: false },
+    chain: { type: 'boolean', default: false },
+  },
 });
 
 function loadDevConfig(): Config {
@@ -35,11 +39,15 @@ await runCommand(async () => {
   const config = loadDevConfig();
   const database = await openDatabase(config.dataDirectory, createKeyStore(config));
   const messenger = new FakeMessenger();
+  const logger = createLogger();
+  // Imported on demand, so that an empty shop without `--chain` does not load viem.
+  const chainModule = flags.chain || !flags.empty ? await import('./chain/startDevChain.ts') : null;
+  const chain = await chainModule?.startDevChain(config.dataDirectory, logger);
   const server = await createServer({
     database,
     messenger,
     clock: systemClock,
-    logger: createLogger(),
+    logger,
   });
 
   if (!flags.empty) {
@@ -54,10 +62,17 @@ await runCommand(async () => {
   registerShutdownHandler(async () => {
     await simulator.stop();
     await shop.stop();
+    await chain?.stop();
   });
   console.log(`Chat simulator: ${simulator.url}`);
+  if (chain) console.log(`Test funds: ${chain.faucetUrl}`);
 
   // A parent process, such as the preview or an app test, learns the addresses through IPC.
-  process.send?.({ address: shop.address, simulatorUrl: simulator.url });
+  process.send?.({
+    address: shop.address,
+    simulatorUrl: simulator.url,
+    baseRpcUrls: chain ? [chain.url] : [],
+    faucetUrl: chain?.faucetUrl,
+  });
   process.once('disconnect', () => process.emit('SIGTERM'));
 });

@@ -30,7 +30,9 @@
   <body>
     <section>
       <p>
-        Owner app · <a href="/app.html">full window</a> · <a href="/app.html?unpaired">unpaired</a>
+        Owner app · <a href="/app.html">full window</a> ·
+        <a href="/app.html?unpaired">unpaired</a> ·
+        <a href="/bridge/faucet" target="_blank">test funds</a>
       </p>
       <iframe src="/app.html" title="Owner app"></iframe>
     </section>

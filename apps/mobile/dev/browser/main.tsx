@@ -17,7 +17,11 @@ const setup = await fetchBridgeJson<PreviewSetup>('/setup');
 if (searchParameters.has('unpaired')) await deleteServerLink(platformServices);
 else await saveServerLink(platformServices, setup.link);
 
-const config = { ...PRODUCTION_CONFIG, pollIntervalMs: POLL_INTERVAL_MS };
+const config = {
+  ...PRODUCTION_CONFIG,
+  pollIntervalMs: POLL_INTERVAL_MS,
+  baseRpcUrls: setup.baseRpcUrls,
+};
 createRoot(document.querySelector('#root') as Element).render(
   <App platformServices={platformServices} config={config} />,
 );

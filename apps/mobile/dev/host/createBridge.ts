@@ -66,6 +66,9 @@ export async function createBridge(
   const bridge = fastify({ bodyLimit: BODY_LIMIT_BYTES, routerOptions: { maxParamLength: 1000 } });
   bridge.get('/setup', () => setup);
   bridge.get('/simulator', (_request, reply) => reply.redirect(server.simulatorUrl));
+  bridge.get('/faucet', (_request, reply) =>
+    server.faucetUrl ? reply.redirect(server.faucetUrl) : 'Start with --chain to get test funds.',
+  );
   bridge.post('/pairing-payloads', () => server.createPairingPayload());
   registerTransportRoute(bridge, server, fileStore);
   registerFileRoutes(bridge, fileStore);

@@ -33,7 +33,8 @@ export async function startPreview(
     await server.createPairingPayload(),
   );
   const fileStore = new NodeFileStore();
-  const bridge = await createBridge(server, { link, simulatorUrl: server.simulatorUrl }, fileStore);
+  const { simulatorUrl, baseRpcUrls } = server;
+  const bridge = await createBridge(server, { link, simulatorUrl, baseRpcUrls }, fileStore);
 
   function mountBridge({ middlewares }: { middlewares: Connect.Server }): void {
     middlewares.use(BRIDGE_PATH, (request, response) => bridge.routing(request, response));

@@ -9,6 +9,9 @@ const REPOSITORY_ROOT = path.resolve('../..');
 interface ReadyMessage {
   address: ServerAddress;
   simulatorUrl: string;
+  /** The local chain. An `--empty` shop runs it, and its faucet, only with `--chain`. */
+  baseRpcUrls: string[];
+  faucetUrl?: string;
 }
 
 export interface ServerProcess extends ReadyMessage {

@@ -39,7 +39,7 @@ export const CHAINS: Record<ChainName, Chain> = {
     chainId: 1,
     label: 'Ethereum',
     nativeSymbol: 'ETH',
-    confirmationTag: 'safe',
+    confirmationTag: 'finalized',
     defaultRpcUrls: [
       'https://ethereum-rpc.publicnode.com',
       'https://mainnet.gateway.tenderly.co',
