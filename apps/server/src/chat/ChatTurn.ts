@@ -1,5 +1,5 @@
 import type { ChatMessages } from '@shop/core/messages/chat/ChatMessages';
-import { englishChatMessages } from '@shop/core/messages/chat/en';
+import { CHAT_MESSAGES } from '@shop/core/messages/chat/translations';
 import type { Language } from '@shop/core/messages/languages';
 import type { Prompt } from '@shop/core/messages/Prompt';
 import { formatMoney } from '@shop/core/money/formatMoney';
@@ -37,6 +37,7 @@ export type AsyncStep = () => Promise<TurnHandler>;
 
 export function createChatTurn(context: ChatContext, message: IncomingMessageRow): ChatTurn {
   const customer = upsertCustomer(context, message.senderId, message.senderName);
+  const language = getCustomerLanguage(context, customer);
   return {
     context,
     message,
@@ -44,8 +45,8 @@ export function createChatTurn(context: ChatContext, message: IncomingMessageRow
     conversation: getConversation(context, customer.id),
     prompt: findLastPromptSentBefore(context, message.senderId, message.receivedAt),
     profile: getProfile(context),
-    language: getCustomerLanguage(context, customer),
-    messages: englishChatMessages,
+    language,
+    messages: CHAT_MESSAGES[language],
     asyncStep: null,
   };
 }

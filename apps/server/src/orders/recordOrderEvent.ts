@@ -1,6 +1,6 @@
 import type { OrderEventType } from '@shop/core/api/orders';
 import type { Language } from '@shop/core/messages/languages';
-import { englishOrderMessages } from '@shop/core/messages/orders/en';
+import { ORDER_MESSAGES } from '@shop/core/messages/orders/translations';
 import type { OrderMessages, OrderReference } from '@shop/core/messages/orders/OrderMessages';
 import { formatMoney } from '@shop/core/money/formatMoney';
 import { getCustomer } from '../customers/customers.ts';
@@ -31,7 +31,11 @@ export function sendOrderNotice(
 ): number {
   const customer = getCustomer(context, order.customerId);
   const language = getCustomerLanguage(context, customer);
-  const notice = buildNotice(englishOrderMessages, createOrderReference(order, language), language);
+  const notice = buildNotice(
+    ORDER_MESSAGES[language],
+    createOrderReference(order, language),
+    language,
+  );
   return enqueueMessage(context, customer.messengerHandle, notice);
 }
 

@@ -26,6 +26,7 @@ function sendOrderStatuses(turn: ChatTurn, orders: OrderRow[]): void {
   const statuses = orders.map((order) => ({
     ...createOrderReference(order, turn.language),
     state: order.state,
+    isReadyForPickup: order.state === 'fulfilled' && order.isPickup,
     trackingText: order.trackingText,
   }));
   sendReply(

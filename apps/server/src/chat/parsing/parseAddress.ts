@@ -39,6 +39,7 @@ export function parseAddress(text: string, collected: Partial<Address>): Partial
     case 'country':
       return { ...collected, country: text };
     case 'street':
+    case 'town':
     case null: {
       const address = splitAddress(text);
       return { ...address, name: address.name ?? collected.name };

@@ -1,7 +1,7 @@
 import type { OrderState } from '../../orders/transitions.ts';
 import type { OrderReference } from '../orders/OrderMessages.ts';
 
-export type AddressPart = 'name' | 'street' | 'postcode' | 'country';
+export type AddressPart = 'name' | 'street' | 'town' | 'postcode' | 'country';
 
 /** Amounts in these types are already formatted for the customer's language. */
 export interface ProductText {
@@ -22,6 +22,7 @@ export interface SummaryText {
 
 export interface OrderStatusText extends OrderReference {
   state: OrderState;
+  isReadyForPickup: boolean;
   trackingText: string | null;
 }
 
@@ -32,6 +33,21 @@ export interface ChatMessages {
   escalated: string;
   notUnderstood: string;
   attachmentReceived: string;
+  captionedAttachmentReceived: string;
+  healthQuestion: string;
+  paymentReported: string;
+  messageTooLong: string;
+  rateLimited: string;
+  /** All that a stranger reads in invite mode, so it does not reveal that this is a shop. */
+  inviteRequired: string;
+  accessRevoked: string;
+  identityChanged: string;
+  /** Follows a reply that rests on the local model's reading of the message. */
+  interpretationHint: string;
+  /** Offered to a customer who writes in this language while the replies are in another. */
+  languageHint: string;
+  languageChanged: string;
+  formatLanguageChoice(list: string): string;
   handlingFailed: string;
   acknowledgement: string;
   noActivePrompt: string;
@@ -46,17 +62,24 @@ export interface ChatMessages {
   outOfStockLabel: string;
   formatProduct(product: ProductText): string;
   formatWhichProduct(list: string): string;
+  formatOmittedMatches(count: number): string;
+  formatProductNotFound(text: string): string;
   productUnavailable: string;
 
   cartEmpty: string;
   cartCleared: string;
   formatCart(lines: string, subtotal: string): string;
+  formatQtyQuestion(label: string): string;
+  formatChangeQuestion(label: string): string;
+  formatRemovalQuestion(name: string): string;
+  changeDeclined: string;
   formatNotInCart(name: string): string;
   formatInsufficientStock(name: string, availableQty: number): string;
   formatQtyLimit(maxQty: number): string;
   formatLineLimit(maxLineCount: number): string;
 
   formatDeliveryOptions(list: string): string;
+  formatDeliveryInfo(lines: string): string;
   addressRequest: string;
   addressPartRequests: Record<AddressPart, string>;
   formatSavedAddress(address: string): string;
@@ -67,6 +90,7 @@ export interface ChatMessages {
 
   noOrders: string;
   nothingToPay: string;
+  formatPaymentInfo(lines: string): string;
   nothingToCancel: string;
   formatOrderStatuses(orders: OrderStatusText[]): string;
   formatWhichOrder(list: string): string;

@@ -1,6 +1,9 @@
 import type { CancelReason } from '../../api/orders.ts';
 import { formatBold, formatNumberedList, joinParagraphs } from '../markup.ts';
 import type { OrderMessages } from './OrderMessages.ts';
+import { createCommandFormatter } from '../chat/commandWords.ts';
+
+const formatCommand = createCommandFormatter('en');
 
 const CANCEL_PHRASES: Record<CancelReason, string> = {
   owner: 'was cancelled by the shop',
@@ -11,7 +14,7 @@ const CANCEL_PHRASES: Record<CancelReason, string> = {
 
 export const englishOrderMessages: OrderMessages = {
   paymentMethodLabels: { manual: 'Pay the shop directly', card: 'Card', crypto: 'Crypto' },
-  noPaymentMethod: `We can’t take payments right now. Your order is saved: reply ${formatBold('pay')} a little later.`,
+  noPaymentMethod: `We can’t take payments right now. Your order is saved: reply ${formatCommand('pay')} a little later.`,
   formatConfirmed: ({ number, total }) =>
     `Thank you. Order #${number} is confirmed. Total: ${formatBold(total)}.`,
   formatPaymentMethods: (labels) =>
@@ -34,13 +37,13 @@ export const englishOrderMessages: OrderMessages = {
   formatReadyForPickup: ({ number }, note) =>
     joinParagraphs(`Order #${number} is ready for pickup.`, note),
   formatCancelled: ({ number }, reason) =>
-    `Order #${number} ${CANCEL_PHRASES[reason]}. Reply ${formatBold('menu')} to start a new order.`,
+    `Order #${number} ${CANCEL_PHRASES[reason]}. Reply ${formatCommand('menu')} to start a new order.`,
   formatExpiryReminder: ({ number, total }, remainingHours) =>
-    `Order #${number} (${total}) isn’t finished yet. We’ll hold it for ${remainingHours === 1 ? 'up to an hour' : `about ${remainingHours} more hours`}. Reply ${formatBold('pay')} to continue, or ${formatBold('cancel')}.`,
+    `Order #${number} (${total}) isn’t finished yet. We’ll hold it for ${remainingHours === 1 ? 'up to an hour' : `about ${remainingHours} more hours`}. Reply ${formatCommand('pay')} to continue, or ${formatCommand('cancel')}.`,
   formatOverdueReminder: ({ number, total }, instructions) =>
     joinParagraphs(
       `We haven’t seen your payment of ${formatBold(total)} for order #${number} yet.`,
       instructions,
-      `If you’ve already paid, there’s nothing to do. Reply ${formatBold('cancel')} if you no longer want the order.`,
+      `If you’ve already paid, there’s nothing to do. Reply ${formatCommand('cancel')} if you no longer want the order.`,
     ),
 };
