@@ -3,7 +3,9 @@ import { useImperativeHandle } from 'react';
 import { View } from 'react-native';
 import { FakeKeychain } from '../dev/fakes/FakeKeychain.ts';
 import { InMemoryKeyValueStore } from '../dev/fakes/InMemoryKeyValueStore.ts';
+import { createNodePdfRenderer } from '../dev/host/createNodePdfRenderer.ts';
 import { NodeFileStore } from '../dev/host/NodeFileStore.ts';
+import { nodeTextRecognizer } from '../dev/host/nodeTextRecognizer.ts';
 import { addCleanup } from './cleanups.ts';
 
 function createFakeCamera() {
@@ -43,8 +45,8 @@ export function createTestPlatformServices() {
       setScreenCaptureBlocked: jest.fn(),
     },
     deviceInfo: { name: 'Test phone', currency: 'EUR', timeZone: 'Europe/Berlin' },
-    pdfRenderer: null,
-    textRecognizer: null,
+    pdfRenderer: createNodePdfRenderer(fileStore),
+    textRecognizer: nodeTextRecognizer,
     languageModel: null,
   };
 }

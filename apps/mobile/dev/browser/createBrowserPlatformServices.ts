@@ -2,6 +2,7 @@ import type { PlatformServices } from '../../src/platform/PlatformServices.ts';
 import type { KeyValueStore } from '../../src/platform/storage.ts';
 import { FakeKeychain } from '../fakes/FakeKeychain.ts';
 import { bridgeFileStore, bridgeTransport } from './bridge.ts';
+import { bridgePdfRenderer, bridgeTextRecognizer } from './bridgeRecognition.ts';
 import { browserFilePicker, browserShareSheet } from './browserFiles.ts';
 import { createBrowserCamera } from './createBrowserCamera.tsx';
 
@@ -40,8 +41,8 @@ export function createBrowserPlatformServices(searchParameters: URLSearchParams)
       currency: null,
       timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
     },
-    pdfRenderer: null,
-    textRecognizer: null,
+    pdfRenderer: bridgePdfRenderer,
+    textRecognizer: bridgeTextRecognizer,
     languageModel: null,
   };
 }

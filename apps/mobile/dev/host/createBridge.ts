@@ -4,6 +4,7 @@ import { createPinnedTransport } from '@shop/client/node';
 import fastify, { type FastifyInstance } from 'fastify';
 import type { PreviewSetup } from '../bridgeContract.ts';
 import type { NodeFileStore } from './NodeFileStore.ts';
+import { registerRecognitionRoutes } from './registerRecognitionRoutes.ts';
 import type { ServerProcess } from './startServerProcess.ts';
 
 const BODY_LIMIT_BYTES = 64 * 1024 * 1024;
@@ -72,6 +73,7 @@ export async function createBridge(
   bridge.post('/pairing-payloads', () => server.createPairingPayload());
   registerTransportRoute(bridge, server, fileStore);
   registerFileRoutes(bridge, fileStore);
+  registerRecognitionRoutes(bridge, fileStore);
   await bridge.ready();
   return bridge;
 }
