@@ -2,6 +2,7 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { createKeyStore } from '../src/adapters/key-store/createKeyStore.ts';
+import { createLocalModel } from '../src/adapters/local-model/createLocalModel.ts';
 import { createServer } from '../src/createServer.ts';
 import { openDatabase } from '../src/db/openDatabase.ts';
 import { systemClock } from '../src/runtime/Clock.ts';
@@ -46,6 +47,7 @@ await runCommand(async () => {
   const server = await createServer({
     database,
     messenger,
+    languageModel: createLocalModel(process.env),
     clock: systemClock,
     logger,
   });

@@ -1,3 +1,4 @@
+import { startModelWorker } from './chat/model/startModelWorker.ts';
 import { startChatWorker } from './chat/startChatWorker.ts';
 import { deleteExpiredFiles } from './files/storedFiles.ts';
 import type { ServerContext } from './http/ServerContext.ts';
@@ -12,6 +13,7 @@ export function startWorkers(context: ServerContext): Worker {
   const workers = [
     startOutboxWorker(context),
     startChatWorker(context),
+    startModelWorker(context),
     startExpiryWorker(context),
     startPollingWorker({
       name: 'file-cleanup',

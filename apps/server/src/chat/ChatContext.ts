@@ -1,4 +1,5 @@
 import type { MessagingContext } from '../messaging/Messenger.ts';
+import type { LanguageModelContext } from './model/LanguageModel.ts';
 
 /** The union of what the chat's handlers need. */
-export type ChatContext = MessagingContext;
+export type ChatContext = MessagingContext & LanguageModelContext;

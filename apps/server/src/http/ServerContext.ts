@@ -1,4 +1,5 @@
+import type { LanguageModelContext } from '../chat/model/LanguageModel.ts';
 import type { MessagingContext } from '../messaging/Messenger.ts';
 
 /** The union of what every domain needs. */
-export type ServerContext = MessagingContext;
+export type ServerContext = MessagingContext & LanguageModelContext;
