@@ -1,10 +1,12 @@
 import type { ServerStatus } from '@shop/core/api/status';
+import { getLanguageModelStatus, type LanguageModelContext } from '../chat/model/LanguageModel.ts';
 import type { MessagingContext } from '../messaging/Messenger.ts';
 import { countUndeliveredMessages } from '../messaging/undeliveredMessages.ts';
 
-export function getServerStatus(context: MessagingContext): ServerStatus {
+export function getServerStatus(context: MessagingContext & LanguageModelContext): ServerStatus {
   return {
     messenger: context.messenger.getStatus(),
+    languageModel: getLanguageModelStatus(context),
     undeliveredMessageCount: countUndeliveredMessages(context),
   };
 }
