@@ -1,5 +1,6 @@
 import { HttpClient, type ShopClientOptions } from './HttpClient.ts';
 import { createCatalogueResource, type CatalogueResource } from './resources/catalogue.ts';
+import { createImportResource, type ImportResource } from './resources/import.ts';
 import { createOrdersResource, type OrdersResource } from './resources/orders.ts';
 import { createPairingResource, type PairingResource } from './resources/pairing.ts';
 import { createPaymentsResource, type PaymentsResource } from './resources/payments.ts';
@@ -7,6 +8,7 @@ import { createShopResource, type ShopResource } from './resources/shop.ts';
 import type { Transport } from './Transport.ts';
 
 export type ShopClient = CatalogueResource &
+  ImportResource &
   OrdersResource &
   PairingResource &
   PaymentsResource &
@@ -17,6 +19,7 @@ export function createShopClient(transport: Transport, options: ShopClientOption
   const http = new HttpClient(transport, options);
   return {
     ...createCatalogueResource(http),
+    ...createImportResource(http),
     ...createOrdersResource(http),
     ...createPairingResource(http),
     ...createPaymentsResource(http),

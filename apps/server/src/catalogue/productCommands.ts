@@ -10,7 +10,7 @@ import { getProfile } from '../profile/profile.ts';
 import { assertCurrentVersion, DomainError } from '../runtime/errors.ts';
 import { findProductRow, getProduct } from './productQueries.ts';
 
-function assertShopCurrency(context: ShopContext, currency: string): void {
+export function assertShopCurrency(context: ShopContext, currency: string): void {
   const shopCurrency = getProfile(context).currency;
   if (currency !== shopCurrency) {
     throw new DomainError(

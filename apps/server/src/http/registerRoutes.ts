@@ -3,6 +3,7 @@ import { registerDeliveryRoutes } from '../catalogue/deliveryRoutes.ts';
 import { registerProductRoutes } from '../catalogue/productRoutes.ts';
 import { registerPhotoRoutes } from '../files/routes.ts';
 import { registerHomeRoutes } from '../home/routes.ts';
+import { registerImportRoutes } from '../import/routes.ts';
 import { registerOrderRoutes } from '../orders/routes.ts';
 import { registerPairingRoutes } from '../pairing/routes.ts';
 import { registerPaymentRoutes } from '../payments/routes.ts';
@@ -14,6 +15,7 @@ import type { ServerContext } from './ServerContext.ts';
 export function registerRoutes(app: HttpApp, context: ServerContext): void {
   registerDeliveryRoutes(app, context);
   registerHomeRoutes(app, context);
+  registerImportRoutes(app, context);
   registerInviteRoutes(app, context);
   registerOrderRoutes(app, context);
   registerPairingRoutes(app, context);

@@ -20,7 +20,8 @@ const PATTERN_BY_DECIMAL_MARK: Record<DecimalMark, RegExp> = {
   ',': /^(\d*|[1-9]\d{0,2}(?:[.'’\s]\d{3})+)(?:,(\d*))?$/,
 };
 
-function splitDigits(text: string, decimalMark: DecimalMark): DecimalDigits | null {
+/** Returns null unless `text` is a number under `decimalMark`. Trailing fraction zeros are dropped. */
+export function splitDigits(text: string, decimalMark: DecimalMark): DecimalDigits | null {
   const match = PATTERN_BY_DECIMAL_MARK[decimalMark].exec(text);
   if (!match) return null;
   const [, integerPart = '', fractionPart = ''] = match;
@@ -28,6 +29,13 @@ function splitDigits(text: string, decimalMark: DecimalMark): DecimalDigits | nu
     integerDigits: integerPart.replace(/\D/g, ''),
     fractionDigits: fractionPart.replace(/0+$/, ''),
   };
+}
+
+/** Returns the only decimal mark under which `text` is a number: none for `12` or `1.234`. */
+export function detectDecimalMark(text: string): DecimalMark | undefined {
+  const isValidWithPoint = PATTERN_BY_DECIMAL_MARK['.'].test(text);
+  if (isValidWithPoint === PATTERN_BY_DECIMAL_MARK[','].test(text)) return undefined;
+  return isValidWithPoint ? '.' : ',';
 }
 
 function createFailure(errorCode: MoneyErrorCode): ParsedMoney {

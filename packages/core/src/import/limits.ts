@@ -1,0 +1,4 @@
+export const MAX_IMPORT_SIZE_BYTES = 20 * 1024 * 1024;
+export const MAX_IMPORT_ROW_COUNT = 50_000;
+export const MAX_IMPORT_COLUMN_COUNT = 500;
+export const MAX_IMPORT_PAGE_COUNT = 50;
