@@ -11,6 +11,7 @@ import { loadConfig, portSchema, type Config } from '../src/runtime/loadConfig.t
 import { registerShutdownHandler, runCommand } from '../src/runtime/runCommand.ts';
 import { serveShop } from '../src/serveShop.ts';
 import { FakeMessenger } from './fakes/FakeMessenger.ts';
+import { SampleLicenceRegister } from './fakes/SampleLicenceRegister.ts';
 import { startChatSimulator } from './simulator/startChatSimulator.ts';
 
 const DEV_DATA_DIRECTORY = fileURLToPath(new URL('../../../.dev-data', import.meta.url));
@@ -48,6 +49,7 @@ await runCommand(async () => {
     database,
     messenger,
     languageModel: createLocalModel(process.env),
+    licenceRegister: new SampleLicenceRegister(),
     clock: systemClock,
     logger,
   });

@@ -25,6 +25,28 @@ CREATE TABLE `neutral_replies` (
 	FOREIGN KEY (`customer_id`) REFERENCES `customers`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `approvals` (
+	`sequence_number` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`id` text NOT NULL,
+	`kind` text NOT NULL,
+	`state` text DEFAULT 'pending' NOT NULL,
+	`customer_id` text,
+	`order_id` text,
+	`check_id` text,
+	`payload` text NOT NULL,
+	`lookup_state` text DEFAULT 'not_applicable' NOT NULL,
+	`lookup` text,
+	`reason` text,
+	`created_at` integer NOT NULL,
+	`decided_at` integer,
+	FOREIGN KEY (`customer_id`) REFERENCES `customers`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`order_id`) REFERENCES `orders`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `approvals_id_unique` ON `approvals` (`id`);--> statement-breakpoint
+CREATE INDEX `approvals_state` ON `approvals` (`state`,`kind`);--> statement-breakpoint
+CREATE INDEX `approvals_customer` ON `approvals` (`customer_id`,`state`);--> statement-breakpoint
+CREATE INDEX `approvals_lookup_state` ON `approvals` (`lookup_state`);--> statement-breakpoint
 CREATE TABLE `card_accounts` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`secret_key` text,
@@ -87,6 +109,47 @@ CREATE TABLE `conversations` (
 	FOREIGN KEY (`customer_id`) REFERENCES `customers`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
+CREATE TABLE `check_passes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`customer_id` text NOT NULL,
+	`check_id` text NOT NULL,
+	`check_type` text NOT NULL,
+	`check_message` text NOT NULL,
+	`state` text DEFAULT 'valid' NOT NULL,
+	`answered_at` integer NOT NULL,
+	FOREIGN KEY (`customer_id`) REFERENCES `customers`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `check_passes_customer` ON `check_passes` (`customer_id`,`check_id`);--> statement-breakpoint
+CREATE INDEX `check_passes_check` ON `check_passes` (`check_id`);--> statement-breakpoint
+CREATE TABLE `check_questions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`order_id` text NOT NULL,
+	`check_id` text NOT NULL,
+	`licence_draft` text,
+	FOREIGN KEY (`order_id`) REFERENCES `orders`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`check_id`) REFERENCES `checks`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `check_questions_orderId_unique` ON `check_questions` (`order_id`);--> statement-breakpoint
+CREATE TABLE `checks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`type` text NOT NULL,
+	`message` text NOT NULL,
+	`provider_url` text,
+	`scope` text NOT NULL,
+	`enabled` integer DEFAULT true NOT NULL,
+	`version` integer DEFAULT 1 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `product_checks` (
+	`product_id` text NOT NULL,
+	`check_id` text NOT NULL,
+	PRIMARY KEY(`product_id`, `check_id`),
+	FOREIGN KEY (`check_id`) REFERENCES `checks`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `product_checks_check` ON `product_checks` (`check_id`);--> statement-breakpoint
 CREATE TABLE `chain_statuses` (
 	`chain` text PRIMARY KEY NOT NULL,
 	`is_reachable` integer NOT NULL,
@@ -162,8 +225,28 @@ CREATE TABLE `customers` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `customers_messengerHandle_unique` ON `customers` (`messenger_handle`);--> statement-breakpoint
+CREATE TABLE `documents` (
+	`id` text PRIMARY KEY NOT NULL,
+	`label` text NOT NULL,
+	`file_id` text NOT NULL,
+	`mime` text NOT NULL,
+	`size_bytes` integer NOT NULL,
+	`version` integer DEFAULT 1 NOT NULL,
+	FOREIGN KEY (`file_id`) REFERENCES `files`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `product_documents` (
+	`product_id` text NOT NULL,
+	`document_id` text NOT NULL,
+	PRIMARY KEY(`product_id`, `document_id`),
+	FOREIGN KEY (`product_id`) REFERENCES `products`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`document_id`) REFERENCES `documents`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `product_documents_document` ON `product_documents` (`document_id`);--> statement-breakpoint
 CREATE TABLE `files` (
 	`id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
 	`mime_type` text NOT NULL,
 	`expires_at` integer,
 	`content` blob NOT NULL

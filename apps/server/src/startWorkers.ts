@@ -1,3 +1,4 @@
+import { startLicenceLookupWorker } from './approvals/licenceLookups.ts';
 import { startModelWorker } from './chat/model/startModelWorker.ts';
 import { startChatWorker } from './chat/startChatWorker.ts';
 import { deleteExpiredFiles } from './files/storedFiles.ts';
@@ -15,6 +16,7 @@ export function startWorkers(context: ServerContext): Worker {
     startChatWorker(context),
     startModelWorker(context),
     startExpiryWorker(context),
+    startLicenceLookupWorker(context),
     startPollingWorker({
       name: 'file-cleanup',
       logger: context.logger,

@@ -5,6 +5,7 @@ import { once } from 'es-toolkit/function';
 import { pino } from 'pino';
 import { onTestFinished } from 'vitest';
 import { FakeMessenger } from '../dev/fakes/FakeMessenger.ts';
+import { SampleLicenceRegister } from '../dev/fakes/SampleLicenceRegister.ts';
 import { FileKeyStore } from '../src/adapters/key-store/FileKeyStore.ts';
 import { createServer, type ServerDependencies } from '../src/createServer.ts';
 import { openDatabase } from '../src/db/openDatabase.ts';
@@ -33,6 +34,7 @@ export async function createTestServer({
   const logger = pino({ level: 'warn' }, { write: (line) => logLines.push(line) });
   const fakes = {
     clock: new FakeClock(),
+    licenceRegister: new SampleLicenceRegister(),
     messenger: new FakeMessenger(),
   };
 

@@ -1,6 +1,9 @@
 import { HttpClient, type ShopClientOptions } from './HttpClient.ts';
+import { createApprovalsResource, type ApprovalsResource } from './resources/approvals.ts';
 import { createCatalogueResource, type CatalogueResource } from './resources/catalogue.ts';
 import { createImportResource, type ImportResource } from './resources/import.ts';
+import { createChecksResource, type ChecksResource } from './resources/checks.ts';
+import { createDocumentsResource, type DocumentsResource } from './resources/documents.ts';
 import { createOrdersResource, type OrdersResource } from './resources/orders.ts';
 import { createPairingResource, type PairingResource } from './resources/pairing.ts';
 import { createPaymentsResource, type PaymentsResource } from './resources/payments.ts';
@@ -9,6 +12,9 @@ import type { Transport } from './Transport.ts';
 
 export type ShopClient = CatalogueResource &
   ImportResource &
+  ApprovalsResource &
+  ChecksResource &
+  DocumentsResource &
   OrdersResource &
   PairingResource &
   PaymentsResource &
@@ -20,6 +26,9 @@ export function createShopClient(transport: Transport, options: ShopClientOption
   return {
     ...createCatalogueResource(http),
     ...createImportResource(http),
+    ...createApprovalsResource(http),
+    ...createChecksResource(http),
+    ...createDocumentsResource(http),
     ...createOrdersResource(http),
     ...createPairingResource(http),
     ...createPaymentsResource(http),

@@ -12,6 +12,7 @@ const MESSAGE_BY_ERROR_CODE: Record<ErrorCode | TransportErrorCode, string> = {
     'That code has expired or was already used. Get a new one on your computer.',
   not_found: 'This no longer exists. It may have been deleted on another device.',
   version_conflict: 'This changed in the meantime. Check it and try again.',
+  approval_closed: 'This was already decided, or no longer needs a decision.',
   invalid_transition: 'This order changed in the meantime. It now shows its current state.',
   insufficient_stock: 'There isn’t enough stock for that.',
   payload_too_large: 'That file is too large. Choose a smaller one.',

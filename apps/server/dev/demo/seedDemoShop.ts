@@ -4,7 +4,7 @@ import { createProduct, updateProduct } from '../../src/catalogue/productCommand
 import { listProducts } from '../../src/catalogue/productQueries.ts';
 import { runInTransaction } from '../../src/db/Database.ts';
 import { outgoingMessages } from '../../src/db/schema/messaging.ts';
-import { PHOTO_MIME_TYPES, storeFile } from '../../src/files/storedFiles.ts';
+import { storeFile } from '../../src/files/storedFiles.ts';
 import type { ServerContext } from '../../src/http/ServerContext.ts';
 import { getPaymentSettings, updatePaymentSettings } from '../../src/payments/paymentSettings.ts';
 import { getProfile, saveProfile } from '../../src/profile/profile.ts';
@@ -33,7 +33,7 @@ function seedSettings(context: ServerContext): void {
 function seedProducts(context: ServerContext): void {
   for (const product of DEMO_PRODUCTS) {
     const { name, description, priceMinor, category } = product;
-    const photoId = storeFile(context, renderProductPhoto(product), PHOTO_MIME_TYPES).id;
+    const photoId = storeFile(context, renderProductPhoto(product), 'photo').id;
     createProduct(context, {
       name,
       description,

@@ -8,6 +8,7 @@ import type { ShopContext } from '../db/ShopContext.ts';
 import { replaceFileReference } from '../files/storedFiles.ts';
 import { getProfile } from '../profile/profile.ts';
 import { assertCurrentVersion, DomainError } from '../runtime/errors.ts';
+import { checksOfProduct, documentsOfProduct } from './productLinks.ts';
 import { findProductRow, getProduct } from './productQueries.ts';
 
 export function assertShopCurrency(context: ShopContext, currency: string): void {
@@ -23,8 +24,17 @@ export function assertShopCurrency(context: ShopContext, currency: string): void
   }
 }
 
+function replaceProductLinks(
+  context: ShopContext,
+  productId: string,
+  { checkIds, documentIds }: Pick<UpdateProductInput, 'checkIds' | 'documentIds'>,
+): void {
+  if (checkIds) checksOfProduct.replaceLinkedIds(context, productId, checkIds);
+  if (documentIds) documentsOfProduct.replaceLinkedIds(context, productId, documentIds);
+}
+
 export function createProduct(context: ShopContext, input: CreateProductInput): Product {
-  const { id = randomUUID(), currency, ...fields } = input;
+  const { id = randomUUID(), currency, checkIds, documentIds, ...fields } = input;
   return runInTransaction(context.database, () => {
     if (findProductRow(context, id)) return getProduct(context, id);
     if (currency !== undefined) assertShopCurrency(context, currency);
@@ -39,14 +49,16 @@ export function createProduct(context: ShopContext, input: CreateProductInput): 
         updatedAt: context.clock.getTime(),
       })
       .run();
+    replaceProductLinks(context, id, { checkIds, documentIds });
     return getProduct(context, id);
   });
 }
 
+/** To change `checkIds`, call `updateShopProduct`, which also re-evaluates the waiting orders. */
 export function updateProduct(
   context: ShopContext,
   productId: string,
-  { version, ...changes }: UpdateProductInput,
+  { version, checkIds, documentIds, ...changes }: UpdateProductInput,
 ): Product {
   return runInTransaction(context.database, () => {
     const product = getProduct(context, productId);
@@ -65,6 +77,7 @@ export function updateProduct(
       })
       .where(eq(products.id, productId))
       .run();
+    replaceProductLinks(context, productId, { checkIds, documentIds });
     return getProduct(context, productId);
   });
 }

@@ -8,6 +8,7 @@ import type { ShopContext } from '../db/ShopContext.ts';
 import { getProfile } from '../profile/profile.ts';
 import { requireRecord } from '../runtime/errors.ts';
 import { formatTimestamp } from '../runtime/formatTimestamp.ts';
+import { checksOfProduct, documentsOfProduct } from './productLinks.ts';
 
 const getProductQuery = cachePreparedQuery((database) =>
   database
@@ -30,7 +31,11 @@ const getVisibleProductsQuery = cachePreparedQuery((database) =>
     .prepare(),
 );
 
-function serializeProduct(row: ProductRow, profile: ProfileRow): Product {
+function serializeProduct(
+  row: ProductRow,
+  profile: ProfileRow,
+  links: Pick<Product, 'checkIds' | 'documentIds'>,
+): Product {
   return {
     id: row.id,
     name: row.name,
@@ -42,6 +47,8 @@ function serializeProduct(row: ProductRow, profile: ProfileRow): Product {
     category: row.category,
     photoId: row.photoId,
     isHidden: row.isHidden,
+    checkIds: links.checkIds,
+    documentIds: links.documentIds,
     updatedAt: formatTimestamp(row.updatedAt, profile.timeZone),
     version: row.version,
   };
@@ -73,12 +80,23 @@ export function hasVisibleProduct({ database }: ShopContext): boolean {
 
 export function getProduct(context: ShopContext, productId: string): Product {
   const row = requireRecord(findProductRow(context, productId), 'Product', productId);
-  return serializeProduct(row, getProfile(context));
+  return serializeProduct(row, getProfile(context), {
+    checkIds: checksOfProduct.listLinkedIds(context, productId),
+    documentIds: documentsOfProduct.listLinkedIds(context, productId),
+  });
 }
 
 /** Returns the whole catalogue as one page, sorted by name. */
 export function listProducts(context: ShopContext): Page<Product> {
   const profile = getProfile(context);
   const rows = getAllProductsQuery(context.database).all();
-  return { items: rows.map((row) => serializeProduct(row, profile)), nextCursor: null };
+  const checkIdsByProductId = checksOfProduct.groupLinkedIds(context);
+  const documentIdsByProductId = documentsOfProduct.groupLinkedIds(context);
+  const items = rows.map((row) =>
+    serializeProduct(row, profile, {
+      checkIds: checkIdsByProductId[row.id] ?? [],
+      documentIds: documentIdsByProductId[row.id] ?? [],
+    }),
+  );
+  return { items, nextCursor: null };
 }

@@ -3,7 +3,7 @@ import { MAX_PHOTO_SIZE_BYTES, photoSchema } from '@shop/core/api/photos';
 import type { ShopContext } from '../db/ShopContext.ts';
 import { requireRecord } from '../runtime/errors.ts';
 import { fileBodySchema, type HttpApp } from '../runtime/HttpApp.ts';
-import { findFile, PHOTO_MIME_TYPES, storeFile } from './storedFiles.ts';
+import { findPhoto, storeFile } from './storedFiles.ts';
 
 export function registerPhotoRoutes(app: HttpApp, context: ShopContext): void {
   app.post(
@@ -12,11 +12,11 @@ export function registerPhotoRoutes(app: HttpApp, context: ShopContext): void {
       bodyLimit: MAX_PHOTO_SIZE_BYTES,
       schema: { body: fileBodySchema, response: { 200: photoSchema } },
     },
-    (request) => storeFile(context, request.body, PHOTO_MIME_TYPES),
+    (request) => storeFile(context, request.body, 'photo'),
   );
 
   app.get('/photos/:id', { schema: { params: idParamsSchema } }, ({ params }, reply) => {
-    const file = requireRecord(findFile(context, params.id), 'Photo', params.id);
+    const file = requireRecord(findPhoto(context, params.id), 'Photo', params.id);
     return reply.type(file.mimeType).send(file.content);
   });
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, isNotNull, lte } from 'drizzle-orm';
+import { MIME_TYPE_BY_FORMAT } from '@shop/core/api/documents';
+import { and, eq, isNotNull, lte, sql } from 'drizzle-orm';
 import { filetypemime } from 'magic-bytes.js';
 import { files, type FileRow } from '../db/schema/files.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
@@ -9,14 +10,20 @@ import { DomainError } from '../runtime/errors.ts';
 // An unreferenced file is kept this long, for a form that is not saved yet or a queued message.
 const UNREFERENCED_FILE_RETENTION_MS = DAY_MS;
 
-export const PHOTO_MIME_TYPES = ['image/jpeg', 'image/png'];
+type FileKind = FileRow['kind'];
+
+const MIME_TYPES_BY_KIND: Record<FileKind, string[]> = {
+  photo: ['image/jpeg', 'image/png'],
+  document: Object.values(MIME_TYPE_BY_FORMAT),
+};
 
 /** Stores an upload, whose type is read from its bytes. It expires unless a record refers to it. */
 export function storeFile(
   { database, clock }: ShopContext,
   content: Buffer,
-  allowedMimeTypes: readonly string[],
+  kind: FileKind,
 ): Pick<FileRow, 'id' | 'mimeType'> {
+  const allowedMimeTypes = MIME_TYPES_BY_KIND[kind];
   const mimeType = filetypemime(content).find((type) => allowedMimeTypes.includes(type));
   if (mimeType === undefined) {
     throw new DomainError(
@@ -26,7 +33,7 @@ export function storeFile(
   }
   const id = randomUUID();
   const expiresAt = clock.getTime() + UNREFERENCED_FILE_RETENTION_MS;
-  database.insert(files).values({ id, mimeType, expiresAt, content }).run();
+  database.insert(files).values({ id, kind, mimeType, expiresAt, content }).run();
   return { id, mimeType };
 }
 
@@ -34,30 +41,50 @@ export function findFile({ database }: ShopContext, fileId: string): FileRow | u
   return database.select().from(files).where(eq(files.id, fileId)).get();
 }
 
-/** Moves a record's reference from one file to another. A file belongs to at most one record. */
+export function findPhoto({ database }: ShopContext, photoId: string): FileRow | undefined {
+  return database
+    .select()
+    .from(files)
+    .where(and(eq(files.id, photoId), eq(files.kind, 'photo')))
+    .get();
+}
+
+/** Stops an upload from expiring, because a record now refers to it. Only one record may. */
+export function retainFile(
+  { database }: ShopContext,
+  fileId: string,
+  kind: FileKind,
+): { mimeType: string; sizeBytes: number } {
+  const [file] = database
+    .update(files)
+    .set({ expiresAt: null })
+    .where(and(eq(files.id, fileId), eq(files.kind, kind), isNotNull(files.expiresAt)))
+    .returning({ mimeType: files.mimeType, sizeBytes: sql<number>`length(${files.content})` })
+    .all();
+  if (!file) {
+    throw new DomainError(
+      'validation_failed',
+      `File is unknown or belongs to another record: fileId=${fileId}, kind=${kind}`,
+    );
+  }
+  return file;
+}
+
+/** Lets a file expire, because its record no longer refers to it. */
+export function releaseFile({ database, clock }: ShopContext, fileId: string): void {
+  const expiresAt = clock.getTime() + UNREFERENCED_FILE_RETENTION_MS;
+  database.update(files).set({ expiresAt }).where(eq(files.id, fileId)).run();
+}
+
+/** Moves a record's reference from one photo to another. */
 export function replaceFileReference(
-  { database, clock }: ShopContext,
-  previousFileId: string | null,
-  nextFileId: string | null,
+  context: ShopContext,
+  previousPhotoId: string | null,
+  nextPhotoId: string | null,
 ): void {
-  if (previousFileId === nextFileId) return;
-  if (nextFileId !== null) {
-    const { changes } = database
-      .update(files)
-      .set({ expiresAt: null })
-      .where(and(eq(files.id, nextFileId), isNotNull(files.expiresAt)))
-      .run();
-    if (changes === 0) {
-      throw new DomainError(
-        'validation_failed',
-        `File is unknown or belongs to another record: fileId=${nextFileId}`,
-      );
-    }
-  }
-  if (previousFileId !== null) {
-    const expiresAt = clock.getTime() + UNREFERENCED_FILE_RETENTION_MS;
-    database.update(files).set({ expiresAt }).where(eq(files.id, previousFileId)).run();
-  }
+  if (previousPhotoId === nextPhotoId) return;
+  if (nextPhotoId !== null) retainFile(context, nextPhotoId, 'photo');
+  if (previousPhotoId !== null) releaseFile(context, previousPhotoId);
 }
 
 export function deleteExpiredFiles({ database, clock }: ShopContext): void {

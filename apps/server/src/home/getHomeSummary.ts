@@ -1,4 +1,5 @@
 import type { HomeSummary, PendingActionCounts } from '@shop/core/api/home';
+import { countPendingApprovals } from '../approvals/approvalQueries.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
 import { countConversationsToReview } from '../inbox/conversationsToReview.ts';
 import { getPaidTotals } from '../orders/getPaidTotals.ts';
@@ -14,6 +15,7 @@ const RECENT_ORDER_COUNT = 10;
 
 export function getPendingActionCounts(context: ShopContext): PendingActionCounts {
   return {
+    customerApprovals: countPendingApprovals(context, 'customer_check'),
     ordersToFulfil: countOrdersToFulfil(context),
     manualPaymentsDue: countManualPaymentsDue(context),
     conversationsToReview: countConversationsToReview(context),

@@ -1,5 +1,6 @@
 import type { LanguageModelContext } from '../chat/model/LanguageModel.ts';
+import type { LicenceRegisterContext } from '../checks/LicenceRegister.ts';
 import type { MessagingContext } from '../messaging/Messenger.ts';
 
 /** The union of what every domain needs. */
-export type ServerContext = MessagingContext & LanguageModelContext;
+export type ServerContext = LicenceRegisterContext & MessagingContext & LanguageModelContext;

@@ -7,6 +7,7 @@ import {
 } from '@shop/core/orders/transitions';
 import { eq } from 'drizzle-orm';
 import { decrementStock, releaseStock } from '../catalogue/stock.ts';
+import { assertChecksPassed, closeOrderChecks } from '../checks/orderChecks.ts';
 import { runInTransaction } from '../db/Database.ts';
 import { orderLines, orders, type OrderRow } from '../db/schema/orders.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
@@ -66,6 +67,7 @@ export function applyOrderTransition(
         `Invalid order transition: orderId=${orderId}, from=${order.state}, to=${nextState}`,
       );
     }
+    if (nextState !== 'cancelled') assertChecksPassed(context, order);
 
     const values = {
       ...(nextState !== order.state && getStateEntryChanges(nextState, context.clock.getTime())),
@@ -74,6 +76,7 @@ export function applyOrderTransition(
     };
     context.database.update(orders).set(values).where(eq(orders.number, order.number)).run();
     updateStock(context, order, nextState);
+    if (order.state === 'awaiting_checks') closeOrderChecks(context, order);
     recordOrderEvent(context, { ...order, ...values }, name, buildNotice);
   });
 }

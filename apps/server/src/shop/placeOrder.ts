@@ -1,13 +1,17 @@
 import { runInTransaction } from '../db/Database.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
 import { createOrder, type OrderRequest } from '../orders/createOrder.ts';
-import { confirmOrder } from '../payments/confirmOrder.ts';
+import { getOrderRow } from '../orders/orderRows.ts';
+import { resumeOrderChecks } from './advanceChecks.ts';
 
-/** Creates and confirms the order that a customer has said yes to, and returns its id. */
+/**
+ * Creates the order that a customer has said yes to, and returns its id. The order is confirmed at
+ * once unless it has a check to pass.
+ */
 export function placeOrder(context: ShopContext, request: OrderRequest): string {
   return runInTransaction(context.database, () => {
     const orderId = createOrder(context, request);
-    confirmOrder(context, orderId);
+    resumeOrderChecks(context, getOrderRow(context, orderId));
     return orderId;
   });
 }

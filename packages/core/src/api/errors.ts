@@ -8,6 +8,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   pairing_code_invalid: 403,
   not_found: 404,
   version_conflict: 409,
+  approval_closed: 409,
   invalid_transition: 409,
   insufficient_stock: 409,
   payload_too_large: 413,

@@ -26,6 +26,7 @@ const paidTotalsSchema = z.object({
 export type PaidTotals = z.infer<typeof paidTotalsSchema>;
 
 const pendingActionCountsSchema = z.object({
+  customerApprovals: z.number(),
   ordersToFulfil: z.number(),
   manualPaymentsDue: z.number(),
   conversationsToReview: z.number(),

@@ -11,6 +11,10 @@ export const MAX_PRODUCT_NAME_LENGTH = 120;
 export const MAX_PRODUCT_DESCRIPTION_LENGTH = 2000;
 export const MAX_CATEGORY_LENGTH = 60;
 export const MAX_STOCK = 9_999_999;
+const MAX_LINKED_ID_COUNT = 10_000;
+
+/** One side of a product's links to checks or documents. Responses list the ids sorted. */
+export const linkedIdsSchema = z.array(idSchema).max(MAX_LINKED_ID_COUNT);
 
 export const productFieldsSchema = z.strictObject({
   name: createTextSchema(MAX_PRODUCT_NAME_LENGTH).min(1, 'Add a name.'),
@@ -21,12 +25,15 @@ export const productFieldsSchema = z.strictObject({
   category: createTextSchema(MAX_CATEGORY_LENGTH).min(1).nullable(),
   photoId: idSchema.nullable(),
   isHidden: z.boolean(),
+  checkIds: linkedIdsSchema,
+  documentIds: linkedIdsSchema,
 });
 export type ProductFields = z.infer<typeof productFieldsSchema>;
 
 /** A repeated request with the same `id` returns the existing product, so a retry is safe. */
 export const createProductSchema = productFieldsSchema
-  .partial({ description: true, stock: true, category: true, photoId: true, isHidden: true })
+  .partial()
+  .required({ name: true, priceMinor: true })
   .extend({ id: idSchema.optional(), currency: z.string().length(3).optional() });
 export type CreateProductInput = z.infer<typeof createProductSchema>;
 
@@ -45,6 +52,8 @@ export const productSchema = z.object({
   category: z.string().nullable(),
   photoId: z.string().nullable(),
   isHidden: z.boolean(),
+  checkIds: z.array(z.string()),
+  documentIds: z.array(z.string()),
   updatedAt: timestampSchema,
   version: z.number(),
 });

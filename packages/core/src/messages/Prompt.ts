@@ -28,10 +28,12 @@ export type Prompt =
   | { kind: 'product_detail'; productId: string; parentPrompt: Prompt | null }
   | { kind: 'cart_change_choice'; change: CartChange; remainingChanges: CartChange[] }
   | { kind: 'cart'; parentPrompt: Prompt | null }
+  | { kind: 'document_choice'; documentIds: string[] }
   | { kind: 'delivery_choice'; deliveryOptionIds: string[] }
   | { kind: 'saved_address' }
   | { kind: 'address' }
   | { kind: 'order_summary'; summaryId: string }
+  | { kind: 'check'; orderId: string; questionId: string | null }
   | { kind: 'payment_method'; orderId: string; methods: PaymentMethod[] }
   | { kind: 'order_choice'; action: 'pay' | 'cancel'; orderIds: string[] }
   | { kind: 'cancel_confirmation'; orderId: string };

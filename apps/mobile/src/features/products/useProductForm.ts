@@ -35,6 +35,8 @@ function getFormValues(product: Product | null): ProductFormValues {
     category: product?.category ?? '',
     photoId: product?.photoId ?? null,
     isHidden: product?.isHidden ?? false,
+    checkIds: product?.checkIds ?? [],
+    documentIds: product?.documentIds ?? [],
   };
 }
 

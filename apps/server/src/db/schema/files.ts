@@ -4,6 +4,7 @@ export const files = sqliteTable(
   'files',
   {
     id: text().primaryKey(),
+    kind: text({ enum: ['photo', 'document'] }).notNull(),
     mimeType: text().notNull(),
     /** Null while a record refers to the file; otherwise the time from which it can be deleted. */
     expiresAt: integer(),

@@ -1,9 +1,10 @@
 import { createPageSchema, idParamsSchema } from '@shop/core/api/common';
 import { createProductSchema, productSchema, updateProductSchema } from '@shop/core/api/products';
+import { createProduct, deleteProduct } from '../catalogue/productCommands.ts';
+import { getProduct, listProducts } from '../catalogue/productQueries.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
 import type { HttpApp } from '../runtime/HttpApp.ts';
-import { createProduct, deleteProduct, updateProduct } from './productCommands.ts';
-import { getProduct, listProducts } from './productQueries.ts';
+import { updateShopProduct } from './updateShopProduct.ts';
 
 export function registerProductRoutes(app: HttpApp, context: ShopContext): void {
   const params = idParamsSchema;
@@ -24,7 +25,7 @@ export function registerProductRoutes(app: HttpApp, context: ShopContext): void 
   app.post(
     '/products/:id',
     { schema: { params, body: updateProductSchema, response } },
-    (request) => updateProduct(context, request.params.id, request.body),
+    (request) => updateShopProduct(context, request.params.id, request.body),
   );
 
   app.delete('/products/:id', { schema: { params } }, (request, reply) => {

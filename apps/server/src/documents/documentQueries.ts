@@ -1,0 +1,37 @@
+import type { Page } from '@shop/core/api/common';
+import type { ShopDocument } from '@shop/core/api/documents';
+import { desc, eq, sql } from 'drizzle-orm';
+import { productsOfDocument } from '../catalogue/productLinks.ts';
+import { cachePreparedQuery } from '../db/Database.ts';
+import { documents, type DocumentRow } from '../db/schema/documents.ts';
+import type { ShopContext } from '../db/ShopContext.ts';
+import { requireRecord } from '../runtime/errors.ts';
+
+const getDocumentsQuery = cachePreparedQuery((database) =>
+  database
+    .select()
+    .from(documents)
+    .orderBy(desc(sql`rowid`))
+    .prepare(),
+);
+
+/** A document with its server-only columns, which the response schemas strip. */
+export type StoredDocument = DocumentRow & Pick<ShopDocument, 'productIds'>;
+
+export function findDocument(context: ShopContext, documentId: string): StoredDocument | undefined {
+  const row = context.database.select().from(documents).where(eq(documents.id, documentId)).get();
+  return row && { ...row, productIds: productsOfDocument.listLinkedIds(context, documentId) };
+}
+
+export function getDocument(context: ShopContext, documentId: string): StoredDocument {
+  return requireRecord(findDocument(context, documentId), 'Document', documentId);
+}
+
+/** Returns every document as one page, newest first. */
+export function listDocuments(context: ShopContext): Page<StoredDocument> {
+  const productIdsByDocumentId = productsOfDocument.groupLinkedIds(context);
+  const items = getDocumentsQuery(context.database)
+    .all()
+    .map((row) => ({ ...row, productIds: productIdsByDocumentId[row.id] ?? [] }));
+  return { items, nextCursor: null };
+}
