@@ -2,6 +2,7 @@ import type { Page } from '@shop/core/api/common';
 import type { ShopDocument } from '@shop/core/api/documents';
 import { desc, eq, sql } from 'drizzle-orm';
 import { productsOfDocument } from '../catalogue/productLinks.ts';
+import { findVisibleProduct } from '../catalogue/productQueries.ts';
 import { cachePreparedQuery } from '../db/Database.ts';
 import { documents, type DocumentRow } from '../db/schema/documents.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
@@ -34,4 +35,12 @@ export function listDocuments(context: ShopContext): Page<StoredDocument> {
     .all()
     .map((row) => ({ ...row, productIds: productIdsByDocumentId[row.id] ?? [] }));
   return { items, nextCursor: null };
+}
+
+/** Returns the documents that customers may receive: those of hidden products are left out. */
+export function listVisibleDocuments(context: ShopContext): StoredDocument[] {
+  return listDocuments(context).items.filter(
+    ({ productIds }) =>
+      productIds.length === 0 || productIds.some((id) => findVisibleProduct(context, id)),
+  );
 }

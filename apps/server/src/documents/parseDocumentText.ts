@@ -1,0 +1,45 @@
+import {
+  DOCUMENT_TOPICS,
+  type DocumentTopic,
+} from '@shop/core/messages/documents/DocumentMessages';
+import { getDocumentMessages } from '@shop/core/messages/documents/getDocumentMessages';
+import { LANGUAGES } from '@shop/core/messages/languages';
+import { splitWords } from '@shop/core/text/normalizeText';
+import { sortBy } from 'es-toolkit/array';
+
+/** Also splits at apostrophes and after digits, so `l’huile 30ml` gives four terms. */
+export function splitTerms(text: string): string[] {
+  return splitWords(text.replace(/['’]|(?<=\d)(?=\p{L})/gu, ' '));
+}
+
+// Every language applies to every shop, because a label and a request can be in different ones.
+const VOCABULARIES = LANGUAGES.map(getDocumentMessages);
+
+const STOP_WORDS = new Set(VOCABULARIES.flatMap(({ stopWords }) => splitTerms(stopWords)));
+
+/** The most specific topic first, and within a topic the longest phrase. Each is padded with spaces. */
+const TOPIC_PHRASES = DOCUMENT_TOPICS.flatMap((topic) => {
+  const phrases = VOCABULARIES.flatMap(({ topicPhrases }) => topicPhrases[topic].split(','));
+  const entries = phrases.map((phrase) => ({ topic, phrase: ` ${splitTerms(phrase).join(' ')} ` }));
+  return sortBy(entries, [({ phrase }) => -phrase.length]);
+});
+
+export interface DocumentText {
+  topic: DocumentTopic | null;
+  /** The terms of the phrase that names the topic. */
+  topicTerms: string[];
+  /** The remaining terms, without stop words. They name a product or tell documents apart. */
+  subjectTerms: string[];
+}
+
+/** Reads a customer's request or a document's label. */
+export function parseDocumentText(text: string): DocumentText {
+  const paddedText = ` ${splitTerms(text).join(' ')} `;
+  const matches = TOPIC_PHRASES.filter(({ phrase }) => paddedText.includes(phrase));
+  const subject = matches.reduce((rest, { phrase }) => rest.replaceAll(phrase, ' '), paddedText);
+  return {
+    topic: matches[0]?.topic ?? null,
+    topicTerms: matches[0]?.phrase.trim().split(' ') ?? [],
+    subjectTerms: subject.split(' ').filter((term) => term !== '' && !STOP_WORDS.has(term)),
+  };
+}
