@@ -1,4 +1,9 @@
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type Theme,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
@@ -8,9 +13,11 @@ import { SessionContext, useSessionManager } from '../connection/sessionContext.
 import { CertificateMismatchScreen } from '../features/pairing/CertificateMismatchScreen.tsx';
 import { PairingScannerScreen } from '../features/pairing/PairingScannerScreen.tsx';
 import { PairingScreen } from '../features/pairing/PairingScreen.tsx';
+import { WalletScreen } from '../features/wallet/WalletScreen.tsx';
 import type { RootStackParamList } from '../navigation/routes.ts';
 import { useColors } from '../ui/theme.ts';
 import { TabNavigator } from './TabNavigator.tsx';
+import { useFirstRoute } from './useFirstRoute.ts';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -30,39 +37,39 @@ function useNavigationTheme(): Theme {
   };
 }
 
-/** The first screen that is listed is the one that the app opens on. */
-function RootStack({
-  shopAccess,
-}: {
-  shopAccess: 'unpaired' | 'paired' | 'pin_mismatch';
-}): ReactElement {
-  return (
-    <NavigationContainer key={shopAccess} theme={useNavigationTheme()}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {shopAccess === 'paired' && <Stack.Screen name="Tabs" component={TabNavigator} />}
-        {shopAccess === 'pin_mismatch' && (
-          <Stack.Screen name="CertificateMismatch" component={CertificateMismatchScreen} />
-        )}
-        <Stack.Screen name="Pairing" component={PairingScreen} />
-        <Stack.Screen name="PairingScanner" component={PairingScannerScreen} />
-      </Stack.Navigator>
-    </NavigationContainer>
-  );
-}
-
-function PairedRootStack({ session }: { session: ShopSession }): ReactElement {
-  const { status } = useSnapshot(session.connection);
-  return (
-    <SessionContext value={session}>
-      <RootStack shopAccess={status === 'pin_mismatch' ? status : 'paired'} />
-    </SessionContext>
-  );
-}
-
 export function RootNavigator(): ReactElement | null {
   const { isRestoring, session } = useSnapshot(useSessionManager().state);
+  const navigation = useNavigationContainerRef();
+  const firstRouteName = useFirstRoute(navigation);
+  const theme = useNavigationTheme();
   if (isRestoring) return null;
-  if (!session) return <RootStack shopAccess="unpaired" />;
-  // The session is a valtio ref, which a snapshot returns unchanged.
-  return <PairedRootStack key={session.link.pairedAt} session={session as ShopSession} />;
+
+  return (
+    // The session is a valtio ref, which a snapshot returns unchanged.
+    <SessionContext value={session as ShopSession | null}>
+      <NavigationContainer ref={navigation} theme={theme}>
+        <Stack.Navigator initialRouteName={firstRouteName} screenOptions={{ headerShown: false }}>
+          {firstRouteName === 'Tabs' && (
+            <Stack.Screen
+              name="Tabs"
+              navigationKey={session?.link.pairedAt}
+              component={TabNavigator}
+            />
+          )}
+          {firstRouteName === 'CertificateMismatch' && (
+            <Stack.Screen name="CertificateMismatch" component={CertificateMismatchScreen} />
+          )}
+          <Stack.Screen name="Pairing" component={PairingScreen} />
+          <Stack.Screen name="PairingScanner" component={PairingScannerScreen} />
+          <Stack.Screen
+            name="Wallet"
+            component={WalletScreen}
+            options={({ route }) => ({
+              presentation: route.params?.isModal ? 'fullScreenModal' : 'card',
+            })}
+          />
+        </Stack.Navigator>
+      </NavigationContainer>
+    </SessionContext>
+  );
 }

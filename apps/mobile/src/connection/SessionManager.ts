@@ -11,16 +11,25 @@ import {
   type ServerLink,
 } from './serverLink.ts';
 
+const WALLET_ONLY_KEY = 'isWalletOnly';
+
 interface SessionState {
   isRestoring: boolean;
   session: ShopSession | null;
   /** True when the server ended the last session by rejecting its token. */
   wasRevoked: boolean;
+  /** True from when the owner skips pairing until the device is paired. */
+  isWalletOnly: boolean;
 }
 
 /** Starts and ends the session as the device is paired, unpaired or revoked. */
 export class SessionManager {
-  readonly state = proxy<SessionState>({ isRestoring: true, session: null, wasRevoked: false });
+  readonly state = proxy<SessionState>({
+    isRestoring: true,
+    session: null,
+    wasRevoked: false,
+    isWalletOnly: false,
+  });
   readonly config: AppConfig;
   private readonly services: PlatformServices;
 
@@ -33,12 +42,21 @@ export class SessionManager {
     // An unreadable link leads to the pairing screen, where a new one replaces it.
     const link = await loadServerLink(this.services).catch(() => null);
     if (link) this.startSession(link);
+    else
+      this.state.isWalletOnly =
+        (await this.services.settingsStore.getItem(WALLET_ONLY_KEY).catch(() => null)) !== null;
     this.state.isRestoring = false;
+  }
+
+  async enableWalletOnly(): Promise<void> {
+    await this.services.settingsStore.setItem(WALLET_ONLY_KEY, 'true');
+    this.state.isWalletOnly = true;
   }
 
   async pairDevice(payload: PairingPayload): Promise<void> {
     const link = await requestServerLink(this.services, payload, this.config.requestTimeoutMs);
     await saveServerLink(this.services, link);
+    await this.services.settingsStore.removeItem(WALLET_ONLY_KEY);
     this.revokeCurrentToken();
     this.startSession(link);
   }
@@ -66,6 +84,7 @@ export class SessionManager {
     });
     this.state.session = ref(session);
     this.state.wasRevoked = false;
+    this.state.isWalletOnly = false;
   }
 
   private async endSession(): Promise<void> {

@@ -38,6 +38,8 @@ export type RootStackParamList = {
   CertificateMismatch: undefined;
   Pairing: undefined;
   PairingScanner: undefined;
+  /** An editor passes `isModal`, because iOS draws a pushed screen beneath a modal one. */
+  Wallet: { isModal: true } | undefined;
 };
 
 export type DetailScreenProps<Name extends keyof DetailParamList> = NativeStackScreenProps<

@@ -18,6 +18,7 @@ interface CardListProps<Item> {
   /** Consecutive items with the same title share a card under that heading. */
   getSectionTitle?: (item: Item) => string;
   header?: ReactElement;
+  footer?: ReactElement;
   onRefresh?: () => Promise<void>;
   /** Set while there is a next page. */
   onLoadMore?: () => void;
@@ -44,7 +45,7 @@ function buildEntries<Item extends { id: string }>(
 
 /** A virtualized list whose rows are drawn as cards. */
 export function CardList<Item extends { id: string }>(props: CardListProps<Item>): ReactElement {
-  const { items, renderRow, getSectionTitle, header, onRefresh, onLoadMore } = props;
+  const { items, renderRow, getSectionTitle, header, footer, onRefresh, onLoadMore } = props;
   const colors = useColors();
   const paddingBottom = useBottomInset() + spacing.xl;
   const entries = useMemo(() => buildEntries(items, getSectionTitle), [items, getSectionTitle]);
@@ -77,12 +78,14 @@ export function CardList<Item extends { id: string }>(props: CardListProps<Item>
         onEndReached={onLoadMore}
         ListHeaderComponent={header}
         ListFooterComponent={
-          onLoadMore && (
+          onLoadMore ? (
             <ActivityIndicator
               aria-label="Loading more"
               color={colors.accent}
               style={styles.footer}
             />
+          ) : (
+            footer
           )
         }
       />

@@ -11,6 +11,7 @@ import { Skeleton, SkeletonBlock, SkeletonRows } from '../../ui/Skeleton.tsx';
 import { spacing } from '../../ui/theme.ts';
 import { ShopIdentity } from '../profile/ShopIdentity.tsx';
 import { ServerProblemNotice } from '../server/ServerProblemNotice.tsx';
+import { WalletButton } from '../wallet/WalletButton.tsx';
 import { PendingActions } from './PendingActions.tsx';
 import { useHomeSummaryQuery } from './queries.ts';
 import { RecentOrders } from './RecentOrders.tsx';
@@ -27,11 +28,19 @@ const HOME_SKELETON = (
 
 function HomeHeader(): ReactElement {
   // The sidebar already shows the shop's name and status.
-  if (useWindowLayout().hasSidebar) return <LargeHeader title="Home" />;
+  if (useWindowLayout().hasSidebar)
+    return (
+      <LargeHeader title="Home">
+        <WalletButton />
+      </LargeHeader>
+    );
   return (
     <ContentColumn>
       <View style={styles.header}>
-        <ShopIdentity nameVariant="title" />
+        <View style={styles.column}>
+          <ShopIdentity nameVariant="title" />
+        </View>
+        <WalletButton />
       </View>
     </ContentColumn>
   );
@@ -72,7 +81,12 @@ export function HomeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingVertical: spacing.xs },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
   stack: { gap: spacing.md },
   columns: { flexDirection: 'row', gap: spacing.xl },
   column: { flex: 1 },

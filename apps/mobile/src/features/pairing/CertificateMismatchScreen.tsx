@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { describeError } from '../../connection/describeError.ts';
 import { useSession } from '../../connection/sessionContext.ts';
 import { usePlatformServices } from '../../platform/usePlatformServices.ts';
-import { Button } from '../../ui/Button.tsx';
+import { Button, ButtonRow } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Screen, ScreenFooter } from '../../ui/Screen.tsx';
 import { useShowToast } from '../../ui/toast/useShowToast.ts';
@@ -37,12 +37,19 @@ export function CertificateMismatchScreen(): ReactElement {
       />
       <ScreenFooter isPlain>
         <Button label="Pair again" icon={ScanLine} onPress={() => navigation.navigate('Pairing')} />
-        <Button
-          label="Try again"
-          variant="secondary"
-          onPress={verification.run}
-          isBusy={verification.isPending}
-        />
+        <ButtonRow>
+          <Button
+            label="Try again"
+            variant="secondary"
+            onPress={verification.run}
+            isBusy={verification.isPending}
+          />
+          <Button
+            label="Open wallet"
+            variant="secondary"
+            onPress={() => navigation.navigate('Wallet')}
+          />
+        </ButtonRow>
       </ScreenFooter>
     </Screen>
   );

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState } from '@react-navigation/native';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSnapshot } from 'valtio';
 import { useSessionManager } from '../../connection/sessionContext.ts';
-import { Button } from '../../ui/Button.tsx';
+import { Button, ButtonRow } from '../../ui/Button.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { Screen, ScreenFooter, ScrollContent } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
@@ -12,6 +12,7 @@ import { Footnote } from '../../ui/Section.tsx';
 import { StepList } from '../../ui/StepList.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/theme.ts';
+import { useWalletAction } from '../wallet/useWalletAction.ts';
 import { PairingIllustration } from './PairingIllustration.tsx';
 import { PasteCodeButton } from './PasteCodeButton.tsx';
 
@@ -23,10 +24,13 @@ const STEPS = [
 
 export function PairingScreen(): ReactElement {
   const navigation = useNavigation();
-  const { wasRevoked } = useSnapshot(useSessionManager().state);
+  const sessionManager = useSessionManager();
+  const { wasRevoked } = useSnapshot(sessionManager.state);
+  const isFirstScreen = useNavigationState((state) => state.routes[0]?.name === 'Pairing');
+  const enableWalletOnly = useWalletAction(() => sessionManager.enableWalletOnly());
   return (
     <Screen width="form">
-      {navigation.canGoBack() && <ScreenHeader title="Pairing" />}
+      {!isFirstScreen && <ScreenHeader title="Pairing" />}
       <ScrollContent>
         <View style={styles.illustration}>
           <PairingIllustration />
@@ -55,7 +59,14 @@ export function PairingScreen(): ReactElement {
           icon={ScanLine}
           onPress={() => navigation.navigate('PairingScanner')}
         />
-        <PasteCodeButton />
+        {isFirstScreen ? (
+          <ButtonRow>
+            <PasteCodeButton />
+            <Button label="Wallet only" variant="secondary" onPress={enableWalletOnly.run} />
+          </ButtonRow>
+        ) : (
+          <PasteCodeButton />
+        )}
       </ScreenFooter>
     </Screen>
   );

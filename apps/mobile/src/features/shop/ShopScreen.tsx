@@ -15,6 +15,7 @@ import { PaymentsMenuRow } from '../payments/PaymentsMenuRow.tsx';
 import { useProfileQuery } from '../profile/queries.ts';
 import { ShopProfileCard } from '../profile/ShopProfileCard.tsx';
 import { ServerStatusBadge } from '../server/ServerStatusBadge.tsx';
+import { WalletMenuRow } from '../wallet/WalletMenuRow.tsx';
 import { ShopMenuRow } from './ShopMenuRow.tsx';
 
 /** The menu works without data, so that Settings stays reachable while the server is not. */
@@ -41,6 +42,7 @@ export function ShopScreen(): ReactElement {
         </Section>
         <Section title="Business">
           <Card>
+            <WalletMenuRow />
             <ShopMenuRow
               title="Shop server"
               icon={Server}

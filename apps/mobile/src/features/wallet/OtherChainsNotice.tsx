@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { Notice } from '../../ui/Notice.tsx';
+
+export function OtherChainsNotice(): ReactElement {
+  return (
+    <Notice
+      tone="attention"
+      title="This app collects takings only on Base"
+      message="On other networks each payment stays at its order’s address. To move it, enter your recovery phrase and the order’s derivation path in a wallet app that accepts custom paths, and first send that address a little of the network’s own coin for the fee."
+    />
+  );
+}

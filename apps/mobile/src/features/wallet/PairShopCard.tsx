@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import Store from 'lucide-react-native/icons/store';
+import type { ReactElement } from 'react';
+import { useSnapshot } from 'valtio';
+import { useSessionManager } from '../../connection/sessionContext.ts';
+import { Card } from '../../ui/Card.tsx';
+import { IconTile } from '../../ui/IconTile.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+
+/** The way back to pairing for an owner who chose "Wallet only". */
+export function PairShopCard(): ReactElement | null {
+  const navigation = useNavigation();
+  if (!useSnapshot(useSessionManager().state).isWalletOnly) return null;
+  return (
+    <Card>
+      <ListRow
+        title="Pair with your shop"
+        subtitle="Manage orders and collect takings"
+        leading={<IconTile icon={Store} tone="success" />}
+        hasChevron
+        onPress={() => navigation.navigate('Pairing')}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,53 @@
+import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import Store from 'lucide-react-native/icons/store';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatTimeOrDate } from '../../../format/dates.ts';
+import { Badge } from '../../../ui/Badge.tsx';
+import { IconTile } from '../../../ui/IconTile.tsx';
+import { ListRow } from '../../../ui/ListRow.tsx';
+import { Text } from '../../../ui/Text.tsx';
+import { formatShortAddress } from '../addresses.tsx';
+import { formatRoundedAmount } from '../chain/assets.ts';
+import { formatLocalTimestamp } from '../formatLocalTimestamp.ts';
+import { BADGE_BY_STATUS, getActivityTitle, getCounterpartyLabel } from './activityLabels.ts';
+import type { ActivityItem } from './listActivityItems.ts';
+
+const ICON_BY_KIND = { receive: ArrowDownLeft, send: ArrowUpRight, sweep: Store };
+
+function getSubtitle(item: ActivityItem): string {
+  const time = formatTimeOrDate(formatLocalTimestamp(item.timestampMs));
+  if (item.kind === 'sweep') return `Shop takings · ${time}`;
+  if (item.counterparty === null) return time;
+  return `${getCounterpartyLabel(item)} ${formatShortAddress(item.counterparty)} · ${time}`;
+}
+
+export function ActivityRow({
+  item,
+  onPress,
+}: {
+  item: ActivityItem;
+  onPress: () => void;
+}): ReactElement {
+  const { kind, status, asset, amountUnits } = item;
+  const isCredited = kind !== 'send' && status === 'confirmed';
+  return (
+    <ListRow
+      title={getActivityTitle(item)}
+      subtitle={getSubtitle(item)}
+      leading={<IconTile icon={ICON_BY_KIND[kind]} tone={isCredited ? 'success' : 'neutral'} />}
+      trailing={
+        <View style={styles.trailing}>
+          <Text variant="secondaryStrong" color={isCredited ? 'success' : 'text'} isTabular>
+            {`${kind === 'send' ? '−' : '+'}${formatRoundedAmount(amountUnits, asset)} ${asset}`}
+          </Text>
+          {status !== 'confirmed' && <Badge {...BADGE_BY_STATUS[status]} />}
+        </View>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ trailing: { alignItems: 'flex-end', gap: 2 } });

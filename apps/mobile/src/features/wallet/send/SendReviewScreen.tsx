@@ -1,0 +1,46 @@
+import { useCallback, type ReactElement } from 'react';
+import { Card, CardBlock } from '../../../ui/Card.tsx';
+import { Text } from '../../../ui/Text.tsx';
+import { FullAddress } from '../addresses.tsx';
+import type { WalletScreenProps } from '../routes.ts';
+import { useWallet } from '../state/walletContext.ts';
+import { ReviewAmount } from '../transactions/ReviewAmount.tsx';
+import { submitTransaction } from '../transactions/submitTransaction.ts';
+import { TransactionReview } from '../transactions/TransactionReview.tsx';
+import { quoteTransfer } from './quoteTransfer.ts';
+
+export function SendReviewScreen({ route }: WalletScreenProps<'SendReview'>): ReactElement {
+  const wallet = useWallet();
+  const { recipient, asset, amountUnits } = route.params;
+  const createQuote = useCallback(
+    () =>
+      quoteTransfer(wallet, {
+        recipient,
+        asset,
+        amountUnits: amountUnits === undefined ? 'max' : BigInt(amountUnits),
+      }),
+    [wallet, recipient, asset, amountUnits],
+  );
+  return (
+    <TransactionReview
+      title="Review"
+      confirmLabel={`Send ${asset}`}
+      successMessage={`Your ${asset} is on its way`}
+      footnote="Check the whole address. A transfer can’t be undone."
+      createQuote={createQuote}
+      submitQuote={(quote, keys) => submitTransaction(wallet, quote, keys)}
+    >
+      {({ summary }) => (
+        <>
+          <ReviewAmount label="You’re sending" summary={summary} />
+          <Card>
+            <CardBlock>
+              <Text variant="secondaryStrong">To</Text>
+              <FullAddress address={recipient} />
+            </CardBlock>
+          </Card>
+        </>
+      )}
+    </TransactionReview>
+  );
+}

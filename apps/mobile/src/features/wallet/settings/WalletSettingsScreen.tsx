@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { Card, CardBlock } from '../../../ui/Card.tsx';
+import { Screen, ScrollContent } from '../../../ui/Screen.tsx';
+import { ScreenHeader } from '../../../ui/ScreenHeader.tsx';
+import { Footnote } from '../../../ui/Section.tsx';
+import { Text } from '../../../ui/Text.tsx';
+import { FullAddress } from '../addresses.tsx';
+import { useWallet } from '../state/walletContext.ts';
+import { RemoveWalletButton } from './RemoveWalletButton.tsx';
+import { RpcUrlRow } from './RpcUrlRow.tsx';
+
+export function WalletSettingsScreen(): ReactElement {
+  return (
+    <Screen width="form">
+      <ScreenHeader title="Wallet settings" />
+      <ScrollContent>
+        <Card>
+          <CardBlock>
+            <Text variant="secondaryStrong">Your address on Base</Text>
+            <FullAddress address={useWallet().address} />
+          </CardBlock>
+        </Card>
+        <Card>
+          <RpcUrlRow />
+        </Card>
+        <Footnote>
+          Balances and activity come from the provider. It sees your wallet’s addresses and your
+          internet address, and never your recovery phrase.
+        </Footnote>
+        <RemoveWalletButton />
+      </ScrollContent>
+    </Screen>
+  );
+}
