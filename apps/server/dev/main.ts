@@ -20,6 +20,8 @@ const { values: flags } = parseArgs({
   options: {
     empty: { type: 'boolean', default: false },
     lan: { type: 'boolean', default: false },
+    unregistered: { type: 'boolean', default: false },
+    'rate-limited': { type: 'boolean', default: false },
     chain: { type: 'boolean', default: false },
   },
 });
@@ -40,7 +42,10 @@ function loadDevConfig(): Config {
 await runCommand(async () => {
   const config = loadDevConfig();
   const database = await openDatabase(config.dataDirectory, createKeyStore(config));
-  const messenger = new FakeMessenger();
+  const messenger = new FakeMessenger({
+    isUnregistered: flags.unregistered,
+    isRateLimited: flags['rate-limited'],
+  });
   const logger = createLogger();
   // Imported on demand, so that an empty shop without `--chain` does not load viem.
   const chainModule = flags.chain || !flags.empty ? await import('./chain/startDevChain.ts') : null;

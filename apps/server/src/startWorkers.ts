@@ -1,10 +1,12 @@
 import { startLicenceLookupWorker } from './approvals/licenceLookups.ts';
+import { startAlertWorker } from './alerts/startAlertWorker.ts';
 import { startModelWorker } from './chat/model/startModelWorker.ts';
 import { startChatWorker } from './chat/startChatWorker.ts';
 import { deleteExpiredFiles } from './files/storedFiles.ts';
 import type { ServerContext } from './http/ServerContext.ts';
 import { startOutboxWorker } from './messaging/startOutboxWorker.ts';
 import { startExpiryWorker } from './payments/startExpiryWorker.ts';
+import { startProfileSyncWorker } from './profile/startProfileSyncWorker.ts';
 import { HOUR_MS } from './runtime/Clock.ts';
 import { startPollingWorker, type Worker } from './runtime/startPollingWorker.ts';
 
@@ -12,6 +14,8 @@ import { startPollingWorker, type Worker } from './runtime/startPollingWorker.ts
 export function startWorkers(context: ServerContext): Worker {
   // Workers stop in this order, so that a send in progress ends before the messenger does.
   const workers = [
+    startAlertWorker(context),
+    startProfileSyncWorker(context),
     startOutboxWorker(context),
     startChatWorker(context),
     startModelWorker(context),

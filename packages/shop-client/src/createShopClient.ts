@@ -4,6 +4,7 @@ import { createCatalogueResource, type CatalogueResource } from './resources/cat
 import { createImportResource, type ImportResource } from './resources/import.ts';
 import { createChecksResource, type ChecksResource } from './resources/checks.ts';
 import { createDocumentsResource, type DocumentsResource } from './resources/documents.ts';
+import { createMessengerResource, type MessengerResource } from './resources/messenger.ts';
 import { createOrdersResource, type OrdersResource } from './resources/orders.ts';
 import { createPairingResource, type PairingResource } from './resources/pairing.ts';
 import { createPaymentsResource, type PaymentsResource } from './resources/payments.ts';
@@ -15,6 +16,7 @@ export type ShopClient = CatalogueResource &
   ApprovalsResource &
   ChecksResource &
   DocumentsResource &
+  MessengerResource &
   OrdersResource &
   PairingResource &
   PaymentsResource &
@@ -29,6 +31,7 @@ export function createShopClient(transport: Transport, options: ShopClientOption
     ...createApprovalsResource(http),
     ...createChecksResource(http),
     ...createDocumentsResource(http),
+    ...createMessengerResource(http),
     ...createOrdersResource(http),
     ...createPairingResource(http),
     ...createPaymentsResource(http),

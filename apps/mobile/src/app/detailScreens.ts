@@ -1,12 +1,21 @@
 import type { ComponentType } from 'react';
+import { OrderAlertsScreen } from '../features/alerts/OrderAlertsScreen.tsx';
 import { DeliveryOptionEditorScreen } from '../features/delivery/DeliveryOptionEditorScreen.tsx';
 import { DeliveryOptionsScreen } from '../features/delivery/DeliveryOptionsScreen.tsx';
 import { OrderDetailScreen } from '../features/orders/OrderDetailScreen.tsx';
 import { PaymentsScreen } from '../features/payments/PaymentsScreen.tsx';
 import { ProductEditorScreen } from '../features/products/ProductEditorScreen.tsx';
+import { InviteDetailScreen } from '../features/profile/InviteDetailScreen.tsx';
+import { InvitesScreen } from '../features/profile/InvitesScreen.tsx';
 import { ShopDetailsScreen } from '../features/profile/ShopDetailsScreen.tsx';
+import { ShopProfileScreen } from '../features/profile/ShopProfileScreen.tsx';
+import { ShopQrCodeScreen } from '../features/profile/ShopQrCodeScreen.tsx';
+import { ShopRepliesScreen } from '../features/profile/ShopRepliesScreen.tsx';
 import { ShopServerScreen } from '../features/server/ShopServerScreen.tsx';
+import { UndeliveredMessagesScreen } from '../features/server/UndeliveredMessagesScreen.tsx';
 import { SettingsScreen } from '../features/settings/SettingsScreen.tsx';
+import { ConnectSignalScreen } from '../features/signal/ConnectSignalScreen.tsx';
+import { RateLimitCaptchaScreen } from '../features/signal/RateLimitCaptchaScreen.tsx';
 import type { DetailParamList, DetailScreenProps } from '../navigation/routes.ts';
 
 interface DetailScreenDefinition<Name extends keyof DetailParamList> {
@@ -22,6 +31,15 @@ export const DETAIL_SCREENS: { [Name in keyof DetailParamList]: DetailScreenDefi
   DeliveryOptionEditor: { component: DeliveryOptionEditorScreen, isEditor: true },
   Payments: { component: PaymentsScreen, isEditor: true },
   ShopDetails: { component: ShopDetailsScreen, isEditor: true },
+  ShopProfile: { component: ShopProfileScreen },
+  ShopReplies: { component: ShopRepliesScreen, isEditor: true },
+  ShopQrCode: { component: ShopQrCodeScreen },
+  Invites: { component: InvitesScreen },
+  InviteDetail: { component: InviteDetailScreen },
+  ConnectSignal: { component: ConnectSignalScreen },
+  RateLimitCaptcha: { component: RateLimitCaptchaScreen },
+  UndeliveredMessages: { component: UndeliveredMessagesScreen },
+  OrderAlerts: { component: OrderAlertsScreen },
   ShopServer: { component: ShopServerScreen },
   Settings: { component: SettingsScreen },
 };

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Invite } from '@shop/core/api/invites';
 import type { InboxSegmentName } from '../features/inbox/InboxSegmentName.ts';
 
 export type OrderFilter =
@@ -20,6 +21,15 @@ export type DetailParamList = {
   DeliveryOptionEditor: { optionId?: string };
   Payments: undefined;
   ShopDetails: undefined;
+  ShopProfile: undefined;
+  ShopReplies: undefined;
+  ShopQrCode: undefined;
+  Invites: undefined;
+  InviteDetail: { invite: Invite };
+  ConnectSignal: undefined;
+  RateLimitCaptcha: undefined;
+  UndeliveredMessages: undefined;
+  OrderAlerts: undefined;
   ShopServer: undefined;
   Settings: undefined;
 };

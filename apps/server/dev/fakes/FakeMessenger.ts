@@ -1,13 +1,18 @@
-import type { MessengerStatus } from '@shop/core/api/status';
+import type { MessengerStatus } from '@shop/core/api/messenger';
 import type { TextRange } from '@shop/core/messages/markup';
-import type {
-  Attachment,
-  IncomingMessage,
-  Messenger,
-  MessengerListener,
-  OutgoingMessage,
+import type { Attachment } from '../../src/messaging/Attachment.ts';
+import {
   SendError,
+  type IncomingMessage,
+  type Messenger,
+  type MessengerListener,
+  type OutgoingMessage,
 } from '../../src/messaging/Messenger.ts';
+import {
+  createFakeStatus,
+  FakeMessengerAccount,
+  type FakeAccountOptions,
+} from './FakeMessengerAccount.ts';
 
 export interface LoggedMessage {
   /** From the shop's side: `incoming` is from the customer. */
@@ -19,12 +24,17 @@ export interface LoggedMessage {
 
 /** Stands in for Signal: it logs outgoing messages in memory and lets a caller act as a customer. */
 export class FakeMessenger implements Messenger {
-  status: MessengerStatus = { state: 'connected' };
+  status: MessengerStatus;
+  readonly account = new FakeMessengerAccount(this);
   /** Sends to these recipients fail with the given error. */
   readonly sendErrorByRecipientId = new Map<string, SendError>();
   private readonly logByHandle = new Map<string, LoggedMessage[]>();
   private listener: MessengerListener | null = null;
   private lastSenderTimestamp = 0;
+
+  constructor(options: FakeAccountOptions = {}) {
+    this.status = createFakeStatus(options);
+  }
 
   start(listener: MessengerListener): void {
     this.listener = listener;
@@ -42,6 +52,7 @@ export class FakeMessenger implements Messenger {
   sendMessage({ recipientId, ...content }: OutgoingMessage): Promise<void> {
     const error = this.sendErrorByRecipientId.get(recipientId);
     if (error) return Promise.reject(error);
+    if (this.status.isCaptchaRequired) return Promise.reject(new SendError('rate_limited'));
     this.getLog(recipientId).push({ direction: 'outgoing', ...content });
     return Promise.resolve();
   }
@@ -65,6 +76,11 @@ export class FakeMessenger implements Messenger {
       boldRanges: [],
       attachments: [],
     });
+  }
+
+  /** Reports that a customer's safety number has changed. */
+  changeIdentity(messengerHandle: string): void {
+    this.listener?.onIdentityChange(messengerHandle);
   }
 
   /** Returns the conversation with one person, oldest message first. */

@@ -3,7 +3,9 @@ import { randomInt } from 'node:crypto';
 // Omits 0, 1, I, L and O, which are confused when typed. Ten characters give 49 bits.
 const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 const GROUP_LENGTH = 5;
-const CODE_PATTERN = /(?<![a-z0-9])([a-z0-9]{5})\p{Pd}?([a-z0-9]{5})(?![a-z0-9])/giu;
+
+// The lookahead lets matches overlap, as they do in `hello K7M2P 9QXRT`.
+const CODE_PATTERN = /(?<![a-z0-9])(?=(([a-z0-9]{5})[\p{Pd} ]?([a-z0-9]{5}))(?![a-z0-9]))/giu;
 
 export interface CodeCandidate {
   /** In the format of `generateMessageCode`. */
@@ -24,7 +26,7 @@ export function generateMessageCode(): string {
 
 /** Lists every part of `text` that has the shape of a code, ignoring case and the hyphen. */
 export function listCodeCandidates(text: string): CodeCandidate[] {
-  return Array.from(text.matchAll(CODE_PATTERN), ([sourceText, ...groups]) => ({
+  return Array.from(text.matchAll(CODE_PATTERN), ([, sourceText = '', ...groups]) => ({
     code: groups.join('-').toUpperCase(),
     sourceText,
   }));

@@ -1,3 +1,4 @@
+import { recordIdentityChange } from '../customers/recordIdentityChange.ts';
 import {
   findNextUnhandledMessage,
   listSendersWithUnhandledMessages,
@@ -30,6 +31,7 @@ export function startChatWorker(context: ChatContext): Worker {
       storeIncomingMessage(context, message);
       wakeSignal.notifyListener();
     },
+    onIdentityChange: (messengerHandle) => recordIdentityChange(context, messengerHandle),
   });
 
   return {

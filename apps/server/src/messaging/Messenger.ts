@@ -1,8 +1,9 @@
-import type { SendFailureCode } from '@shop/core/api/messenger';
-import type { MessengerStatus } from '@shop/core/api/status';
+import type { MessengerStatus, SendFailureCode } from '@shop/core/api/messenger';
 import type { StyledText } from '@shop/core/messages/markup';
 import type { IncomingMessageRow } from '../db/schema/messaging.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
+import type { Attachment } from './Attachment.ts';
+import type { MessengerAccount } from './MessengerAccount.ts';
 
 /** A direct message from a customer. */
 export interface IncomingMessage {
@@ -16,12 +17,6 @@ export interface IncomingMessage {
   attachmentKind: IncomingMessageRow['attachmentKind'];
   /** How long the messenger service held the message before handing it to this computer. */
   deliveryDelayMs: number;
-}
-
-export interface Attachment {
-  fileName: string;
-  mimeType: string;
-  content: Buffer;
 }
 
 export interface OutgoingMessage extends StyledText {
@@ -45,9 +40,12 @@ export class SendError extends Error {
 export interface MessengerListener {
   /** Stores the message before it returns, and throws when it could not. */
   onMessage(message: IncomingMessage): void;
+  /** Reports a changed safety number before any message is exchanged under the new one. */
+  onIdentityChange(messengerHandle: string): void;
 }
 
 export interface Messenger {
+  readonly account: MessengerAccount;
   /** Starts receiving. Failures to connect are reported by `getStatus`. */
   start(listener: MessengerListener): void;
   stop(): Promise<void>;

@@ -1,68 +1,67 @@
-import { eq } from 'drizzle-orm';
+import type { SendFailureCode } from '@shop/core/api/messenger';
+import { and, eq } from 'drizzle-orm';
 import { outgoingMessages, type OutgoingMessageRow } from '../db/schema/messaging.ts';
-import { findFile } from '../files/storedFiles.ts';
 import { MINUTE_MS } from '../runtime/Clock.ts';
 import type { Worker } from '../runtime/startPollingWorker.ts';
 import { startQueueWorker } from '../runtime/startQueueWorker.ts';
-import { SendError, type Attachment, type MessagingContext } from './Messenger.ts';
+import { loadAttachment } from './loadAttachment.ts';
+import { SendError, type MessagingContext } from './Messenger.ts';
 import { findNextUnsentMessage, listRecipientsWithUnsentMessages } from './outbox.ts';
 
 const FIRST_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 30 * MINUTE_MS;
 
-function loadAttachments(context: MessagingContext, message: OutgoingMessageRow): Attachment[] {
-  return message.attachments.flatMap(({ fileId, fileName }) => {
-    const file = findFile(context, fileId);
-    return file ? { fileName, mimeType: file.mimeType, content: file.content } : [];
-  });
-}
+/** A message is suspended after this many attempts. Other failures are retried without limit. */
+const MAX_ATTEMPT_COUNT_BY_CODE: Partial<Record<SendFailureCode, number>> = {
+  unregistered: 1,
+  rejected: 6,
+};
 
-function updateMessage(
-  { database }: MessagingContext,
-  messageId: number,
-  changes: Partial<OutgoingMessageRow>,
-): void {
-  database.update(outgoingMessages).set(changes).where(eq(outgoingMessages.id, messageId)).run();
-}
-
-function scheduleRetry(
+function recordFailure(
   context: MessagingContext,
   message: OutgoingMessageRow,
   error: unknown,
 ): void {
-  const { code, retryAfterMs = 0 } =
-    error instanceof SendError ? error : new SendError('unavailable');
+  const { code, retryAfterMs = 0 } = error instanceof SendError ? error : new SendError('rejected');
+  const failureCount = message.failureCount + 1;
   const backoffMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** message.failureCount, MAX_RETRY_DELAY_MS);
-  updateMessage(context, message.id, {
-    failureCode: code,
-    failureCount: message.failureCount + 1,
-    retryAt: context.clock.getTime() + Math.max(backoffMs, retryAfterMs),
-  });
+  context.database
+    .update(outgoingMessages)
+    .set({
+      failureCode: code,
+      failureCount,
+      retryAt: context.clock.getTime() + Math.max(backoffMs, retryAfterMs),
+      isSuspended: failureCount >= (MAX_ATTEMPT_COUNT_BY_CODE[code] ?? Infinity),
+    })
+    // A message that was withheld or discarded during the attempt stays so.
+    .where(and(eq(outgoingMessages.id, message.id), eq(outgoingMessages.isSuspended, false)))
+    .run();
   context.logger.warn({ messageId: message.id, failureCode: code }, 'Message send failed');
 }
 
-/** Resolves to true when the recipient's oldest unsent message was sent. */
+function markMessageSent({ database, clock }: MessagingContext, messageId: number): void {
+  database
+    .update(outgoingMessages)
+    .set({ sentAt: clock.getTime(), failureCode: null, retryAt: null })
+    .where(eq(outgoingMessages.id, messageId))
+    .run();
+}
+
+/** Attempts the head of the recipient's queue. Resolves to false when nothing is due. */
 async function sendNextMessage(context: MessagingContext, recipientId: string): Promise<boolean> {
   const message = findNextUnsentMessage(context, recipientId);
   if (!message || (message.retryAt ?? 0) > context.clock.getTime()) return false;
 
   const { text, boldRanges } = message;
-  const attachments = loadAttachments(context, message);
-  try {
-    await context.messenger.sendMessage({ recipientId, text, boldRanges, attachments });
-  } catch (error) {
-    scheduleRetry(context, message, error);
-    return false;
-  }
-  updateMessage(context, message.id, {
-    sentAt: context.clock.getTime(),
-    failureCode: null,
-    retryAt: null,
-  });
+  const attachments = message.attachments.flatMap((file) => loadAttachment(context, file) ?? []);
+  await context.messenger.sendMessage({ recipientId, text, boldRanges, attachments }).then(
+    () => markMessageSent(context, message.id),
+    (error: unknown) => recordFailure(context, message, error),
+  );
   return true;
 }
 
-/** Sends each recipient's messages in order. A failed message stays queued and is retried. */
+/** Sends each recipient's messages in order. A failed message is retried or suspended. */
 export function startOutboxWorker(context: MessagingContext): Worker {
   return startQueueWorker({
     name: 'outbox',

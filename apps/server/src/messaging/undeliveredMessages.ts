@@ -4,7 +4,7 @@ import type { ShopContext } from '../db/ShopContext.ts';
 import { requireRecord } from '../runtime/errors.ts';
 
 const isUnsent = and(isNull(outgoingMessages.sentAt), isNull(outgoingMessages.discardedAt));
-const isUndelivered = and(isUnsent, isNotNull(outgoingMessages.failureCode));
+export const isUndelivered = and(isUnsent, isNotNull(outgoingMessages.failureCode));
 const isWithheld = eq(outgoingMessages.failureCode, 'identity_changed');
 const isNotWithheld = ne(outgoingMessages.failureCode, 'identity_changed');
 

@@ -36,7 +36,9 @@ export function sendOrderNotice(
     createOrderReference(order, language),
     language,
   );
-  return enqueueMessage(context, customer.messengerHandle, notice);
+  const { identityChangedAt } = customer;
+  const isWithheld = identityChangedAt !== null && order.createdAt <= identityChangedAt;
+  return enqueueMessage(context, customer.messengerHandle, { ...notice, isWithheld });
 }
 
 /** Adds an event to the order's timeline and tells the customer. */

@@ -15,6 +15,17 @@ export function getSyncedProfile({ database }: ShopContext): SyncedProfileRow {
   );
 }
 
+export function updateSyncedProfile(
+  { database }: ShopContext,
+  changes: Partial<SyncedProfileRow>,
+): void {
+  database.update(syncedProfile).set(changes).run();
+}
+
+export function resetSyncedProfile({ database }: ShopContext): void {
+  database.delete(syncedProfile).run();
+}
+
 export function hasUnsyncedDetails(profile: ProfileRow, synced: SyncedProfileRow): boolean {
   return (
     profile.name !== synced.name ||

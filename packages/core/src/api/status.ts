@@ -1,10 +1,6 @@
 import { z } from 'zod';
 import { languageModelStatusSchema } from './languageModel.ts';
-
-const messengerStatusSchema = z.object({
-  state: z.enum(['connected', 'connecting', 'not_installed', 'not_registered', 'disconnected']),
-});
-export type MessengerStatus = z.infer<typeof messengerStatusSchema>;
+import { messengerStatusSchema } from './messenger.ts';
 
 export const serverStatusSchema = z.object({
   messenger: messengerStatusSchema,

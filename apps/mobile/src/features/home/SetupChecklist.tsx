@@ -35,7 +35,7 @@ export function SetupChecklist({ readiness }: { readiness: ShopReadiness }): Rea
       title: 'Connect Signal',
       hint: 'Where customers chat with your shop',
       isDone: isMessengerSetUp(status.messenger),
-      route: { name: 'ShopServer' },
+      route: { name: 'ConnectSignal' },
     },
     {
       title: 'Add products',

@@ -1,4 +1,4 @@
-import { MAX_SHOP_NAME_LENGTH, type ShopProfile } from '@shop/core/api/profile';
+import type { ShopProfile } from '@shop/core/api/profile';
 import { CURRENCIES } from '@shop/core/money/currencies';
 import type { ReactElement } from 'react';
 import { useQuery } from '../../connection/useQuery.ts';
@@ -9,6 +9,7 @@ import { Card } from '../../ui/Card.tsx';
 import type { Choice } from '../../ui/FilterChips.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Footnote } from '../../ui/Section.tsx';
+import { PublicProfileFields } from './PublicProfileFields.tsx';
 import { useProfileQuery } from './queries.ts';
 import { useShopDetailsForm } from './useShopDetailsForm.ts';
 
@@ -30,16 +31,7 @@ function ShopDetailsForm({ profile }: { profile: ShopProfile }): ReactElement {
   const { control } = controller.form;
   return (
     <FormScreen title={TITLE} controller={controller}>
-      <Card isPadded>
-        <FormTextField
-          control={control}
-          name="name"
-          label="Shop name"
-          lengthLimit={MAX_SHOP_NAME_LENGTH}
-          autoCapitalize="words"
-          enterKeyHint="done"
-        />
-      </Card>
+      <PublicProfileFields form={controller.form} />
       <Card>
         {profile.isCurrencyLocked ? (
           <ListRow

@@ -6,7 +6,8 @@ import { Card } from '../../ui/Card.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { SwitchRow } from '../../ui/SwitchRow.tsx';
 import { useHomeSummaryQuery } from '../home/queries.ts';
-import { useSetShopOpen } from './queries.ts';
+import { ACCESS_MODE_TEXTS } from './accessModes.ts';
+import { useSetProfileFields } from './queries.ts';
 import { ShopAvatar } from './ShopAvatar.tsx';
 
 function describeOpenState(
@@ -23,7 +24,9 @@ function describeOpenState(
 export function ShopProfileCard({ profile }: { profile: ShopProfile }): ReactElement {
   const { openDetail, selectedRoute } = useDetailNavigation();
   const readiness = useHomeSummaryQuery().data?.readiness;
-  const setShopOpen = useSetShopOpen();
+  const setShopOpen = useSetProfileFields(({ isOpen }) =>
+    isOpen ? 'Ordering is on' : 'Ordering is paused',
+  );
   // While the request is pending, the switch already shows the requested position.
   const isOpen = setShopOpen.isPending ? !profile.isOpen : profile.isOpen;
   return (
@@ -31,16 +34,16 @@ export function ShopProfileCard({ profile }: { profile: ShopProfile }): ReactEle
       <ListRow
         leading={<ShopAvatar size={52} />}
         title={profile.name || 'Name your shop'}
-        subtitle={`${profile.currency} · ${profile.timeZone.replaceAll('_', ' ')}`}
+        subtitle={`${profile.messengerProfile.username ?? 'No username'} · ${ACCESS_MODE_TEXTS[profile.access].shortLabel}`}
         hasChevron
-        isSelected={selectedRoute?.name === 'ShopDetails'}
-        onPress={() => openDetail({ name: 'ShopDetails' })}
+        isSelected={selectedRoute?.name === 'ShopProfile'}
+        onPress={() => openDetail({ name: 'ShopProfile' })}
       />
       <SwitchRow
         title="Open for orders"
         subtitle={describeOpenState(isOpen, readiness)}
         value={isOpen}
-        onChange={setShopOpen.run}
+        onChange={(value) => setShopOpen.run({ isOpen: value })}
         isDisabled={setShopOpen.isDisabled}
       />
     </Card>

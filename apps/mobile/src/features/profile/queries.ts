@@ -1,7 +1,14 @@
-import type { ShopProfile } from '@shop/core/api/profile';
+import type { Page } from '@shop/core/api/common';
+import type { Invite } from '@shop/core/api/invites';
+import type { ProfileFields, ShopProfile } from '@shop/core/api/profile';
+import { useEffect } from 'react';
 import type { Query, QueryState } from '../../connection/SessionCache.ts';
+import { useIsOffline, useSession } from '../../connection/sessionContext.ts';
 import { useMutation, type Mutation } from '../../connection/useMutation.ts';
 import { useQuery } from '../../connection/useQuery.ts';
+import { useIsMessengerConnected } from '../server/queries.ts';
+
+const SYNC_POLL_INTERVAL_MS = 2_000;
 
 const PROFILE_QUERY: Query<ShopProfile> = {
   key: 'profile',
@@ -12,14 +19,36 @@ export function useProfileQuery(): QueryState<ShopProfile> {
   return useQuery(PROFILE_QUERY);
 }
 
-export function useSetShopOpen(): Mutation<boolean> {
+/** The profile, polled more often while a change is on its way to Signal. */
+export function useSyncingProfileQuery(): QueryState<ShopProfile> {
+  const { cache } = useSession();
+  const query = useProfileQuery();
+  const isOffline = useIsOffline();
+  const isSyncing =
+    useIsMessengerConnected() && !isOffline && query.data?.messengerProfile.syncState === 'pending';
+  useEffect(() => {
+    if (!isSyncing) return undefined;
+    const entry = cache.getEntry(PROFILE_QUERY);
+    const timer = setInterval(() => void entry.refresh(), SYNC_POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [cache, isSyncing]);
+  return query;
+}
+
+/** Saves a control that states its value outright, and so cannot conflict with another edit. */
+export function useSetProfileFields(
+  successMessage: (profile: ShopProfile) => string,
+): Mutation<Partial<ProfileFields>> {
   return useMutation({
-    // The switch states its value outright, so it cannot conflict with another edit of the profile.
-    async sendRequest(client, isOpen: boolean) {
+    async sendRequest(client, changes: Partial<ProfileFields>) {
       const { version } = await client.getProfile();
-      return client.updateProfile({ isOpen, version });
+      return client.updateProfile({ ...changes, version });
     },
     resultQuery: PROFILE_QUERY,
-    successMessage: (profile) => (profile.isOpen ? 'Ordering is on' : 'Ordering is paused'),
+    successMessage,
   });
+}
+
+export function useInviteListQuery(): QueryState<Page<Invite>> {
+  return useQuery({ key: 'invites', fetchData: (client) => client.listInvites() });
 }

@@ -1,8 +1,12 @@
 import type { ServerStatus } from '@shop/core/api/status';
+import { hasLanguageModelProblem } from './languageModelStatus.ts';
 import { hasMessengerProblem } from './messengerStatus.ts';
 
 /** One predicate for each service on the Shop server screen. */
-const PROBLEM_PREDICATES: ((status: ServerStatus) => boolean)[] = [hasMessengerProblem];
+const PROBLEM_PREDICATES: ((status: ServerStatus) => boolean)[] = [
+  hasMessengerProblem,
+  hasLanguageModelProblem,
+];
 
 export function hasServerProblem(status: ServerStatus): boolean {
   return PROBLEM_PREDICATES.some((hasProblem) => hasProblem(status));

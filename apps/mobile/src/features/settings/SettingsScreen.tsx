@@ -12,6 +12,7 @@ import { ListRow } from '../../ui/ListRow.tsx';
 import { Screen, ScrollContent } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { Section } from '../../ui/Section.tsx';
+import { OrderAlertsSection } from '../alerts/OrderAlertsSection.tsx';
 import { ServerStatusBadge } from '../server/ServerStatusBadge.tsx';
 import { OnDeviceAiSection } from './OnDeviceAiSection.tsx';
 import { UnpairButton } from './UnpairButton.tsx';
@@ -24,6 +25,7 @@ export function SettingsScreen(): ReactElement {
       <ScreenHeader title="Settings" />
       <OfflineBanner />
       <ScrollContent>
+        <OrderAlertsSection />
         <Section title="Connection">
           <Card>
             <ListRow

@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
+import type { ReactElement } from 'react';
+import { Card } from '../../ui/Card.tsx';
+import { IconTile } from '../../ui/IconTile.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { Section } from '../../ui/Section.tsx';
+import { useAlertSettingsQuery } from './queries.ts';
+
+export function OrderAlertsSection(): ReactElement {
+  const navigation = useNavigation();
+  const settings = useAlertSettingsQuery().data;
+  return (
+    <Section title="Notifications">
+      <Card>
+        <ListRow
+          leading={<IconTile icon={Bell} />}
+          title="Order alerts"
+          value={settings && (settings.linkedAccount ? 'On' : 'Off')}
+          hasChevron
+          onPress={() => navigation.navigate('OrderAlerts')}
+        />
+      </Card>
+    </Section>
+  );
+}

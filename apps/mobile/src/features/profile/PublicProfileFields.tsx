@@ -1,0 +1,50 @@
+import { MAX_SHOP_ABOUT_LENGTH, MAX_SHOP_NAME_LENGTH } from '@shop/core/api/profile';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { FormTextField } from '../../forms/fields.tsx';
+import { PhotoField } from '../../forms/PhotoField.tsx';
+import { Card } from '../../ui/Card.tsx';
+import { ShopPhoto } from './ShopAvatar.tsx';
+import type { ShopDetailsController } from './useShopDetailsForm.ts';
+
+/** The fields that customers see in Signal. */
+export function PublicProfileFields({ form }: Pick<ShopDetailsController, 'form'>): ReactElement {
+  const { control } = form;
+  const photoField = useController({ control, name: 'photoId' }).field;
+  return (
+    <Card isPadded>
+      <PhotoField photoId={photoField.value} onChange={photoField.onChange}>
+        <ShopPhoto photoId={photoField.value} size={80} />
+      </PhotoField>
+      <FormTextField
+        control={control}
+        name="name"
+        label="Shop name"
+        lengthLimit={MAX_SHOP_NAME_LENGTH}
+        autoCapitalize="words"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('about')}
+      />
+      <FormTextField
+        control={control}
+        name="about"
+        label="About"
+        placeholder="What you sell, in one line"
+        lengthLimit={MAX_SHOP_ABOUT_LENGTH}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('username')}
+      />
+      <FormTextField
+        control={control}
+        name="username"
+        label="Signal username"
+        hint="Signal adds a number to it. After a change, share your QR code and link again."
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,63 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { verifyPhoneNumberSchema } from '@shop/core/api/messenger';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { getButtonState } from '../../connection/useMutation.ts';
+import { FormTextField } from '../../forms/fields.tsx';
+import { Card } from '../../ui/Card.tsx';
+import { CodeOptions } from './CodeOptions.tsx';
+import { OutcomeError } from './OutcomeError.tsx';
+import { StepLayout } from './StepLayout.tsx';
+import type { Registration } from './useRegistration.ts';
+
+export function VerificationStep({ registration }: { registration: Registration }): ReactElement {
+  const { verification, outcome, isPinRequired } = registration;
+  const { phoneNumber, channel } = registration.request;
+  const { shape } = verifyPhoneNumberSchema;
+  const form = useForm({
+    resolver: zodResolver(
+      z.object({ code: shape.code, pin: isPinRequired ? shape.pin.unwrap() : z.string() }),
+    ),
+    defaultValues: { code: '', pin: '' },
+  });
+  const submitForm = (): void =>
+    void form.handleSubmit(({ code, pin }) =>
+      verification.run({ phoneNumber, code, pin: pin || undefined }),
+    )();
+
+  return (
+    <StepLayout
+      title="Enter the code"
+      message={`Signal ${channel === 'voice' ? 'calls' : 'texts'} ${phoneNumber} with a six-digit code.`}
+      mainButton={{ label: 'Connect', onPress: submitForm, ...getButtonState(verification) }}
+    >
+      <Card isPadded>
+        <FormTextField
+          control={form.control}
+          name="code"
+          label="Verification code"
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          enterKeyHint="done"
+          onSubmitEditing={submitForm}
+        />
+        {isPinRequired && (
+          <FormTextField
+            control={form.control}
+            name="pin"
+            label="Signal PIN"
+            hint="This number is locked with a PIN. Without it, the lock ends after the number is unused on Signal for 7 days."
+            secureTextEntry
+            autoFocus
+            autoCapitalize="none"
+            enterKeyHint="done"
+            onSubmitEditing={submitForm}
+          />
+        )}
+        <OutcomeError outcome={outcome} />
+      </Card>
+      {!isPinRequired && <CodeOptions registration={registration} />}
+    </StepLayout>
+  );
+}

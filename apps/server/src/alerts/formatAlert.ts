@@ -1,0 +1,20 @@
+import type { PendingActionCounts } from '@shop/core/api/home';
+import { formatBold, joinParagraphs } from '@shop/core/messages/markup';
+
+type CountName = keyof PendingActionCounts;
+
+const LABELS_BY_COUNT_NAME: Record<CountName, [singular: string, plural: string]> = {
+  ordersToFulfil: ['paid order to fulfil', 'paid orders to fulfil'],
+  manualPaymentsDue: ['manual payment to look out for', 'manual payments to look out for'],
+  customerApprovals: ['customer to approve', 'customers to approve'],
+  conversationsToReview: ['chat waiting for you', 'chats waiting for you'],
+};
+
+/** The text is built from counts alone, so it cannot hold a customer's details. */
+export function formatAlert(counts: PendingActionCounts): string {
+  const lines = Object.entries(LABELS_BY_COUNT_NAME).flatMap(([name, [singular, plural]]) => {
+    const count = counts[name as CountName];
+    return count === 0 ? [] : `• ${count} ${count === 1 ? singular : plural}`;
+  });
+  return joinParagraphs(formatBold('Your shop needs you'), lines.join('\n'));
+}

@@ -1,0 +1,27 @@
+import { createKeyStore } from './adapters/key-store/createKeyStore.ts';
+import { createLocalModel } from './adapters/local-model/createLocalModel.ts';
+import { NPI_REGISTRY_URL, NpiRegister } from './adapters/npi/NpiRegister.ts';
+import { SignalMessenger } from './adapters/signal/SignalMessenger.ts';
+import { createServer } from './createServer.ts';
+import { openDatabase } from './db/openDatabase.ts';
+import { systemClock } from './runtime/Clock.ts';
+import { createLogger } from './runtime/createLogger.ts';
+import { loadConfig } from './runtime/loadConfig.ts';
+import { registerShutdownHandler, runCommand } from './runtime/runCommand.ts';
+import { serveShop } from './serveShop.ts';
+
+await runCommand(async () => {
+  const config = loadConfig(process.env);
+  const { dataDirectory } = config;
+  const logger = createLogger();
+  const server = await createServer({
+    database: await openDatabase(dataDirectory, createKeyStore(config)),
+    messenger: new SignalMessenger({ command: config.signalCliCommand, dataDirectory, logger }),
+    languageModel: createLocalModel(process.env),
+    licenceRegister: new NpiRegister(NPI_REGISTRY_URL),
+    clock: systemClock,
+    logger,
+  });
+  const shop = await serveShop(server, config);
+  registerShutdownHandler(shop.stop);
+});

@@ -1,0 +1,5 @@
+export interface Attachment {
+  fileName: string;
+  mimeType: string;
+  content: Buffer;
+}
