@@ -13,6 +13,7 @@ import { serveShop } from '../src/serveShop.ts';
 import { FakeMessenger } from './fakes/FakeMessenger.ts';
 import { SampleLicenceRegister } from './fakes/SampleLicenceRegister.ts';
 import { startChatSimulator } from './simulator/startChatSimulator.ts';
+import { startDevPayments } from './startDevPayments.ts';
 
 const DEV_DATA_DIRECTORY = fileURLToPath(new URL('../../../.dev-data', import.meta.url));
 
@@ -50,7 +51,9 @@ await runCommand(async () => {
   // Imported on demand, so that an empty shop without `--chain` does not load viem.
   const chainModule = flags.chain || !flags.empty ? await import('./chain/startDevChain.ts') : null;
   const chain = await chainModule?.startDevChain(config.dataDirectory, logger);
+  const payments = await startDevPayments(config.dataDirectory, chain);
   const server = await createServer({
+    ...payments.adapters,
     database,
     messenger,
     languageModel: createLocalModel(process.env),
@@ -62,15 +65,16 @@ await runCommand(async () => {
   if (!flags.empty) {
     // Imported here so that an empty shop does not load the image renderer.
     const { seedDemoShop } = await import('./demo/seedDemoShop.ts');
-    seedDemoShop(server.context);
+    await seedDemoShop(server.context, payments);
   }
 
   const simulatorPort = portSchema.parse(process.env.SHOP_SIMULATOR_PORT || '8445');
-  const simulator = await startChatSimulator(server.context, messenger, simulatorPort);
+  const simulator = await startChatSimulator(server.context, messenger, payments, simulatorPort);
   const shop = await serveShop(server, config);
   registerShutdownHandler(async () => {
     await simulator.stop();
     await shop.stop();
+    await payments.stop();
     await chain?.stop();
   });
   console.log(`Chat simulator: ${simulator.url}`);

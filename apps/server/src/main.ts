@@ -1,7 +1,10 @@
+import { EvmChainReader } from './adapters/evm/EvmChainReader.ts';
+import { loadRpcUrls } from './adapters/evm/loadRpcUrls.ts';
 import { createKeyStore } from './adapters/key-store/createKeyStore.ts';
 import { createLocalModel } from './adapters/local-model/createLocalModel.ts';
 import { NPI_REGISTRY_URL, NpiRegister } from './adapters/npi/NpiRegister.ts';
 import { SignalMessenger } from './adapters/signal/SignalMessenger.ts';
+import { STRIPE_API_URL, StripeCardProcessor } from './adapters/stripe/StripeCardProcessor.ts';
 import { createServer } from './createServer.ts';
 import { openDatabase } from './db/openDatabase.ts';
 import { systemClock } from './runtime/Clock.ts';
@@ -19,6 +22,8 @@ await runCommand(async () => {
     messenger: new SignalMessenger({ command: config.signalCliCommand, dataDirectory, logger }),
     languageModel: createLocalModel(process.env),
     licenceRegister: new NpiRegister(NPI_REGISTRY_URL),
+    cardProcessor: new StripeCardProcessor(STRIPE_API_URL),
+    chainReader: new EvmChainReader(loadRpcUrls(process.env)),
     clock: systemClock,
     logger,
   });

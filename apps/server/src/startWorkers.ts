@@ -7,6 +7,7 @@ import type { ServerContext } from './http/ServerContext.ts';
 import { startOutboxWorker } from './messaging/startOutboxWorker.ts';
 import { startExpiryWorker } from './payments/startExpiryWorker.ts';
 import { startProfileSyncWorker } from './profile/startProfileSyncWorker.ts';
+import { startPaymentWorkers } from './payments/startPaymentWorkers.ts';
 import { HOUR_MS } from './runtime/Clock.ts';
 import { startPollingWorker, type Worker } from './runtime/startPollingWorker.ts';
 
@@ -20,6 +21,7 @@ export function startWorkers(context: ServerContext): Worker {
     startChatWorker(context),
     startModelWorker(context),
     startExpiryWorker(context),
+    startPaymentWorkers(context),
     startLicenceLookupWorker(context),
     startPollingWorker({
       name: 'file-cleanup',

@@ -12,7 +12,9 @@ import { openDatabase } from '../src/db/openDatabase.ts';
 import { createPairingCode } from '../src/pairing/pairingCodes.ts';
 import { startWorkers } from '../src/startWorkers.ts';
 import { createTemporaryDirectory } from './createTemporaryDirectory.ts';
+import { FakeChainReader } from './fakes/FakeChainReader.ts';
 import { FakeClock } from './fakes/FakeClock.ts';
+import { startTestStripe } from './startTestStripe.ts';
 
 interface TestServerOptions extends Partial<ServerDependencies> {
   /** The `directory` of a stopped test server, to start again on its data. */
@@ -36,6 +38,8 @@ export async function createTestServer({
     clock: new FakeClock(),
     licenceRegister: new SampleLicenceRegister(),
     messenger: new FakeMessenger(),
+    cardProcessor: overrides.cardProcessor ?? (await startTestStripe()).cardProcessor,
+    chainReader: new FakeChainReader(),
   };
 
   const server = await createServer({ database, logger, ...fakes, ...overrides });

@@ -8,11 +8,11 @@ import { cancelOrder } from '../../src/orders/cancelOrder.ts';
 import { createOrder, type OrderRequest } from '../../src/orders/createOrder.ts';
 import { createOrderQuote } from '../../src/orders/createOrderQuote.ts';
 import { fulfilOrder } from '../../src/orders/fulfilOrder.ts';
-import { markOrderPaid } from '../../src/orders/markOrderPaid.ts';
 import { confirmOrder } from '../../src/payments/confirmOrder.ts';
 import { selectManualPayment } from '../../src/payments/selectManualPayment.ts';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/runtime/Clock.ts';
 import { DEMO_ADDRESSES } from './demoAddresses.ts';
+import type { DemoPayer } from './DemoPayer.ts';
 import { SeededRandom } from './SeededRandom.ts';
 
 const HISTORY_MS = 60 * DAY_MS;
@@ -75,6 +75,7 @@ export function createContextAt(context: ServerContext, timeMs: number): ServerC
 function seedOrder(
   context: ServerContext,
   random: SeededRandom,
+  payer: DemoPayer,
   { ageMs, state }: OrderPlan,
 ): void {
   const createdAt = context.clock.getTime() - ageMs;
@@ -87,19 +88,19 @@ function seedOrder(
   if (state === 'awaiting_checks') return;
   confirmOrder(creationContext, orderId);
   if (state === 'confirmed') return;
-  selectManualPayment(createContextAt(context, createdAt + MINUTE_MS), orderId);
-  if (state === 'awaiting_payment') return;
-  if (state === 'cancelled') {
-    cancelOrder(paymentContext, orderId, 'customer');
+  const selectionContext = createContextAt(context, createdAt + MINUTE_MS);
+  if (state === 'awaiting_payment' || state === 'cancelled') {
+    selectManualPayment(selectionContext, orderId);
+    if (state === 'cancelled') cancelOrder(paymentContext, orderId, 'customer');
     return;
   }
-  markOrderPaid(paymentContext, orderId);
+  payer.payOrder(orderId, { selectionContext, paymentContext });
   if (state === 'paid') return;
   const trackingText = request.address ? `USPS 9400 1000 ${random.pickInteger(1000, 9999)}` : '';
   fulfilOrder(createContextAt(context, createdAt + 4 * stepMs), orderId, { trackingText });
 }
 
-export function seedDemoOrders(context: ServerContext): void {
+export function seedDemoOrders(context: ServerContext, payer: DemoPayer): void {
   const random = new SeededRandom(48);
-  for (const plan of planOrders(random)) seedOrder(context, random, plan);
+  for (const plan of planOrders(random)) seedOrder(context, random, payer, plan);
 }

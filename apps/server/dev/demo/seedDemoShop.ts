@@ -8,6 +8,8 @@ import { storeFile } from '../../src/files/storedFiles.ts';
 import type { ServerContext } from '../../src/http/ServerContext.ts';
 import { getPaymentSettings, updatePaymentSettings } from '../../src/payments/paymentSettings.ts';
 import { getProfile, saveProfile } from '../../src/profile/profile.ts';
+import type { DevPayments } from '../startDevPayments.ts';
+import { DemoPayer } from './DemoPayer.ts';
 import { DEMO_PRODUCTS, HIDDEN_PRODUCT_NAME } from './demoProducts.ts';
 import { renderProductPhoto } from './renderProductPhoto.ts';
 import { seedDemoOrders } from './seedDemoOrders.ts';
@@ -58,16 +60,19 @@ function seedStock(context: ServerContext): void {
 }
 
 /** Fills an empty shop with a catalogue and 60 days of orders. A shop in use is left unchanged. */
-export function seedDemoShop(context: ServerContext): void {
+export async function seedDemoShop(context: ServerContext, payments: DevPayments): Promise<void> {
   if (getProfile(context).name !== '' || listProducts(context).items.length > 0) return;
+  const payer = new DemoPayer(context, payments);
+  await payer.enableMethods();
   runInTransaction(context.database, () => {
     seedSettings(context);
     seedProducts(context);
-    seedDemoOrders(context);
+    seedDemoOrders(context, payer);
     seedStock(context);
     context.database
       .update(outgoingMessages)
       .set({ sentAt: sql`${outgoingMessages.createdAt}` })
       .run();
   });
+  await payer.transferTokens();
 }

@@ -2,10 +2,12 @@ import { readFile } from 'node:fs/promises';
 import fastify from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import type { ShopContext } from '../../src/db/ShopContext.ts';
 import { createPairingCode } from '../../src/pairing/pairingCodes.ts';
+import type { CardContext } from '../../src/payments/card/CardProcessor.ts';
 import type { FakeMessenger, LoggedMessage } from '../fakes/FakeMessenger.ts';
+import type { DevPayments } from '../startDevPayments.ts';
 import { exchangeMessage, waitForEmptyQueues } from './exchangeMessage.ts';
+import { registerPaymentRoutes } from './registerPaymentRoutes.ts';
 
 const LOOPBACK_HOST_NAMES = ['127.0.0.1', 'localhost'];
 
@@ -36,8 +38,9 @@ function readPageFile(fileName: string): Promise<Buffer> {
 
 /** Serves a customer's side of the chat on loopback, as a page and as a JSON API. */
 export async function startChatSimulator(
-  context: ShopContext,
+  context: CardContext,
   messenger: FakeMessenger,
+  payments: DevPayments,
   port: number,
 ): Promise<ChatSimulator> {
   const app = fastify({ forceCloseConnections: true }).withTypeProvider<ZodTypeProvider>();
@@ -55,6 +58,11 @@ export async function startChatSimulator(
     reply.type('text/javascript').send(await readPageFile('chat.js')),
   );
 
+  app.get('/card/:linkId', async (_request, reply) =>
+    reply.type('text/html').send(await readPageFile('card.html')),
+  );
+  registerPaymentRoutes(app, context, payments);
+
   app.post('/messages', { schema: { body: messageSchema } }, async (request) => {
     const replies = await exchangeMessage(context, messenger, request.body);
     return { replies: replies.map(serializeMessage) };
@@ -68,5 +76,6 @@ export async function startChatSimulator(
   app.post('/pairing-codes', () => ({ code: createPairingCode(context) }));
 
   const url = await app.listen({ host: '127.0.0.1', port });
+  payments.stripe.linkUrlPrefix = `${url}/card/`;
   return { url, stop: () => app.close() };
 }

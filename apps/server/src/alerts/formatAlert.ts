@@ -6,6 +6,7 @@ type CountName = keyof PendingActionCounts;
 const LABELS_BY_COUNT_NAME: Record<CountName, [singular: string, plural: string]> = {
   ordersToFulfil: ['paid order to fulfil', 'paid orders to fulfil'],
   manualPaymentsDue: ['manual payment to look out for', 'manual payments to look out for'],
+  paymentExceptions: ['payment problem', 'payment problems'],
   customerApprovals: ['customer to approve', 'customers to approve'],
   conversationsToReview: ['chat waiting for you', 'chats waiting for you'],
 };

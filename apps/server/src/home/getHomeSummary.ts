@@ -9,6 +9,7 @@ import {
   countOpenOrders,
   countOrdersToFulfil,
 } from '../orders/orderCounts.ts';
+import { countOpenExceptions } from '../payments/ledger/paymentExceptions.ts';
 import { getShopReadiness } from '../shop/getShopReadiness.ts';
 
 const RECENT_ORDER_COUNT = 10;
@@ -18,6 +19,7 @@ export function getPendingActionCounts(context: ShopContext): PendingActionCount
     customerApprovals: countPendingApprovals(context, 'customer_check'),
     ordersToFulfil: countOrdersToFulfil(context),
     manualPaymentsDue: countManualPaymentsDue(context),
+    paymentExceptions: countOpenExceptions(context),
     conversationsToReview: countConversationsToReview(context),
   };
 }

@@ -14,7 +14,7 @@ test('requires a token on every route except the public ones', async () => {
     if (response.status !== 401) publicRoutes.push(`${method} ${path}`);
   }
 
-  expect(publicRoutes).toEqual(['GET /health', 'POST /pair']);
+  expect(publicRoutes).toEqual(['GET /health', 'POST /pair', 'POST /webhooks/stripe']);
 });
 
 test('answers malformed JSON with validation_failed', async () => {

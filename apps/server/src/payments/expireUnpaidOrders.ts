@@ -1,4 +1,5 @@
 import { isAwaitingManualPayment } from '@shop/core/orders/isAwaitingManualPayment';
+import { isAwaitingApproval } from '../checks/orderChecks.ts';
 import { getCustomer } from '../customers/customers.ts';
 import type { OrderRow } from '../db/schema/orders.ts';
 import { hasPendingMessages } from '../messaging/hasPendingMessages.ts';
@@ -9,6 +10,7 @@ import { listUnpaidOrders } from '../orders/orderRows.ts';
 import { findReminderSentAt, sendOrderReminder } from '../orders/reminders.ts';
 import { getProfile } from '../profile/profile.ts';
 import { HOUR_MS } from '../runtime/Clock.ts';
+import { hasRecentPaymentReads, hasUnsettledPayment } from './expiryConditions.ts';
 import { getPaymentSettings } from './paymentSettings.ts';
 
 // The reminder precedes expiry by this fraction of the expiry period: 4 of the default 24 hours.
@@ -29,6 +31,7 @@ function remindOrExpire(context: MessagingContext, order: OrderRow): void {
   const expiresAt = order.stateChangedAt + expiryPeriodMs;
   if (nowMs < expiresAt - reminderLeadMs) return;
   if (hasPendingMessages(context, getCustomer(context, order.customerId).messengerHandle)) return;
+  if (hasUnsettledPayment(context, order.id) || !hasRecentPaymentReads(context, order.id)) return;
 
   if (order.remindedAt === null) {
     const remainingHours = Math.max(1, Math.floor(reminderLeadMs / HOUR_MS));
@@ -49,6 +52,7 @@ function remindOrExpire(context: MessagingContext, order: OrderRow): void {
 export function expireUnpaidOrders(context: MessagingContext): void {
   if (context.messenger.getStatus().state !== 'connected') return;
   for (const order of listUnpaidOrders(context)) {
+    if (isAwaitingApproval(context, order)) continue;
     // A manual payment may be in transit, so its order never expires.
     if (isAwaitingManualPayment(order)) remindIfOverdue(context, order);
     else remindOrExpire(context, order);

@@ -1,9 +1,17 @@
-import { paymentSettingsSchema, updatePaymentSettingsSchema } from '@shop/core/api/payments';
-import type { ShopContext } from '../db/ShopContext.ts';
+import {
+  paymentSettingsSchema,
+  paymentStatusSchema,
+  updatePaymentSettingsSchema,
+} from '@shop/core/api/payments';
 import type { HttpApp } from '../runtime/HttpApp.ts';
+import { registerCardRoutes } from './card/routes.ts';
+import { registerCryptoRoutes } from './crypto/routes.ts';
+import { getPaymentStatus } from './getPaymentStatus.ts';
+import { registerOrderPaymentRoutes } from './orderPaymentRoutes.ts';
+import type { PaymentContext } from './PaymentContext.ts';
 import { getPaymentSettings, updatePaymentSettings } from './paymentSettings.ts';
 
-export function registerPaymentRoutes(app: HttpApp, context: ShopContext): void {
+export function registerPaymentRoutes(app: HttpApp, context: PaymentContext): void {
   const response = { 200: paymentSettingsSchema };
 
   app.get('/payments', { schema: { response } }, () => getPaymentSettings(context));
@@ -11,4 +19,12 @@ export function registerPaymentRoutes(app: HttpApp, context: ShopContext): void 
   app.post('/payments', { schema: { body: updatePaymentSettingsSchema, response } }, (request) =>
     updatePaymentSettings(context, request.body),
   );
+
+  app.get('/payments/status', { schema: { response: { 200: paymentStatusSchema } } }, () =>
+    getPaymentStatus(context),
+  );
+
+  registerCardRoutes(app, context);
+  registerCryptoRoutes(app, context);
+  registerOrderPaymentRoutes(app, context);
 }

@@ -79,6 +79,8 @@ export type FundedAddress = z.infer<typeof fundedAddressSchema>;
 
 export const fundedAddressListQuerySchema = z.strictObject({
   chain: chainNameSchema.optional(),
+  token: z.enum(TOKEN_SYMBOLS).optional(),
+  extendedPublicKey: extendedPublicKeySchema.optional(),
   cursor: z
     .string()
     .regex(/^\d{1,15}$/)

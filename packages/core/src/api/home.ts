@@ -29,6 +29,7 @@ const pendingActionCountsSchema = z.object({
   customerApprovals: z.number(),
   ordersToFulfil: z.number(),
   manualPaymentsDue: z.number(),
+  paymentExceptions: z.number(),
   conversationsToReview: z.number(),
 });
 export type PendingActionCounts = z.infer<typeof pendingActionCountsSchema>;

@@ -1,4 +1,5 @@
 import type { PaymentMethod } from '../api/payments.ts';
+import type { CryptoPair } from '../chains/tokens.ts';
 
 /** A requested change to the cart. More than one candidate means that the customer must choose. */
 export interface CartChange {
@@ -35,6 +36,7 @@ export type Prompt =
   | { kind: 'order_summary'; summaryId: string }
   | { kind: 'check'; orderId: string; questionId: string | null }
   | { kind: 'payment_method'; orderId: string; methods: PaymentMethod[] }
+  | { kind: 'crypto_pair'; orderId: string; pairs: CryptoPair[] }
   | { kind: 'order_choice'; action: 'pay' | 'cancel'; orderIds: string[] }
   | { kind: 'cancel_confirmation'; orderId: string };
 

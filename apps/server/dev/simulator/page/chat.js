@@ -22,18 +22,54 @@ function renderAttachment({ fileName, mimeType, base64 }) {
     : createElement('a', { href: url, download: fileName, textContent: `${fileName}\n` });
 }
 
-function renderMessage({ direction, text, boldRanges, attachments }) {
+function postJson(path, body) {
+  const headers = { 'content-type': 'application/json' };
+  return fetch(path, { method: 'POST', headers, body: JSON.stringify(body) });
+}
+
+function renderTextWithLinks(text) {
+  return text.split(/(https?:\/\/\S+)/).map((segment, index) => {
+    const isUrl = index % 2 === 1;
+    return isUrl
+      ? createElement('a', { href: segment, target: '_blank', textContent: segment })
+      : segment;
+  });
+}
+
+/** Stands in for the customer's wallet. The amount is editable, to try a wrong one. */
+function renderTransferForm(address, instructionText) {
+  const value = /(\d+\.\d+) USDC/.exec(instructionText)?.[1] ?? '';
+  const amountInput = createElement('input', {
+    value,
+    ariaLabel: 'Amount in USDC',
+    required: true,
+  });
+  const result = createElement('output');
+  const form = createElement('form');
+  form.append(amountInput, createElement('button', { textContent: 'Send test USDC' }), result);
+  form.addEventListener('submit', async (event) => {
+    event.preventDefault();
+    const response = await postJson('/transfers', { address, amount: amountInput.value });
+    result.textContent = (await response.json()).message;
+  });
+  return form;
+}
+
+function renderMessage({ direction, text, boldRanges, attachments }, index, messages) {
   const item = createElement('li', { className: direction });
   item.append(...attachments.map(renderAttachment));
   let offset = 0;
   for (const { start, length } of boldRanges) {
     item.append(
-      text.slice(offset, start),
+      ...renderTextWithLinks(text.slice(offset, start)),
       createElement('b', { textContent: text.slice(start, start + length) }),
     );
     offset = start + length;
   }
-  item.append(text.slice(offset));
+  item.append(...renderTextWithLinks(text.slice(offset)));
+  if (direction === 'outgoing' && /^0x[0-9a-fA-F]{40}$/.test(text)) {
+    item.append(renderTransferForm(text, messages[index - 1]?.text));
+  }
   return item;
 }
 
@@ -56,11 +92,7 @@ async function handleSubmit(event) {
     text: messageInput.value,
   };
   messageInput.value = '';
-  await fetch('/messages', {
-    method: 'POST',
-    headers: { 'content-type': 'application/json' },
-    body: JSON.stringify(message),
-  });
+  await postJson('/messages', message);
   await refreshTranscript();
 }
 

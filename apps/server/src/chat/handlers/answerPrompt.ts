@@ -4,7 +4,8 @@ import type { Answer } from '../parsing/parseCommand.ts';
 import { applyCartChanges } from './cart.ts';
 import { advanceCheckout, cancelCheckout, confirmSummary } from './checkout.ts';
 import { showProductPage, showProducts } from './menu.ts';
-import { answerCancelQuestion, selectPaymentMethod, startOrderAction } from './orders.ts';
+import { answerCancelQuestion, startOrderAction } from './orders.ts';
+import { selectCryptoPair, selectPaymentMethod } from './payment.ts';
 import { runIfShopOpen } from './runIfShopOpen.ts';
 
 /** Applies a number, a yes or a no to the prompt that it answers. */
@@ -65,6 +66,8 @@ export function answerPrompt(turn: ChatTurn, prompt: Prompt | null, answer: Answ
       return selectOption(prompt.methods, (method) =>
         selectPaymentMethod(turn, prompt.orderId, method),
       );
+    case 'crypto_pair':
+      return selectOption(prompt.pairs, (pair) => selectCryptoPair(turn, prompt.orderId, pair));
     case 'order_choice':
       return selectOption(prompt.orderIds, (orderId) =>
         startOrderAction(turn, prompt.action, orderId),

@@ -1,4 +1,3 @@
-import type { PaymentMethod } from '@shop/core/api/payments';
 import { formatNumberedList } from '@shop/core/messages/markup';
 import type { PromptOf } from '@shop/core/messages/Prompt';
 import { canApplyTransition } from '@shop/core/orders/transitions';
@@ -12,8 +11,6 @@ import {
 } from '../../orders/orderRows.ts';
 import { createOrderReference, sendOrderNotice } from '../../orders/recordOrderEvent.ts';
 import { buildPaymentMethodPrompt } from '../../payments/buildPaymentMethodPrompt.ts';
-import { listEnabledPaymentMethods } from '../../payments/paymentSettings.ts';
-import { selectManualPayment } from '../../payments/selectManualPayment.ts';
 import { sendReply, type ChatTurn } from '../ChatTurn.ts';
 import { clearCart } from './cart.ts';
 import { cancelCheckout, startCheckout } from './checkout.ts';
@@ -86,18 +83,6 @@ export function startPayment(turn: ChatTurn): void {
   if (unpaidOrders.length > 0) selectOrderForAction(turn, 'pay', unpaidOrders);
   else if (turn.conversation.cart.length > 0) startCheckout(turn);
   else sendReply(turn, turn.messages.nothingToPay);
-}
-
-export function selectPaymentMethod(turn: ChatTurn, orderId: string, method: PaymentMethod): void {
-  const isPayable = canApplyTransition(
-    getOrderRow(turn.context, orderId).state,
-    'select_payment_method',
-  );
-  if (isPayable && listEnabledPaymentMethods(turn.context).includes(method)) {
-    selectManualPayment(turn.context, orderId);
-  } else {
-    startOrderAction(turn, 'pay', orderId);
-  }
 }
 
 /** `cancel` ends a checkout; outside one it offers to cancel an unpaid order, or empties the cart. */

@@ -1,0 +1,31 @@
+import type { ShopContext } from '../db/ShopContext.ts';
+import { MINUTE_MS } from '../runtime/Clock.ts';
+import { getCardAccount, isActiveAccount } from './card/cardAccounts.ts';
+import { listOrderLinks } from './card/cardLinks.ts';
+import { findChainStatus } from './crypto/chainStatuses.ts';
+import { findInvoice, getInvoiceStatus } from './crypto/invoices.ts';
+import { listOpenExceptionRows } from './ledger/paymentExceptions.ts';
+
+// Longer than the expiry worker's interval, so that one of its passes follows every read.
+const MAX_READ_AGE_MS = 2 * MINUTE_MS;
+
+/** True while money for the order awaits the chain's confirmation or the owner's decision. */
+export function hasUnsettledPayment(context: ShopContext, orderId: string): boolean {
+  return (
+    getInvoiceStatus(context, orderId) === 'seen' ||
+    listOpenExceptionRows(context, orderId).length > 0
+  );
+}
+
+/** True when every card account and chain on which the order can be paid has just been read. */
+export function hasRecentPaymentReads(context: ShopContext, orderId: string): boolean {
+  const pollTimes = listOrderLinks(context, orderId)
+    .map((link) => getCardAccount(context, link.accountId))
+    .filter(isActiveAccount)
+    .map((account) => account.polledAt);
+  const scanTimes = (findInvoice(context, orderId)?.issuedPairs ?? []).map(
+    ({ chain }) => findChainStatus(context, chain)?.scannedAt ?? 0,
+  );
+  const oldestAllowedTime = context.clock.getTime() - MAX_READ_AGE_MS;
+  return [...pollTimes, ...scanTimes].every((readAt) => readAt >= oldestAllowedTime);
+}

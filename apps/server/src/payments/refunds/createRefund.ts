@@ -1,0 +1,109 @@
+import { randomUUID } from 'node:crypto';
+import type { RefundExceptionInput, RefundOrderInput } from '@shop/core/api/orderPayments';
+import { formatMoney } from '@shop/core/money/formatMoney';
+import { runInTransaction } from '../../db/Database.ts';
+import type { OrderRow } from '../../db/schema/orders.ts';
+import { refunds, type RefundRow } from '../../db/schema/refunds.ts';
+import type { ShopContext } from '../../db/ShopContext.ts';
+import { getOrderRow } from '../../orders/orderRows.ts';
+import { DomainError } from '../../runtime/errors.ts';
+import { resolveException } from '../ledger/paymentExceptions.ts';
+import { findSettlement, getPaymentRow } from '../ledger/paymentRows.ts';
+import { completeRefund } from './finishRefund.ts';
+import { findRefundRow, getRefundLimits } from './refundRows.ts';
+import { getRefundingAccount } from './submitCardRefund.ts';
+
+type RefundValues = Omit<typeof refunds.$inferInsert, 'cardPaymentId' | 'state' | 'createdAt'>;
+
+/**
+ * A card refund is stored as pending before the processor hears of it, so a crash can neither lose
+ * nor repeat it. Any other refund is the owner's record, and is complete at once.
+ */
+function insertRefund(
+  context: ShopContext,
+  values: RefundValues,
+  paymentId: number | undefined,
+): void {
+  const isCardRefund =
+    paymentId !== undefined && getPaymentRow(context, paymentId).cardAccountId !== null;
+  // Refuses now what would otherwise stay pending for want of a key.
+  if (isCardRefund) getRefundingAccount(context, paymentId);
+  const refund = context.database
+    .insert(refunds)
+    .values({
+      ...values,
+      cardPaymentId: isCardRefund ? paymentId : null,
+      state: 'pending',
+      createdAt: context.clock.getTime(),
+    })
+    .returning()
+    .get();
+  if (!isCardRefund) completeRefund(context, refund);
+}
+
+function assertRefundable(order: OrderRow, amountMinor: number, refundableMinor: number): void {
+  if (order.paidAt === null) {
+    throw new DomainError(
+      'invalid_transition',
+      `Only a paid order can be refunded: orderId=${order.id}, state=${order.state}`,
+    );
+  }
+  if (amountMinor > refundableMinor) {
+    throw new DomainError(
+      'validation_failed',
+      `Refund exceeds the payment: amountMinor=${amountMinor}, refundableMinor=${refundableMinor}`,
+      { amountMinor: `You can refund up to ${formatMoney(refundableMinor, order.currency)}.` },
+    );
+  }
+}
+
+function assertSameRefund(refund: RefundRow, orderId: string, amountMinor: number): void {
+  if (refund.orderId === orderId && refund.amountMinor === amountMinor) return;
+  throw new DomainError(
+    'version_conflict',
+    `Refund id is in use for another order or amount: id=${refund.id}, amountMinor=${amountMinor}`,
+  );
+}
+
+/** Stores a refund of a paid order and returns its id. A repeated `input.id` stores nothing. */
+export function createOrderRefund(
+  context: ShopContext,
+  orderId: string,
+  input: RefundOrderInput,
+): string {
+  const { id = randomUUID(), amountMinor, reason } = input;
+  runInTransaction(context.database, () => {
+    const earlierRefund = findRefundRow(context, id);
+    if (earlierRefund) return assertSameRefund(earlierRefund, orderId, amountMinor);
+
+    const order = getOrderRow(context, orderId);
+    const { refundableMinor, canRestock } = getRefundLimits(context, order);
+    assertRefundable(order, amountMinor, refundableMinor);
+    const shouldRestock = canRestock && input.shouldRestock;
+    insertRefund(
+      context,
+      { id, orderId, amountMinor, currency: order.currency, reason, shouldRestock },
+      input.isRecordOnly ? undefined : findSettlement(context, orderId)?.paymentId,
+    );
+  });
+  return id;
+}
+
+/** Stores a refund of all the money of an open exception and returns its id. */
+export function createExceptionRefund(
+  context: ShopContext,
+  exceptionId: string,
+  { isRecordOnly }: RefundExceptionInput,
+): string {
+  const id = randomUUID();
+  runInTransaction(context.database, () => {
+    const exception = resolveException(context, exceptionId, 'refunded');
+    const { orderId, amountMinor, currency, tokenAmount } = exception;
+    insertRefund(
+      context,
+      { id, orderId, exceptionId, amountMinor, currency, tokenAmount },
+      isRecordOnly ? undefined : exception.paymentId,
+    );
+  });
+  return id;
+}

@@ -1,0 +1,70 @@
+import { joinParagraphs } from '@shop/core/messages/markup';
+import { getPaymentMessages } from '@shop/core/messages/payments/getPaymentMessages';
+import { formatReceivedMoney } from '@shop/core/payments/tokenCents';
+import { and, eq } from 'drizzle-orm';
+import { incrementStock } from '../../catalogue/stock.ts';
+import { runInTransaction } from '../../db/Database.ts';
+import { orders, type OrderRow } from '../../db/schema/orders.ts';
+import { refunds, type RefundRow } from '../../db/schema/refunds.ts';
+import type { ShopContext } from '../../db/ShopContext.ts';
+import { getOrderRow, listOrderLines } from '../../orders/orderRows.ts';
+import { recordOrderEvent } from '../../orders/recordOrderEvent.ts';
+import { setExceptionState } from '../ledger/paymentExceptions.ts';
+import { getSettledMinor } from './refundRows.ts';
+
+/** Returns false when the refund is no longer pending, because another attempt has finished it. */
+function leavePendingState(
+  { database }: ShopContext,
+  refundId: string,
+  state: RefundRow['state'],
+): boolean {
+  const isPendingRefund = and(eq(refunds.id, refundId), eq(refunds.state, 'pending'));
+  return database.update(refunds).set({ state }).where(isPendingRefund).run().changes > 0;
+}
+
+function applyRefundToOrder(context: ShopContext, order: OrderRow, refund: RefundRow): void {
+  const refundedMinor = order.refundedMinor + refund.amountMinor;
+  const isFullyRefunded = refundedMinor >= getSettledMinor(context, order);
+  context.database
+    .update(orders)
+    .set({
+      // An accepted shortfall was never received, so a full refund leaves none of it in the totals.
+      refundedMinor: isFullyRefunded ? order.totalMinor : refundedMinor,
+      isFullyRefunded,
+      version: order.version + 1,
+    })
+    .where(eq(orders.number, order.number))
+    .run();
+  if (!refund.shouldRestock) return;
+  for (const { productId, qty, shortageQty } of listOrderLines(context, order.number)) {
+    incrementStock(context, { productId, qty: qty - shortageQty });
+  }
+}
+
+/** Applies a pending refund to the totals and the stock, and tells the customer. */
+export function completeRefund(context: ShopContext, refund: RefundRow): void {
+  runInTransaction(context.database, () => {
+    if (!leavePendingState(context, refund.id, 'succeeded')) return;
+    const order = getOrderRow(context, refund.orderId);
+    if (refund.exceptionId === null) applyRefundToOrder(context, order, refund);
+
+    recordOrderEvent(context, order, 'refund', (_messages, reference, language) => {
+      const messages = getPaymentMessages(language);
+      const amount = formatReceivedMoney(refund, language);
+      const refundText =
+        refund.cardPaymentId === null
+          ? messages.formatRecordedRefund(reference, amount)
+          : messages.formatCardRefund(reference, amount);
+      return { text: joinParagraphs(refundText, refund.reason) };
+    });
+  });
+}
+
+/** Records the processor's refusal. The shop still holds the money, so its exception opens again. */
+export function failRefund(context: ShopContext, refund: RefundRow): void {
+  runInTransaction(context.database, () => {
+    if (leavePendingState(context, refund.id, 'failed') && refund.exceptionId !== null) {
+      setExceptionState(context, refund.exceptionId, 'open');
+    }
+  });
+}
