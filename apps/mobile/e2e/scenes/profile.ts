@@ -1,18 +1,51 @@
+import { startOpenShop } from '../../test/startTestShop.ts';
 import type { Scene } from '../Scene.ts';
 
-async function openShopDetails(app) {
+async function startShopWithTakenUsername() {
+  const shop = await startOpenShop();
+  const { version } = await shop.client.getProfile();
+  await shop.client.updateProfile({ version, username: 'taken_shop.01', access: 'invite' });
+  return shop;
+}
+
+async function openProfile(app, ...buttonNames) {
   await app.openTab('Shop');
-  await app.pressButton(/Fern & Field/);
-  await app.waitForText('Time zone');
+  for (const name of [/Open to all|Invite only/, ...buttonNames]) await app.pressButton(name);
+}
+
+function createScene(name: string, buttonNames, expectedText, startShop?): Scene {
+  return {
+    name,
+    startShop,
+    async showState(app) {
+      await openProfile(app, ...buttonNames);
+      await app.waitForText(expectedText);
+    },
+  };
 }
 
 export const scenes: Scene[] = [
-  { name: 'shop-details', showState: openShopDetails },
+  createScene('profile', [], 'Who can order'),
+  createScene('profile-username-taken', [], 'is taken', startShopWithTakenUsername),
+  createScene('profile-access', [/Who can order/], 'Invited people only'),
+  createScene('profile-details', ['Edit'], 'Signal username'),
+  createScene('profile-replies', [/Automatic replies/], 'Reply language'),
+  createScene('profile-qr-code', [/Share your QR code/], 'Share link'),
+  createScene(
+    'profile-qr-code-missing',
+    [/Share your QR code/],
+    'Choose a username',
+    startShopWithTakenUsername,
+  ),
+  createScene('invites', [/^Invites/], 'Riverside Clinic'),
+  createScene('invites-empty', [/^Invites/], 'No invites yet', startShopWithTakenUsername),
+  createScene('invite-new', [/^Invites/, 'Add invite'], 'Who is it for?'),
+  createScene('invite', [/^Invites/, /Riverside Clinic/], 'Share invite'),
+  createScene('invite-revoke', [/^Invites/, /Riverside Clinic/, 'Revoke invite'], 'Keep invite'),
   {
-    name: 'shop-details-time-zone',
+    name: 'profile-time-zone',
     async showState(app) {
-      await openShopDetails(app);
-      await app.pressButton(/Time zone/);
+      await openProfile(app, 'Edit', /^Time zone/);
       await app.fillField('Search', 'europe l');
       await app.waitForText('Europe/Lisbon');
     },

@@ -13,6 +13,7 @@ import { DemoPayer } from './DemoPayer.ts';
 import { DEMO_PRODUCTS, HIDDEN_PRODUCT_NAME } from './demoProducts.ts';
 import { renderProductPhoto } from './renderProductPhoto.ts';
 import { seedDemoOrders } from './seedDemoOrders.ts';
+import { seedDemoProfile } from './seedDemoProfile.ts';
 
 function seedSettings(context: ServerContext): void {
   saveProfile(context, {
@@ -69,6 +70,7 @@ export async function seedDemoShop(context: ServerContext, payments: DevPayments
     seedProducts(context);
     seedDemoOrders(context, payer);
     seedStock(context);
+    seedDemoProfile(context);
     context.database
       .update(outgoingMessages)
       .set({ sentAt: sql`${outgoingMessages.createdAt}` })

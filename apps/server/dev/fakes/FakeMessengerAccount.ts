@@ -20,15 +20,13 @@ const TAKEN_USERNAME_PREFIX = 'taken';
 export class FakeMessengerAccount implements MessengerAccount {
   profile: PublicProfile | null = null;
   private readonly messenger: { status: MessengerStatus };
-  private hasSolvedCaptcha = false;
 
   constructor(messenger: { status: MessengerStatus }) {
     this.messenger = messenger;
   }
 
   requestVerificationCode({ captcha }: RequestVerificationCodeInput): Promise<AccountOutcome> {
-    this.hasSolvedCaptcha ||= captcha !== undefined;
-    return Promise.resolve(this.hasSolvedCaptcha ? 'accepted' : 'captcha_required');
+    return Promise.resolve(captcha ? 'accepted' : 'captcha_required');
   }
 
   verifyPhoneNumber({ phoneNumber, code, pin }: VerifyPhoneNumberInput): Promise<AccountOutcome> {

@@ -10,6 +10,7 @@ import { LargeHeader } from '../../ui/ScreenHeader.tsx';
 import { Skeleton, SkeletonBlock, SkeletonRows } from '../../ui/Skeleton.tsx';
 import { spacing } from '../../ui/theme.ts';
 import { ShopIdentity } from '../profile/ShopIdentity.tsx';
+import { ShopQrButton } from '../profile/ShopQrButton.tsx';
 import { ServerProblemNotice } from '../server/ServerProblemNotice.tsx';
 import { WalletButton } from '../wallet/WalletButton.tsx';
 import { PendingActions } from './PendingActions.tsx';
@@ -31,6 +32,7 @@ function HomeHeader(): ReactElement {
   if (useWindowLayout().hasSidebar)
     return (
       <LargeHeader title="Home">
+        <ShopQrButton />
         <WalletButton />
       </LargeHeader>
     );
@@ -40,6 +42,7 @@ function HomeHeader(): ReactElement {
         <View style={styles.column}>
           <ShopIdentity nameVariant="title" />
         </View>
+        <ShopQrButton />
         <WalletButton />
       </View>
     </ContentColumn>

@@ -1,0 +1,39 @@
+import { screen } from '@testing-library/react-native';
+import { fillField, pressButton } from '../../../test/owner.ts';
+import { renderApp } from '../../../test/renderApp.tsx';
+import { startUnregisteredShop } from '../../../test/signalShops.ts';
+
+async function submitRegistration(phoneNumber: string, code: string) {
+  const shop = await startUnregisteredShop();
+  await renderApp(shop);
+  await pressButton(/Connect Signal/);
+  await fillField('Phone number', phoneNumber);
+  await pressButton('Send code');
+  await fillField('Captcha link', 'signalcaptcha://solved');
+  await pressButton('Send to Signal');
+  await fillField('Verification code', code);
+  await pressButton('Connect');
+  return shop;
+}
+
+test('registers a number with a captcha and a code', async () => {
+  const shop = await submitRegistration('+1 (555) 010-0123', '123-456');
+
+  await screen.findByText('Signal is connected');
+  expect((await shop.client.getServerStatus()).messenger.phoneNumber).toBe('+15550100123');
+});
+
+test('reports a wrong code', async () => {
+  await submitRegistration('+15550100123', '000000');
+
+  expect(await screen.findByText(/didn’t accept that code/)).toBeOnTheScreen();
+});
+
+test('asks for the PIN of a locked number', async () => {
+  await submitRegistration('+15550100199', '123456');
+
+  await fillField('Signal PIN', '1234');
+  await pressButton('Connect');
+
+  expect(await screen.findByText('Signal is connected')).toBeOnTheScreen();
+});
