@@ -1,8 +1,9 @@
-import { useNavigationState } from '@react-navigation/native';
+import { useNavigationState, type NavigationState } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
+import { pickBy, takeWhile } from 'es-toolkit';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { Dimensions } from 'react-native';
 import { EmptyState } from '../ui/EmptyState.tsx';
@@ -15,6 +16,7 @@ import { TABS, type TabName } from './tabs.ts';
 import { TabStackLayout } from './TabStackLayout.tsx';
 
 const MIN_TABLET_SIDE = 600;
+const EDITOR_SCREENS = pickBy(DETAIL_SCREENS, (screen) => screen.isEditor === true);
 
 const Stack = createNativeStackNavigator();
 
@@ -23,6 +25,16 @@ function getEditorOptions(): NativeStackNavigationOptions {
   const { width, height } = Dimensions.get('screen');
   const isPhone = Math.min(width, height) < MIN_TABLET_SIDE;
   return isPhone ? { presentation: 'fullScreenModal', animation: 'slide_from_bottom' } : {};
+}
+
+/**
+ * iOS shows a screen that is pushed above a modal as a page sheet, where the safe area and keyboard
+ * offsets of `Screen` are wrong. Such a screen therefore takes the editor's presentation.
+ */
+function isAboveEditor({ routes }: NavigationState, routeKey: string): boolean {
+  return takeWhile(routes, (route) => route.key !== routeKey).some(
+    (route) => route.name in EDITOR_SCREENS,
+  );
 }
 
 interface DetailScreenLayoutProps {
@@ -63,11 +75,12 @@ export function TabStack({
 
   return (
     <Stack.Navigator
-      screenOptions={{
+      screenOptions={({ navigation, route }) => ({
         headerShown: false,
         animation: isSplit ? 'fade' : 'default',
         animationDuration: isSplit ? 120 : undefined,
-      }}
+        ...(isAboveEditor(navigation.getState(), route.key) && editorOptions),
+      })}
       layout={({ state, navigation, children }) => (
         <TabStackLayout
           tabName={tabName}

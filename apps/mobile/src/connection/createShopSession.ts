@@ -30,6 +30,9 @@ function monitorTransport(
   { transport, onUnauthorized }: SessionOptions,
   connection: ConnectionState,
 ): Transport {
+  let latestRequestId = 0;
+  let answeredRequestId = 0;
+
   function setStatus(status: ConnectionState['status']): void {
     // Only the owner's "Try again" or a new pairing ends a mismatch.
     if (connection.status !== 'pin_mismatch') connection.status = status;
@@ -40,15 +43,18 @@ function monitorTransport(
       if (connection.status === 'pin_mismatch') {
         throw new TransportError('pin_mismatch', 'Request blocked after a certificate mismatch');
       }
+      const requestId = ++latestRequestId;
       try {
         const response = await transport.sendRequest(request);
+        answeredRequestId = Math.max(answeredRequestId, requestId);
         setStatus('online');
         connection.lastResponseAt = DateTime.now().toISO();
         if (response.status === 401) onUnauthorized();
         return response;
       } catch (error) {
         if (error instanceof TransportError) {
-          setStatus(error.code === 'pin_mismatch' ? 'pin_mismatch' : 'offline');
+          if (error.code === 'pin_mismatch') setStatus('pin_mismatch');
+          else if (requestId > answeredRequestId) setStatus('offline');
         }
         throw error;
       }

@@ -6,17 +6,19 @@ export function useForegroundPolling(onPoll: () => Promise<void>, intervalMs: nu
   useEffect(() => {
     let isPolling = false;
 
-    function pollIfIdle(): void {
-      if (isPolling || AppState.currentState === 'background') return;
+    function startPoll(): void {
       isPolling = true;
       void onPoll().finally(() => {
         isPolling = false;
       });
     }
 
-    const timer = setInterval(pollIfIdle, intervalMs);
+    const timer = setInterval(() => {
+      if (!isPolling && AppState.currentState !== 'background') startPoll();
+    }, intervalMs);
     const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') pollIfIdle();
+      // A poll that was suspended with the app will fail, so it must not suppress this one.
+      if (state === 'active') startPoll();
     });
     return () => {
       clearInterval(timer);

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from './Text.tsx';
 import { TextButton } from './TextButton.tsx';
 import { radii, spacing, useColors, type Tone } from './theme.ts';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement.ts';
 
 interface NoticeProps {
   tone: Tone;
@@ -22,6 +23,8 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const colors = useColors();
+  const isWarning = tone === 'critical' || tone === 'attention';
+  useVoiceOverAnnouncement(isWarning ? (title ?? message) : null);
   return (
     <View aria-live="polite" style={[styles.notice, { backgroundColor: colors[`${tone}Fill`] }]}>
       <Icon size={20} color={colors[tone]} />

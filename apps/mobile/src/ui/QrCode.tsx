@@ -1,4 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Path, Rect, Svg } from 'react-native-svg';
 import { encode } from 'uqr';
 
@@ -22,15 +23,11 @@ export function QrCode({ text, size, label }: QrCodeProps): ReactElement {
     return { moduleCount: data.length, pathData: squares.join('') };
   }, [text]);
   return (
-    <Svg
-      role="img"
-      aria-label={label}
-      width={size}
-      height={size}
-      viewBox={`0 0 ${moduleCount} ${moduleCount}`}
-    >
-      <Rect width={moduleCount} height={moduleCount} fill={BACKGROUND_COLOR} />
-      <Path d={pathData} fill={MODULE_COLOR} />
-    </Svg>
+    <View accessible role="img" aria-label={label}>
+      <Svg width={size} height={size} viewBox={`0 0 ${moduleCount} ${moduleCount}`}>
+        <Rect width={moduleCount} height={moduleCount} fill={BACKGROUND_COLOR} />
+        <Path d={pathData} fill={MODULE_COLOR} />
+      </Svg>
+    </View>
   );
 }

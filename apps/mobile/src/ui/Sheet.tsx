@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import {
   Animated,
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -31,6 +32,18 @@ export function Sheet({ title, message, onClose, children, footer }: SheetProps)
   const { top, bottom } = useSafeAreaInsets();
   const progress = useEntranceProgress();
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [240, 0] });
+
+  // `KeyboardAvoidingView` ignores a keyboard that opened before it was mounted.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
+
+  // A tap that is meant to hide the keyboard must not discard the typed text.
+  function handleOutsidePress(): void {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else onClose();
+  }
+
   return (
     <Modal
       transparent
@@ -44,7 +57,7 @@ export function Sheet({ title, message, onClose, children, footer }: SheetProps)
         <Pressable
           role="button"
           aria-label="Close"
-          onPress={onClose}
+          onPress={handleOutsidePress}
           style={[styles.dismissArea, { minHeight: top + spacing.lg }]}
         />
         <Animated.View

@@ -3,6 +3,7 @@ import { useState, type ComponentRef, type ReactElement, type Ref } from 'react'
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { MAX_FONT_SCALE, Text } from './Text.tsx';
 import { createThemedStyles, radii, spacing, typography, useColors } from './theme.ts';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement.ts';
 
 // The counter appears once the text reaches this fraction of its limit.
 const COUNTER_THRESHOLD = 0.8;
@@ -22,6 +23,7 @@ export interface TextFieldProps extends Omit<
 
 export function FieldError({ message }: { message: string }): ReactElement {
   const styles = useStyles();
+  useVoiceOverAnnouncement(message);
   return (
     <View role="alert" aria-live="polite" style={styles.error}>
       <CircleAlert size={16} color={useColors().critical} />

@@ -4,6 +4,7 @@ import { launchImageLibrary } from 'react-native-image-picker';
 import type { FileKind, FilePicker, PickedFile } from '../files.ts';
 import { moveFileToCache } from './fileStore.ts';
 import { hasErrorCode } from './hasErrorCode.ts';
+import { waitForModalDismissal } from './waitForModalDismissal.ts';
 
 const FILE_TYPES_BY_KIND: Record<FileKind, string[]> = {
   // Some document providers report a CSV file as plain text.
@@ -32,6 +33,7 @@ async function copyDocument(uri: string, fileName: string): Promise<string> {
 
 export const filePicker: FilePicker = {
   async pickFile(kinds) {
+    await waitForModalDismissal();
     try {
       const [{ uri, name }] = await pick({
         type: kinds.flatMap((kind) => FILE_TYPES_BY_KIND[kind]),
@@ -45,6 +47,7 @@ export const filePicker: FilePicker = {
   },
 
   async pickPhoto(maxSizePixels) {
+    await waitForModalDismissal();
     const response = await launchImageLibrary({
       mediaType: 'photo',
       maxWidth: maxSizePixels,
