@@ -220,11 +220,15 @@ CREATE TABLE `customers` (
 	`language` text,
 	`saved_address` text,
 	`is_blocked` integer DEFAULT false NOT NULL,
+	`is_erased` integer DEFAULT false NOT NULL,
 	`identity_changed_at` integer,
+	`last_message_at` integer NOT NULL,
 	`created_at` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `customers_messengerHandle_unique` ON `customers` (`messenger_handle`);--> statement-breakpoint
+CREATE INDEX `customers_last_message` ON `customers` (`last_message_at`,`id`);--> statement-breakpoint
+CREATE INDEX `customers_identity_changed` ON `customers` (`identity_changed_at`) WHERE identity_changed_at is not null;--> statement-breakpoint
 CREATE TABLE `documents` (
 	`id` text PRIMARY KEY NOT NULL,
 	`label` text NOT NULL,
@@ -253,6 +257,18 @@ CREATE TABLE `files` (
 );
 --> statement-breakpoint
 CREATE INDEX `files_expires_at` ON `files` (`expires_at`);--> statement-breakpoint
+CREATE TABLE `inbox_settings` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`transcript_retention_days` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `reply_requests` (
+	`message_id` integer PRIMARY KEY NOT NULL,
+	`request_id` text NOT NULL,
+	FOREIGN KEY (`message_id`) REFERENCES `outgoing_messages`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `reply_requests_requestId_unique` ON `reply_requests` (`request_id`);--> statement-breakpoint
 CREATE TABLE `incoming_messages` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`sender_id` text NOT NULL,
@@ -331,6 +347,7 @@ CREATE TABLE `orders` (
 	`refunded_minor` integer DEFAULT 0 NOT NULL,
 	`is_fully_refunded` integer DEFAULT false NOT NULL,
 	`tracking_text` text,
+	`private_note` text DEFAULT '' NOT NULL,
 	`cancel_reason` text,
 	`created_at` integer NOT NULL,
 	`state_changed_at` integer NOT NULL,

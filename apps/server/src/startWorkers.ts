@@ -4,6 +4,7 @@ import { startModelWorker } from './chat/model/startModelWorker.ts';
 import { startChatWorker } from './chat/startChatWorker.ts';
 import { deleteExpiredFiles } from './files/storedFiles.ts';
 import type { ServerContext } from './http/ServerContext.ts';
+import { startRetentionWorker } from './inbox/startRetentionWorker.ts';
 import { startOutboxWorker } from './messaging/startOutboxWorker.ts';
 import { startExpiryWorker } from './payments/startExpiryWorker.ts';
 import { startProfileSyncWorker } from './profile/startProfileSyncWorker.ts';
@@ -23,6 +24,7 @@ export function startWorkers(context: ServerContext): Worker {
     startExpiryWorker(context),
     startPaymentWorkers(context),
     startLicenceLookupWorker(context),
+    startRetentionWorker(context),
     startPollingWorker({
       name: 'file-cleanup',
       logger: context.logger,

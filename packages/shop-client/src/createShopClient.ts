@@ -5,6 +5,12 @@ import { createImportResource, type ImportResource } from './resources/import.ts
 import { createChecksResource, type ChecksResource } from './resources/checks.ts';
 import { createDocumentsResource, type DocumentsResource } from './resources/documents.ts';
 import { createMessengerResource, type MessengerResource } from './resources/messenger.ts';
+import {
+  createConversationsResource,
+  type ConversationsResource,
+} from './resources/conversations.ts';
+import { createCustomersResource, type CustomersResource } from './resources/customers.ts';
+import { createExportsResource, type ExportsResource } from './resources/exports.ts';
 import { createOrdersResource, type OrdersResource } from './resources/orders.ts';
 import { createPairingResource, type PairingResource } from './resources/pairing.ts';
 import { createPaymentsResource, type PaymentsResource } from './resources/payments.ts';
@@ -17,6 +23,9 @@ export type ShopClient = CatalogueResource &
   ChecksResource &
   DocumentsResource &
   MessengerResource &
+  ConversationsResource &
+  CustomersResource &
+  ExportsResource &
   OrdersResource &
   PairingResource &
   PaymentsResource &
@@ -32,6 +41,9 @@ export function createShopClient(transport: Transport, options: ShopClientOption
     ...createChecksResource(http),
     ...createDocumentsResource(http),
     ...createMessengerResource(http),
+    ...createConversationsResource(http),
+    ...createCustomersResource(http),
+    ...createExportsResource(http),
     ...createOrdersResource(http),
     ...createPairingResource(http),
     ...createPaymentsResource(http),

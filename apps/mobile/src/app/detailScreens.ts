@@ -1,8 +1,14 @@
 import type { ComponentType } from 'react';
 import { OrderAlertsScreen } from '../features/alerts/OrderAlertsScreen.tsx';
+import { ConversationScreen } from '../features/chats/ConversationScreen.tsx';
+import { CustomerDetailScreen } from '../features/customers/CustomerDetailScreen.tsx';
+import { CustomerOrdersScreen } from '../features/customers/CustomerOrdersScreen.tsx';
+import { CustomersScreen } from '../features/customers/CustomersScreen.tsx';
 import { DeliveryOptionEditorScreen } from '../features/delivery/DeliveryOptionEditorScreen.tsx';
 import { DeliveryOptionsScreen } from '../features/delivery/DeliveryOptionsScreen.tsx';
+import { OrderAddressScreen } from '../features/orders/OrderAddressScreen.tsx';
 import { OrderDetailScreen } from '../features/orders/OrderDetailScreen.tsx';
+import { OrderNoteScreen } from '../features/orders/OrderNoteScreen.tsx';
 import { PaymentsScreen } from '../features/payments/PaymentsScreen.tsx';
 import { ProductEditorScreen } from '../features/products/ProductEditorScreen.tsx';
 import { InviteDetailScreen } from '../features/profile/InviteDetailScreen.tsx';
@@ -26,6 +32,12 @@ interface DetailScreenDefinition<Name extends keyof DetailParamList> {
 
 export const DETAIL_SCREENS: { [Name in keyof DetailParamList]: DetailScreenDefinition<Name> } = {
   OrderDetail: { component: OrderDetailScreen },
+  OrderAddress: { component: OrderAddressScreen, isEditor: true },
+  OrderNote: { component: OrderNoteScreen, isEditor: true },
+  Conversation: { component: ConversationScreen },
+  Customers: { component: CustomersScreen },
+  CustomerDetail: { component: CustomerDetailScreen },
+  CustomerOrders: { component: CustomerOrdersScreen },
   ProductEditor: { component: ProductEditorScreen, isEditor: true },
   DeliveryOptions: { component: DeliveryOptionsScreen },
   DeliveryOptionEditor: { component: DeliveryOptionEditorScreen, isEditor: true },

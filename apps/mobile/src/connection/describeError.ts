@@ -15,6 +15,7 @@ const MESSAGE_BY_ERROR_CODE: Record<ErrorCode | TransportErrorCode, string> = {
   approval_closed: 'This was already decided, or no longer needs a decision.',
   invalid_transition: 'This order changed in the meantime. It now shows its current state.',
   insufficient_stock: 'There isn’t enough stock for that.',
+  customer_has_unsettled_order: 'This customer has an open order or payment. Settle it first.',
   payload_too_large: 'That file is too large. Choose a smaller one.',
   unsupported_file_type: 'That kind of file can’t be used here. Choose another one.',
   currency_locked: 'The currency can’t change after the first order.',

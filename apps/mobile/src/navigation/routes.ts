@@ -16,6 +16,12 @@ export type OrderFilter =
 /** Screens that open above a tab's list on a phone, and beside it on a tablet. */
 export type DetailParamList = {
   OrderDetail: { orderId: string };
+  OrderAddress: { orderId: string };
+  OrderNote: { orderId: string };
+  Conversation: { customerId: string };
+  Customers: undefined;
+  CustomerDetail: { customerId: string };
+  CustomerOrders: { customerId: string };
   ProductEditor: { productId?: string };
   DeliveryOptions: undefined;
   DeliveryOptionEditor: { optionId?: string };

@@ -12,6 +12,7 @@ import type { DevPayments } from '../startDevPayments.ts';
 import { DemoPayer } from './DemoPayer.ts';
 import { DEMO_PRODUCTS, HIDDEN_PRODUCT_NAME } from './demoProducts.ts';
 import { renderProductPhoto } from './renderProductPhoto.ts';
+import { seedDemoChats } from './seedDemoChats.ts';
 import { seedDemoOrders } from './seedDemoOrders.ts';
 import { seedDemoProfile } from './seedDemoProfile.ts';
 
@@ -71,6 +72,7 @@ export async function seedDemoShop(context: ServerContext, payments: DevPayments
     seedDemoOrders(context, payer);
     seedStock(context);
     seedDemoProfile(context);
+    seedDemoChats(context);
     context.database
       .update(outgoingMessages)
       .set({ sentAt: sql`${outgoingMessages.createdAt}` })

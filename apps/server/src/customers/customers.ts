@@ -25,6 +25,14 @@ const getCustomerByHandleQuery = cachePreparedQuery((database) =>
     .prepare(),
 );
 
+const getMessageTimeUpdate = cachePreparedQuery((database) =>
+  database
+    .update(customers)
+    .set({ lastMessageAt: sql`${sql.placeholder('timeMs')}` })
+    .where(eq(customers.id, sql.placeholder('customerId')))
+    .prepare(),
+);
+
 function addSearchWords(searchText: string, name: string): string {
   const words = new Set([...splitWords(name), ...splitWords(searchText)]);
   return [...words].slice(0, MAX_SEARCH_WORD_COUNT).join(' ');
@@ -32,6 +40,17 @@ function addSearchWords(searchText: string, name: string): string {
 
 export function getCustomer({ database }: ShopContext, customerId: string): CustomerRow {
   return requireRecord(getCustomerByIdQuery(database).get({ customerId }), 'Customer', customerId);
+}
+
+/** Like `getCustomer`, but an erased customer is not found. */
+export function getUnerasedCustomer(context: ShopContext, customerId: string): CustomerRow {
+  const customer = getCustomer(context, customerId);
+  return requireRecord(customer.isErased ? undefined : customer, 'Customer', customerId);
+}
+
+/** Moves the customer to the top of the conversation and customer lists. */
+export function recordMessageTime({ database, clock }: ShopContext, customerId: string): void {
+  getMessageTimeUpdate(database).run({ customerId, timeMs: clock.getTime() });
 }
 
 export function updateCustomer(
@@ -47,7 +66,7 @@ export function updateCustomer(
     .get();
 }
 
-/** Returns the customer with this handle, creating or renaming them as needed. */
+/** Returns the sender of a message, creating or renaming them as needed. */
 export function upsertCustomer(
   context: ShopContext,
   messengerHandle: string,
@@ -62,11 +81,13 @@ export function upsertCustomer(
         messengerHandle,
         displayName,
         searchText: addSearchWords('', displayName),
+        lastMessageAt: context.clock.getTime(),
         createdAt: context.clock.getTime(),
       })
       .returning()
       .get();
   }
+  recordMessageTime(context, customer.id);
   if (displayName === '' || displayName === customer.displayName) return customer;
   const searchText = addSearchWords(customer.searchText, displayName);
   return updateCustomer(context, customer.id, { displayName, searchText });

@@ -47,6 +47,8 @@ function configureConnection(connection: Sqlite.Database, key: string): void {
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  // Without it, deleted messages stay readable in free pages.
+  connection.pragma('secure_delete = ON');
   connection.pragma(`cache_size = -${CACHE_SIZE_KIB}`);
   // SQLite does not encrypt its temporary files.
   connection.pragma('temp_store = MEMORY');

@@ -1,11 +1,14 @@
 import { registerInviteRoutes } from '../access/routes.ts';
 import { registerApprovalRoutes } from '../approvals/routes.ts';
 import { registerAlertRoutes } from '../alerts/routes.ts';
+import { registerCustomerRoutes } from '../accounts/customerRoutes.ts';
+import { registerExportRoutes } from '../accounts/exportRoutes.ts';
 import { registerDeliveryRoutes } from '../catalogue/deliveryRoutes.ts';
 import { registerDocumentRoutes } from '../documents/routes.ts';
 import { registerPhotoRoutes } from '../files/routes.ts';
 import { registerHomeRoutes } from '../home/routes.ts';
 import { registerImportRoutes } from '../import/routes.ts';
+import { registerInboxRoutes } from '../inbox/routes.ts';
 import { registerOrderRoutes } from '../orders/routes.ts';
 import { registerPairingRoutes } from '../pairing/routes.ts';
 import { registerPaymentRoutes } from '../payments/routes.ts';
@@ -21,10 +24,13 @@ export function registerRoutes(app: HttpApp, context: ServerContext): void {
   registerApprovalRoutes(app, context);
   registerCheckRoutes(app, context);
   registerAlertRoutes(app, context);
+  registerCustomerRoutes(app, context);
   registerDeliveryRoutes(app, context);
   registerDocumentRoutes(app, context);
+  registerExportRoutes(app, context);
   registerHomeRoutes(app, context);
   registerImportRoutes(app, context);
+  registerInboxRoutes(app, context);
   registerInviteRoutes(app, context);
   registerMessengerRoutes(app, context);
   registerOrderRoutes(app, context);

@@ -1,13 +1,17 @@
-import { and, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
+import { and, count, eq, inArray, isNotNull, type SQLWrapper } from 'drizzle-orm';
 import { union } from 'drizzle-orm/sqlite-core';
-import { cachePreparedQuery } from '../db/Database.ts';
+import { cachePreparedQuery, type Database } from '../db/Database.ts';
 import { conversations } from '../db/schema/chat.ts';
 import { customers } from '../db/schema/customers.ts';
 import { outgoingMessages } from '../db/schema/messaging.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
+import { isUndelivered } from '../messaging/undeliveredMessages.ts';
 
-// A union instead of `or`, so that each branch reads its own partial index.
-const getCustomerIdsToReviewQuery = cachePreparedQuery((database) => {
+/**
+ * Builds a subquery for the customers whose conversation is escalated, has an undelivered message
+ * or has an unconfirmed safety number. Blocked customers are omitted.
+ */
+export function selectCustomerIdsToReview(database: Database): SQLWrapper {
   const isNotBlocked = eq(customers.isBlocked, false);
   const escalatedCustomerIds = database
     .select({ id: conversations.customerId })
@@ -16,8 +20,9 @@ const getCustomerIdsToReviewQuery = cachePreparedQuery((database) => {
   const undeliveredRecipientIds = database
     .select({ id: outgoingMessages.recipientId })
     .from(outgoingMessages)
-    .where(and(isNull(outgoingMessages.sentAt), isNotNull(outgoingMessages.failureCode)));
+    .where(isUndelivered);
   const columns = { id: customers.id };
+  // A union instead of `or`, so that no branch scans the customers table.
   return union(
     database
       .select(columns)
@@ -31,19 +36,17 @@ const getCustomerIdsToReviewQuery = cachePreparedQuery((database) => {
       .select(columns)
       .from(customers)
       .where(and(isNotBlocked, isNotNull(customers.identityChangedAt))),
-  ).prepare();
-});
-
-/**
- * Lists the customers whose conversation is escalated, has an undelivered message or has an
- * unconfirmed safety number. Blocked customers are omitted.
- */
-export function listCustomerIdsToReview({ database }: ShopContext): string[] {
-  return getCustomerIdsToReviewQuery(database)
-    .all()
-    .map((row) => row.id);
+  );
 }
 
-export function countConversationsToReview(context: ShopContext): number {
-  return listCustomerIdsToReview(context).length;
+const getReviewCountQuery = cachePreparedQuery((database) =>
+  database
+    .select({ conversationCount: count() })
+    .from(customers)
+    .where(inArray(customers.id, selectCustomerIdsToReview(database)))
+    .prepare(),
+);
+
+export function countConversationsToReview({ database }: ShopContext): number {
+  return getReviewCountQuery(database).get()?.conversationCount ?? 0;
 }

@@ -1,5 +1,6 @@
 import { splitWords } from '@shop/core/text/normalizeText';
-import { and, between, inArray, like, or, sql, type SQL } from 'drizzle-orm';
+import { between, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { buildNameCondition } from '../customers/buildNameCondition.ts';
 import type { Database } from '../db/Database.ts';
 import { customers } from '../db/schema/customers.ts';
 import { orders } from '../db/schema/orders.ts';
@@ -32,10 +33,8 @@ export function buildSearchCondition(database: Database, query: string): SQL {
   const normalizedQuery = words.join(' ');
   if (/^[1-9]\d*$/.test(normalizedQuery)) return buildNumberPrefixCondition(normalizedQuery);
 
-  // Normalized words hold only letters and digits, so they contain no LIKE wildcard.
-  const matchesEveryWord = and(...words.map((word) => like(customers.searchText, `%${word}%`)));
   return inArray(
     orders.customerId,
-    database.select({ id: customers.id }).from(customers).where(matchesEveryWord),
+    database.select({ id: customers.id }).from(customers).where(buildNameCondition(words)),
   );
 }

@@ -60,7 +60,7 @@ function getTimeline(
 export function getOrder(context: ShopContext, orderId: string): Order {
   const row = getOrderRow(context, orderId);
   const { timeZone } = getProfile(context);
-  const customerName = getCustomer(context, row.customerId).displayName;
+  const { displayName: customerName, isErased } = getCustomer(context, row.customerId);
   return {
     ...serializeOrderSummary({ ...row, customerName }, timeZone, context.clock.getTime()),
     customerOrderOrdinal: getOrdinalQuery(context.database).get(row)?.ordinal ?? 1,
@@ -71,6 +71,8 @@ export function getOrder(context: ShopContext, orderId: string): Order {
     isPickup: row.isPickup,
     address: row.address,
     trackingText: row.trackingText,
+    privateNote: row.privateNote,
+    isCustomerErased: isErased,
     cancelReason: row.cancelReason,
     confirmedAt: formatOptionalTimestamp(row.confirmedAt, timeZone),
     paidAt: formatOptionalTimestamp(row.paidAt, timeZone),

@@ -3,7 +3,7 @@ import type { Language } from '@shop/core/messages/languages';
 import { ORDER_MESSAGES } from '@shop/core/messages/orders/translations';
 import type { OrderMessages, OrderReference } from '@shop/core/messages/orders/OrderMessages';
 import { formatMoney } from '@shop/core/money/formatMoney';
-import { getCustomer } from '../customers/customers.ts';
+import { getCustomer, recordMessageTime } from '../customers/customers.ts';
 import { getCustomerLanguage } from '../customers/getCustomerLanguage.ts';
 import { orderEvents, type OrderRow } from '../db/schema/orders.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
@@ -23,13 +23,15 @@ export function createOrderReference(order: OrderRow, language: Language): Order
   };
 }
 
-/** Queues a message to the order's customer and returns its id. */
+/** Queues a message to the order's customer and returns its id, or null if they were erased. */
 export function sendOrderNotice(
   context: ShopContext,
   order: OrderRow,
   buildNotice: NoticeBuilder,
-): number {
+): number | null {
   const customer = getCustomer(context, order.customerId);
+  if (customer.isErased) return null;
+  recordMessageTime(context, customer.id);
   const language = getCustomerLanguage(context, customer);
   const notice = buildNotice(
     ORDER_MESSAGES[language],

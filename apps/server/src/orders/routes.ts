@@ -6,6 +6,7 @@ import {
   orderSchema,
   orderSummarySchema,
 } from '@shop/core/api/orders';
+import { updateOrderSchema } from '@shop/core/api/orderUpdates';
 import type { ShopContext } from '../db/ShopContext.ts';
 import type { HttpApp } from '../runtime/HttpApp.ts';
 import { cancelOrder } from './cancelOrder.ts';
@@ -13,6 +14,7 @@ import { fulfilOrder } from './fulfilOrder.ts';
 import { getOrder } from './getOrder.ts';
 import { listOrders } from './listOrders.ts';
 import { markOrderPaid } from './markOrderPaid.ts';
+import { updateOrder } from './updateOrder.ts';
 
 export function registerOrderRoutes(app: HttpApp, context: ShopContext): void {
   const params = idParamsSchema;
@@ -31,6 +33,10 @@ export function registerOrderRoutes(app: HttpApp, context: ShopContext): void {
 
   app.get('/orders/:id', { schema: { params, response } }, (request) =>
     getOrder(context, request.params.id),
+  );
+
+  app.post('/orders/:id', { schema: { params, body: updateOrderSchema, response } }, (request) =>
+    updateOrder(context, request.params.id, request.body),
   );
 
   app.post('/orders/:id/mark-paid', { schema: { params, response } }, (request) =>

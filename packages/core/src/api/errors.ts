@@ -11,6 +11,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   approval_closed: 409,
   invalid_transition: 409,
   insufficient_stock: 409,
+  customer_has_unsettled_order: 409,
   payload_too_large: 413,
   unsupported_file_type: 415,
   currency_locked: 422,

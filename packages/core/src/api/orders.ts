@@ -81,6 +81,9 @@ export const orderSchema = orderSummarySchema.extend({
   isPickup: z.boolean(),
   address: addressSchema.nullable(),
   trackingText: z.string().nullable(),
+  /** The owner's note, which the customer never sees. */
+  privateNote: z.string(),
+  isCustomerErased: z.boolean(),
   cancelReason: z.enum(CANCEL_REASONS).nullable(),
   confirmedAt: timestampSchema.nullable(),
   paidAt: timestampSchema.nullable(),

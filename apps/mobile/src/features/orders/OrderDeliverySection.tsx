@@ -1,43 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Order } from '@shop/core/api/orders';
-import { formatAddress, formatAddressLines } from '@shop/core/orders/formatAddress';
-import Copy from 'lucide-react-native/icons/copy';
-import MapPin from 'lucide-react-native/icons/map-pin';
+import { canCorrectAddress } from '@shop/core/orders/canCorrectAddress';
 import Store from 'lucide-react-native/icons/store';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
 import { Card } from '../../ui/Card.tsx';
-import { IconButton } from '../../ui/IconButton.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Section } from '../../ui/Section.tsx';
-import { useCopyText } from '../../ui/useCopyText.ts';
+import { TextButton } from '../../ui/TextButton.tsx';
+import { MessageCustomerRow } from '../chats/MessageCustomerRow.tsx';
+import { AddressRow } from './AddressRow.tsx';
 
 export function OrderDeliverySection({ order }: { order: Order }): ReactElement {
-  const copyText = useCopyText();
+  const navigation = useNavigation();
   const { address, isPickup, trackingText } = order;
+  const editButton = (
+    <TextButton
+      label="Edit address"
+      variant="secondaryStrong"
+      onPress={() => navigation.navigate('OrderAddress', { orderId: order.id })}
+    />
+  );
   return (
-    <Section title="Delivery">
+    <Section title="Delivery" action={canCorrectAddress(order) && editButton}>
       <Card>
-        {address && (
-          <ListRow
-            leading={<IconTile icon={MapPin} />}
-            title={address.name}
-            subtitle={formatAddressLines(address).join('\n')}
-            trailing={
-              <IconButton
-                icon={Copy}
-                label="Copy address"
-                variant="plain"
-                onPress={() => copyText(formatAddress(address), 'Address copied')}
-              />
-            }
-          />
-        )}
+        {address && <AddressRow address={address} />}
         <ListRow
           leading={<IconTile icon={isPickup ? Store : Truck} />}
           title={order.deliveryName}
           subtitle={trackingText ?? (isPickup ? 'The customer collects this order.' : undefined)}
         />
+        {!order.isCustomerErased && (
+          <MessageCustomerRow customerId={order.customerId} customerName={order.customerName} />
+        )}
       </Card>
     </Section>
   );

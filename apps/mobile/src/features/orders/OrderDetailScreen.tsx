@@ -22,6 +22,7 @@ import { MarkPaidButton } from './MarkPaidButton.tsx';
 import { OrderDeliverySection } from './OrderDeliverySection.tsx';
 import { OrderItemsSection } from './OrderItemsSection.tsx';
 import { getCustomerName } from './orderLabels.ts';
+import { OrderNoteSection } from './OrderNoteSection.tsx';
 import { OrderPaymentSection } from './OrderPaymentSection.tsx';
 import { OrderProgress } from './OrderProgress.tsx';
 import { OrderStateBadge } from './OrderStateBadge.tsx';
@@ -67,6 +68,7 @@ function OrderContent({ order }: { order: Order }): ReactElement {
       <OrderItemsSection order={order} />
       <OrderDeliverySection order={order} />
       <OrderPaymentSection order={order} />
+      <OrderNoteSection order={order} />
       <OrderTimelineSection order={order} />
       {canApplyTransition(order.state, 'cancel') && <CancelOrderButton order={order} />}
     </ScrollContent>

@@ -17,6 +17,7 @@ import { ContentColumn, Screen } from '../../ui/Screen.tsx';
 import { LargeHeader } from '../../ui/ScreenHeader.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
 import { useDebouncedValue } from '../../ui/useDebouncedValue.ts';
+import { ExportOrdersButton } from '../exports/ExportOrdersButton.tsx';
 import { useHomeSummaryQuery } from '../home/queries.ts';
 import { getFilterParameters, listFilterChoices } from './orderFilters.ts';
 import { OrderRow } from './OrderRow.tsx';
@@ -93,7 +94,9 @@ export function OrdersScreen({
 
   return (
     <Screen>
-      <LargeHeader title="Orders" />
+      <LargeHeader title="Orders">
+        <ExportOrdersButton />
+      </LargeHeader>
       <OfflineBanner />
       <ContentColumn>
         <SearchField

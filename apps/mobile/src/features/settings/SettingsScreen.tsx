@@ -13,6 +13,7 @@ import { Screen, ScrollContent } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { OrderAlertsSection } from '../alerts/OrderAlertsSection.tsx';
+import { ChatHistorySection } from '../chats/ChatHistorySection.tsx';
 import { ServerStatusBadge } from '../server/ServerStatusBadge.tsx';
 import { OnDeviceAiSection } from './OnDeviceAiSection.tsx';
 import { UnpairButton } from './UnpairButton.tsx';
@@ -50,6 +51,7 @@ export function SettingsScreen(): ReactElement {
           </Card>
         </Section>
         <OnDeviceAiSection />
+        <ChatHistorySection />
         <UnpairButton />
       </ScrollContent>
     </Screen>

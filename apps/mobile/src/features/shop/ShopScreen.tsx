@@ -10,6 +10,7 @@ import { Screen, ScrollContent } from '../../ui/Screen.tsx';
 import { LargeHeader } from '../../ui/ScreenHeader.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { SkeletonRows } from '../../ui/Skeleton.tsx';
+import { CustomersMenuRow } from '../customers/CustomersMenuRow.tsx';
 import { DeliveryMenuRow } from '../delivery/DeliveryMenuRow.tsx';
 import { PaymentsMenuRow } from '../payments/PaymentsMenuRow.tsx';
 import { useProfileQuery } from '../profile/queries.ts';
@@ -42,6 +43,7 @@ export function ShopScreen(): ReactElement {
         </Section>
         <Section title="Business">
           <Card>
+            <CustomersMenuRow />
             <WalletMenuRow />
             <ShopMenuRow
               title="Shop server"

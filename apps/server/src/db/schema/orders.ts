@@ -28,6 +28,7 @@ export const orders = sqliteTable(
     refundedMinor: integer().notNull().default(0),
     isFullyRefunded: integer({ mode: 'boolean' }).notNull().default(false),
     trackingText: text(),
+    privateNote: text().notNull().default(''),
     cancelReason: text({ enum: CANCEL_REASONS }),
     createdAt: integer().notNull(),
     /** When the order entered its current state. Expiry and overdue periods count from here. */

@@ -1,0 +1,94 @@
+import { startTestShop } from '../../test/startTestShop.ts';
+import type { Scene } from '../Scene.ts';
+import { startLongContentShop } from '../startLongContentShop.ts';
+
+const SERVER_ERROR = { status: 500, body: { code: 'internal_error', message: 'Internal error' } };
+
+async function openChats(app) {
+  await app.openTab('Inbox');
+  await app.openTab(/^Chats/);
+}
+
+async function openConversation(app, rowPattern, expectedText: string | RegExp = /^Assistant ·/) {
+  await openChats(app);
+  await app.pressFirstRow(rowPattern);
+  await app.waitForText(expectedText);
+}
+
+async function interceptUndeliveredReply(app, { client }) {
+  const [conversation] = (await client.listConversations()).items;
+  const { items } = await client.listMessages(conversation.id);
+  const reply = {
+    ...items[0],
+    author: 'owner',
+    text: 'Of course. What should the card say?',
+    boldRanges: [],
+    status: 'undelivered',
+    failureCode: 'rate_limited',
+  };
+  await app.interceptRequests(/^GET \/conversations\/.*\/messages$/, {
+    status: 200,
+    body: { items: [reply, ...items], nextCursor: null },
+  });
+  await app.interceptRequests(/^GET \/conversations\/[^/]+$/, {
+    status: 200,
+    body: { ...conversation, isEscalated: false, isAssistantPaused: true },
+  });
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'chats',
+    async showState(app) {
+      await openChats(app);
+      await app.waitForText('Needs a reply');
+    },
+  },
+  {
+    name: 'chats-empty',
+    startShop: startTestShop,
+    async showState(app) {
+      await openChats(app);
+      await app.waitForText('No chats yet');
+    },
+  },
+  { name: 'chat-escalated', showState: (app) => openConversation(app, /My friend has/) },
+  {
+    name: 'chat-undelivered',
+    preparePage: interceptUndeliveredReply,
+    showState: (app) => openConversation(app, /gift wrap two/, 'Signal is limiting'),
+  },
+  {
+    name: 'chat-confirm-identity',
+    async showState(app) {
+      await openConversation(app, /New safety number/);
+      await app.pressButton('Review');
+      await app.waitForText('Is this still');
+    },
+  },
+  {
+    name: 'chat-loading',
+    preparePage: (app) => app.interceptRequests(/\/messages$/, 'pending'),
+    showState: (app) => openConversation(app, /gift wrap two/, 'Waiting for your reply'),
+  },
+  {
+    name: 'chat-error',
+    preparePage: (app) => app.interceptRequests(/\/messages$/, SERVER_ERROR),
+    showState: (app) => openConversation(app, /gift wrap two/, 'We couldn’t load this'),
+  },
+  {
+    name: 'chat-long-content',
+    startShop: startLongContentShop,
+    showState: (app) => openConversation(app, /Maximiliana/),
+  },
+  {
+    name: 'chat-retention',
+    async showState(app) {
+      await app.openTab('Shop');
+      await app.pressButton('Settings');
+      await app.pressButton(/Keep messages for/);
+      await app.openTab('30 days');
+      await app.waitForText('older than 30 days');
+    },
+  },
+];

@@ -1,0 +1,76 @@
+import { TransportError } from '@shop/client';
+import { screen, waitFor } from '@testing-library/react-native';
+import { createPaidOrder, getLastChatText, sendCustomerMessages } from '../../../test/customer.ts';
+import { fillField, openOrder, pressButton, waitForTextToDisappear } from '../../../test/owner.ts';
+import { renderApp } from '../../../test/renderApp.tsx';
+import { startOpenShop } from '../../../test/startTestShop.ts';
+
+const QUESTION = 'Is it safe to use during pregnancy?';
+const ANSWER = 'Please ask your midwife first.';
+
+async function openEscalatedConversation() {
+  const shop = await startOpenShop();
+  await sendCustomerMessages(shop, [QUESTION]);
+  const services = await renderApp(shop);
+  await pressButton(/^1\b.*Chat|^Chat.*1$/);
+  await pressButton(/Marta Díaz/);
+  await screen.findByText('Waiting for your reply');
+  return { shop, services };
+}
+
+function dropFirstReplyResponse({ transport }) {
+  const sendRequest = transport.sendRequest.getMockImplementation();
+  transport.sendRequest.mockImplementation(async (request) => {
+    const response = await sendRequest(request);
+    if (request.method !== 'POST') return response;
+    transport.sendRequest.mockImplementation(sendRequest);
+    throw new TransportError('timeout', 'Response dropped');
+  });
+}
+
+test("delivers the owner's answer to an escalated question", async () => {
+  const { shop } = await openEscalatedConversation();
+
+  await fillField('Your reply', ANSWER);
+  await pressButton('Send');
+  await waitForTextToDisappear('Waiting for your reply');
+
+  expect(await getLastChatText(shop)).toBe(ANSWER);
+});
+
+test('sends one message when a reply is sent again after a timeout', async () => {
+  const { shop, services } = await openEscalatedConversation();
+  dropFirstReplyResponse(services);
+  await fillField('Your reply', ANSWER);
+  await pressButton('Send');
+  await screen.findAllByText(/didn’t answer in time/);
+
+  await pressButton('Send');
+  await waitFor(() => expect(screen.getByLabelText('Your reply')).toHaveDisplayValue(''));
+
+  const [customer] = (await shop.client.listCustomers()).items;
+  const { items } = await shop.client.listMessages(customer.id);
+  expect(items.filter((message) => message.author === 'owner')).toHaveLength(1);
+});
+
+test('clears the count when a conversation is marked as handled', async () => {
+  await openEscalatedConversation();
+
+  await pressButton('Mark handled');
+  await pressButton('Back');
+
+  expect(await screen.findByRole('tab', { name: 'Chats' })).toBeOnTheScreen();
+});
+
+test('pauses the assistant in the conversation opened from an order', async () => {
+  const shop = await startOpenShop();
+  const order = await createPaidOrder(shop);
+  await renderApp(shop);
+  await openOrder(order);
+
+  await pressButton('Message Marta');
+  await pressButton('Pause');
+  await screen.findByRole('button', { name: 'Resume' });
+
+  expect(await sendCustomerMessages(shop, ['menu'])).toBe('');
+});

@@ -1,0 +1,73 @@
+import type { Conversation } from '@shop/core/api/conversations';
+import UserRound from 'lucide-react-native/icons/user-round';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { OfflineBanner } from '../../connection/OfflineBanner.tsx';
+import { QueryContent } from '../../connection/QueryContent.tsx';
+import type { DetailScreenProps } from '../../navigation/routes.ts';
+import { EmptyState } from '../../ui/EmptyState.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
+import { getCustomerName } from '../orders/orderLabels.ts';
+import { ConversationNotices } from './ConversationNotices.tsx';
+import { useConversationQuery } from './queries.ts';
+import { ReplyComposer } from './ReplyComposer.tsx';
+import { Transcript, TRANSCRIPT_SKELETON, type TranscriptList } from './Transcript.tsx';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible.ts';
+
+function ConversationContent({ conversation }: { conversation: Conversation }): ReactElement {
+  const listRef = useRef<TranscriptList>(null);
+  // Above the keyboard, a small phone has room only for the transcript and the input.
+  const isCompact = useIsKeyboardVisible();
+  if (conversation.isErased) {
+    return (
+      <EmptyState
+        icon={UserRoundX}
+        tone="neutral"
+        title="This chat was erased"
+        message="It was deleted with the customer’s personal data."
+      />
+    );
+  }
+  return (
+    <>
+      {!isCompact && <ConversationNotices conversation={conversation} />}
+      <View style={styles.transcript}>
+        <Transcript customerId={conversation.id} listRef={listRef} />
+      </View>
+      <ReplyComposer
+        conversation={conversation}
+        isCompact={isCompact}
+        onSent={() => listRef.current?.scrollToOffset({ offset: 0, animated: false })}
+      />
+    </>
+  );
+}
+
+export function ConversationScreen({
+  route,
+  navigation,
+}: DetailScreenProps<'Conversation'>): ReactElement {
+  const { customerId } = route.params;
+  const query = useConversationQuery(customerId);
+  return (
+    <Screen>
+      <ScreenHeader title={query.data ? getCustomerName(query.data) : 'Chat'}>
+        <IconButton
+          icon={UserRound}
+          label="Customer details"
+          variant="plain"
+          onPress={() => navigation.navigate('CustomerDetail', { customerId })}
+        />
+      </ScreenHeader>
+      <OfflineBanner />
+      <QueryContent query={query} skeleton={TRANSCRIPT_SKELETON}>
+        {(conversation) => <ConversationContent conversation={conversation} />}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ transcript: { flex: 1 } });

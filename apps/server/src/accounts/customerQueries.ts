@@ -1,0 +1,72 @@
+import type { Page } from '@shop/core/api/common';
+import type {
+  Customer,
+  CustomerCount,
+  CustomerListQuery,
+  CustomerSummary,
+} from '@shop/core/api/customers';
+import { splitWords } from '@shop/core/text/normalizeText';
+import { count, eq, isNotNull, sql } from 'drizzle-orm';
+import { buildNameCondition } from '../customers/buildNameCondition.ts';
+import { getCustomer } from '../customers/customers.ts';
+import { listCustomerRows } from '../customers/listCustomerRows.ts';
+import { cachePreparedQuery } from '../db/Database.ts';
+import { customers, type CustomerRow } from '../db/schema/customers.ts';
+import { orders } from '../db/schema/orders.ts';
+import type { ShopContext } from '../db/ShopContext.ts';
+import { getProfile } from '../profile/profile.ts';
+import { formatTimestamp } from '../runtime/formatTimestamp.ts';
+import { hasUnsettledOrder } from './hasUnsettledOrder.ts';
+
+const netMinor = sql`${orders.totalMinor} - ${orders.refundedMinor}`;
+
+const getOrderTotalsQuery = cachePreparedQuery((database) =>
+  database
+    .select({
+      orderCount: count(),
+      spentMinor: sql<number | null>`sum(${netMinor}) filter (where ${isNotNull(orders.paidAt)})`,
+    })
+    .from(orders)
+    .where(eq(orders.customerId, sql.placeholder('customerId')))
+    .prepare(),
+);
+
+function serializeCustomerSummary(context: ShopContext, customer: CustomerRow): CustomerSummary {
+  const totals = getOrderTotalsQuery(context.database).get({ customerId: customer.id });
+  return {
+    id: customer.id,
+    displayName: customer.displayName,
+    isBlocked: customer.isBlocked,
+    orderCount: totals?.orderCount ?? 0,
+    totalSpentMinor: totals?.spentMinor ?? 0,
+    currency: getProfile(context).currency,
+  };
+}
+
+export function listCustomers(
+  context: ShopContext,
+  { query, ...pageQuery }: CustomerListQuery,
+): Page<CustomerSummary> {
+  const condition = query?.trim() ? buildNameCondition(splitWords(query)) : undefined;
+  const { items, nextCursor } = listCustomerRows(context, condition, pageQuery);
+  return { items: items.map((row) => serializeCustomerSummary(context, row)), nextCursor };
+}
+
+export function countCustomers({ database }: ShopContext): CustomerCount {
+  const query = database
+    .select({ customerCount: count() })
+    .from(customers)
+    .where(eq(customers.isErased, false));
+  return query.get() ?? { customerCount: 0 };
+}
+
+export function getCustomerDetail(context: ShopContext, customerId: string): Customer {
+  const customer = getCustomer(context, customerId);
+  return {
+    ...serializeCustomerSummary(context, customer),
+    savedAddress: customer.savedAddress,
+    isErased: customer.isErased,
+    hasUnsettledOrder: hasUnsettledOrder(context, customerId),
+    createdAt: formatTimestamp(customer.createdAt, getProfile(context).timeZone),
+  };
+}

@@ -1,0 +1,37 @@
+import { createPageSchema, idParamsSchema } from '@shop/core/api/common';
+import {
+  customerCountSchema,
+  customerListQuerySchema,
+  customerSchema,
+  customerSummarySchema,
+  updateCustomerSchema,
+} from '@shop/core/api/customers';
+import type { ShopContext } from '../db/ShopContext.ts';
+import type { HttpApp } from '../runtime/HttpApp.ts';
+import { countCustomers, getCustomerDetail, listCustomers } from './customerQueries.ts';
+import { eraseCustomer } from './eraseCustomer.ts';
+import { setCustomerBlocked } from './setCustomerBlocked.ts';
+
+export function registerCustomerRoutes(app: HttpApp, context: ShopContext): void {
+  const schema = { params: idParamsSchema, response: { 200: customerSchema } };
+  const listSchema = {
+    querystring: customerListQuerySchema,
+    response: { 200: createPageSchema(customerSummarySchema) },
+  };
+
+  app.get('/customers', { schema: listSchema }, ({ query }) => listCustomers(context, query));
+
+  app.get('/customers/count', { schema: { response: { 200: customerCountSchema } } }, () =>
+    countCustomers(context),
+  );
+
+  app.get('/customers/:id', { schema }, ({ params }) => getCustomerDetail(context, params.id));
+
+  app.post(
+    '/customers/:id',
+    { schema: { ...schema, body: updateCustomerSchema } },
+    ({ params, body }) => setCustomerBlocked(context, params.id, body.isBlocked),
+  );
+
+  app.post('/customers/:id/erase', { schema }, ({ params }) => eraseCustomer(context, params.id));
+}
