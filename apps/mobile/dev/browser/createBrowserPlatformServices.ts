@@ -1,6 +1,7 @@
 import type { PlatformServices } from '../../src/platform/PlatformServices.ts';
 import type { KeyValueStore } from '../../src/platform/storage.ts';
 import { FakeKeychain } from '../fakes/FakeKeychain.ts';
+import { FakeLanguageModel } from '../fakes/FakeLanguageModel.ts';
 import { bridgeFileStore, bridgeTransport } from './bridge.ts';
 import { bridgePdfRenderer, bridgeTextRecognizer } from './bridgeRecognition.ts';
 import { browserFilePicker, browserShareSheet } from './browserFiles.ts';
@@ -43,6 +44,6 @@ export function createBrowserPlatformServices(searchParameters: URLSearchParams)
     },
     pdfRenderer: bridgePdfRenderer,
     textRecognizer: bridgeTextRecognizer,
-    languageModel: null,
+    languageModel: new FakeLanguageModel(),
   };
 }

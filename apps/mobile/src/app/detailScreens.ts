@@ -1,11 +1,18 @@
 import type { ComponentType } from 'react';
 import { OrderAlertsScreen } from '../features/alerts/OrderAlertsScreen.tsx';
 import { ConversationScreen } from '../features/chats/ConversationScreen.tsx';
+import { CheckEditorScreen } from '../features/checks/CheckEditorScreen.tsx';
+import { ChecksScreen } from '../features/checks/ChecksScreen.tsx';
 import { CustomerDetailScreen } from '../features/customers/CustomerDetailScreen.tsx';
 import { CustomerOrdersScreen } from '../features/customers/CustomerOrdersScreen.tsx';
 import { CustomersScreen } from '../features/customers/CustomersScreen.tsx';
 import { DeliveryOptionEditorScreen } from '../features/delivery/DeliveryOptionEditorScreen.tsx';
 import { DeliveryOptionsScreen } from '../features/delivery/DeliveryOptionsScreen.tsx';
+import { DocumentEditorScreen } from '../features/documents/DocumentEditorScreen.tsx';
+import { DocumentScannerScreen } from '../features/documents/DocumentScannerScreen.tsx';
+import { DocumentsScreen } from '../features/documents/DocumentsScreen.tsx';
+import { DocumentViewerScreen } from '../features/documents/DocumentViewerScreen.tsx';
+import { NewDocumentScreen } from '../features/documents/NewDocumentScreen.tsx';
 import { OrderAddressScreen } from '../features/orders/OrderAddressScreen.tsx';
 import { OrderDetailScreen } from '../features/orders/OrderDetailScreen.tsx';
 import { OrderNoteScreen } from '../features/orders/OrderNoteScreen.tsx';
@@ -20,6 +27,7 @@ import { ShopRepliesScreen } from '../features/profile/ShopRepliesScreen.tsx';
 import { ShopServerScreen } from '../features/server/ShopServerScreen.tsx';
 import { UndeliveredMessagesScreen } from '../features/server/UndeliveredMessagesScreen.tsx';
 import { SettingsScreen } from '../features/settings/SettingsScreen.tsx';
+import { SetupAssistantScreen } from '../features/setup-assistant/SetupAssistantScreen.tsx';
 import { ConnectSignalScreen } from '../features/signal/ConnectSignalScreen.tsx';
 import { RateLimitCaptchaScreen } from '../features/signal/RateLimitCaptchaScreen.tsx';
 import type { DetailParamList, DetailScreenProps } from '../navigation/routes.ts';
@@ -39,6 +47,14 @@ export const DETAIL_SCREENS: { [Name in keyof DetailParamList]: DetailScreenDefi
   CustomerDetail: { component: CustomerDetailScreen },
   CustomerOrders: { component: CustomerOrdersScreen },
   ProductEditor: { component: ProductEditorScreen, isEditor: true },
+  Checks: { component: ChecksScreen },
+  CheckEditor: { component: CheckEditorScreen, isEditor: true },
+  SetupAssistant: { component: SetupAssistantScreen, isEditor: true },
+  Documents: { component: DocumentsScreen },
+  DocumentScanner: { component: DocumentScannerScreen, isEditor: true },
+  NewDocument: { component: NewDocumentScreen, isEditor: true },
+  DocumentEditor: { component: DocumentEditorScreen, isEditor: true },
+  DocumentViewer: { component: DocumentViewerScreen, isEditor: true },
   DeliveryOptions: { component: DeliveryOptionsScreen },
   DeliveryOptionEditor: { component: DeliveryOptionEditorScreen, isEditor: true },
   Payments: { component: PaymentsScreen, isEditor: true },

@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Invite } from '@shop/core/api/invites';
+import type { ShopDocument } from '@shop/core/api/documents';
+import type { UploadedFile } from '../features/documents/UploadedFile.ts';
 import type { InboxSegmentName } from '../features/inbox/InboxSegmentName.ts';
 
 export type OrderFilter =
@@ -23,6 +25,14 @@ export type DetailParamList = {
   CustomerDetail: { customerId: string };
   CustomerOrders: { customerId: string };
   ProductEditor: { productId?: string };
+  Checks: undefined;
+  CheckEditor: { checkId?: string };
+  SetupAssistant: undefined;
+  Documents: undefined;
+  DocumentScanner: undefined;
+  NewDocument: { file: UploadedFile };
+  DocumentEditor: { documentId: string };
+  DocumentViewer: { document: ShopDocument };
   DeliveryOptions: undefined;
   DeliveryOptionEditor: { optionId?: string };
   Payments: undefined;

@@ -17,6 +17,8 @@ interface CardListProps<Item> {
   renderRow: (item: Item) => ReactElement;
   /** Consecutive items with the same title share a card under that heading. */
   getSectionTitle?: (item: Item) => string;
+  /** Gives each item a card of its own. */
+  hasCardPerItem?: boolean;
   header?: ReactElement;
   footer?: ReactElement;
   onRefresh?: () => Promise<void>;
@@ -45,7 +47,16 @@ function buildEntries<Item extends { id: string }>(
 
 /** A virtualized list whose rows are drawn as cards. */
 export function CardList<Item extends { id: string }>(props: CardListProps<Item>): ReactElement {
-  const { items, renderRow, getSectionTitle, header, footer, onRefresh, onLoadMore } = props;
+  const {
+    items,
+    renderRow,
+    getSectionTitle,
+    hasCardPerItem,
+    header,
+    footer,
+    onRefresh,
+    onLoadMore,
+  } = props;
   const colors = useColors();
   const paddingBottom = useBottomInset() + spacing.xl;
   const entries = useMemo(() => buildEntries(items, getSectionTitle), [items, getSectionTitle]);
@@ -53,12 +64,16 @@ export function CardList<Item extends { id: string }>(props: CardListProps<Item>
     ({ item: entry }: ListRenderItemInfo<Entry<Item>>) =>
       entry.kind === 'header' ? (
         <SectionHeader title={entry.title} />
+      ) : hasCardPerItem ? (
+        <View style={!entry.isLast && styles.spacedCard}>
+          <Card>{renderRow(entry.item)}</Card>
+        </View>
       ) : (
         <Card isFirstSlice={entry.isFirst} isLastSlice={entry.isLast}>
           {renderRow(entry.item)}
         </Card>
       ),
-    [renderRow],
+    [renderRow, hasCardPerItem],
   );
 
   return (
@@ -93,4 +108,8 @@ export function CardList<Item extends { id: string }>(props: CardListProps<Item>
   );
 }
 
-const styles = StyleSheet.create({ container: { flex: 1 }, footer: { padding: spacing.lg } });
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  spacedCard: { paddingBottom: spacing.md },
+  footer: { padding: spacing.lg },
+});

@@ -31,7 +31,7 @@ const RECENT_ORDER_PLANS: OrderPlan[] = [
   { ageMs: 9 * HOUR_MS, state: 'paid' },
   { ageMs: 250 * MINUTE_MS, state: 'confirmed' },
   { ageMs: 170 * MINUTE_MS, state: 'paid' },
-  { ageMs: 95 * MINUTE_MS, state: 'awaiting_checks' },
+  { ageMs: 95 * MINUTE_MS, state: 'confirmed' },
   { ageMs: 46 * MINUTE_MS, state: 'awaiting_payment' },
   { ageMs: 9 * MINUTE_MS, state: 'paid' },
 ];
@@ -85,7 +85,6 @@ function seedOrder(
 
   const request = pickOrderRequest(creationContext, random);
   const orderId = createOrder(creationContext, request);
-  if (state === 'awaiting_checks') return;
   confirmOrder(creationContext, orderId);
   if (state === 'confirmed') return;
   const selectionContext = createContextAt(context, createdAt + MINUTE_MS);

@@ -13,6 +13,8 @@ import { DemoPayer } from './DemoPayer.ts';
 import { DEMO_PRODUCTS, HIDDEN_PRODUCT_NAME } from './demoProducts.ts';
 import { renderProductPhoto } from './renderProductPhoto.ts';
 import { seedDemoChats } from './seedDemoChats.ts';
+import { seedDemoChecks } from './seedDemoChecks.ts';
+import { seedDemoDocuments } from './seedDemoDocuments.ts';
 import { seedDemoOrders } from './seedDemoOrders.ts';
 import { seedDemoProfile } from './seedDemoProfile.ts';
 
@@ -70,6 +72,8 @@ export async function seedDemoShop(context: ServerContext, payments: DevPayments
     seedSettings(context);
     seedProducts(context);
     seedDemoOrders(context, payer);
+    seedDemoChecks(context);
+    seedDemoDocuments(context);
     seedStock(context);
     seedDemoProfile(context);
     seedDemoChats(context);

@@ -4,6 +4,7 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import Check from 'lucide-react-native/icons/check';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Package from 'lucide-react-native/icons/package';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/Card.tsx';
@@ -30,6 +31,14 @@ function usePendingActions(counts: PendingActionCounts): PendingAction[] {
       icon: Banknote,
       tone: 'attention',
       onPress: () => navigation.navigate('Orders', { filter: 'manual_payment_due' }),
+    },
+    {
+      count: counts.customerApprovals,
+      label: 'Approval',
+      pluralLabel: 'Approvals',
+      icon: ShieldCheck,
+      tone: 'review',
+      onPress: () => navigation.navigate('Inbox', { segment: 'customer' }),
     },
     {
       count: counts.conversationsToReview,

@@ -1,1 +1,1 @@
-export type InboxSegmentName = 'chats';
+export type InboxSegmentName = 'customer' | 'chats';

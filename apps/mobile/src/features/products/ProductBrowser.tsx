@@ -11,6 +11,7 @@ import { FilterChips, type Choice } from '../../ui/FilterChips.tsx';
 import { ContentColumn } from '../../ui/Screen.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
 import { useDebouncedValue } from '../../ui/useDebouncedValue.ts';
+import { useCheckListQuery } from '../checks/queries.ts';
 import { ProductRow } from './ProductRow.tsx';
 import { isLowOnStock, isOutOfStock } from './stockLevel.ts';
 
@@ -53,15 +54,17 @@ export function ProductBrowser({ products }: { products: Product[] }): ReactElem
     (productId: string) => openDetail({ name: 'ProductEditor', params: { productId } }),
     [openDetail],
   );
+  const checks = useCheckListQuery().data?.items;
   const renderRow = useCallback(
     (product: Product) => (
       <ProductRow
         product={product}
+        checks={checks?.filter(({ id, enabled }) => enabled && product.checkIds.includes(id)) ?? []}
         isSelected={product.id === selectedId}
         onPress={handleOpenProduct}
       />
     ),
-    [selectedId, handleOpenProduct],
+    [checks, selectedId, handleOpenProduct],
   );
 
   function handleShowAll(): void {

@@ -17,6 +17,7 @@ import type { DetailScreenProps } from '../../navigation/routes.ts';
 import { Card } from '../../ui/Card.tsx';
 import { useProfileQuery } from '../profile/queries.ts';
 import { CategoryField } from './CategoryField.tsx';
+import { ProductLinksCard } from './ProductLinksCard.tsx';
 import { ProductPhoto } from './ProductPhoto.tsx';
 import { useDeleteProduct, useProductListQuery } from './queries.ts';
 import { useProductForm } from './useProductForm.ts';
@@ -84,6 +85,7 @@ function ProductForm({ title, product, currency }: ProductFormProps): ReactEleme
         />
         <CategoryField control={control} />
       </Card>
+      <ProductLinksCard control={control} />
       <Card>
         <FormSwitchRow
           control={control}

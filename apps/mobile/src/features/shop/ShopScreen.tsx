@@ -10,8 +10,10 @@ import { Screen, ScrollContent } from '../../ui/Screen.tsx';
 import { LargeHeader } from '../../ui/ScreenHeader.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { SkeletonRows } from '../../ui/Skeleton.tsx';
+import { ChecksMenuRow } from '../checks/ChecksMenuRow.tsx';
 import { CustomersMenuRow } from '../customers/CustomersMenuRow.tsx';
 import { DeliveryMenuRow } from '../delivery/DeliveryMenuRow.tsx';
+import { DocumentsMenuRow } from '../documents/DocumentsMenuRow.tsx';
 import { PaymentsMenuRow } from '../payments/PaymentsMenuRow.tsx';
 import { useProfileQuery } from '../profile/queries.ts';
 import { ShopProfileCard } from '../profile/ShopProfileCard.tsx';
@@ -39,6 +41,8 @@ export function ShopScreen(): ReactElement {
           <Card>
             <PaymentsMenuRow />
             <DeliveryMenuRow />
+            <ChecksMenuRow />
+            <DocumentsMenuRow />
           </Card>
         </Section>
         <Section title="Business">

@@ -1,0 +1,63 @@
+import type { CustomerApproval } from '@shop/core/api/approvals';
+import { formatMoney } from '@shop/core/money/formatMoney';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatTimeOrDate } from '../../format/dates.ts';
+import { useDetailNavigation } from '../../navigation/useDetailNavigation.ts';
+import { Badge } from '../../ui/Badge.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { Monogram } from '../../ui/Monogram.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { spacing } from '../../ui/theme.ts';
+import { CHECK_TYPE_DEFINITIONS } from '../checks/checkTypes.ts';
+import { getCustomerName } from '../orders/orderLabels.ts';
+import { ApprovalActions } from './ApprovalActions.tsx';
+import { IdLinkDetails } from './IdLinkDetails.tsx';
+import { LicenceDetails } from './LicenceDetails.tsx';
+
+interface CustomerApprovalCardProps {
+  approval: CustomerApproval;
+  onDecline: (approval: CustomerApproval) => void;
+}
+
+/** The content of one approval's card. Its heading opens the order. */
+export function CustomerApprovalCard({
+  approval,
+  onDecline,
+}: CustomerApprovalCardProps): ReactElement {
+  const { order, payload, createdAt, state } = approval;
+  const { openDetail } = useDetailNavigation();
+  const customerName = getCustomerName(approval);
+  return (
+    <>
+      <ListRow
+        leading={<Monogram name={customerName} />}
+        title={customerName}
+        titleLineCount={2}
+        subtitle={`#${order.number} · ${formatMoney(order.totalMinor, order.currency)} · ${formatTimeOrDate(createdAt)}`}
+        trailing={
+          <Badge
+            label={CHECK_TYPE_DEFINITIONS[payload.type].label}
+            tone={state === 'pending' ? 'review' : 'neutral'}
+          />
+        }
+        onPress={() => openDetail({ name: 'OrderDetail', params: { orderId: order.id } })}
+      />
+      <View style={styles.body}>
+        <Text variant="secondary" color="textSecondary" numberOfLines={2}>
+          You asked: “{payload.checkMessage}”
+        </Text>
+        {payload.type === 'licence' ? (
+          <LicenceDetails approval={approval} submission={payload} />
+        ) : (
+          <IdLinkDetails link={payload.link} />
+        )}
+        <ApprovalActions approval={approval} onDecline={() => onDecline(approval)} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});

@@ -1,0 +1,51 @@
+import type { Approval, ApprovalDecision, ApprovalKind } from '@shop/core/api/approvals';
+import { differenceBy } from 'es-toolkit/array';
+import { useMemo } from 'react';
+import { useMutation, type Mutation } from '../../connection/useMutation.ts';
+import { usePagedQuery, type PagedQueryState } from '../../connection/usePagedQuery.ts';
+
+function useApprovalPages(
+  kind: ApprovalKind,
+  state: 'pending' | 'closed',
+): PagedQueryState<Approval> {
+  return usePagedQuery(`approvals/${kind}/${state}`, (client, cursor) =>
+    client.listApprovals({ kind, state, cursor }),
+  );
+}
+
+/** Lists the pending approvals and, after the last of them, the closed ones. */
+export function useApprovalListQuery(kind: ApprovalKind): PagedQueryState<Approval> {
+  const pending = useApprovalPages(kind, 'pending');
+  const closed = useApprovalPages(kind, 'closed');
+  const data = useMemo(() => {
+    if (!pending.data || !closed.data) return undefined;
+    if (pending.data.nextCursor !== null) return pending.data;
+    // Just after a decision, an approval can be in both responses.
+    const pendingItems = differenceBy(pending.data.items, closed.data.items, ({ id }) => id);
+    return { items: [...pendingItems, ...closed.data.items], nextCursor: closed.data.nextCursor };
+  }, [pending.data, closed.data]);
+  return {
+    data,
+    error: pending.error ?? closed.error,
+    loadNextPage: pending.loadNextPage ?? closed.loadNextPage,
+  };
+}
+
+export function useDecideApproval(
+  approvalId: string,
+  onSuccess?: () => void,
+): Mutation<ApprovalDecision> {
+  return useMutation({
+    sendRequest: (client, decision: ApprovalDecision) =>
+      client.decideApproval(approvalId, decision),
+    successMessage: ({ state }) => (state === 'approved' ? 'Request approved' : 'Request declined'),
+    onSuccess,
+  });
+}
+
+export function useRetryLicenceLookup(
+  approvalId: string,
+  onSuccess: (approval: Approval) => void,
+): Mutation {
+  return useMutation({ sendRequest: (client) => client.retryLicenceLookup(approvalId), onSuccess });
+}

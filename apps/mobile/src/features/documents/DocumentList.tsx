@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ShopDocument } from '@shop/core/api/documents';
+import { filterByWords } from '@shop/core/text/filterByWords';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useRefreshQueries } from '../../connection/sessionContext.ts';
+import { describeSelection } from '../../forms/MultiSelectRow.tsx';
+import { CardList } from '../../ui/CardList.tsx';
+import { EmptyState } from '../../ui/EmptyState.tsx';
+import { IconTile } from '../../ui/IconTile.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { ContentColumn } from '../../ui/Screen.tsx';
+import { SearchField } from '../../ui/SearchField.tsx';
+import { useProductOptions } from '../products/useProductOptions.ts';
+import { getDocumentIcon } from './documentLabels.ts';
+
+export function DocumentList({ documents }: { documents: ShopDocument[] }): ReactElement {
+  const navigation = useNavigation();
+  const refreshQueries = useRefreshQueries();
+  const options = useProductOptions();
+  const [searchText, setSearchText] = useState('');
+  const matches = useMemo(
+    () => filterByWords(documents, searchText, ({ label }) => label),
+    [documents, searchText],
+  );
+  const renderRow = useCallback(
+    (document: ShopDocument) => (
+      <ListRow
+        leading={<IconTile icon={getDocumentIcon(document)} tone="attention" />}
+        title={document.label}
+        titleLineCount={2}
+        subtitle={
+          document.productIds.length === 0
+            ? 'No linked product'
+            : describeSelection({
+                recordType: 'product',
+                options,
+                selectedIds: document.productIds,
+              })
+        }
+        hasChevron
+        onPress={() => navigation.navigate('DocumentEditor', { documentId: document.id })}
+      />
+    ),
+    [navigation, options],
+  );
+
+  return (
+    <>
+      <ContentColumn>
+        <SearchField placeholder="Search documents" value={searchText} onChange={setSearchText} />
+      </ContentColumn>
+      {matches.length === 0 ? (
+        <EmptyState
+          icon={SearchX}
+          tone="neutral"
+          title="No matching documents"
+          message="Try another word from the label."
+        />
+      ) : (
+        <CardList items={matches} renderRow={renderRow} onRefresh={refreshQueries} />
+      )}
+    </>
+  );
+}
