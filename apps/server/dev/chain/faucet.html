@@ -49,6 +49,11 @@
       <button>Send</button>
       <output></output>
     </form>
+    <p>To open the demo shop’s wallet and collect its takings, restore this public test phrase:</p>
+    <code
+      >abandon abandon abandon abandon abandon abandon abandon abandon abandon abandon abandon
+      about</code
+    >
     <script type="module">
       const form = document.querySelector('form');
       form.addEventListener('submit', async (event) => {

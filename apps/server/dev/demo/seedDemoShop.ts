@@ -17,6 +17,7 @@ import { seedDemoChecks } from './seedDemoChecks.ts';
 import { seedDemoDocuments } from './seedDemoDocuments.ts';
 import { seedDemoOrders } from './seedDemoOrders.ts';
 import { seedDemoProfile } from './seedDemoProfile.ts';
+import { seedDemoWallet } from './seedDemoWallet.ts';
 
 function seedSettings(context: ServerContext): void {
   saveProfile(context, {
@@ -83,4 +84,5 @@ export async function seedDemoShop(context: ServerContext, payments: DevPayments
       .run();
   });
   await payer.transferTokens();
+  if (payments.chain) await seedDemoWallet(payments.chain);
 }

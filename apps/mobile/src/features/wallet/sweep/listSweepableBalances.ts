@@ -27,6 +27,8 @@ export async function listSweepableBalances(
 ): Promise<SweepableBalances> {
   const { items, nextCursor } = await shopClient.listFundedAddresses({
     chain: USDC_CONTRACT.chain,
+    token: USDC_CONTRACT.token,
+    extendedPublicKey: wallet.state.record.receivingKey,
     limit: MAX_SWEEP_ADDRESS_COUNT,
   });
   const chainBalances = await wallet.client.multicall({
