@@ -7,11 +7,12 @@ import { startQueueWorker } from '../runtime/startQueueWorker.ts';
 import { loadAttachment } from './loadAttachment.ts';
 import { SendError, type MessagingContext } from './Messenger.ts';
 import { findNextUnsentMessage, listRecipientsWithUnsentMessages } from './outbox.ts';
+import { clearRetryDelays } from './undeliveredMessages.ts';
 
 const FIRST_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 30 * MINUTE_MS;
 
-/** A message is suspended after this many attempts. Other failures are retried without limit. */
+/** A message is suspended after this many equal failures. Other failures are retried without limit. */
 const MAX_ATTEMPT_COUNT_BY_CODE: Partial<Record<SendFailureCode, number>> = {
   unregistered: 1,
   rejected: 6,
@@ -23,8 +24,8 @@ function recordFailure(
   error: unknown,
 ): void {
   const { code, retryAfterMs = 0 } = error instanceof SendError ? error : new SendError('rejected');
-  const failureCount = message.failureCount + 1;
-  const backoffMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** message.failureCount, MAX_RETRY_DELAY_MS);
+  const failureCount = code === message.failureCode ? message.failureCount + 1 : 1;
+  const backoffMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
   context.database
     .update(outgoingMessages)
     .set({
@@ -63,6 +64,8 @@ async function sendNextMessage(context: MessagingContext, recipientId: string): 
 
 /** Sends each recipient's messages in order. A failed message is retried or suspended. */
 export function startOutboxWorker(context: MessagingContext): Worker {
+  // A demand for a captcha is held in memory, so after a restart only a new attempt reveals it.
+  clearRetryDelays(context);
   return startQueueWorker({
     name: 'outbox',
     logger: context.logger,

@@ -27,6 +27,13 @@ test('retries a message before its delay ends', async () => {
   expect(await listSentTexts(server)).toEqual(['first']);
 });
 
+test('attempts a delayed message after a restart', async () => {
+  const { stop, directory } = await createServerWithFailedMessage();
+  await stop();
+
+  expect(await listSentTexts(await createTestServer({ directory }))).toEqual(['first']);
+});
+
 test('sends the later messages once the failed one is discarded', async () => {
   const server = await createServerWithFailedMessage();
   enqueueMessage(server.context, MARTA.senderId, { text: 'second' });

@@ -56,6 +56,10 @@ export function retryUndeliveredMessages(context: ShopContext): void {
   requeueMessages(context, isNotWithheld);
 }
 
+export function clearRetryDelays({ database }: ShopContext): void {
+  database.update(outgoingMessages).set({ retryAt: null }).where(isUndelivered).run();
+}
+
 /** Cancels an undelivered message, so that the recipient's later messages can be sent. */
 export function discardMessage(context: ShopContext, messageId: number): void {
   assertMessageExists(context, messageId);

@@ -25,7 +25,7 @@ function UnlinkedState({ hasMessenger }: { hasMessenger: boolean }): ReactElemen
     <EmptyState
       icon={Bell}
       tone="info"
-      title="Know when your shop needs you"
+      title="Never miss an order"
       message="Get a short Signal message wherever you are. It never includes customer details."
     >
       {hasMessenger ? (

@@ -24,24 +24,26 @@ export function AccessSection({ profile }: { profile: ShopProfile }): ReactEleme
   const setAccess = useSetProfileFields(({ access }) => ACCESS_MODE_TEXTS[access].successMessage);
   const { shortLabel, explanation } = ACCESS_MODE_TEXTS[profile.access];
   return (
-    <Section title="Access">
-      <Card>
-        <ListRow
-          leading={<IconTile icon={profile.access === 'open' ? LockOpen : Lock} tone="review" />}
-          title={ACCESS_TITLE}
-          value={shortLabel}
-          hasChevron
-          isDisabled={setAccess.isDisabled || setAccess.isPending}
-          onPress={() => setIsChoosing(true)}
-        />
-        <ListRow
-          leading={<IconTile icon={Ticket} tone="attention" />}
-          title="Invites"
-          value={profile.invites.length === 0 ? 'None' : String(profile.invites.length)}
-          hasChevron
-          onPress={() => navigation.navigate('Invites')}
-        />
-      </Card>
+    <>
+      <Section title="Access">
+        <Card>
+          <ListRow
+            leading={<IconTile icon={profile.access === 'open' ? LockOpen : Lock} tone="review" />}
+            title={ACCESS_TITLE}
+            value={shortLabel}
+            hasChevron
+            isDisabled={setAccess.isDisabled || setAccess.isPending}
+            onPress={() => setIsChoosing(true)}
+          />
+          <ListRow
+            leading={<IconTile icon={Ticket} tone="attention" />}
+            title="Invites"
+            value={profile.invites.length === 0 ? 'None' : String(profile.invites.length)}
+            hasChevron
+            onPress={() => navigation.navigate('Invites')}
+          />
+        </Card>
+      </Section>
       <Footnote>{explanation}</Footnote>
       {isChoosing && (
         <SelectSheet
@@ -52,6 +54,6 @@ export function AccessSection({ profile }: { profile: ShopProfile }): ReactEleme
           onClose={() => setIsChoosing(false)}
         />
       )}
-    </Section>
+    </>
   );
 }

@@ -32,6 +32,7 @@ export function PublicProfileFields({ form }: Pick<ShopDetailsController, 'form'
         label="About"
         placeholder="What you sell, in one line"
         lengthLimit={MAX_SHOP_ABOUT_LENGTH}
+        multiline
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('username')}

@@ -62,5 +62,5 @@ const useStyles = createThemedStyles((colors) => ({
     marginBottom: spacing.sm,
   },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
-  action: { alignItems: 'flex-start' },
+  action: { alignItems: 'flex-start', marginLeft: -spacing.xs },
 }));

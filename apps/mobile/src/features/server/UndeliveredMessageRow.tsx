@@ -94,5 +94,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  actions: { marginBottom: -spacing.md },
+  actions: { marginHorizontal: -spacing.xs, marginBottom: -spacing.md },
 });

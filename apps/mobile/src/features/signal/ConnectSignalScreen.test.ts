@@ -3,14 +3,23 @@ import { fillField, pressButton } from '../../../test/owner.ts';
 import { renderApp } from '../../../test/renderApp.tsx';
 import { startUnregisteredShop } from '../../../test/signalShops.ts';
 
-async function submitRegistration(phoneNumber: string, code: string) {
+async function submitCaptcha() {
+  await fillField('Captcha link', 'signalcaptcha://solved');
+  await pressButton('Send to Signal');
+}
+
+async function requestCode(phoneNumber: string) {
   const shop = await startUnregisteredShop();
   await renderApp(shop);
   await pressButton(/Connect Signal/);
   await fillField('Phone number', phoneNumber);
   await pressButton('Send code');
-  await fillField('Captcha link', 'signalcaptcha://solved');
-  await pressButton('Send to Signal');
+  await submitCaptcha();
+  return shop;
+}
+
+async function submitRegistration(phoneNumber: string, code: string) {
+  const shop = await requestCode(phoneNumber);
   await fillField('Verification code', code);
   await pressButton('Connect');
   return shop;
@@ -36,4 +45,13 @@ test('asks for the PIN of a locked number', async () => {
   await pressButton('Connect');
 
   expect(await screen.findByText('Signal is connected')).toBeOnTheScreen();
+});
+
+test('requests a voice call after a second captcha', async () => {
+  await requestCode('+15550100123');
+
+  await pressButton('Call me with the code');
+  await submitCaptcha();
+
+  expect(await screen.findByText(/^Signal calls/)).toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ import type {
 import { useState } from 'react';
 import { useRefreshQueries } from '../../connection/sessionContext.ts';
 import { useMutation, type Mutation } from '../../connection/useMutation.ts';
+import { useShowToast } from '../../ui/toast/useShowToast.ts';
 
 type RegistrationStep = 'number' | 'captcha' | 'code';
 
@@ -30,6 +31,7 @@ export interface Registration {
 
 export function useRegistration(initialPhoneNumber: string): Registration {
   const refreshQueries = useRefreshQueries();
+  const showToast = useShowToast();
   const [step, setStep] = useState<RegistrationStep>('number');
   const [request, setRequest] = useState<Registration['request']>({
     phoneNumber: initialPhoneNumber,
@@ -44,6 +46,7 @@ export function useRegistration(initialPhoneNumber: string): Registration {
       const result = await client.requestVerificationCode(input);
       setRequest({ phoneNumber: input.phoneNumber, channel: input.channel });
       setOutcome(result.outcome);
+      if (result.outcome === 'accepted') showToast('success', 'Your code is on its way');
       setStep(NEXT_STEP_BY_OUTCOME[result.outcome] ?? step);
     },
   });
