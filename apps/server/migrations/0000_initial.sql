@@ -109,6 +109,7 @@ CREATE TABLE `conversations` (
 	FOREIGN KEY (`customer_id`) REFERENCES `customers`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
+CREATE INDEX `conversations_escalated` ON `conversations` (`customer_id`) WHERE is_escalated;--> statement-breakpoint
 CREATE TABLE `check_passes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`customer_id` text NOT NULL,

@@ -47,6 +47,16 @@ export const scenes: Scene[] = [
     showState: (app) => openCustomer(app),
   },
   {
+    name: 'customer-checks',
+    async showState(app) {
+      await openCustomers(app);
+      await app.fillField('Search customers', 'ivo');
+      await app.pressFirstRow(/Ivo Marin.*orders? ·/);
+      await app.scrollToText('Latest orders');
+      await app.waitForText('Revoke');
+    },
+  },
+  {
     name: 'customer-orders',
     async showState(app) {
       await openCustomer(app, /[5-9] orders ·/);

@@ -2,9 +2,16 @@ import { readFileSync, statSync } from 'node:fs';
 import { pick } from 'es-toolkit/object';
 import { expect, test } from 'vitest';
 import { listSentTexts, MARTA, TOM } from '../../test/chat.ts';
+import { createShopWithApproval } from '../../test/checks.ts';
 import { listTranscript, startConversation } from '../../test/conversations.ts';
-import { createManualOrder, createOpenShop, createPaidOrder } from '../../test/shop.ts';
+import {
+  createManualOrder,
+  createOpenShop,
+  createPaidOrder,
+  getLatestOrder,
+} from '../../test/shop.ts';
 import { getDatabasePath } from '../db/openDatabase.ts';
+import { recordPayment } from '../payments/ledger/recordPayment.ts';
 import { eraseCustomer } from './eraseCustomer.ts';
 
 async function createFulfilledOrder(shop) {
@@ -14,6 +21,19 @@ async function createFulfilledOrder(shop) {
   await shop.client.refundOrder(id, { amountMinor: 100, reason: 'Left with a neighbour' });
   await listSentTexts(shop);
   return shop.client.getOrder(id);
+}
+
+async function createCancelledOrder(shop) {
+  return shop.client.cancelOrder((await createManualOrder(shop)).id);
+}
+
+function recordLatePayment({ context }, { id, totalMinor, currency }) {
+  recordPayment(context, {
+    reference: 'late-payment',
+    orderId: id,
+    amountMinor: totalMinor,
+    currency,
+  });
 }
 
 test('leaves no personal data in any database page', async () => {
@@ -37,6 +57,15 @@ test('leaves no personal data in any database page', async () => {
   await shop.client.eraseCustomer(order.customerId);
 
   expect(listStoredTexts()).toEqual([]);
+});
+
+test('leaves no check submission in any database page', async () => {
+  const shop = await createShopWithApproval();
+  const order = await shop.client.cancelOrder((await getLatestOrder(shop)).id);
+
+  await shop.client.eraseCustomer(order.customerId);
+
+  expect(shop.context.database.$client.serialize().includes('A12345')).toBe(false);
 });
 
 test('empties the write-ahead log', async () => {
@@ -89,6 +118,28 @@ test.each([
   await expect(shop.client.eraseCustomer(order.customerId)).rejects.toMatchObject({
     code: 'customer_has_unsettled_order',
   });
+});
+
+test('rejects erasure while a payment exception is open', async () => {
+  const shop = await createOpenShop();
+  const order = await createCancelledOrder(shop);
+  recordLatePayment(shop, order);
+
+  await expect(shop.client.eraseCustomer(order.customerId)).rejects.toMatchObject({
+    code: 'customer_has_unsettled_order',
+  });
+});
+
+test('raises a payment that arrives after erasure', async () => {
+  const shop = await createOpenShop();
+  const order = await createCancelledOrder(shop);
+  await shop.client.eraseCustomer(order.customerId);
+
+  recordLatePayment(shop, order);
+
+  expect((await shop.client.getOrderPayments(order.id)).exceptions).toMatchObject([
+    { kind: 'late', state: 'open' },
+  ]);
 });
 
 test('allows erasure once an unfulfilled order is fully refunded', async () => {

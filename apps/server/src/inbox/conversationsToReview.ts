@@ -1,5 +1,5 @@
-import { and, count, eq, inArray, isNotNull, type SQLWrapper } from 'drizzle-orm';
-import { union } from 'drizzle-orm/sqlite-core';
+import { and, count, eq, inArray, isNotNull, sql, type SQLWrapper } from 'drizzle-orm';
+import { unionAll } from 'drizzle-orm/sqlite-core';
 import { cachePreparedQuery, type Database } from '../db/Database.ts';
 import { conversations } from '../db/schema/chat.ts';
 import { customers } from '../db/schema/customers.ts';
@@ -16,14 +16,15 @@ export function selectCustomerIdsToReview(database: Database): SQLWrapper {
   const escalatedCustomerIds = database
     .select({ id: conversations.customerId })
     .from(conversations)
-    .where(eq(conversations.isEscalated, true));
+    // The bare column matches the condition of the `conversations_escalated` partial index.
+    .where(sql`${conversations.isEscalated}`);
   const undeliveredRecipientIds = database
     .select({ id: outgoingMessages.recipientId })
     .from(outgoingMessages)
     .where(isUndelivered);
   const columns = { id: customers.id };
   // A union instead of `or`, so that no branch scans the customers table.
-  return union(
+  return unionAll(
     database
       .select(columns)
       .from(customers)

@@ -11,6 +11,7 @@ import { Screen, ScrollContent } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { Skeleton, SkeletonRows } from '../../ui/Skeleton.tsx';
 import { MessageCustomerRow } from '../chats/MessageCustomerRow.tsx';
+import { CustomerChecksSection } from '../checks/CustomerChecksSection.tsx';
 import { AddressRow } from '../orders/AddressRow.tsx';
 import { CustomerPrivacySection } from './CustomerPrivacySection.tsx';
 import { CustomerRecentOrders } from './CustomerRecentOrders.tsx';
@@ -43,6 +44,7 @@ function CustomerContent({ customer }: { customer: Customer }): ReactElement {
         </Card>
       )}
       {customer.orderCount > 0 && <CustomerRecentOrders customerId={customer.id} />}
+      <CustomerChecksSection customerId={customer.id} />
       {!customer.isErased && <CustomerPrivacySection customer={customer} />}
     </ScrollContent>
   );

@@ -43,7 +43,8 @@ test('shares the products', async () => {
   const services = await renderShopWithOrder();
 
   await openTab('Products');
-  await pressButton('Export products');
+  await pressButton(/^Import/);
+  await pressSheetButton(/^Export products/);
 
   expect(await readSharedFile(services)).toContain('"Test Oil","","12.50","USD","2"');
 });

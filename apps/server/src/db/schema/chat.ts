@@ -1,6 +1,7 @@
 import type { Address } from '@shop/core/api/orders';
 import type { CartItem, OrderQuote } from '@shop/core/orders/OrderQuote';
-import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { sql } from 'drizzle-orm';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { customers } from './customers.ts';
 
 export interface Checkout {
@@ -10,17 +11,25 @@ export interface Checkout {
   summary: { id: string; quote: OrderQuote } | null;
 }
 
-export const conversations = sqliteTable('conversations', {
-  customerId: text()
-    .primaryKey()
-    .references(() => customers.id),
-  cart: text({ mode: 'json' }).$type<CartItem[]>().notNull(),
-  /** The product that `add` and `make it 3` refer to. */
-  currentProductId: text(),
-  /** Null outside checkout. */
-  checkout: text({ mode: 'json' }).$type<Checkout>(),
-  isEscalated: integer({ mode: 'boolean' }).notNull().default(false),
-  /** While true, messages get no automatic reply. Order notices are still sent. */
-  isAssistantPaused: integer({ mode: 'boolean' }).notNull().default(false),
-});
+export const conversations = sqliteTable(
+  'conversations',
+  {
+    customerId: text()
+      .primaryKey()
+      .references(() => customers.id),
+    cart: text({ mode: 'json' }).$type<CartItem[]>().notNull(),
+    /** The product that `add` and `make it 3` refer to. */
+    currentProductId: text(),
+    /** Null outside checkout. */
+    checkout: text({ mode: 'json' }).$type<Checkout>(),
+    isEscalated: integer({ mode: 'boolean' }).notNull().default(false),
+    /** While true, messages get no automatic reply. Order notices are still sent. */
+    isAssistantPaused: integer({ mode: 'boolean' }).notNull().default(false),
+  },
+  (table) => [
+    index('conversations_escalated')
+      .on(table.customerId)
+      .where(sql`is_escalated`),
+  ],
+);
 export type ConversationRow = typeof conversations.$inferSelect;
