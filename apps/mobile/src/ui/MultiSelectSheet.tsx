@@ -68,7 +68,14 @@ export function MultiSelectSheet({
   const matches = filterByWords(sortedOptions, searchText, (option) => option.label);
   const hiddenCount = matches.length - MAX_VISIBLE_OPTION_COUNT;
   return (
-    <Sheet {...sheetProps} footer={<Button label="Done" onPress={sheetProps.onClose} />}>
+    <Sheet
+      {...sheetProps}
+      footer={
+        <View style={styles.footer}>
+          <Button label="Done" onPress={sheetProps.onClose} />
+        </View>
+      }
+    >
       {children}
       {options.length >= MIN_SEARCHABLE_OPTION_COUNT && (
         <SearchField placeholder="Search" value={searchText} onChange={setSearchText} />
@@ -102,4 +109,5 @@ const styles = StyleSheet.create({
   },
   pressed: { opacity: PRESSED_OPACITY },
   texts: { flex: 1 },
+  footer: { paddingTop: spacing.sm },
 });

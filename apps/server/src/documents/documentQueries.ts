@@ -2,8 +2,8 @@ import type { Page } from '@shop/core/api/common';
 import type { ShopDocument } from '@shop/core/api/documents';
 import { desc, eq, sql } from 'drizzle-orm';
 import { productsOfDocument } from '../catalogue/productLinks.ts';
-import { findVisibleProduct } from '../catalogue/productQueries.ts';
 import { cachePreparedQuery } from '../db/Database.ts';
+import { products } from '../db/schema/catalogue.ts';
 import { documents, type DocumentRow } from '../db/schema/documents.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
 import { requireRecord } from '../runtime/errors.ts';
@@ -37,10 +37,19 @@ export function listDocuments(context: ShopContext): Page<StoredDocument> {
   return { items, nextCursor: null };
 }
 
+export function hasAnyDocument({ database }: ShopContext): boolean {
+  return getDocumentsQuery(database).get() !== undefined;
+}
+
 /** Returns the documents that customers may receive: those of hidden products are left out. */
 export function listVisibleDocuments(context: ShopContext): StoredDocument[] {
+  const hiddenProducts = context.database
+    .select({ id: products.id })
+    .from(products)
+    .where(eq(products.isHidden, true))
+    .all();
+  const hiddenIds = new Set(hiddenProducts.map((product) => product.id));
   return listDocuments(context).items.filter(
-    ({ productIds }) =>
-      productIds.length === 0 || productIds.some((id) => findVisibleProduct(context, id)),
+    ({ productIds }) => productIds.length === 0 || productIds.some((id) => !hiddenIds.has(id)),
   );
 }

@@ -1,10 +1,13 @@
 import type { ShopDocument } from '@shop/core/api/documents';
 import type { DocumentTopic } from '@shop/core/messages/documents/DocumentMessages';
-import { difference, intersection, isSubset } from 'es-toolkit/array';
+import { difference, isSubset, partition } from 'es-toolkit/array';
+import { memoize } from 'es-toolkit/function';
 import { parseDocumentText, splitTerms, type DocumentText } from './parseDocumentText.ts';
 
 // A message with more unknown terms is about something else, such as the customer's own lab results.
 const MAX_UNKNOWN_TERM_COUNT = 2;
+// Without a topic, a request is this many words of a label that name no product: `dilution guide`.
+const MIN_LABEL_WORD_COUNT = 2;
 
 const CERTIFICATE_TOPICS: (DocumentTopic | null)[] = ['certificate', 'analysis', 'source'];
 
@@ -15,20 +18,22 @@ interface NamedProduct {
   name: string;
 }
 
-export interface DocumentRequest<Document> extends DocumentText {
-  /** The documents that the customer may receive. */
-  documents: Document[];
+interface DocumentRequest<Document> extends DocumentText {
+  /** Returns the documents that the customer may receive. An ordinary order never calls it. */
+  loadDocuments: () => Document[];
   /** The products that the request may mean; empty when it names none. */
   products: NamedProduct[];
 }
 
-export type DocumentMatch<Document> =
+type DocumentMatch<Document> =
   | { kind: 'found'; document: Document }
   | { kind: 'ambiguous'; documents: Document[] }
   /** `documents` are the nearest alternatives. */
   | { kind: 'missing'; documents: Document[] };
 
 type Candidate<Document> = DocumentText & { document: Document };
+
+const parseLabel = memoize(parseDocumentText);
 
 function hasTopic(label: DocumentText, topic: DocumentTopic): boolean {
   if (topic === 'certificate') return CERTIFICATE_TOPICS.includes(label.topic);
@@ -60,42 +65,40 @@ function isCertainMatch(
   return coversProducts && isSubset(labelTerms, otherTerms);
 }
 
-/** Returns null for a message that is not a document request. In doubt, the match is `ambiguous`. */
-export function matchDocumentRequest<Document extends MatchableDocument>({
-  topic,
-  subjectTerms,
-  documents,
-  products,
-}: DocumentRequest<Document>): DocumentMatch<Document> | null {
-  const productTerms = intersection(
-    subjectTerms,
-    products.flatMap(({ name }) => splitTerms(name)),
-  );
-  const otherTerms = difference(subjectTerms, productTerms);
-  const candidates = documents
-    .map((document) => ({ ...parseDocumentText(document.label), document }))
-    .filter((candidate) => isAboutProducts(candidate, products, productTerms));
-  const unknownTerms = difference(
-    otherTerms,
-    candidates.flatMap((label) => label.subjectTerms),
-  );
-  if (unknownTerms.length > MAX_UNKNOWN_TERM_COUNT) return null;
+function listCandidateDocuments<Document>(candidates: Candidate<Document>[]): Document[] {
+  return candidates.map((candidate) => candidate.document);
+}
 
+/** Returns null for a message that is not a document request. In doubt, the match is `ambiguous`. */
+export function matchDocumentRequest<Document extends MatchableDocument>(
+  request: DocumentRequest<Document>,
+): DocumentMatch<Document> | null {
+  const { topic, subjectTerms, products, loadDocuments } = request;
+  const nameTerms = products.flatMap((product) => splitTerms(product.name));
+  const [productTerms, otherTerms] = partition(subjectTerms, (term) => nameTerms.includes(term));
+  const otherWordCount = otherTerms.filter((term) => /\D/.test(term)).length;
+  if (topic === null && otherWordCount < MIN_LABEL_WORD_COUNT) return null;
+
+  const candidates = loadDocuments()
+    .map((document) => ({ ...parseLabel(document.label), document }))
+    .filter((candidate) => isAboutProducts(candidate, products, productTerms));
+  const labelTerms = candidates.flatMap((label) => label.subjectTerms);
+  const unknownTermCount = difference(otherTerms, labelTerms).length;
   const topicMatches = candidates.filter((label) => hasTopic(label, topic ?? 'any'));
   const labelMatches = topicMatches.filter((label) => isSubset(label.subjectTerms, otherTerms));
-  // Without a topic, only the words of a label make a request: `dilution guide`, but not `2 lavender`.
-  const isLabelNamed =
-    labelMatches.length > 0 && otherTerms.filter((term) => /\D/.test(term)).length > 1;
-  if (topic === null && !isLabelNamed) return null;
+  const isRequest =
+    topic === null ? labelMatches.length > 0 : unknownTermCount <= MAX_UNKNOWN_TERM_COUNT;
+  if (!isRequest) return null;
 
   const matches = labelMatches.length > 0 ? labelMatches : topicMatches;
   const [firstMatch] = matches;
-  const isSubjectUnknown = productTerms.length === 0 && unknownTerms.length > 0;
-  if (!firstMatch || (isSubjectUnknown && products.length === 0)) {
-    const alternatives = firstMatch ? matches : candidates;
-    return { kind: 'missing', documents: alternatives.map(({ document }) => document) };
+  if (!firstMatch) return { kind: 'missing', documents: listCandidateDocuments(candidates) };
+  if (matches.length === 1 && isCertainMatch(firstMatch, products, otherTerms)) {
+    return { kind: 'found', document: firstMatch.document };
   }
-  return matches.length === 1 && isCertainMatch(firstMatch, products, otherTerms)
-    ? { kind: 'found', document: firstMatch.document }
-    : { kind: 'ambiguous', documents: matches.map(({ document }) => document) };
+  const isSubjectUnknown = products.length === 0 && unknownTermCount > 0;
+  return {
+    kind: isSubjectUnknown ? 'missing' : 'ambiguous',
+    documents: listCandidateDocuments(matches),
+  };
 }

@@ -1,8 +1,12 @@
 import type { Approval, ApprovalDecision, ApprovalKind } from '@shop/core/api/approvals';
 import { differenceBy } from 'es-toolkit/array';
+import { delay } from 'es-toolkit/promise';
 import { useMemo } from 'react';
 import { useMutation, type Mutation } from '../../connection/useMutation.ts';
 import { usePagedQuery, type PagedQueryState } from '../../connection/usePagedQuery.ts';
+
+// A decided card stays this long, or the second tap of a double tap could approve the next card.
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 function useApprovalPages(
   kind: ApprovalKind,
@@ -36,8 +40,13 @@ export function useDecideApproval(
   onSuccess?: () => void,
 ): Mutation<ApprovalDecision> {
   return useMutation({
-    sendRequest: (client, decision: ApprovalDecision) =>
-      client.decideApproval(approvalId, decision),
+    async sendRequest(client, decision: ApprovalDecision) {
+      const [approval] = await Promise.all([
+        client.decideApproval(approvalId, decision),
+        delay(DOUBLE_TAP_INTERVAL_MS),
+      ]);
+      return approval;
+    },
     successMessage: ({ state }) => (state === 'approved' ? 'Request approved' : 'Request declined'),
     onSuccess,
   });

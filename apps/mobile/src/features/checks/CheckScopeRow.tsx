@@ -21,7 +21,7 @@ function getScopeHint(scope: CheckScope, productCount: number | undefined): stri
   if (scope === 'shop') return 'Every order needs this check.';
   return productCount === 0
     ? 'Your shop has no products yet.'
-    : 'An order needs this check when it holds any of these.';
+    : 'Orders with any of these need this check.';
 }
 
 export function CheckScopeRow({ control }: { control: CheckFormControl }): ReactElement {

@@ -20,7 +20,7 @@ export const CHECK_TYPE_DEFINITIONS: Record<CheckType, CheckTypeDefinition> = {
   age: {
     label: 'Age',
     icon: Cake,
-    description: 'Ask it so that a yes passes.',
+    description: 'The customer passes by replying yes.',
     templates: [
       { name: 'age18', label: '18 or older' },
       { name: 'age21', label: '21 or older' },
@@ -29,7 +29,7 @@ export const CHECK_TYPE_DEFINITIONS: Record<CheckType, CheckTypeDefinition> = {
   agreement: {
     label: 'Agreement',
     icon: FilePenLine,
-    description: 'Ask it so that a yes passes.',
+    description: 'The customer passes by replying yes.',
     templates: [
       { name: 'terms', label: 'Terms of sale' },
       { name: 'externalUse', label: 'External use' },

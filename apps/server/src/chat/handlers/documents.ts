@@ -4,7 +4,11 @@ import { formatNumberedList, joinParagraphs } from '@shop/core/messages/markup';
 import { isSubset } from 'es-toolkit/array';
 import { findVisibleProduct } from '../../catalogue/productQueries.ts';
 import type { ProductRow } from '../../db/schema/catalogue.ts';
-import { listVisibleDocuments, type StoredDocument } from '../../documents/documentQueries.ts';
+import {
+  hasAnyDocument,
+  listVisibleDocuments,
+  type StoredDocument,
+} from '../../documents/documentQueries.ts';
 import { matchDocumentRequest } from '../../documents/matchDocumentRequest.ts';
 import {
   parseDocumentText,
@@ -83,15 +87,17 @@ function findRequestedProducts(
 /** Handles the message if it asks for a document. */
 export function answerDocumentRequest(turn: ChatTurn): boolean {
   const request = parseDocumentText(turn.message.text);
-  const documents = listVisibleDocuments(turn.context);
-  if (request.topic === null && documents.length === 0) return false;
+  if (request.topic === null && !hasAnyDocument(turn.context)) return false;
 
   const products = findRequestedProducts(turn, request);
   // In a shop that sells one, `gift certificate` is a product.
   const isProductName =
     request.topic !== null &&
     products.some(({ name }) => isSubset(splitTerms(name), request.topicTerms));
-  const match = isProductName ? null : matchDocumentRequest({ ...request, documents, products });
+  if (isProductName) return false;
+
+  const loadDocuments = (): StoredDocument[] => listVisibleDocuments(turn.context);
+  const match = matchDocumentRequest({ ...request, products, loadDocuments });
   if (match === null) return false;
 
   if (match.kind === 'found') sendDocument(turn, match.document);
