@@ -16,6 +16,10 @@ import { NewDocumentScreen } from '../features/documents/NewDocumentScreen.tsx';
 import { OrderAddressScreen } from '../features/orders/OrderAddressScreen.tsx';
 import { OrderDetailScreen } from '../features/orders/OrderDetailScreen.tsx';
 import { OrderNoteScreen } from '../features/orders/OrderNoteScreen.tsx';
+import { CardAccountScreen } from '../features/payments/card/CardAccountScreen.tsx';
+import { FundedAddressesScreen } from '../features/payments/crypto/FundedAddressesScreen.tsx';
+import { ReceivingKeyScreen } from '../features/payments/crypto/ReceivingKeyScreen.tsx';
+import { PaymentExceptionsScreen } from '../features/payments/exceptions/PaymentExceptionsScreen.tsx';
 import { PaymentsScreen } from '../features/payments/PaymentsScreen.tsx';
 import { ProductEditorScreen } from '../features/products/ProductEditorScreen.tsx';
 import { InviteDetailScreen } from '../features/profile/InviteDetailScreen.tsx';
@@ -58,6 +62,10 @@ export const DETAIL_SCREENS: { [Name in keyof DetailParamList]: DetailScreenDefi
   DeliveryOptions: { component: DeliveryOptionsScreen },
   DeliveryOptionEditor: { component: DeliveryOptionEditorScreen, isEditor: true },
   Payments: { component: PaymentsScreen, isEditor: true },
+  CardAccount: { component: CardAccountScreen, isEditor: true },
+  ReceivingKey: { component: ReceivingKeyScreen, isEditor: true },
+  FundedAddresses: { component: FundedAddressesScreen, isEditor: true },
+  PaymentExceptions: { component: PaymentExceptionsScreen },
   ShopDetails: { component: ShopDetailsScreen, isEditor: true },
   ShopProfile: { component: ShopProfileScreen },
   ShopReplies: { component: ShopRepliesScreen, isEditor: true },

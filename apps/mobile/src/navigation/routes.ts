@@ -36,6 +36,10 @@ export type DetailParamList = {
   DeliveryOptions: undefined;
   DeliveryOptionEditor: { optionId?: string };
   Payments: undefined;
+  CardAccount: undefined;
+  ReceivingKey: undefined;
+  FundedAddresses: undefined;
+  PaymentExceptions: undefined;
   ShopDetails: undefined;
   ShopProfile: undefined;
   ShopReplies: undefined;

@@ -46,6 +46,7 @@ export function getPaymentConfiguration({ database }: ShopContext): PaymentConfi
 
 function serializeCardConnection(account: CardAccountRow): CardConnection {
   return {
+    state: account.state,
     isTestMode: account.isTestMode,
     keySuffix: account.secretKey?.slice(-4) ?? '',
     hasWebhookSecret: account.webhookSecret !== null,

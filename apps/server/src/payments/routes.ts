@@ -1,12 +1,7 @@
-import {
-  paymentSettingsSchema,
-  paymentStatusSchema,
-  updatePaymentSettingsSchema,
-} from '@shop/core/api/payments';
+import { paymentSettingsSchema, updatePaymentSettingsSchema } from '@shop/core/api/payments';
 import type { HttpApp } from '../runtime/HttpApp.ts';
 import { registerCardRoutes } from './card/routes.ts';
 import { registerCryptoRoutes } from './crypto/routes.ts';
-import { getPaymentStatus } from './getPaymentStatus.ts';
 import { registerOrderPaymentRoutes } from './orderPaymentRoutes.ts';
 import type { PaymentContext } from './PaymentContext.ts';
 import { getPaymentSettings, updatePaymentSettings } from './paymentSettings.ts';
@@ -18,10 +13,6 @@ export function registerPaymentRoutes(app: HttpApp, context: PaymentContext): vo
 
   app.post('/payments', { schema: { body: updatePaymentSettingsSchema, response } }, (request) =>
     updatePaymentSettings(context, request.body),
-  );
-
-  app.get('/payments/status', { schema: { response: { 200: paymentStatusSchema } } }, () =>
-    getPaymentStatus(context),
   );
 
   registerCardRoutes(app, context);

@@ -28,7 +28,11 @@ export const updatePaymentSettingsSchema = paymentSettingsFieldsSchema
   .extend({ version: versionSchema });
 export type UpdatePaymentSettingsInput = z.infer<typeof updatePaymentSettingsSchema>;
 
+export const CARD_STATES = ['connected', 'unreachable', 'key_rejected'] as const;
+export type CardState = (typeof CARD_STATES)[number];
+
 const cardConnectionSchema = z.object({
+  state: z.enum(CARD_STATES),
   isTestMode: z.boolean(),
   /** The last four characters of the secret key. */
   keySuffix: z.string(),
@@ -65,15 +69,16 @@ export const webhookSecretInputSchema = z.strictObject({
 });
 export type WebhookSecretInput = z.infer<typeof webhookSecretInputSchema>;
 
-export const CARD_STATES = ['connected', 'unreachable', 'key_rejected'] as const;
-export type CardState = (typeof CARD_STATES)[number];
+const chainStatusSchema = z.object({
+  chain: chainNameSchema,
+  /** A chain is `idle` until an invoice makes the server read it. */
+  state: z.enum(['connected', 'unreachable', 'idle']),
+});
+export type ChainStatus = z.infer<typeof chainStatusSchema>;
 
 export const paymentStatusSchema = z.object({
-  /** Null while no key is connected. */
-  card: z.object({ state: z.enum(CARD_STATES), isTestMode: z.boolean() }).nullable(),
-  /** The chains in use. One is `idle` until an invoice makes the server read it. */
-  chains: z.array(
-    z.object({ chain: chainNameSchema, state: z.enum(['connected', 'unreachable', 'idle']) }),
-  ),
+  card: cardConnectionSchema.nullable(),
+  /** The chains that customers can choose. */
+  chains: z.array(chainStatusSchema),
 });
 export type PaymentStatus = z.infer<typeof paymentStatusSchema>;

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { languageModelStatusSchema } from './languageModel.ts';
+import { paymentStatusSchema } from './payments.ts';
 import { messengerStatusSchema } from './messenger.ts';
 
 export const serverStatusSchema = z.object({
   messenger: messengerStatusSchema,
   languageModel: languageModelStatusSchema,
+  payments: paymentStatusSchema,
   undeliveredMessageCount: z.number(),
 });
 export type ServerStatus = z.infer<typeof serverStatusSchema>;

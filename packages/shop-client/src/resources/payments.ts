@@ -17,7 +17,6 @@ import type {
 import type {
   ConnectCardInput,
   PaymentSettings,
-  PaymentStatus,
   UpdatePaymentSettingsInput,
   WebhookSecretInput,
 } from '@shop/core/api/payments';
@@ -29,7 +28,6 @@ const CARD_PROCESSOR_TIMEOUT_MS = 45_000;
 export interface PaymentsResource {
   getPaymentSettings(): Promise<PaymentSettings>;
   updatePaymentSettings(input: UpdatePaymentSettingsInput): Promise<PaymentSettings>;
-  getPaymentStatus(): Promise<PaymentStatus>;
   connectCard(input: ConnectCardInput): Promise<PaymentSettings>;
   testCardConnection(): Promise<PaymentSettings>;
   disconnectCard(): Promise<PaymentSettings>;
@@ -50,7 +48,6 @@ export function createPaymentsResource(http: HttpClient): PaymentsResource {
   return {
     getPaymentSettings: () => http.get('/payments'),
     updatePaymentSettings: (input) => http.post('/payments', input),
-    getPaymentStatus: () => http.get('/payments/status'),
     connectCard: (input) => http.post('/payments/card', input, CARD_PROCESSOR_TIMEOUT_MS),
     testCardConnection: () => http.post('/payments/card/test', {}, CARD_PROCESSOR_TIMEOUT_MS),
     disconnectCard: () => http.delete('/payments/card'),

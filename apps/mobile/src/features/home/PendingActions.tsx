@@ -5,8 +5,10 @@ import Check from 'lucide-react-native/icons/check';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Package from 'lucide-react-native/icons/package';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDetailNavigation } from '../../navigation/useDetailNavigation.ts';
 import { Card } from '../../ui/Card.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
@@ -16,7 +18,16 @@ import { PendingActionTile, type PendingAction } from './PendingActionTile.tsx';
 
 function usePendingActions(counts: PendingActionCounts): PendingAction[] {
   const navigation = useNavigation();
+  const { openDetail } = useDetailNavigation();
   return [
+    {
+      count: counts.paymentExceptions,
+      label: 'Payment problem',
+      pluralLabel: 'Payment problems',
+      icon: TriangleAlert,
+      tone: 'critical',
+      onPress: () => openDetail({ name: 'PaymentExceptions' }),
+    },
     {
       count: counts.ordersToFulfil,
       label: 'To fulfil',

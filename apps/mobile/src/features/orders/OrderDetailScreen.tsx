@@ -16,6 +16,7 @@ import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { Skeleton, SkeletonBlock, SkeletonRows } from '../../ui/Skeleton.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/theme.ts';
+import { OrderPaymentNotices } from '../payments/OrderPaymentNotices.tsx';
 import { CancelOrderButton } from './CancelOrderButton.tsx';
 import { MarkFulfilledButton } from './MarkFulfilledButton.tsx';
 import { MarkPaidButton } from './MarkPaidButton.tsx';
@@ -40,6 +41,7 @@ const ORDER_SKELETON = (
 
 function renderMainAction(order: Order): ReactElement | null {
   if (isAwaitingManualPayment(order)) return <MarkPaidButton order={order} />;
+  if (order.isFullyRefunded) return null;
   return canApplyTransition(order.state, 'fulfil') ? <MarkFulfilledButton order={order} /> : null;
 }
 
@@ -57,6 +59,7 @@ function OrderContent({ order }: { order: Order }): ReactElement {
           {`${getCustomerName(order)} · ${formatOrdinal(order.customerOrderOrdinal)} order`}
         </Text>
       </View>
+      <OrderPaymentNotices order={order} />
       {order.cancelReason ? (
         <Notice
           tone="neutral"

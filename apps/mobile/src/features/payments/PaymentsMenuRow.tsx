@@ -1,7 +1,19 @@
+import type { PaymentSettings } from '@shop/core/api/payments';
+import { compact } from 'es-toolkit/array';
+import { capitalize } from 'es-toolkit/string';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import type { ReactElement } from 'react';
 import { ShopMenuRow } from '../shop/ShopMenuRow.tsx';
 import { usePaymentSettingsQuery } from './queries.ts';
+
+function describeMethods({ manualEnabled, cardEnabled, cryptoEnabled }: PaymentSettings): string {
+  const names = compact([
+    manualEnabled && 'manual',
+    cardEnabled && 'card',
+    cryptoEnabled && 'crypto',
+  ]);
+  return names.length === 0 ? 'None yet' : capitalize(names.join(', '));
+}
 
 export function PaymentsMenuRow(): ReactElement {
   const settings = usePaymentSettingsQuery().data;
@@ -10,7 +22,7 @@ export function PaymentsMenuRow(): ReactElement {
       title="Payments"
       icon={CreditCard}
       tone="success"
-      value={settings && (settings.manualEnabled ? 'Manual' : 'None yet')}
+      value={settings && describeMethods(settings)}
       route={{ name: 'Payments' }}
     />
   );

@@ -1,37 +1,28 @@
-import {
-  MAX_MANUAL_TEXT_LENGTH,
-  paymentSettingsFieldsSchema,
-  type PaymentSettings,
-  type PaymentSettingsFields,
-} from '@shop/core/api/payments';
+import { MAX_MANUAL_TEXT_LENGTH, type PaymentSettings } from '@shop/core/api/payments';
 import Banknote from 'lucide-react-native/icons/banknote';
 import type { ReactElement } from 'react';
+import { combineQueries } from '../../connection/combineQueries.ts';
 import { FormSwitchRow, FormTextField } from '../../forms/fields.tsx';
 import { FormLoader } from '../../forms/FormLoader.tsx';
 import { FormScreen } from '../../forms/FormScreen.tsx';
-import { useRecordForm } from '../../forms/useRecordForm.ts';
 import { Card, CardBlock } from '../../ui/Card.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
+import { useProfileQuery } from '../profile/queries.ts';
+import { CardMethodFields } from './card/CardMethodFields.tsx';
+import { CryptoMethodFields } from './crypto/CryptoMethodFields.tsx';
 import { usePaymentSettingsQuery } from './queries.ts';
+import { usePaymentsForm } from './usePaymentsForm.ts';
 
 const TITLE = 'Payments';
 
-function PaymentsForm({ settings }: { settings: PaymentSettings }): ReactElement {
-  const controller = useRecordForm<PaymentSettingsFields, PaymentSettingsFields, PaymentSettings>({
-    record: settings,
-    schema: paymentSettingsFieldsSchema,
-    getValues: (record) => ({
-      manualEnabled: record?.manualEnabled ?? false,
-      manualText: record?.manualText ?? '',
-      cardEnabled: record?.cardEnabled ?? false,
-      cryptoEnabled: record?.cryptoEnabled ?? false,
-      cryptoPairs: record?.cryptoPairs ?? [],
-      usdRate: record?.usdRate ?? '',
-    }),
-    fetchRecord: (client) => client.getPaymentSettings(),
-    updateRecord: (client, update) => client.updatePaymentSettings(update),
-    successMessage: 'Payment settings saved',
-  });
+function PaymentsForm({
+  settings,
+  currency,
+}: {
+  settings: PaymentSettings;
+  currency: string;
+}): ReactElement {
+  const controller = usePaymentsForm(settings);
   const { control } = controller.form;
   return (
     <FormScreen title={TITLE} controller={controller}>
@@ -55,14 +46,20 @@ function PaymentsForm({ settings }: { settings: PaymentSettings }): ReactElement
           />
         </CardBlock>
       </Card>
+      <CardMethodFields control={control} connection={settings.cardConnection} />
+      <CryptoMethodFields
+        control={control}
+        receivingKey={settings.receivingKey}
+        currency={currency}
+      />
     </FormScreen>
   );
 }
 
 export function PaymentsScreen(): ReactElement {
   return (
-    <FormLoader title={TITLE} query={usePaymentSettingsQuery()}>
-      {(settings) => <PaymentsForm settings={settings} />}
+    <FormLoader title={TITLE} query={combineQueries(usePaymentSettingsQuery(), useProfileQuery())}>
+      {([settings, { currency }]) => <PaymentsForm settings={settings} currency={currency} />}
     </FormLoader>
   );
 }

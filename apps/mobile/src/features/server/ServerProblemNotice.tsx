@@ -3,6 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useDetailNavigation } from '../../navigation/useDetailNavigation.ts';
 import { Notice } from '../../ui/Notice.tsx';
+import { hasPaymentServiceProblem } from '../payments/hasPaymentServiceProblem.ts';
 import { isMessengerSetUp } from './messengerStatus.ts';
 import { useServerStatusQuery } from './queries.ts';
 
@@ -15,11 +16,15 @@ function describeProblem({ messenger, undeliveredMessageCount }: ServerStatus): 
   return messenger.isOutdated ? 'Your Signal connection needs an update.' : null;
 }
 
+function describePaymentProblem(status: ServerStatus): string | null {
+  return hasPaymentServiceProblem(status) ? 'The shop can’t check some payments right now.' : null;
+}
+
 /** Tells the owner on Home when the shop and its customers cannot reach each other. */
 export function ServerProblemNotice(): ReactElement | null {
   const { openDetail } = useDetailNavigation();
   const status = useServerStatusQuery().data;
-  const message = status && describeProblem(status);
+  const message = status && (describeProblem(status) ?? describePaymentProblem(status));
   if (!message) return null;
   return (
     <Notice

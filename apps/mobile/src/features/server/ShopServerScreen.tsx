@@ -5,6 +5,7 @@ import { useRefreshQueries } from '../../connection/sessionContext.ts';
 import { Card } from '../../ui/Card.tsx';
 import { Screen, ScrollContent } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
+import { PaymentStatusRows } from '../payments/PaymentStatusRows.tsx';
 import { LanguageModelRow } from './LanguageModelRow.tsx';
 import { MessengerRows } from './MessengerRows.tsx';
 import { useServerStatusQuery } from './queries.ts';
@@ -21,6 +22,7 @@ export function ShopServerScreen(): ReactElement {
             <Card>
               <MessengerRows status={status} />
               <LanguageModelRow status={status.languageModel} />
+              <PaymentStatusRows status={status.payments} />
             </Card>
           </ScrollContent>
         )}

@@ -1,4 +1,5 @@
 import type { ServerStatus } from '@shop/core/api/status';
+import { hasPaymentServiceProblem } from '../payments/hasPaymentServiceProblem.ts';
 import { hasLanguageModelProblem } from './languageModelStatus.ts';
 import { hasMessengerProblem } from './messengerStatus.ts';
 
@@ -6,6 +7,7 @@ import { hasMessengerProblem } from './messengerStatus.ts';
 const PROBLEM_PREDICATES: ((status: ServerStatus) => boolean)[] = [
   hasMessengerProblem,
   hasLanguageModelProblem,
+  hasPaymentServiceProblem,
 ];
 
 export function hasServerProblem(status: ServerStatus): boolean {

@@ -1,3 +1,4 @@
+import { isSameAsset } from '@shop/core/payments/isSameAsset';
 import type { PaymentMethod } from '@shop/core/api/payments';
 import { CHAINS } from '@shop/core/chains/chains';
 import type { CryptoPair } from '@shop/core/chains/tokens';
@@ -14,7 +15,7 @@ import {
 import { findOpenLink } from '../../payments/card/cardLinks.ts';
 import { createCardLink, selectCardPayment } from '../../payments/card/selectCardPayment.ts';
 import { allocateAddress } from '../../payments/crypto/allocateAddress.ts';
-import { findInvoice, isSameAsset } from '../../payments/crypto/invoices.ts';
+import { findInvoice } from '../../payments/crypto/invoices.ts';
 import { selectCryptoPayment } from '../../payments/crypto/selectCryptoPayment.ts';
 import { getPaymentSettings } from '../../payments/paymentSettings.ts';
 import { selectManualPayment } from '../../payments/selectManualPayment.ts';

@@ -1,3 +1,4 @@
+import { isSameAsset, type Asset } from '@shop/core/payments/isSameAsset';
 import type { CryptoInvoice } from '@shop/core/api/cryptoPayments';
 import { getTokenContract } from '@shop/core/chains/tokens';
 import { convertCentsToUnits } from '@shop/core/payments/tokenCents';
@@ -40,12 +41,6 @@ export function listInvoiceBalances(
   orderId: string,
 ): InvoiceBalanceRow[] {
   return getBalancesQuery(database).all({ orderId });
-}
-
-type Asset = Pick<InvoiceBalanceRow, 'chain' | 'token'>;
-
-export function isSameAsset(first: Asset, second: Asset): boolean {
-  return first.chain === second.chain && first.token === second.token;
 }
 
 export function findInvoiceBalance(

@@ -1,3 +1,4 @@
+import { isSameAsset } from '@shop/core/payments/isSameAsset';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { ChainName } from '@shop/core/chains/chains';
 import { chunk, uniq } from 'es-toolkit/array';
@@ -6,7 +7,7 @@ import type { ShopContext } from '../../db/ShopContext.ts';
 import { isAwaitingConfirmation } from './advanceBalance.ts';
 import type { CryptoContext } from './ChainReader.ts';
 import { findChainStatus, readChain, saveChainStatus } from './chainStatuses.ts';
-import { listInvoiceBalances, isSameAsset } from './invoices.ts';
+import { listInvoiceBalances } from './invoices.ts';
 import { recordBalanceReading, type InvoiceQuery } from './recordBalanceReading.ts';
 import { listSweepAuthorizations } from './sweeps.ts';
 import {

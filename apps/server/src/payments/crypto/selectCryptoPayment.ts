@@ -1,3 +1,4 @@
+import { isSameAsset } from '@shop/core/payments/isSameAsset';
 import { CHAINS } from '@shop/core/chains/chains';
 import type { CryptoPair } from '@shop/core/chains/tokens';
 import { getPaymentMessages } from '@shop/core/messages/payments/getPaymentMessages';
@@ -14,7 +15,7 @@ import { listOpenExceptionRows } from '../ledger/paymentExceptions.ts';
 import { findUsdRate } from '../paymentSettings.ts';
 import { getUnconfirmedCents } from './advanceBalance.ts';
 import type { InvoiceAddress } from './allocateAddress.ts';
-import { findInvoice, isIssuedAsset, isSameAsset, listInvoiceBalances } from './invoices.ts';
+import { findInvoice, isIssuedAsset, listInvoiceBalances } from './invoices.ts';
 
 /** An order has one invoice. A change of network keeps its address, amount and rate. */
 function saveInvoice(

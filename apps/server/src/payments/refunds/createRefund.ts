@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { RefundExceptionInput, RefundOrderInput } from '@shop/core/api/orderPayments';
 import { formatMoney } from '@shop/core/money/formatMoney';
+import { and, eq } from 'drizzle-orm';
 import { runInTransaction } from '../../db/Database.ts';
 import type { OrderRow } from '../../db/schema/orders.ts';
 import { refunds, type RefundRow } from '../../db/schema/refunds.ts';
@@ -73,6 +74,11 @@ export function createOrderRefund(
 ): string {
   const { id = randomUUID(), amountMinor, reason } = input;
   runInTransaction(context.database, () => {
+    // A refused refund has moved no money, so the owner may correct it and send it again.
+    context.database
+      .delete(refunds)
+      .where(and(eq(refunds.id, id), eq(refunds.state, 'failed')))
+      .run();
     const earlierRefund = findRefundRow(context, id);
     if (earlierRefund) return assertSameRefund(earlierRefund, orderId, amountMinor);
 

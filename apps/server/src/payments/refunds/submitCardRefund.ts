@@ -24,7 +24,9 @@ export function getRefundingAccount(context: ShopContext, paymentId: number): Ac
 
 /** Sends a pending card refund. It rejects and leaves the refund pending if the outcome is unknown. */
 export async function submitCardRefund(context: CardContext, refund: RefundRow): Promise<void> {
-  const { id: refundId, cardPaymentId, amountMinor, currency } = refund;
+  const { cardPaymentId, amountMinor, currency } = refund;
+  // A corrected refund keeps the id of the refused one, and must not replay its outcome.
+  const refundId = `${refund.id}:${refund.createdAt}`;
   if (cardPaymentId === null || refund.state !== 'pending') return;
   const { secretKey } = getRefundingAccount(context, cardPaymentId);
   const paymentId = getPaymentRow(context, cardPaymentId).reference;

@@ -1,0 +1,44 @@
+import type { EvmAddress } from '@shop/core/chains/chains';
+import Copy from 'lucide-react-native/icons/copy';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CardBlock } from '../../../ui/Card.tsx';
+import { IconButton } from '../../../ui/IconButton.tsx';
+import { Text } from '../../../ui/Text.tsx';
+import { useCopyText } from '../../../ui/useCopyText.ts';
+import { FullAddress } from '../../wallet/addresses.tsx';
+
+interface AddressBlockProps {
+  title: string;
+  address: EvmAddress;
+  derivationPath: string;
+}
+
+/** A part of a `Card` with a derived address in full. */
+export function AddressBlock({ title, address, derivationPath }: AddressBlockProps): ReactElement {
+  const copyText = useCopyText();
+  return (
+    <CardBlock>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <Text variant="bodyMedium">{title}</Text>
+          <Text variant="secondary" color="textSecondary" selectable>
+            {`Path ${derivationPath}`}
+          </Text>
+        </View>
+        <IconButton
+          icon={Copy}
+          label={`Copy ${title.toLowerCase()}`}
+          variant="plain"
+          onPress={() => copyText(address, 'Address copied')}
+        />
+      </View>
+      <FullAddress address={address} />
+    </CardBlock>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center' },
+  titles: { flex: 1 },
+});

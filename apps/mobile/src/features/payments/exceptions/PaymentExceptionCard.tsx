@@ -1,0 +1,57 @@
+import type { CryptoInvoice } from '@shop/core/api/cryptoPayments';
+import type { PaymentException } from '@shop/core/api/orderPayments';
+import type { Order } from '@shop/core/api/orders';
+import { isUnpaidState } from '@shop/core/orders/transitions';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactElement } from 'react';
+import { useIsOffline } from '../../../connection/sessionContext.ts';
+import { Button, ButtonRow } from '../../../ui/Button.tsx';
+import { Card, CardBlock } from '../../../ui/Card.tsx';
+import { IconTile } from '../../../ui/IconTile.tsx';
+import { ListRow } from '../../../ui/ListRow.tsx';
+import { describeException, EXCEPTION_TITLES } from './exceptionLabels.ts';
+import { AcceptExceptionSheet, RefundExceptionSheet } from './exceptionSheets.tsx';
+
+interface PaymentExceptionCardProps {
+  order: Order;
+  exception: PaymentException;
+  invoice: CryptoInvoice | null;
+}
+
+export function PaymentExceptionCard({
+  order,
+  exception,
+  invoice,
+}: PaymentExceptionCardProps): ReactElement {
+  const [openSheet, setOpenSheet] = useState<'accept' | 'refund' | null>(null);
+  const isOffline = useIsOffline();
+  const sheetProps = { order, exception, onClose: () => setOpenSheet(null) };
+  const isRestExpected = exception.kind === 'partial' && isUnpaidState(order.state);
+  const advice = isRestExpected ? ' The shop has asked for the rest, so you can also wait.' : '';
+  return (
+    <Card>
+      <ListRow
+        leading={<IconTile icon={TriangleAlert} tone="critical" />}
+        title={EXCEPTION_TITLES[exception.kind]}
+        subtitle={describeException(exception, invoice) + advice}
+      />
+      <CardBlock>
+        <ButtonRow>
+          <Button
+            label="Refund it"
+            variant="secondary"
+            isDisabled={isOffline}
+            onPress={() => setOpenSheet('refund')}
+          />
+          <Button
+            label={order.paidAt ? 'Keep it' : 'Accept it'}
+            isDisabled={isOffline}
+            onPress={() => setOpenSheet('accept')}
+          />
+        </ButtonRow>
+      </CardBlock>
+      {openSheet === 'accept' && <AcceptExceptionSheet {...sheetProps} />}
+      {openSheet === 'refund' && <RefundExceptionSheet {...sheetProps} />}
+    </Card>
+  );
+}

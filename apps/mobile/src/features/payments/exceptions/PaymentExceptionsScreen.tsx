@@ -1,0 +1,56 @@
+import type { PaymentException } from '@shop/core/api/orderPayments';
+import { formatReceivedMoney } from '@shop/core/payments/tokenCents';
+import Check from 'lucide-react-native/icons/check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useCallback, type ReactElement } from 'react';
+import { OfflineBanner } from '../../../connection/OfflineBanner.tsx';
+import { QueryContent } from '../../../connection/QueryContent.tsx';
+import { useRefreshQueries } from '../../../connection/sessionContext.ts';
+import { formatTimeOrDate } from '../../../format/dates.ts';
+import type { DetailScreenProps } from '../../../navigation/routes.ts';
+import { CardList } from '../../../ui/CardList.tsx';
+import { EmptyState } from '../../../ui/EmptyState.tsx';
+import { IconTile } from '../../../ui/IconTile.tsx';
+import { ListRow } from '../../../ui/ListRow.tsx';
+import { Screen } from '../../../ui/Screen.tsx';
+import { ScreenHeader } from '../../../ui/ScreenHeader.tsx';
+import { getCustomerName } from '../../orders/orderLabels.ts';
+import { useOpenExceptionListQuery } from '../queries.ts';
+import { EXCEPTION_TITLES } from './exceptionLabels.ts';
+
+export function PaymentExceptionsScreen({
+  navigation,
+}: DetailScreenProps<'PaymentExceptions'>): ReactElement {
+  const refreshQueries = useRefreshQueries();
+  const renderRow = useCallback(
+    (exception: PaymentException) => (
+      <ListRow
+        leading={<IconTile icon={TriangleAlert} tone="critical" />}
+        title={`${EXCEPTION_TITLES[exception.kind]} · ${formatReceivedMoney(exception)}`}
+        subtitle={`#${exception.orderNumber} · ${getCustomerName(exception)} · ${formatTimeOrDate(exception.createdAt)}`}
+        hasChevron
+        onPress={() => navigation.navigate('OrderDetail', { orderId: exception.orderId })}
+      />
+    ),
+    [navigation],
+  );
+  return (
+    <Screen width="form">
+      <ScreenHeader title="Payment problems" />
+      <OfflineBanner />
+      <QueryContent query={useOpenExceptionListQuery()}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <EmptyState
+              icon={Check}
+              title="Every payment adds up"
+              message="If a customer pays too little, too much or too late, you decide here what happens."
+            />
+          ) : (
+            <CardList items={items} renderRow={renderRow} onRefresh={refreshQueries} />
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}

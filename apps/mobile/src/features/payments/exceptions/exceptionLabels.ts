@@ -1,0 +1,33 @@
+import type { PaymentException, PaymentExceptionKind } from '@shop/core/api/orderPayments';
+import type { CryptoInvoice } from '@shop/core/api/cryptoPayments';
+import { getCustomerFirstName } from '../../orders/orderLabels.ts';
+import { formatInvoiceAmount, formatMoneyWithSource } from '../paymentLabels.ts';
+
+export const EXCEPTION_TITLES: Record<PaymentExceptionKind, string> = {
+  partial: 'Part payment',
+  excess: 'Paid too much',
+  late: 'Late payment',
+  duplicate: 'Extra payment',
+  wrong_chain: 'Wrong network or coin',
+  wrong_amount: 'Wrong amount',
+};
+
+const EXPLANATIONS: Record<PaymentExceptionKind, string> = {
+  partial: ', which is less than the total.',
+  excess: ' on top of the total.',
+  late: ' after the order was cancelled.',
+  duplicate: ' after the order was already paid.',
+  wrong_chain: ', which isn’t what the shop asked for.',
+  wrong_amount: ', which isn’t the order’s total.',
+};
+
+export function describeException(
+  exception: PaymentException,
+  invoice: CryptoInvoice | null,
+): string {
+  const explanation =
+    exception.kind === 'partial' && invoice
+      ? `, but the total is ${formatInvoiceAmount(invoice)}.`
+      : EXPLANATIONS[exception.kind];
+  return `${getCustomerFirstName(exception)} paid ${formatMoneyWithSource(exception)}${explanation}`;
+}

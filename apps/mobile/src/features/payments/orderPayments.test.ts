@@ -1,0 +1,61 @@
+import { screen } from '@testing-library/react-native';
+import { createPaidOrder, getLastChatText } from '../../../test/customer.ts';
+import { fillField, openOrder, pressButton, pressSheetButton } from '../../../test/owner.ts';
+import {
+  createFundedCryptoOrder,
+  createPaidCardOrder,
+  startCardShop,
+  startCryptoShop,
+} from '../../../test/payments.ts';
+import { renderApp } from '../../../test/renderApp.tsx';
+import { startOpenShop } from '../../../test/startTestShop.ts';
+
+async function openRefundSheet(shop, order) {
+  await renderApp(shop);
+  await openOrder(order);
+  await pressButton(/^Refund/);
+}
+
+test('refunds part of a card payment', async () => {
+  const shop = await startCardShop();
+  await openRefundSheet(shop, await createPaidCardOrder(shop));
+
+  await fillField('Amount (USD)', '5');
+  await pressSheetButton('Refund card');
+
+  expect(await screen.findByText('$5.00 refunded')).toBeOnTheScreen();
+  expect(await getLastChatText(shop)).toContain('refunded $5.00 for order #1001 to your card');
+});
+
+test('blocks a refund above the paid amount', async () => {
+  const shop = await startOpenShop();
+  await openRefundSheet(shop, await createPaidOrder(shop));
+
+  await fillField('Amount (USD)', '17.51');
+  await pressSheetButton('Record refund');
+
+  expect(await screen.findByText('You can refund up to $17.50.')).toBeOnTheScreen();
+});
+
+test('marks an order that was paid with a test key', async () => {
+  const shop = await startCardShop('sk_test_demo');
+  await createPaidCardOrder(shop);
+
+  await renderApp(shop);
+
+  expect(await screen.findByText('Test payment')).toBeOnTheScreen();
+});
+
+test('accepts a partial crypto payment from Needs you', async () => {
+  const shop = await startCryptoShop();
+  const order = await createFundedCryptoOrder(shop, '17.00');
+  await renderApp(shop);
+
+  await pressButton('1 Payment problem');
+  await pressButton(/^Part payment/);
+  await pressButton('Accept it');
+  await pressSheetButton('Accept');
+  await screen.findByText('Marked as paid');
+
+  expect((await shop.client.getOrder(order.id)).state).toBe('paid');
+});

@@ -1,0 +1,113 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  MAX_REFUND_REASON_LENGTH,
+  refundOrderSchema,
+  type OrderPayments,
+  type RefundOrderInput,
+} from '@shop/core/api/orderPayments';
+import type { Order } from '@shop/core/api/orders';
+import { formatDecimal, formatMoney } from '@shop/core/money/formatMoney';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { getButtonState, useMutation } from '../../../connection/useMutation.ts';
+import { createPriceInputSchema } from '../../../forms/createPriceInputSchema.ts';
+import { FormSwitchRow, FormTextField } from '../../../forms/fields.tsx';
+import { useRecordId } from '../../../forms/useRecordId.ts';
+import { Card } from '../../../ui/Card.tsx';
+import { ConfirmSheet } from '../../../ui/ConfirmSheet.tsx';
+import { RecordOnlyRow } from './RecordOnlyRow.tsx';
+import { describeRefundAction, describeRefundOutcome } from './refundLabels.ts';
+
+interface RefundValues {
+  amountMinor: string;
+  reason: string;
+  shouldRestock: boolean;
+}
+
+function createFormSchema(
+  refundableMinor: number,
+  currency: string,
+): z.ZodType<RefundOrderInput, RefundValues> {
+  const { amountMinor, reason } = refundOrderSchema.shape;
+  const limitMessage = `You can refund up to ${formatMoney(refundableMinor, currency)}.`;
+  return z.object({
+    amountMinor: z
+      .string()
+      .trim()
+      .min(1, 'Enter an amount.')
+      .pipe(createPriceInputSchema(currency))
+      .pipe(amountMinor.max(refundableMinor, limitMessage)),
+    reason: reason.unwrap(),
+    shouldRestock: z.boolean(),
+  });
+}
+
+interface RefundOrderSheetProps {
+  order: Order;
+  details: OrderPayments;
+  onClose: () => void;
+}
+
+export function RefundOrderSheet({ order, details, onClose }: RefundOrderSheetProps): ReactElement {
+  const { refundableMinor, canRestock } = details;
+  const id = useRecordId(null);
+  const [isRecordOnly, setIsRecordOnly] = useState(false);
+  const { control, handleSubmit } = useForm<RefundValues, unknown, RefundOrderInput>({
+    resolver: zodResolver(createFormSchema(refundableMinor, order.currency)),
+    defaultValues: {
+      amountMinor: formatDecimal(refundableMinor, order.currency),
+      reason: '',
+      shouldRestock: false,
+    },
+  });
+  const refund = useMutation({
+    sendRequest: (client, input: RefundOrderInput) =>
+      client.refundOrder(order.id, { ...input, id, isRecordOnly }),
+    successMessage: describeRefundOutcome,
+    onSuccess: onClose,
+  });
+  const submitForm = handleSubmit((input) => refund.run(input));
+  const { label, message } = describeRefundAction(order, order.paymentMethod, isRecordOnly);
+
+  return (
+    <ConfirmSheet
+      title={`Refund order #${order.number}`}
+      message={message}
+      confirmButton={{
+        label,
+        variant: 'destructive',
+        onPress: () => void submitForm(),
+        ...getButtonState(refund),
+      }}
+      dismissLabel="Not now"
+      onClose={onClose}
+    >
+      <FormTextField
+        control={control}
+        name="amountMinor"
+        label={`Amount (${order.currency})`}
+        keyboardType="decimal-pad"
+      />
+      <FormTextField
+        control={control}
+        name="reason"
+        label="Reason, sent to the customer (optional)"
+        lengthLimit={MAX_REFUND_REASON_LENGTH}
+        returnKeyType="done"
+      />
+      <Card>
+        {canRestock && (
+          <FormSwitchRow
+            control={control}
+            name="shouldRestock"
+            title="Put all items back in stock"
+          />
+        )}
+        {order.paymentMethod === 'card' && (
+          <RecordOnlyRow value={isRecordOnly} onChange={setIsRecordOnly} />
+        )}
+      </Card>
+    </ConfirmSheet>
+  );
+}
