@@ -302,6 +302,7 @@ CREATE TABLE `outgoing_messages` (
 --> statement-breakpoint
 CREATE INDEX `outgoing_messages_recipient` ON `outgoing_messages` (`recipient_id`);--> statement-breakpoint
 CREATE INDEX `outgoing_messages_prompts` ON `outgoing_messages` (`recipient_id`,`sent_at`) WHERE prompt is not null;--> statement-breakpoint
+CREATE INDEX `outgoing_messages_failed` ON `outgoing_messages` (`id`) WHERE failure_code is not null;--> statement-breakpoint
 CREATE INDEX `outgoing_messages_unsent` ON `outgoing_messages` (`recipient_id`) WHERE sent_at is null;--> statement-breakpoint
 CREATE TABLE `order_events` (
 	`id` integer PRIMARY KEY NOT NULL,

@@ -4,6 +4,9 @@ import { randomInt } from 'node:crypto';
 const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 const GROUP_LENGTH = 5;
 
+// Bounds both the lookups and the guesses that one message can cause.
+const MAX_CANDIDATE_COUNT = 200;
+
 // The lookahead lets matches overlap, as they do in `hello K7M2P 9QXRT`.
 const CODE_PATTERN = /(?<![a-z0-9])(?=(([a-z0-9]{5})[\p{Pd} ]?([a-z0-9]{5}))(?![a-z0-9]))/giu;
 
@@ -24,9 +27,10 @@ export function generateMessageCode(): string {
   return `${generateGroup()}-${generateGroup()}`;
 }
 
-/** Lists every part of `text` that has the shape of a code, ignoring case and the hyphen. */
+/** Lists the parts of `text` that have the shape of a code, ignoring case and the hyphen. */
 export function listCodeCandidates(text: string): CodeCandidate[] {
-  return Array.from(text.matchAll(CODE_PATTERN), ([, sourceText = '', ...groups]) => ({
+  const matches = [...text.matchAll(CODE_PATTERN)].slice(0, MAX_CANDIDATE_COUNT);
+  return matches.map(([, sourceText = '', ...groups]) => ({
     code: groups.join('-').toUpperCase(),
     sourceText,
   }));

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { getButtonState } from '../../connection/useMutation.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
 import { StepList } from '../../ui/StepList.tsx';
@@ -7,7 +8,6 @@ import { useCopyText } from '../../ui/useCopyText.ts';
 import { useShopChatLink } from '../profile/useShopChatLink.ts';
 import { StepLayout } from '../signal/StepLayout.tsx';
 import { useOpenUrl } from '../signal/useOpenUrl.ts';
-import { getButtonState } from '../../connection/useMutation.ts';
 import { useUnlinkAlertAccount } from './queries.ts';
 
 const STEPS = [

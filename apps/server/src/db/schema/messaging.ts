@@ -58,6 +58,9 @@ export const outgoingMessages = sqliteTable(
     index('outgoing_messages_prompts')
       .on(table.recipientId, table.sentAt)
       .where(sql`prompt is not null`),
+    index('outgoing_messages_failed')
+      .on(table.id)
+      .where(sql`failure_code is not null`),
     index('outgoing_messages_unsent')
       .on(table.recipientId)
       .where(sql`sent_at is null`),
