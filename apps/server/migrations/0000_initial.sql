@@ -104,6 +104,11 @@ CREATE TABLE `conversations` (
 	`cart` text NOT NULL,
 	`current_product_id` text,
 	`checkout` text,
+	`withheld` text,
+	`is_welcomed` integer DEFAULT false NOT NULL,
+	`has_seen_qty_hint` integer DEFAULT false NOT NULL,
+	`rate_window_started_at` integer DEFAULT 0 NOT NULL,
+	`rate_window_message_count` integer DEFAULT 0 NOT NULL,
 	`is_escalated` integer DEFAULT false NOT NULL,
 	`is_assistant_paused` integer DEFAULT false NOT NULL,
 	FOREIGN KEY (`customer_id`) REFERENCES `customers`(`id`) ON UPDATE no action ON DELETE no action

@@ -1,6 +1,7 @@
 import type { ChatMessages } from '@shop/core/messages/chat/ChatMessages';
 import { CHAT_MESSAGES } from '@shop/core/messages/chat/translations';
 import type { Language } from '@shop/core/messages/languages';
+import { joinParagraphs } from '@shop/core/messages/markup';
 import type { Prompt } from '@shop/core/messages/Prompt';
 import { formatMoney } from '@shop/core/money/formatMoney';
 import { upsertCustomer } from '../customers/customers.ts';
@@ -9,23 +10,25 @@ import type { ConversationRow } from '../db/schema/chat.ts';
 import type { CustomerRow } from '../db/schema/customers.ts';
 import type { FileReference, IncomingMessageRow } from '../db/schema/messaging.ts';
 import type { ProfileRow } from '../db/schema/profile.ts';
-import { enqueueMessage, findLastPromptSentBefore } from '../messaging/outbox.ts';
+import { enqueueMessage } from '../messaging/outbox.ts';
 import { getProfile } from '../profile/profile.ts';
 import type { ChatContext } from './ChatContext.ts';
 import { getConversation } from './conversations.ts';
+import { findOpenPrompt, type OpenPrompt } from './prompts.ts';
 
 /** Everything that the handling of one incoming message works with. */
-export interface ChatTurn {
+export interface ChatTurn extends OpenPrompt {
   context: ChatContext;
   message: IncomingMessageRow;
+  /** Its `savedAddress` is null while a change of safety number is unconfirmed. */
   customer: CustomerRow;
   /** Handlers change it in place, and it is saved when the turn ends. */
   conversation: ConversationRow;
-  /** The prompt that the message can answer. */
-  prompt: Prompt | null;
   profile: ProfileRow;
   language: Language;
   messages: ChatMessages;
+  /** True when an invite code has been taken out of `message.text`. */
+  hasInviteCode: boolean;
   /** Set by `deferTurn`. */
   asyncStep: AsyncStep | null;
 }
@@ -41,12 +44,13 @@ export function createChatTurn(context: ChatContext, message: IncomingMessageRow
   return {
     context,
     message,
-    customer,
+    customer: customer.identityChangedAt === null ? customer : { ...customer, savedAddress: null },
     conversation: getConversation(context, customer.id),
-    prompt: findLastPromptSentBefore(context, message.senderId, message.receivedAt),
+    ...findOpenPrompt(context, customer, message.receivedAt),
     profile: getProfile(context),
     language,
     messages: CHAT_MESSAGES[language],
+    hasInviteCode: false,
     asyncStep: null,
   };
 }
@@ -59,14 +63,27 @@ export function deferTurn(turn: ChatTurn, asyncStep: AsyncStep): void {
   turn.asyncStep = asyncStep;
 }
 
-/** Queues a reply. Without `prompt`, the customer's previous prompt stays open. */
+export function getWelcomeText({ profile, messages }: ChatTurn): string {
+  return profile.welcome || messages.formatWelcome(profile.name);
+}
+
+/**
+ * Queues a reply. Without `prompt`, the customer's previous prompt stays open. A newcomer's first
+ * reply starts with the welcome, whatever they wrote.
+ */
 export function sendReply(
   turn: ChatTurn,
   text: string,
   prompt?: Prompt,
   attachments?: FileReference[],
 ): void {
-  enqueueMessage(turn.context, turn.customer.messengerHandle, { text, prompt, attachments });
+  const welcomeText = !turn.conversation.isWelcomed && getWelcomeText(turn);
+  turn.conversation.isWelcomed = true;
+  enqueueMessage(turn.context, turn.customer.messengerHandle, {
+    text: joinParagraphs(welcomeText, text),
+    prompt,
+    attachments,
+  });
 }
 
 export function formatPrice(turn: ChatTurn, amountMinor: number): string {

@@ -5,8 +5,10 @@ import type { CryptoPair } from '../chains/tokens.ts';
 export interface CartChange {
   operation: 'add' | 'set' | 'remove';
   candidateProductIds: string[];
-  /** For `remove`, null removes the whole line. */
+  /** For `remove`, null removes the whole line. Otherwise the customer is asked for it. */
   qty: number | null;
+  /** True when the change may not be what the customer meant, so they are asked first. */
+  isUncertain: boolean;
 }
 
 /** A page of a numbered list: the reply `firstNumber` selects `options[0]`. */
@@ -27,7 +29,13 @@ export type Prompt =
   | { kind: 'product_menu'; scope: MenuScope; list: NumberedOptions<string> }
   | { kind: 'product_choice'; productIds: string[] }
   | { kind: 'product_detail'; productId: string; parentPrompt: Prompt | null }
-  | { kind: 'cart_change_choice'; change: CartChange; remainingChanges: CartChange[] }
+  | { kind: 'language_choice' }
+  | {
+      kind: 'cart_change';
+      question: 'product' | 'qty' | 'confirmation';
+      change: CartChange;
+      remainingChanges: CartChange[];
+    }
   | { kind: 'cart'; parentPrompt: Prompt | null }
   | { kind: 'document_choice'; documentIds: string[] }
   | { kind: 'delivery_choice'; deliveryOptionIds: string[] }

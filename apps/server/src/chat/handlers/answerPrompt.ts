@@ -1,76 +1,74 @@
-import type { Prompt } from '@shop/core/messages/Prompt';
+import { LANGUAGES } from '@shop/core/messages/languages';
+import { getOrderRow } from '../../orders/orderRows.ts';
 import { sendReply, type ChatTurn } from '../ChatTurn.ts';
-import type { Answer } from '../parsing/parseCommand.ts';
-import { applyCartChanges } from './cart.ts';
+import type { Answer } from '../parsing/parseAnswer.ts';
+import type { ParsedMessage } from '../parsing/parseMessage.ts';
+import { answerShoppingPrompt } from './answerShoppingPrompt.ts';
 import { advanceCheckout, cancelCheckout, confirmSummary } from './checkout.ts';
-import { showProductPage, showProducts } from './menu.ts';
+import { selectDocument } from './documents.ts';
+import { changeLanguage } from './language.ts';
 import { answerCancelQuestion, startOrderAction } from './orders.ts';
 import { selectCryptoPair, selectPaymentMethod } from './payment.ts';
 import { runIfShopOpen } from './runIfShopOpen.ts';
+import { selectOption } from './selectOption.ts';
+
+/** The payment prompts stay open after the instructions, to which `ok` is no invalid choice. */
+function isPaymentAcknowledgement({ context, prompt }: ChatTurn, answer: Answer): boolean {
+  const isPaymentPrompt = prompt?.kind === 'payment_method' || prompt?.kind === 'crypto_pair';
+  return (
+    isPaymentPrompt &&
+    typeof answer !== 'number' &&
+    getOrderRow(context, prompt.orderId).state !== 'confirmed'
+  );
+}
 
 /** Applies a number, a yes or a no to the prompt that it answers. */
-export function answerPrompt(turn: ChatTurn, prompt: Prompt | null, answer: Answer): void {
-  function selectOption<Option>(
-    options: Option[],
-    onSelect: (option: Option) => void,
-    firstNumber = 1,
-  ): void {
-    const option = typeof answer === 'number' ? options[answer - firstNumber] : undefined;
-    if (option !== undefined) onSelect(option);
-    else
-      sendReply(
-        turn,
-        turn.messages.formatInvalidChoice(firstNumber, firstNumber + options.length - 1),
-      );
-  }
-
-  function showProduct(productId: string): void {
-    runIfShopOpen(turn, () => showProducts(turn, [productId]));
-  }
+export function answerPrompt(turn: ChatTurn, answer: Answer, parsed: ParsedMessage): void {
+  const { prompt, messages, customer } = turn;
+  if (isPaymentAcknowledgement(turn, answer)) return sendReply(turn, messages.acknowledgement);
 
   switch (prompt?.kind) {
     case undefined:
-      return sendReply(turn, turn.messages.noActivePrompt);
+      return sendReply(turn, messages.noActivePrompt);
     case 'category_menu':
-      return selectOption(
-        prompt.list.options,
-        (category) => runIfShopOpen(turn, () => showProductPage(turn, { category }, 0)),
-        prompt.list.firstNumber,
-      );
     case 'product_menu':
-      return selectOption(prompt.list.options, showProduct, prompt.list.firstNumber);
     case 'product_choice':
-      return selectOption(prompt.productIds, showProduct);
     case 'product_detail':
     case 'cart':
-      return answerPrompt(turn, typeof answer === 'number' ? prompt.parentPrompt : null, answer);
-    case 'cart_change_choice':
-      return selectOption(prompt.change.candidateProductIds, (productId) => {
-        const change = { ...prompt.change, candidateProductIds: [productId] };
-        runIfShopOpen(turn, () => applyCartChanges(turn, [change, ...prompt.remainingChanges]));
-      });
+    case 'cart_change':
+      return runIfShopOpen(turn, () => answerShoppingPrompt(turn, prompt, answer, parsed));
+    case 'language_choice':
+      return selectOption(turn, answer, [...LANGUAGES], (language) =>
+        changeLanguage(turn, language),
+      );
+    case 'document_choice':
+      return selectOption(turn, answer, prompt.documentIds, (id) => selectDocument(turn, id));
     case 'delivery_choice':
-      return selectOption(prompt.deliveryOptionIds, (deliveryOptionId) =>
+      return selectOption(turn, answer, prompt.deliveryOptionIds, (deliveryOptionId) =>
         advanceCheckout(turn, { deliveryOptionId }),
       );
     case 'saved_address':
       return advanceCheckout(turn, {
-        address: answer === 'yes' ? (turn.customer.savedAddress ?? {}) : {},
+        address: answer === 'yes' ? (customer.savedAddress ?? {}) : {},
       });
     case 'address':
       return advanceCheckout(turn, {});
     case 'order_summary':
       if (answer === 'yes') return confirmSummary(turn, prompt.summaryId);
       return answer === 'no' ? cancelCheckout(turn) : advanceCheckout(turn, {});
+    case 'check':
+      return startOrderAction(turn, 'pay', prompt.orderId);
     case 'payment_method':
-      return selectOption(prompt.methods, (method) =>
+      return selectOption(turn, answer, prompt.methods, (method) =>
         selectPaymentMethod(turn, prompt.orderId, method),
       );
     case 'crypto_pair':
-      return selectOption(prompt.pairs, (pair) => selectCryptoPair(turn, prompt.orderId, pair));
+      return selectOption(turn, answer, prompt.pairs, (pair) =>
+        selectCryptoPair(turn, prompt.orderId, pair),
+      );
     case 'order_choice':
-      return selectOption(prompt.orderIds, (orderId) =>
-        startOrderAction(turn, prompt.action, orderId),
+      return selectOption(turn, answer, prompt.orderIds, (id) =>
+        startOrderAction(turn, prompt.action, id),
       );
     case 'cancel_confirmation':
       return answerCancelQuestion(turn, prompt.orderId, answer === 'yes');

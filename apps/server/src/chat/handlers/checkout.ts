@@ -7,16 +7,16 @@ import { listDeliveryOptions } from '../../catalogue/deliveryOptions.ts';
 import type { Checkout } from '../../db/schema/chat.ts';
 import type { OrderRequest } from '../../orders/createOrder.ts';
 import { createOrderQuote } from '../../orders/createOrderQuote.ts';
-import { listCustomerUnpaidOrders } from '../../orders/orderRows.ts';
 import { placeOrder } from '../../shop/placeOrder.ts';
+import { findMissingAddressPart, isCompleteAddress } from '../address/parseAddress.ts';
 import { formatPrice, sendReply, type ChatTurn } from '../ChatTurn.ts';
-import { findMissingAddressPart, isCompleteAddress } from '../parsing/parseAddress.ts';
+import { listVisibleUnpaidOrders } from '../customerOrders.ts';
 import { formatOrderLines, reconcileCart, showCart } from './cart.ts';
 import { runIfShopOpen } from './runIfShopOpen.ts';
 
 const MAX_UNPAID_ORDER_COUNT = 3;
 
-function formatDeliveryLine(turn: ChatTurn, name: string, priceMinor: number): string {
+export function formatDeliveryLine(turn: ChatTurn, name: string, priceMinor: number): string {
   return `${name} · ${priceMinor === 0 ? turn.messages.free : formatPrice(turn, priceMinor)}`;
 }
 
@@ -68,7 +68,7 @@ function validateCheckout(turn: ChatTurn): boolean {
     showCart(turn, explanations);
     return false;
   }
-  if (listCustomerUnpaidOrders(turn.context, turn.customer.id).length >= MAX_UNPAID_ORDER_COUNT) {
+  if (listVisibleUnpaidOrders(turn).length >= MAX_UNPAID_ORDER_COUNT) {
     sendReply(turn, turn.messages.formatUnpaidOrderLimit(MAX_UNPAID_ORDER_COUNT), {
       kind: 'cart',
       parentPrompt: null,
@@ -116,9 +116,22 @@ export function advanceCheckout(turn: ChatTurn, changes: Partial<Checkout>): voi
   });
 }
 
+/** An address that was typed before a change to the cart is kept. */
 export function startCheckout(turn: ChatTurn): void {
-  turn.conversation.checkout = { deliveryOptionId: null, address: {}, summary: null };
+  const address = turn.conversation.checkout?.address ?? {};
+  turn.conversation.checkout = { deliveryOptionId: null, address, summary: null };
   advanceCheckout(turn, {});
+}
+
+/** Asks the checkout's open question again, if a checkout is in progress. */
+export function resumeCheckout(turn: ChatTurn): void {
+  if (turn.conversation.checkout) advanceCheckout(turn, {});
+}
+
+export function changeAddress(turn: ChatTurn): void {
+  const deliveryOptionId = turn.conversation.checkout?.deliveryOptionId ?? null;
+  turn.conversation.checkout = { deliveryOptionId, address: {}, summary: null };
+  sendReply(turn, turn.messages.addressRequest, { kind: 'address' });
 }
 
 export function cancelCheckout(turn: ChatTurn): void {

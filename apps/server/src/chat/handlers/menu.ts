@@ -1,23 +1,15 @@
 import { getAvailableQty } from '@shop/core/catalogue/getAvailableQty';
 import { formatNumberedList, joinParagraphs } from '@shop/core/messages/markup';
 import type { MenuScope, Prompt } from '@shop/core/messages/Prompt';
-import { findVisibleProduct, listVisibleProducts } from '../../catalogue/productQueries.ts';
+import { findVisibleProduct } from '../../catalogue/productQueries.ts';
 import type { ProductRow } from '../../db/schema/catalogue.ts';
-import { formatPrice, sendReply, type ChatTurn } from '../ChatTurn.ts';
+import { formatPrice, getWelcomeText, sendReply, type ChatTurn } from '../ChatTurn.ts';
+import { getCatalogueIndex } from '../getCatalogueIndex.ts';
+import { findListPrompt } from '../prompts.ts';
 
-export const MENU_PAGE_SIZE = 15;
+const MENU_PAGE_SIZE = 15;
 
-/** Returns the list that a number still selects from after a product or the cart has been shown. */
-export function findListPrompt(prompt: Prompt | null): Prompt | null {
-  if (prompt?.kind === 'product_detail' || prompt?.kind === 'cart') return prompt.parentPrompt;
-  const isList =
-    prompt?.kind === 'category_menu' ||
-    prompt?.kind === 'product_menu' ||
-    prompt?.kind === 'product_choice';
-  return isList ? prompt : null;
-}
-
-export function formatProductList(turn: ChatTurn, products: ProductRow[], firstNumber = 1): string {
+function formatProductList(turn: ChatTurn, products: ProductRow[], firstNumber = 1): string {
   const labels = products.map((product) => {
     const detail =
       getAvailableQty(product) === 0
@@ -26,15 +18,6 @@ export function formatProductList(turn: ChatTurn, products: ProductRow[], firstN
     return `${product.name} · ${detail}`;
   });
   return formatNumberedList(labels, firstNumber);
-}
-
-/** Returns the categories in alphabetical order, with null for "no category" last. */
-function listCategories(products: ProductRow[]): (string | null)[] {
-  const categories = new Set(products.map((product) => product.category));
-  const names = [...categories]
-    .filter((category) => category !== null)
-    .sort((first, second) => first.localeCompare(second));
-  return categories.has(null) ? [...names, null] : names;
 }
 
 function selectPage<Item>(
@@ -53,7 +36,7 @@ function selectPage<Item>(
 function showCategoryPage(turn: ChatTurn, offset: number, introduction?: string): void {
   const { messages } = turn;
   const { pageItems, firstNumber, hasNextPage } = selectPage(
-    listCategories(listVisibleProducts(turn.context)),
+    getCatalogueIndex(turn.context).categories,
     offset,
   );
   const list = formatNumberedList(
@@ -81,10 +64,10 @@ export function showProductPage(
   introduction?: string,
 ): void {
   const { messages } = turn;
-  const products = listVisibleProducts(turn.context).filter(
-    (product) => scope === 'all' || product.category === scope.category,
-  );
-  const { pageItems, firstNumber, hasNextPage } = selectPage(products, offset);
+  const { productIds, productIdsByCategory } = getCatalogueIndex(turn.context);
+  const scopeIds = scope === 'all' ? productIds : (productIdsByCategory.get(scope.category) ?? []);
+  const { pageItems: pageIds, firstNumber, hasNextPage } = selectPage(scopeIds, offset);
+  const pageItems = loadVisibleProducts(turn, pageIds);
   const exampleProduct = pageItems.find((product) => getAvailableQty(product) > 1) ?? pageItems[0];
   if (!exampleProduct) {
     sendReply(turn, joinParagraphs(messages.productUnavailable, messages.noActivePrompt));
@@ -103,8 +86,8 @@ export function showProductPage(
 
 /** Lists the products, or their categories when the products do not fit on one page. */
 export function showMenu(turn: ChatTurn, introduction?: string): void {
-  const products = listVisibleProducts(turn.context);
-  if (products.length > MENU_PAGE_SIZE && listCategories(products).length > 1) {
+  const { productIds, categories } = getCatalogueIndex(turn.context);
+  if (productIds.length > MENU_PAGE_SIZE && categories.length > 1) {
     showCategoryPage(turn, 0, introduction);
   } else {
     showProductPage(turn, 'all', 0, introduction);
@@ -112,7 +95,8 @@ export function showMenu(turn: ChatTurn, introduction?: string): void {
 }
 
 export function showWelcome(turn: ChatTurn): void {
-  showMenu(turn, turn.profile.welcome || turn.messages.formatWelcome(turn.profile.name));
+  turn.conversation.isWelcomed = true;
+  showMenu(turn, getWelcomeText(turn));
 }
 
 export function showNextMenuPage(turn: ChatTurn): void {
@@ -126,7 +110,7 @@ export function showNextMenuPage(turn: ChatTurn): void {
   else showProductPage(turn, prompt.scope, offset);
 }
 
-function showProductDetail(turn: ChatTurn, product: ProductRow): void {
+function showProductDetail(turn: ChatTurn, product: ProductRow, parentPrompt: Prompt | null): void {
   turn.conversation.currentProductId = product.id;
   sendReply(
     turn,
@@ -135,28 +119,46 @@ function showProductDetail(turn: ChatTurn, product: ProductRow): void {
       price: formatPrice(turn, product.priceMinor),
       availableQty: getAvailableQty(product),
     }),
-    { kind: 'product_detail', productId: product.id, parentPrompt: findListPrompt(turn.prompt) },
+    { kind: 'product_detail', productId: product.id, parentPrompt },
     product.photoId === null ? [] : [{ fileId: product.photoId, fileName: product.name }],
   );
 }
 
-/** Returns the first page of the products that are still for sale. */
-export function loadListedProducts(turn: ChatTurn, productIds: string[]): ProductRow[] {
-  return productIds
-    .slice(0, MENU_PAGE_SIZE)
-    .flatMap((productId) => findVisibleProduct(turn.context, productId) ?? []);
+export function loadVisibleProducts({ context }: ChatTurn, productIds: string[]): ProductRow[] {
+  return productIds.flatMap((productId) => findVisibleProduct(context, productId) ?? []);
 }
 
-/** Shows the product, or asks which one when there are several. */
-export function showProducts(turn: ChatTurn, productIds: string[]): void {
+/** Returns the first page of the products that are still for sale. */
+export function loadListedProducts(turn: ChatTurn, productIds: string[]): ProductRow[] {
+  return loadVisibleProducts(turn, productIds.slice(0, MENU_PAGE_SIZE));
+}
+
+export function formatProductChoice(
+  turn: ChatTurn,
+  products: ProductRow[],
+  matchCount: number,
+): string {
+  return joinParagraphs(
+    turn.messages.formatWhichProduct(formatProductList(turn, products)),
+    matchCount > MENU_PAGE_SIZE && turn.messages.formatOmittedMatches(matchCount - products.length),
+  );
+}
+
+/** Shows the product, or asks which one. `parentPrompt` is the list that it was selected from. */
+export function showProducts(
+  turn: ChatTurn,
+  productIds: string[],
+  parentPrompt: Prompt | null = null,
+): void {
   const products = loadListedProducts(turn, productIds);
   const [firstProduct] = products;
   if (!firstProduct) {
     showMenu(turn, turn.messages.productUnavailable);
   } else if (products.length === 1) {
-    showProductDetail(turn, firstProduct);
+    showProductDetail(turn, firstProduct, parentPrompt);
   } else {
-    sendReply(turn, turn.messages.formatWhichProduct(formatProductList(turn, products)), {
+    turn.conversation.currentProductId = null;
+    sendReply(turn, formatProductChoice(turn, products, productIds.length), {
       kind: 'product_choice',
       productIds: products.map((product) => product.id),
     });

@@ -4,16 +4,16 @@ import { canApplyTransition } from '@shop/core/orders/transitions';
 import { uniqBy } from 'es-toolkit/array';
 import type { OrderRow } from '../../db/schema/orders.ts';
 import { cancelOrder } from '../../orders/cancelOrder.ts';
-import {
-  getOrderRow,
-  listCustomerRecentOrders,
-  listCustomerUnpaidOrders,
-} from '../../orders/orderRows.ts';
+import { getOrderRow } from '../../orders/orderRows.ts';
 import { createOrderReference, sendOrderNotice } from '../../orders/recordOrderEvent.ts';
 import { buildPaymentMethodPrompt } from '../../payments/buildPaymentMethodPrompt.ts';
+import { resumeOrderChecks } from '../../shop/advanceChecks.ts';
 import { sendReply, type ChatTurn } from '../ChatTurn.ts';
+import { listVisibleRecentOrders, listVisibleUnpaidOrders } from '../customerOrders.ts';
 import { clearCart } from './cart.ts';
 import { cancelCheckout, startCheckout } from './checkout.ts';
+import { repeatCheckQuestion } from './checks.ts';
+import { showPaymentInfo } from './policies.ts';
 
 const RECENT_ORDER_COUNT = 3;
 
@@ -33,15 +33,15 @@ function sendOrderStatuses(turn: ChatTurn, orders: OrderRow[]): void {
 }
 
 export function showOrderStatuses(turn: ChatTurn): void {
-  const { context, customer } = turn;
   const orders = [
-    ...listCustomerRecentOrders(context, customer.id, RECENT_ORDER_COUNT),
-    ...listCustomerUnpaidOrders(context, customer.id),
+    ...listVisibleRecentOrders(turn, RECENT_ORDER_COUNT),
+    ...listVisibleUnpaidOrders(turn),
   ];
   sendOrderStatuses(
     turn,
     uniqBy(orders, (order) => order.id),
   );
+  if (turn.conversation.checkout === null) repeatCheckQuestion(turn);
 }
 
 /** Asks how to pay or whether to cancel. An order that is past that action gets its status instead. */
@@ -57,6 +57,8 @@ export function startOrderAction(turn: ChatTurn, action: OrderAction, orderId: s
     sendOrderNotice(context, order, (orderMessages) =>
       buildPaymentMethodPrompt(context, order, orderMessages),
     );
+  } else if (action === 'pay' && order.state === 'awaiting_checks') {
+    resumeOrderChecks(context, order);
   } else {
     sendOrderStatuses(turn, [order]);
   }
@@ -79,15 +81,15 @@ function selectOrderForAction(turn: ChatTurn, action: OrderAction, orders: Order
 }
 
 export function startPayment(turn: ChatTurn): void {
-  const unpaidOrders = listCustomerUnpaidOrders(turn.context, turn.customer.id);
+  const unpaidOrders = listVisibleUnpaidOrders(turn);
   if (unpaidOrders.length > 0) selectOrderForAction(turn, 'pay', unpaidOrders);
   else if (turn.conversation.cart.length > 0) startCheckout(turn);
-  else sendReply(turn, turn.messages.nothingToPay);
+  else showPaymentInfo(turn);
 }
 
 /** `cancel` ends a checkout; outside one it offers to cancel an unpaid order, or empties the cart. */
 export function startCancellation(turn: ChatTurn): void {
-  const unpaidOrders = listCustomerUnpaidOrders(turn.context, turn.customer.id);
+  const unpaidOrders = listVisibleUnpaidOrders(turn);
   if (turn.conversation.checkout !== null) cancelCheckout(turn);
   else if (unpaidOrders.length > 0) selectOrderForAction(turn, 'cancel', unpaidOrders);
   else if (turn.conversation.cart.length > 0) clearCart(turn);
@@ -105,5 +107,6 @@ export function answerCancelQuestion(turn: ChatTurn, orderId: string, isConfirme
       kind: 'cart',
       parentPrompt: null,
     });
+    repeatCheckQuestion(turn);
   }
 }

@@ -22,6 +22,12 @@ export const conversations = sqliteTable(
     currentProductId: text(),
     /** Null outside checkout. */
     checkout: text({ mode: 'json' }).$type<Checkout>(),
+    /** The cart from before a change of safety number, until the owner confirms the person. */
+    withheld: text({ mode: 'json' }).$type<{ identityChangedAt: number; cart: CartItem[] }>(),
+    isWelcomed: integer({ mode: 'boolean' }).notNull().default(false),
+    hasSeenQtyHint: integer({ mode: 'boolean' }).notNull().default(false),
+    rateWindowStartedAt: integer().notNull().default(0),
+    rateWindowMessageCount: integer().notNull().default(0),
     isEscalated: integer({ mode: 'boolean' }).notNull().default(false),
     /** While true, messages get no automatic reply. Order notices are still sent. */
     isAssistantPaused: integer({ mode: 'boolean' }).notNull().default(false),

@@ -32,6 +32,7 @@ export interface ChatMessages {
   shopClosed: string;
   escalated: string;
   notUnderstood: string;
+  questionForwarded: string;
   attachmentReceived: string;
   captionedAttachmentReceived: string;
   healthQuestion: string;
@@ -70,6 +71,7 @@ export interface ChatMessages {
   cartCleared: string;
   formatCart(lines: string, subtotal: string): string;
   formatQtyQuestion(label: string): string;
+  formatQtyHint(example: string): string;
   formatChangeQuestion(label: string): string;
   formatRemovalQuestion(name: string): string;
   changeDeclined: string;

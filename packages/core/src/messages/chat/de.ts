@@ -36,6 +36,7 @@ export const germanChatMessages: ChatMessages = {
   shopClosed: `Wir nehmen gerade keine Bestellungen an. Mit ${formatCommand('status')} verfolgen Sie eine Bestellung, mit ${formatCommand('human')} erreichen Sie uns persönlich.`,
   escalated: 'Ich habe dem Shop Bescheid gegeben. Jemand antwortet Ihnen hier persönlich.',
   notUnderstood: `Das kann ich nicht beantworten. Ich habe es weitergegeben, und jemand antwortet Ihnen hier persönlich. Bis dahin zeigt ${formatCommand('menu')} unsere Produkte und ${formatCommand('help')}, was ich kann.`,
+  questionForwarded: 'Ihre Frage habe ich weitergegeben. Jemand antwortet Ihnen hier persönlich.',
   attachmentReceived:
     'Danke. Ich kann nur Text lesen und habe dem Shop gesagt, dass Sie etwas geschickt haben. Könnten Sie Ihre Nachricht auch schreiben?',
   captionedAttachmentReceived:
@@ -102,6 +103,7 @@ export const germanChatMessages: ChatMessages = {
       `Fügen Sie mehr hinzu, oder antworten Sie mit ${formatCommand('checkout')}, wenn Sie fertig sind.`,
     ),
   formatQtyQuestion: (label) => `${label}\nWie viele möchten Sie? Antworten Sie mit einer Zahl.`,
+  formatQtyHint: (example) => `Falls die Zahl eine Menge war, senden Sie ${example}.`,
   formatChangeQuestion: (label) =>
     `Meinten Sie ${label}? Antworten Sie mit ${formatCommand('yes')} oder ${formatCommand('no')}.`,
   formatRemovalQuestion: (name) =>

@@ -34,6 +34,7 @@ export const englishChatMessages: ChatMessages = {
   shopClosed: `We’re not taking orders right now. Reply ${formatCommand('status')} to follow an order, or ${formatCommand('human')} to reach the owner.`,
   escalated: 'I’ve told the owner, who will answer you here.',
   notUnderstood: `I’m not sure about that, so I’ve passed it to the owner, who will answer you here. Meanwhile, reply ${formatCommand('menu')} to browse or ${formatCommand('help')} to see what I can do.`,
+  questionForwarded: 'I’ve passed your question to the owner, who will answer you here.',
   attachmentReceived:
     'Thank you. I can only read text, so I’ve told the owner that you sent something. Could you type your message too?',
   captionedAttachmentReceived:
@@ -55,7 +56,7 @@ export const englishChatMessages: ChatMessages = {
   formatLanguageChoice: (list) =>
     joinParagraphs(`Which language do you prefer?\n${list}`, 'Reply with a number.'),
   handlingFailed: 'Sorry, something went wrong on our side. I’ve told the owner. Please try again.',
-  acknowledgement: `You’re welcome. Reply ${formatCommand('menu')} whenever you need anything.`,
+  acknowledgement: `Thank you! Reply ${formatCommand('menu')} whenever you need anything.`,
   noActivePrompt: `Reply ${formatCommand('menu')} to browse, ${formatCommand('cart')} to see your cart, or ${formatCommand('status')} to follow an order.`,
   free: 'free',
   formatInvalidChoice: (firstNumber, lastNumber) =>
@@ -96,6 +97,7 @@ export const englishChatMessages: ChatMessages = {
       `Add more, or reply ${formatCommand('checkout')} when you’re ready.`,
     ),
   formatQtyQuestion: (label) => `${label}\nHow many would you like? Reply with a number.`,
+  formatQtyHint: (example) => `If that number was a quantity, send ${example}.`,
   formatChangeQuestion: (label) =>
     `Did you mean ${label}? Reply ${formatCommand('yes')} or ${formatCommand('no')}.`,
   formatRemovalQuestion: (name) =>

@@ -37,6 +37,7 @@ export const spanishChatMessages: ChatMessages = {
   shopClosed: `Ahora mismo no aceptamos pedidos. Responde ${formatCommand('status')} para seguir un pedido, o ${formatCommand('human')} para hablar con alguien de la tienda.`,
   escalated: 'Ya he avisado a la tienda. Una persona te responderá aquí.',
   notUnderstood: `No sé responder a eso, así que he avisado a la tienda y una persona te contestará aquí. Mientras tanto, responde ${formatCommand('menu')} para ver los productos o ${formatCommand('help')} para saber qué puedo hacer.`,
+  questionForwarded: 'He pasado tu pregunta a la tienda. Una persona te responderá aquí.',
   attachmentReceived:
     'Gracias. Solo puedo leer texto, así que he avisado a la tienda de que has enviado algo. ¿Puedes escribir también tu mensaje?',
   captionedAttachmentReceived:
@@ -103,6 +104,7 @@ export const spanishChatMessages: ChatMessages = {
       `Añade más productos o responde ${formatCommand('checkout')} para hacer el pedido.`,
     ),
   formatQtyQuestion: (label) => `${label}\n¿Cuántas unidades quieres? ${NUMBER_HINT}`,
+  formatQtyHint: (example) => `Si ese número era una cantidad, envía ${example}.`,
   formatChangeQuestion: (label) =>
     `¿Querías decir ${label}? Responde ${formatCommand('yes')} o ${formatCommand('no')}.`,
   formatRemovalQuestion: (name) =>

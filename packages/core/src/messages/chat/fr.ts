@@ -36,6 +36,7 @@ export const frenchChatMessages: ChatMessages = {
   shopClosed: `Nous ne prenons pas de commandes pour le moment. Répondez ${formatCommand('status')} pour suivre une commande, ou ${formatCommand('human')} pour parler à quelqu’un.`,
   escalated: 'J’ai prévenu la boutique. Quelqu’un vous répondra ici.',
   notUnderstood: `Je ne sais pas répondre à cela. J’ai transmis votre message à la boutique, qui vous répondra ici. En attendant, répondez ${formatCommand('menu')} pour voir nos produits ou ${formatCommand('help')} pour savoir ce que je peux faire.`,
+  questionForwarded: 'J’ai transmis votre question à la boutique, qui vous répondra ici.',
   attachmentReceived:
     'Merci. Je ne lis que le texte, j’ai donc signalé votre envoi à la boutique. Pourriez-vous aussi écrire votre message ?',
   captionedAttachmentReceived:
@@ -102,6 +103,7 @@ export const frenchChatMessages: ChatMessages = {
       `Ajoutez d’autres produits, ou répondez ${formatCommand('checkout')} quand vous avez terminé.`,
     ),
   formatQtyQuestion: (label) => `${label}\nCombien en voulez-vous ? Répondez par un nombre.`,
+  formatQtyHint: (example) => `Si ce nombre était une quantité, envoyez ${example}.`,
   formatChangeQuestion: (label) =>
     `Vouliez-vous dire ${label} ? Répondez ${formatCommand('yes')} ou ${formatCommand('no')}.`,
   formatRemovalQuestion: (name) =>

@@ -37,6 +37,7 @@ export const italianChatMessages: ChatMessages = {
   shopClosed: `Al momento non accettiamo ordini. Rispondi ${formatCommand('status')} per seguire un ordine, oppure ${formatCommand('human')} per parlare con una persona.`,
   escalated: 'Ho avvisato il negozio. Una persona ti risponderà qui.',
   notUnderstood: `A questo non so rispondere, quindi ho avvisato il negozio: una persona ti scriverà qui. Intanto rispondi ${formatCommand('menu')} per vedere i prodotti o ${formatCommand('help')} per sapere cosa posso fare.`,
+  questionForwarded: 'Ho inoltrato la tua domanda al negozio. Una persona ti risponderà qui.',
   attachmentReceived:
     'Grazie. Leggo solo il testo, quindi ho avvisato il negozio che hai inviato qualcosa. Puoi anche scrivere il tuo messaggio?',
   captionedAttachmentReceived:
@@ -103,6 +104,7 @@ export const italianChatMessages: ChatMessages = {
       `Aggiungi altri prodotti, oppure rispondi ${formatCommand('checkout')} per concludere.`,
     ),
   formatQtyQuestion: (label) => `${label}\nQuanti pezzi vuoi? ${NUMBER_HINT}`,
+  formatQtyHint: (example) => `Se quel numero era una quantità, scrivi ${example}.`,
   formatChangeQuestion: (label) =>
     `Intendevi ${label}? Rispondi ${formatCommand('yes')} o ${formatCommand('no')}.`,
   formatRemovalQuestion: (name) =>

@@ -36,6 +36,7 @@ export const portugueseChatMessages: ChatMessages = {
   shopClosed: `Não estamos recebendo pedidos no momento. Responda ${formatCommand('status')} para acompanhar um pedido, ou ${formatCommand('human')} para falar com uma pessoa.`,
   escalated: 'Já avisei a loja. Uma pessoa vai responder por aqui.',
   notUnderstood: `Não sei responder a isso, então avisei a loja e uma pessoa vai falar com você por aqui. Enquanto isso, responda ${formatCommand('menu')} para ver os produtos ou ${formatCommand('help')} para saber o que posso fazer.`,
+  questionForwarded: 'Encaminhei sua pergunta à loja. Uma pessoa vai responder por aqui.',
   attachmentReceived:
     'Obrigado! Só consigo ler texto, então avisei a loja que você enviou algo. Pode escrever sua mensagem também?',
   captionedAttachmentReceived: 'Não consigo abrir anexos, então avisei a loja que você enviou um.',
@@ -100,6 +101,7 @@ export const portugueseChatMessages: ChatMessages = {
       `Adicione mais produtos ou responda ${formatCommand('checkout')} para fechar o pedido.`,
     ),
   formatQtyQuestion: (label) => `${label}\nQuantas unidades você quer? ${NUMBER_HINT}`,
+  formatQtyHint: (example) => `Se esse número era uma quantidade, envie ${example}.`,
   formatChangeQuestion: (label) =>
     `Você quis dizer ${label}? Responda ${formatCommand('yes')} ou ${formatCommand('no')}.`,
   formatRemovalQuestion: (name) =>

@@ -1,0 +1,75 @@
+import type { PaymentMethod } from '@shop/core/api/payments';
+
+export const COMMANDS = [
+  'health',
+  'complaint',
+  'paid',
+  'human',
+  'cancel',
+  'clear_cart',
+  'change_address',
+  'change_delivery',
+  'returns',
+  'status',
+  'repeat',
+  'checkout',
+  'pay',
+  'delivery',
+  'pickup',
+  'language',
+  'help',
+  'cart',
+  'more',
+  'menu',
+  'order',
+  'greeting',
+  'thanks',
+] as const;
+
+/** What a message can ask for besides products. Of several, the earliest in `COMMANDS` wins. */
+export type Command = (typeof COMMANDS)[number];
+
+/** The role of a phrase in a request. The English lexicon shows what each one covers. */
+type GrammarTag =
+  | 'yes'
+  | 'no'
+  | 'polite'
+  | 'want'
+  | 'add'
+  | 'set'
+  | 'swap'
+  | 'remove'
+  | 'negation'
+  | 'correction'
+  | 'instead'
+  | 'hesitation'
+  | 'question'
+  | 'and'
+  | 'or'
+  | 'times'
+  | 'each'
+  | 'vague'
+  | 'one'
+  | 'article'
+  | 'connector'
+  | 'unit'
+  | 'adjunct'
+  | 'list_number'
+  | 'filler';
+
+export type PhraseTag = Command | GrammarTag;
+
+/** Phrases separated by commas. Case and accents are ignored. */
+export type PhraseList = string;
+
+export interface Lexicon {
+  phrases: Record<PhraseTag, PhraseList>;
+  /** From 2 upwards. The words for 1 have the tag `one`, because they are also articles. */
+  numbers: Record<number, PhraseList>;
+  ordinals: Record<number, PhraseList>;
+  /** This language's name in each of the six languages. */
+  languageNames: PhraseList;
+  paymentMethods: Record<PaymentMethod, PhraseList>;
+  /** Groups of word endings that replace each other in plurals and other inflections. */
+  endingGroups: string[][];
+}

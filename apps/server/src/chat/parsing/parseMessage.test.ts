@@ -1,0 +1,199 @@
+import { expect, test } from 'vitest';
+import { formatChanges, parseTestMessage } from '../../../test/chatCatalogues.ts';
+import { createCatalogueIndex } from './CatalogueIndex.ts';
+
+test.each([
+  ['2x soap', 'add 2 soap'],
+  ['soap x2', 'add 2 soap'],
+  ['soap × 2', 'add 2 soap'],
+  ['soap 2 candle 3', 'add 2 soap, add 3 candle'],
+  ['2 soap 3 candle', 'add 2 soap, add 3 candle'],
+  ['two soaps and a candle', 'add 2 soap, add 1 candle'],
+  ['half a dozen candles', 'add 6 candle'],
+  ['a couple of bars of olive soap', 'add 2 soap'],
+  ['rosehip oil, two bottles please', 'add 2 rosehip'],
+  ['soap and candle, 2 each', 'add 2 soap, add 2 candle'],
+  ['I’ll take the rosehip one', 'add 1 rosehip'],
+  ['1. soap x3\n2. candle x1', 'add 3 soap, add 1 candle'],
+  ['-2 soap\n-1 candle', 'add 2 soap, add 1 candle'],
+  ['2 soaps for my 3 kids', 'add 2 soap'],
+])('reads the quantities of %j', (text, expected) => {
+  expect(formatChanges(text)).toBe(expected);
+});
+
+test.each([
+  ['2 lavender 30ml', 'add 2 lavender30'],
+  ['two 30 ml bottles of lavender oil', 'add 2 lavender30'],
+  ['2 lavender oil (10ml)', 'add 2 lavender10'],
+  ['2 lavender oils, 30ml', 'add 2 lavender30'],
+  ['3 lavender 30', 'add 3 lavender30'],
+  ['lavender 30ml x2', 'add 2 lavender30'],
+  ['2x30ml lavender', 'add 2 lavender30'],
+  ['2 lavender 10ml and 1 30ml', 'add 2 lavender10, add 1 lavender30'],
+  ['2 omega 3', 'add 2 omega'],
+  ['omega-3 capsules x4', 'add 4 omega'],
+  ['2 ginger and lemon tea and 1 soap', 'add 2 tea, add 1 soap'],
+  ['1 ginger & lemon', 'add 1 tea'],
+  ['1 lemon and ginger tea', 'add 1 tea'],
+  ['2 sleep balm', 'add 2 balm'],
+  ['2 vitamin e', 'add 2 vitamin'],
+])('keeps the name of %j apart from its quantity', (text, expected) => {
+  expect(formatChanges(text)).toBe(expected);
+});
+
+test.each([
+  ['2 lavendar oil 30ml', 'add 2 lavender30'],
+  ['2 rose hip oil', 'add 2 rosehip'],
+  ['1 teatree', 'add 1 teatree'],
+  ['3 candels plese', 'add 3 candle'],
+  ['2 SAOP', 'add 2 soap'],
+  ['1 rosehip oyl', 'add 1 rosehip'],
+])('corrects the spelling of %j', (text, expected) => {
+  expect(formatChanges(text)).toBe(expected);
+});
+
+test.each([
+  'Hi there! Hope you’re well. Could I please get two of your lovely olive soaps? Thanks, Jo',
+  'hey can u send me 2 soaps thx',
+  'I’d like to place an order for 2 soaps',
+  'I love the olive soap! Can I get 2 more?',
+  '2 soaps for my face',
+  'hola, 2 soap merci',
+  'add 2 soap to my cart',
+])('finds the order inside %j', (text) => {
+  expect(formatChanges(text)).toBe('add 2 soap');
+});
+
+test.each([
+  ['take the soap off', 'remove all soap'],
+  ['remove 1 soap', 'remove 1 soap'],
+  ['I don’t want the soap anymore', 'remove all soap'],
+  ['no soap, 2 candles', 'remove all soap, add 2 candle'],
+  ['remove soap add 2 candles', 'remove all soap, add 2 candle'],
+  ['2 candles instead of the soap', 'add 2 candle, remove all soap'],
+  ['swap the soap for 2 candles', 'remove all soap, add 2 candle'],
+  ['change the soap to 3', 'set 3 soap'],
+  ['actually just 1 soap', 'set 1 soap'],
+  ['3 soaps, not 2', 'set 3 soap'],
+  ['2 soaps, sorry, 3', 'add 3 soap'],
+  ['0 soap', 'set 0 soap'],
+])('reads the correction %j', (text, expected) => {
+  expect(formatChanges(text)).toBe(expected);
+});
+
+test.each([
+  ['2 lavender', 'add 2 ?'],
+  ['2 lavender 50ml', 'add 2 ?'],
+  ['2 lavender soap', 'add 2 ?'],
+  ['2 soap or candles', 'add 2 ?'],
+  ['2 charcoal soap', 'add 2 soap?'],
+  ['2 soap dishes', 'add 2 soap?'],
+  ['2 rose oil', 'add 2 rosehip?'],
+  ['2 vitamin c', 'add 2 vitamin?'],
+  ['2 vitamin a', 'add 2 vitamin?'],
+  ['2 soup', 'add 2 soap?'],
+  ['maybe 2 soaps', 'add 2 soap?'],
+  ['2 or 3 soaps', 'add ? soap'],
+  ['I want some candles', 'add ? candle'],
+  ['2 soap and candle', 'add 2 soap, add ? candle'],
+  ['add 1.5 soap', 'add 1 soap?'],
+])('leaves a question open for %j', (text, expected) => {
+  expect(formatChanges(text)).toBe(expected);
+});
+
+test.each([
+  'lavender 30ml',
+  'omega 3',
+  'how much are 2 soaps?',
+  'do you have 3 candles in stock',
+  'the 2 candles arrived broken',
+  'I bought 2 soaps last week',
+  'I want to return 2 soaps',
+  'is 1 sleep balm safe when pregnant?',
+  'don’t remove the soap',
+  'the soap didn’t lather',
+  '-2 soap',
+  '2 unicorn horns',
+])('changes nothing for %j', (text) => {
+  expect(formatChanges(text)).toBe('');
+});
+
+test.each([
+  ['add', 'add 1 soap'],
+  ['yes, 2 please', 'add 2 soap'],
+  ['I’ll take it', 'add 1 soap'],
+  ['three bars', 'add 3 soap'],
+  ['x2', 'add 2 soap'],
+])('applies %j to the product on show', (text, expected) => {
+  expect(formatChanges(text, 'en', { currentProduct: { id: 'soap', isShown: true } })).toBe(
+    expected,
+  );
+});
+
+test.each([
+  ['make it 3', 'set 3 soap'],
+  ['no, 3', 'set 3 soap'],
+  ['3 not 2', 'set 3 soap'],
+  ['one more', 'add 1 soap'],
+  ['one less', 'remove 1 soap'],
+  ['remove it', 'remove all soap'],
+])('applies %j to the last product in the cart', (text, expected) => {
+  expect(formatChanges(text, 'en', { currentProduct: { id: 'soap', isShown: false } })).toBe(
+    expected,
+  );
+});
+
+test('reads a list number as the product that it listed', () => {
+  const productList = { firstNumber: 16, options: ['soap', 'candle'] };
+
+  expect(formatChanges('3 of number 17', 'en', { productList })).toBe('add 3 candle');
+});
+
+test.each([
+  'Thank You Card',
+  '3 in 1 Shampoo',
+  'Gift Box',
+  'No. 5 Cologne',
+  'Vitamin B12',
+  'Good Night',
+  'T-shirt 2XL',
+  'CBD 2.5%',
+  '绿茶',
+])('orders a product named %j', (name) => {
+  const catalogue = createCatalogueIndex([{ id: 'product', name, category: null }]);
+
+  expect(formatChanges(`2 ${name}`, 'en', { catalogue })).toBe('add 2 product');
+});
+
+test.each([
+  'soap',
+  'how much is the soap?',
+  'is the olive soap in stock',
+  'tell me about your soap',
+])('reads %j as a question about the product', (text) => {
+  expect(parseTestMessage(text).inquiries).toMatchObject([{ productIds: ['soap'] }]);
+});
+
+test.each(['skin care', 'skincare', 'what skin care do you have?'])(
+  'finds the category in %j',
+  (text) => {
+    expect(parseTestMessage(text).inquiries).toMatchObject([{ category: 'Skin care' }]);
+  },
+);
+
+test('reports an ordered item that matches no product', () => {
+  expect(parseTestMessage('2 soaps and 1 unicorn horn').unknownItems).toEqual(['unicorn horn']);
+});
+
+test.each([
+  ['Yes please!', 'yes'],
+  ['no thanks', 'no'],
+  ['2.', 2],
+  ['the second one', 2],
+  ['number two', 2],
+  ['yes but I’m 17', null],
+  ['yes?', null],
+  ['yes tomorrow', null],
+])('reads the answer %j as %j', (text, expected) => {
+  expect(parseTestMessage(text).answer).toBe(expected);
+});

@@ -1,0 +1,155 @@
+import type { Language } from '@shop/core/messages/languages';
+import type { CartChange, NumberedOptions } from '@shop/core/messages/Prompt';
+import { dropRightWhile, dropWhile, partition } from 'es-toolkit/array';
+import type { Command } from '../lexicon/Lexicon.ts';
+import type { CatalogueIndex } from './CatalogueIndex.ts';
+import { createCartChange, isCartItem, parseCurrentProductChange } from './createCartChanges.ts';
+import {
+  containsTag,
+  hasTag,
+  isMention,
+  isUnknownWord,
+  type Mention,
+  type Word,
+} from './elements.ts';
+import { findCommands } from './findCommands.ts';
+import { findMentions } from './findMentions.ts';
+import { parseAnswer, type Answer } from './parseAnswer.ts';
+import { parseItems, type Item } from './parseItems.ts';
+import { readWords } from './readWords.ts';
+import { splitClauses, type Clause } from './splitClauses.ts';
+
+export interface ParseOptions {
+  catalogue: CatalogueIndex;
+  replyLanguage: Language;
+  /** The product that `add 2` refers to, and whether its details are the open prompt. */
+  currentProduct: { id: string; isShown: boolean } | null;
+  /** The list that `number 3` refers to. */
+  productList: NumberedOptions<string> | null;
+}
+
+export interface ParsedMessage {
+  words: Word[];
+  /** The language that the message is written in. */
+  language: Language;
+  answer: Answer | null;
+  commands: Command[];
+  mentions: Mention[];
+  changes: CartChange[];
+  /** The products that the customer asks about or only names. */
+  inquiries: Mention[];
+  /** The ordered items that match no product, as the customer wrote them. */
+  unknownItems: string[];
+  unknownWordCount: number;
+  /** True when a part of the message is a question that the rules cannot answer. */
+  hasOpenQuestion: boolean;
+}
+
+function isInquiry({ mention, verb, clause }: Item, items: Item[]): boolean {
+  const unknownWordCount = clause.elements.filter(isUnknownWord).length;
+  if (mention.confidence === 'doubtful' && (unknownWordCount > 0 || items.length > 1)) return false;
+  return verb === 'ask' ? unknownWordCount <= 1 : verb === null && unknownWordCount === 0;
+}
+
+/** In `2 lavender and rosehip`, the rosehip is ordered too, and its quantity is asked for. */
+function isListedWithOrder(item: Item, items: Item[], clauses: Clause[]): boolean {
+  const previousClause = clauses[clauses.indexOf(item.clause) - 1];
+  const isSignature = containsTag(
+    [...(previousClause?.elements ?? []), ...item.clause.elements.slice(0, 1)],
+    'thanks',
+    'greeting',
+  );
+  const isRemark = containsTag(item.clause.elements, 'filler', 'hesitation');
+  return (
+    item.verb === null &&
+    !isSignature &&
+    !isRemark &&
+    item.clause.canChangeCart &&
+    isInquiry(item, items) &&
+    items.some(isCartItem)
+  );
+}
+
+function findUnknownItem({ elements }: Clause): string[] {
+  const startsLikeItem = hasTag(elements[0], 'one', 'vague') || containsTag(elements, 'number');
+  if (elements.some(isMention) || !startsLikeItem) return [];
+  const words = elements.filter((element) => !isMention(element));
+  const isKnownWord = (word: Word): boolean => !isUnknownWord(word);
+  const nameWords = dropRightWhile(dropWhile(words, isKnownWord), isKnownWord);
+  return nameWords.length === 0 ? [] : [nameWords.map((word) => word.sourceText).join(' ')];
+}
+
+function listChanges(
+  cartItems: Item[],
+  clauses: Clause[],
+  { currentProduct }: ParseOptions,
+): CartChange[] {
+  const changes = cartItems.map((item) => createCartChange(item, clauses));
+  if (!currentProduct) return changes;
+  const elements = clauses.flatMap((clause) => clause.elements);
+  const currentChange = parseCurrentProductChange(
+    elements,
+    currentProduct.id,
+    currentProduct.isShown,
+  );
+  if (currentChange) return [currentChange];
+
+  const isReplacement =
+    containsTag(elements, 'instead') &&
+    changes.length > 0 &&
+    changes.every(
+      (change) =>
+        change.operation !== 'remove' && !change.candidateProductIds.includes(currentProduct.id),
+    );
+  return isReplacement
+    ? [
+        ...changes,
+        {
+          operation: 'remove',
+          candidateProductIds: [currentProduct.id],
+          qty: null,
+          isUncertain: true,
+        },
+      ]
+    : changes;
+}
+
+function isOpenQuestion(clause: Clause, answeredItems: Item[]): boolean {
+  return (
+    clause.isQuestion &&
+    clause.elements.some(isUnknownWord) &&
+    !answeredItems.some((item) => item.clause === clause) &&
+    findCommands(clause.elements, [clause]).length === 0 &&
+    findUnknownItem(clause).length === 0
+  );
+}
+
+/** Reads a customer's message by rules alone. What it cannot read stays out of the result. */
+export function parseMessage(text: string, options: ParseOptions): ParsedMessage {
+  const { catalogue, replyLanguage, productList } = options;
+  const { words, language } = readWords(text, catalogue.productNames, replyLanguage);
+  const elements = findMentions(words, language, catalogue, productList);
+  const clauses = splitClauses(elements);
+  const items = parseItems(clauses);
+  const [cartItems, otherItems] = partition(
+    items,
+    (item) => isCartItem(item) || isListedWithOrder(item, items, clauses),
+  );
+  const inquiryItems = otherItems.filter(
+    (item) => isInquiry(item, items) && (cartItems.length === 0 || item.verb === 'ask'),
+  );
+  return {
+    words,
+    language,
+    answer: parseAnswer(words),
+    commands: findCommands(elements, clauses),
+    mentions: elements.filter(isMention),
+    changes: listChanges(cartItems, clauses, options),
+    inquiries: inquiryItems.map((item) => item.mention),
+    unknownItems: clauses.flatMap(findUnknownItem),
+    unknownWordCount: elements.filter(isUnknownWord).length,
+    hasOpenQuestion: clauses.some((clause) =>
+      isOpenQuestion(clause, [...cartItems, ...inquiryItems]),
+    ),
+  };
+}

@@ -1,0 +1,70 @@
+import type { Language } from '@shop/core/messages/languages';
+import { distance } from 'fastest-levenshtein';
+import { LEXICONS } from '../lexicon/lexicons.ts';
+
+const MIN_STEM_LENGTH = 2;
+
+/** Returns `word` with each ending that it can have in `language`, and with `oe` read as `ö`. */
+export function listWordForms(word: string, language: Language): string[] {
+  const spellings = new Set([word, word.replace(/([aou])e(?=.)/g, '$1')]);
+  if (language === 'fr') spellings.add(word.replace(/^[dl](?=[aeiouh].{3})/, ''));
+  const forms = [...spellings].flatMap((spelling) =>
+    LEXICONS[language].endingGroups.flatMap((endings) =>
+      endings
+        .filter((ending) => spelling.endsWith(ending))
+        .map((ending) => spelling.slice(0, spelling.length - ending.length))
+        .filter((stem) => stem.length >= MIN_STEM_LENGTH)
+        .flatMap((stem) => endings.map((ending) => stem + ending)),
+    ),
+  );
+  return [...new Set([...spellings, ...forms])];
+}
+
+function collapseRepeatedLetters(word: string): string {
+  return word.replace(/(.)\1+/g, '$1');
+}
+
+function isTransposition(typedWord: string, word: string): boolean {
+  const index = typedWord
+    .split('')
+    .findIndex((letter, letterIndex) => letter !== word[letterIndex]);
+  const swappedLetters = typedWord.charAt(index + 1) + typedWord.charAt(index);
+  return typedWord.slice(0, index) + swappedLetters + typedWord.slice(index + 2) === word;
+}
+
+function isComparable(typedWord: string, word: string): boolean {
+  return (
+    typedWord.length >= 3 &&
+    typedWord[0] === word[0] &&
+    Math.abs(typedWord.length - word.length) <= 2
+  );
+}
+
+/** True for swapped, doubled or omitted letters, which rarely turn one real word into another. */
+export function isKeyingError(typedWord: string, word: string): boolean {
+  if (!isComparable(typedWord, word)) return false;
+  const isOmission =
+    typedWord.length >= 5 && typedWord.length < word.length && distance(typedWord, word) === 1;
+  return (
+    isOmission ||
+    isTransposition(typedWord, word) ||
+    collapseRepeatedLetters(typedWord) === collapseRepeatedLetters(word)
+  );
+}
+
+/** True when `typedWord` is too close to `word`, for its length, to be a different word. */
+export function isMisspelling(typedWord: string, word: string): boolean {
+  if (!isComparable(typedWord, word)) return false;
+  const maxDistance = typedWord.length >= 8 ? 2 : 1;
+  return (
+    (typedWord.length >= 6 && distance(typedWord, word) <= maxDistance) ||
+    isKeyingError(typedWord, word)
+  );
+}
+
+/** True when `typedWord` may be a misspelling of `word` or a word of its own, as `soup` is. */
+export function isSimilarWord(typedWord: string, word: string): boolean {
+  const maxDistance = typedWord.length >= 6 ? 2 : 1;
+  const hasSameStart = typedWord[0] === word[0] || typedWord.length >= 7;
+  return hasSameStart && typedWord.length >= 2 && distance(typedWord, word) <= maxDistance;
+}

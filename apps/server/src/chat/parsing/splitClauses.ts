@@ -1,0 +1,135 @@
+import {
+  containsTag,
+  findNeighbor,
+  hasTag,
+  isMention,
+  isQty,
+  type Element,
+  type ElementTag,
+} from './elements.ts';
+
+const VERB_TAGS: ElementTag[] = [
+  'want',
+  'order',
+  'add',
+  'set',
+  'swap',
+  'remove',
+  'cancel',
+  'negation',
+  'no',
+  'question',
+];
+const NON_ORDER_TAGS: ElementTag[] = ['health', 'complaint', 'returns', 'paid', 'status'];
+
+/** The words that can stand between a quantity and its product. */
+export const QTY_GAP_TAGS: ElementTag[] = [
+  'times',
+  'unit',
+  'connector',
+  'article',
+  'filler',
+  'more',
+  'add',
+  'each',
+  'correction',
+];
+
+export interface Clause {
+  elements: Element[];
+  /** True when its sentence ends with a question mark. */
+  isQuestion: boolean;
+  /** False in a sentence such as `2 soaps arrived broken`. */
+  canChangeCart: boolean;
+}
+
+function splitAfter(elements: Element[], isSeparator: (element: Element) => boolean): Element[][] {
+  const groups: Element[][] = [[]];
+  for (const element of elements) {
+    groups.at(-1)?.push(element);
+    if (isSeparator(element)) groups.push([]);
+  }
+  return groups;
+}
+
+function isPunctuation(element: Element | undefined, marks: string): boolean {
+  return element?.tag === 'punctuation' && marks.includes(element.text);
+}
+
+export function isFollowedByMention(elements: Element[], index: number): boolean {
+  return isMention(findNeighbor(elements, index, 1, QTY_GAP_TAGS));
+}
+
+/** Splits `remove the soap add 2 candles`, which has no punctuation between its verbs. */
+function splitAtVerbs(elements: Element[]): Element[][] {
+  const firstMentionIndex = elements.findIndex(isMention);
+  const lastMentionIndex = elements.findLastIndex(isMention);
+  const verbIndex = elements.findIndex(
+    (element, index) =>
+      index > firstMentionIndex && index < lastMentionIndex && hasTag(element, ...VERB_TAGS),
+  );
+  return verbIndex === -1
+    ? [elements]
+    : [elements.slice(0, verbIndex), ...splitAtVerbs(elements.slice(verbIndex))];
+}
+
+/** Removes phrases such as `for my 3 kids`, whose numbers and nouns are not part of the order. */
+function removeAdjuncts(elements: Element[]): Element[] {
+  if (containsTag(elements, 'swap', 'set', 'question')) return elements;
+  let isInAdjunct = false;
+  return elements.filter((element, index) => {
+    if (element.tag === 'adjunct') isInAdjunct = true;
+    else if (
+      hasTag(element, ...VERB_TAGS, 'hesitation') ||
+      (element.tag === 'number' && isFollowedByMention(elements, index))
+    )
+      isInAdjunct = false;
+    return !isInAdjunct;
+  });
+}
+
+/** Turns the `not 2` of `3, not 2` into a correction. */
+function replaceNegatedQtys(elements: Element[]): Element[] {
+  const negatedElements = new Set(
+    elements.flatMap((element, index) => {
+      if (!isQty(element) || isFollowedByMention(elements, index)) return [];
+      const startIndex =
+        elements
+          .slice(0, index)
+          .findLastIndex((previous) => !hasTag(previous, 'negation', 'no', 'connector')) + 1;
+      const phrase = elements.slice(startIndex, index + 1);
+      // A leading `no 3` corrects to 3, whereas the Spanish `3, no 2` rejects 2.
+      const isNegated =
+        containsTag(phrase, 'negation') ||
+        (containsTag(phrase, 'no') &&
+          isQty(findNeighbor(elements, startIndex, -1, ['punctuation', 'and'])));
+      return isNegated ? phrase : [];
+    }),
+  );
+  return elements.map((element) =>
+    negatedElements.has(element) && !isMention(element)
+      ? { ...element, tag: 'correction', value: undefined }
+      : element,
+  );
+}
+
+function splitSentence(sentence: Element[], shouldRemoveAdjuncts: boolean): Clause[] {
+  const groups = splitAfter(sentence, (element) => hasTag(element, 'punctuation', 'and'))
+    .map((group) => group.filter((element) => !hasTag(element, 'punctuation', 'and')))
+    .map((group) => (shouldRemoveAdjuncts ? removeAdjuncts(group) : group))
+    .filter((group) => group.length > 0)
+    .flatMap(splitAtVerbs);
+  const isQuestion = isPunctuation(sentence.at(-1), '?');
+  const canChangeCart = !containsTag(groups.flat(), ...NON_ORDER_TAGS);
+  return groups.map((elements) => ({ elements, isQuestion, canChangeCart }));
+}
+
+/** Splits a message into clauses, each with at most one verb. */
+export function splitClauses(elements: Element[]): Clause[] {
+  const sentences = splitAfter(replaceNegatedQtys(elements), (element) =>
+    isPunctuation(element, '.!?\n'),
+  );
+  const clauses = sentences.flatMap((sentence) => splitSentence(sentence, true));
+  const hasMention = clauses.some((clause) => clause.elements.some(isMention));
+  return hasMention ? clauses : sentences.flatMap((sentence) => splitSentence(sentence, false));
+}

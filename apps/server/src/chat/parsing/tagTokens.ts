@@ -1,0 +1,92 @@
+import type { Language } from '@shop/core/messages/languages';
+import { memoize } from 'es-toolkit/function';
+import type { PhraseList, PhraseTag } from '../lexicon/Lexicon.ts';
+import { LEXICONS } from '../lexicon/lexicons.ts';
+import { tokenize, type Token } from './tokenize.ts';
+
+const MAX_PHRASE_LENGTH = 6;
+const UMLAUT_SPELLINGS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue' };
+
+export type Tag = PhraseTag | 'number' | 'ordinal' | 'punctuation' | 'unknown';
+
+interface Meaning {
+  tag: Tag;
+  /** Set for `number`, `one` and `ordinal`. */
+  value?: number;
+}
+
+export type TaggedToken = Token & Meaning;
+
+/** Returns each phrase as normalized words, also as typed without apostrophes or umlauts. */
+export function listPhrases(phraseList: PhraseList): string[] {
+  const spellings = phraseList
+    .toLowerCase()
+    .split(/,\s*/)
+    .flatMap((phrase) => [
+      phrase,
+      phrase.replaceAll("'", ''),
+      phrase.replace(/[äöü]/g, (umlaut) => UMLAUT_SPELLINGS[umlaut] ?? umlaut),
+    ]);
+  return [...new Set(spellings)].map((spelling) => joinTokens(tokenize(spelling)));
+}
+
+export function joinTokens(tokens: Token[]): string {
+  return tokens.map((token) => token.text).join(' ');
+}
+
+const getMeaningsByPhrase = memoize((language: Language): Map<string, Meaning> => {
+  const { phrases, numbers, ordinals } = LEXICONS[language];
+  const meaningsByPhrase = new Map<string, Meaning>();
+  function addPhrases(phraseList: PhraseList, meaning: Meaning): void {
+    for (const phrase of listPhrases(phraseList)) meaningsByPhrase.set(phrase, meaning);
+  }
+  for (const [tag, list] of Object.entries(phrases)) addPhrases(list, { tag: tag as PhraseTag });
+  for (const [value, list] of Object.entries(numbers))
+    addPhrases(list, { tag: 'number', value: Number(value) });
+  for (const [value, list] of Object.entries(ordinals))
+    addPhrases(list, { tag: 'ordinal', value: Number(value) });
+  addPhrases(phrases.one, { tag: 'one', value: 1 });
+  return meaningsByPhrase;
+});
+
+export function findPhraseTag(phrase: string, language: Language): Tag | undefined {
+  return getMeaningsByPhrase(language).get(phrase)?.tag;
+}
+
+/** Returns the words that a typo may be corrected to. Quantities and their units are not. */
+export const listCorrectableWords = memoize((language: Language): string[] => {
+  const words = [...getMeaningsByPhrase(language)]
+    .filter(([, meaning]) => meaning.value === undefined && meaning.tag !== 'unit')
+    .flatMap(([phrase]) => phrase.split(' '));
+  return [...new Set(words)];
+});
+
+function tagLeadingPhrase(tokens: Token[], language: Language): TaggedToken[] {
+  for (let length = tokens.length; length > 0; length--) {
+    const phraseTokens = tokens.slice(0, length);
+    const meaning = getMeaningsByPhrase(language).get(joinTokens(phraseTokens));
+    if (!meaning) continue;
+    // `half a dozen` is one quantity, so only its last word has the value.
+    return phraseTokens.map((token, index) =>
+      meaning.value === undefined || index === length - 1
+        ? { ...token, ...meaning }
+        : { ...token, tag: 'filler' },
+    );
+  }
+  return tokens.slice(0, 1).map((token) => {
+    if (token.kind === 'number') return { ...token, tag: 'number', value: Number(token.text) };
+    return { ...token, tag: token.kind === 'punctuation' ? 'punctuation' : 'unknown' };
+  });
+}
+
+/** Gives each token the tag of the longest phrase of `language` that it is part of. */
+export function tagTokens(tokens: Token[], language: Language): TaggedToken[] {
+  const taggedTokens: TaggedToken[] = [];
+  while (taggedTokens.length < tokens.length) {
+    const startIndex = taggedTokens.length;
+    taggedTokens.push(
+      ...tagLeadingPhrase(tokens.slice(startIndex, startIndex + MAX_PHRASE_LENGTH), language),
+    );
+  }
+  return taggedTokens;
+}

@@ -1,0 +1,68 @@
+import type { NumberedOptions, Prompt } from '@shop/core/messages/Prompt';
+import { and, desc, eq, isNotNull, lte, or, sql } from 'drizzle-orm';
+import { cachePreparedQuery } from '../db/Database.ts';
+import type { CustomerRow } from '../db/schema/customers.ts';
+import { outgoingMessages } from '../db/schema/messaging.ts';
+import type { ShopContext } from '../db/ShopContext.ts';
+import { findLastPromptSentBefore } from '../messaging/outbox.ts';
+import { getOrderRow } from '../orders/orderRows.ts';
+import { isWithheld } from './customerOrders.ts';
+
+const getLastQuestionQuery = cachePreparedQuery((database) =>
+  database
+    .select({ author: outgoingMessages.author, createdAt: outgoingMessages.createdAt })
+    .from(outgoingMessages)
+    .where(
+      and(
+        eq(outgoingMessages.recipientId, sql.placeholder('recipientId')),
+        or(isNotNull(outgoingMessages.prompt), eq(outgoingMessages.author, 'owner')),
+        lte(outgoingMessages.sentAt, sql.placeholder('receivedAt')),
+      ),
+    )
+    .orderBy(desc(outgoingMessages.id))
+    .prepare(),
+);
+
+export interface OpenPrompt {
+  /** The prompt that the message can answer. */
+  prompt: Prompt | null;
+  /** When the owner last wrote, if that was after `prompt`. The message may then answer the owner. */
+  ownerMessageAt: number | null;
+}
+
+export function findOpenPrompt(
+  context: ShopContext,
+  customer: CustomerRow,
+  receivedAt: number,
+): OpenPrompt {
+  const recipientId = customer.messengerHandle;
+  const lastQuestion = getLastQuestionQuery(context.database).get({ recipientId, receivedAt });
+  if (!lastQuestion) return { prompt: null, ownerMessageAt: null };
+
+  const ownerMessageAt = lastQuestion.author === 'owner' ? lastQuestion.createdAt : null;
+  const prompt = findLastPromptSentBefore(context, recipientId, receivedAt);
+  const isPromptWithheld =
+    customer.identityChangedAt !== null &&
+    (ownerMessageAt !== null ||
+      isWithheld(customer, lastQuestion) ||
+      (prompt !== null &&
+        'orderId' in prompt &&
+        isWithheld(customer, getOrderRow(context, prompt.orderId))));
+  return { prompt: isPromptWithheld ? null : prompt, ownerMessageAt };
+}
+
+/** Returns the list that a number still selects from after a product or the cart has been shown. */
+export function findListPrompt(prompt: Prompt | null): Prompt | null {
+  if (prompt?.kind === 'product_detail' || prompt?.kind === 'cart') return prompt.parentPrompt;
+  const isList =
+    prompt?.kind === 'category_menu' ||
+    prompt?.kind === 'product_menu' ||
+    prompt?.kind === 'product_choice';
+  return isList ? prompt : null;
+}
+
+export function findProductList(openPrompt: Prompt | null): NumberedOptions<string> | null {
+  const prompt = findListPrompt(openPrompt);
+  if (prompt?.kind === 'product_choice') return { firstNumber: 1, options: prompt.productIds };
+  return prompt?.kind === 'product_menu' ? prompt.list : null;
+}
