@@ -9,6 +9,9 @@ const HERMESC_PATH_BY_HOST: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'hermesc/win64-bin/hermesc.exe',
 };
 
+// -output-source-map moves the debug information out of the bytecode.
+const HERMESC_FLAGS = ['-emit-binary', '-O', '-output-source-map', '-w'];
+
 interface IndexSourceMap {
   sections: { map: { sources: string[] } }[];
 }
@@ -22,7 +25,7 @@ export interface ReleaseBundle {
 function compileBytecode(bundlePath: string, bytecodePath: string): void {
   const hermescPath = HERMESC_PATH_BY_HOST[process.platform];
   if (!hermescPath) throw new Error(`hermesc is unavailable: platform=${process.platform}`);
-  const compilerArguments = ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath];
+  const compilerArguments = [...HERMESC_FLAGS, '-out', bytecodePath, bundlePath];
   execFileSync(resolvePackageFile('hermes-compiler', hermescPath), compilerArguments);
 }
 

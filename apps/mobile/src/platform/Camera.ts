@@ -8,7 +8,7 @@ export interface QrScannerViewProps {
 }
 
 export interface CaptureHandle {
-  /** Resolves to the cache path of a JPEG, and rejects when the camera does not respond. */
+  /** Resolves to the cache path of an upright JPEG, and rejects when the camera does not respond. */
   capturePhoto(): Promise<string>;
 }
 

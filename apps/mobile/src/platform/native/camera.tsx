@@ -1,13 +1,17 @@
+import NativeImageResizer from '@shop/native/NativeImageResizer';
 import { withTimeout } from 'es-toolkit';
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Camera as CameraKitView, CameraType, type CameraApi } from 'react-native-camera-kit';
 import { check, PERMISSIONS, request, type PermissionStatus } from 'react-native-permissions';
+import { v4 as createUuid } from 'uuid';
 import type { Camera, CameraPermission, CaptureViewProps, QrScannerViewProps } from '../Camera.ts';
-import { moveFileToCache } from './fileStore.ts';
+import { fileStore, moveFileToCache } from './fileStore.ts';
 
 const CAPTURE_TIMEOUT_MS = 10_000;
 const SCAN_INTERVAL_MS = 250;
+// About 220 dpi on A4. At the camera's full size, a few pages exceed a document's 20 MB limit.
+const MAX_PHOTO_SIZE_PIXELS = 2560;
 
 const PERMISSION_NAME = Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA;
 
@@ -33,6 +37,17 @@ function QrScannerView({ onScan }: QrScannerViewProps): ReactElement {
   );
 }
 
+/** Replaces the file at `originalPath` with a smaller one, and returns the new path. */
+async function resizePhoto(originalPath: string): Promise<string> {
+  const jpegPath = fileStore.getCachePath(`${createUuid()}.jpg`);
+  try {
+    await NativeImageResizer.resizeImage(originalPath, MAX_PHOTO_SIZE_PIXELS, jpegPath);
+    return jpegPath;
+  } finally {
+    await fileStore.deleteFile(originalPath);
+  }
+}
+
 function CaptureView({ ref }: CaptureViewProps): ReactElement {
   const cameraRef = useRef<CameraApi>(null);
   useImperativeHandle(ref, () => ({
@@ -41,7 +56,7 @@ function CaptureView({ ref }: CaptureViewProps): ReactElement {
       if (!cameraApi) throw new Error('capturePhoto was called while CaptureView is unmounted');
       // `capture` never settles when the camera is not ready.
       const photo = await withTimeout(() => cameraApi.capture(), CAPTURE_TIMEOUT_MS);
-      return moveFileToCache(photo.uri);
+      return resizePhoto(await moveFileToCache(photo.uri));
     },
   }));
   return (
