@@ -39,6 +39,11 @@ export const hermesRestrictions = {
     'no-restricted-syntax': [
       'error',
       { selector: 'Property[key.name=/^(signDisplay|notation)$/]', message },
+      {
+        selector: 'ImportExpression[source.value=/^[^.]/]',
+        message:
+          'A debug build cannot load a lazy bundle from outside apps/mobile. Call import() on a local module that imports the package.',
+      },
     ],
   },
 };

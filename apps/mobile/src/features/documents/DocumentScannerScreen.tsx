@@ -12,7 +12,6 @@ import { PageCapture } from '../../ui/camera/PageCapture.tsx';
 import { useCapturedPages } from '../../ui/camera/useCapturedPages.ts';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
-import { createScanPdf } from './createScanPdf.ts';
 import type { UploadedFile } from './UploadedFile.ts';
 import { UploadStatusBanner } from './UploadStatusBanner.tsx';
 import { useDocumentUpload } from './useDocumentUpload.ts';
@@ -20,6 +19,7 @@ import { useDocumentUpload } from './useDocumentUpload.ts';
 const MAX_PAGE_COUNT = 10;
 
 async function writeScanFile(fileStore: FileStore, pagePaths: string[]): Promise<PickedFile> {
+  const { createScanPdf } = await import('./createScanPdf.ts');
   const jpegPages = await Promise.all(pagePaths.map((pagePath) => fileStore.readBytes(pagePath)));
   const pdfBytes = await createScanPdf(jpegPages);
   const path = fileStore.getCachePath(`scan-${createUuid()}.pdf`);

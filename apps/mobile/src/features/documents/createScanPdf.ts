@@ -1,4 +1,5 @@
 import { JPG } from 'image-size/types/jpg';
+import { degrees, PDFDocument } from 'pdf-lib';
 
 // The long side of an A4 page, in points.
 const PAGE_LONG_SIDE = 842;
@@ -8,7 +9,6 @@ const CLOCKWISE_DEGREES_BY_ORIENTATION: Partial<Record<number, number>> = { 3: 1
 
 /** Makes one upright PDF page from each JPEG, without decoding or recompressing it. */
 export async function createScanPdf(jpegPages: Uint8Array[]): Promise<Uint8Array> {
-  const { degrees, PDFDocument } = await import('pdf-lib');
   const pdf = await PDFDocument.create({ updateMetadata: false });
   for (const jpeg of jpegPages) {
     // pdf-lib reads from the start of the underlying buffer, so it gets a copy without an offset.
