@@ -1,4 +1,5 @@
 import { cleanup, screen } from '@testing-library/react-native';
+import { createTestClient, http, walletActions } from 'viem';
 import { createBaseClient } from '../src/features/wallet/chain/baseClient.ts';
 import { readLatestAccountState } from '../src/features/wallet/chain/readAccountState.ts';
 import { createWalletRecord, saveWalletRecord } from '../src/features/wallet/state/WalletRecord.ts';
@@ -26,6 +27,12 @@ export async function createServicesWithWallet() {
     createWalletRecord(TEST_ADDRESS, TEST_RECEIVING_KEY),
   );
   return services;
+}
+
+export function createAnvilClient(shop: TestShop) {
+  return createTestClient({ mode: 'anvil', transport: http(shop.baseRpcUrls[0]) }).extend(
+    walletActions,
+  );
 }
 
 export function readAccount(shop: TestShop, address) {

@@ -44,6 +44,7 @@ async function sendPendingTransfer(app: AppPage, shop) {
   await app.pressButton('Send USDC');
   await app.scrollToText('Activity');
   await app.waitForText('Pending');
+  await app.getText('Base hasn’t accepted it').waitFor({ state: 'hidden' });
 }
 
 async function openCreateScreen(app: AppPage) {

@@ -6,7 +6,7 @@ export function OtherChainsNotice(): ReactElement {
     <Notice
       tone="attention"
       title="This app collects takings only on Base"
-      message="On other networks each payment stays at its order’s address. To move it, enter your recovery phrase and the order’s derivation path in a wallet app that accepts custom paths, and first send that address a little of the network’s own coin for the fee."
+      message="On other networks each payment stays at its order’s address. To move it, send that address a little of the network’s own coin for the fee. Then open it in another wallet app, with your recovery phrase and the derivation path from Funded addresses."
     />
   );
 }

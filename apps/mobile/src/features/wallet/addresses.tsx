@@ -19,7 +19,7 @@ export function FullAddress({
   const groups = address.match(/(0x)?.{4}/g) ?? [];
   return (
     <Text aria-label={address} align={align} style={styles.address}>
-      {`${groups.slice(0, 5).join(' ')}\n\u00A0\u00A0${groups.slice(5).join(' ')}`}
+      {`${groups.slice(0, 5).join(' ')}\n${groups.slice(5).join(' ')}`}
     </Text>
   );
 }

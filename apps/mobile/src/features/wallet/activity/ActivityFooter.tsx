@@ -28,7 +28,7 @@ function NoActivity(): ReactElement {
       <View style={styles.empty}>
         <Text variant="heading">No activity yet</Text>
         <Text variant="secondary" color="textSecondary" align="center">
-          What you receive and send on Base appears here.
+          Your transfers on Base appear here.
         </Text>
         <TextButton label="Show my address" onPress={() => navigation.navigate('Receive')} />
       </View>
@@ -43,7 +43,7 @@ export function ActivityFooter({ isEmpty }: { isEmpty: boolean }): ReactElement 
   const isUnread = record.refreshedAtMs === null;
 
   if (status === 'failed' || (isUnread && isStale)) {
-    return <StatusLine message="We couldn’t load all your activity. We’ll keep trying." />;
+    return <StatusLine message="Some activity didn’t load. We’ll keep trying." />;
   }
   if (isUnread) return <SkeletonRows rowCount={3} />;
   if (status === 'searching') return <StatusLine message="Looking for transfers…" isBusy />;

@@ -16,11 +16,10 @@ import type { ActivityItem } from './listActivityItems.ts';
 
 const ICON_BY_KIND = { receive: ArrowDownLeft, send: ArrowUpRight, sweep: Store };
 
-function getSubtitle(item: ActivityItem): string {
-  const time = formatTimeOrDate(formatLocalTimestamp(item.timestampMs));
-  if (item.kind === 'sweep') return `Shop takings · ${time}`;
-  if (item.counterparty === null) return time;
-  return `${getCounterpartyLabel(item)} ${formatShortAddress(item.counterparty)} · ${time}`;
+function getSubtitle(item: ActivityItem): string | undefined {
+  if (item.kind === 'sweep') return 'Shop takings';
+  if (item.counterparty === null) return undefined;
+  return `${getCounterpartyLabel(item)} ${formatShortAddress(item.counterparty)}`;
 }
 
 export function ActivityRow({
@@ -30,7 +29,7 @@ export function ActivityRow({
   item: ActivityItem;
   onPress: () => void;
 }): ReactElement {
-  const { kind, status, asset, amountUnits } = item;
+  const { kind, status, asset, amountUnits, timestampMs } = item;
   const isCredited = kind !== 'send' && status === 'confirmed';
   return (
     <ListRow
@@ -42,7 +41,13 @@ export function ActivityRow({
           <Text variant="secondaryStrong" color={isCredited ? 'success' : 'text'} isTabular>
             {`${kind === 'send' ? '−' : '+'}${formatRoundedAmount(amountUnits, asset)} ${asset}`}
           </Text>
-          {status !== 'confirmed' && <Badge {...BADGE_BY_STATUS[status]} />}
+          {status === 'confirmed' ? (
+            <Text variant="secondary" color="textSecondary">
+              {formatTimeOrDate(formatLocalTimestamp(timestampMs))}
+            </Text>
+          ) : (
+            <Badge {...BADGE_BY_STATUS[status]} />
+          )}
         </View>
       }
       onPress={onPress}

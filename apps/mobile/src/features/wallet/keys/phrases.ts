@@ -2,8 +2,8 @@ import { generateMnemonic, validateMnemonic } from '@scure/bip39';
 import { wordlist } from '@scure/bip39/wordlists/english';
 import { formatCount } from '../../../format/numbers.ts';
 
-export const PHRASE_WORD_COUNTS = [12, 24] as const;
-const MAX_SUGGESTION_COUNT = 4;
+const PHRASE_WORD_COUNTS = [12, 24] as const;
+const MAX_SUGGESTION_COUNT = 3;
 const TRAILING_WORD_PATTERN = /\p{L}+$/u;
 
 export type ParsedPhrase = { isValid: true; phrase: string } | { isValid: false; message: string };

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { transferTestFunds } from '../../../../test/chain.ts';
 import { fillField, pressButton, waitForTextToDisappear } from '../../../../test/owner.ts';
 import { startRpcProxy } from '../../../../test/startRpcProxy.ts';
-import { openFundedWallet } from '../../../../test/wallet.ts';
+import { createAnvilClient, openFundedWallet } from '../../../../test/wallet.ts';
 import { TEST_ADDRESS } from '../../../../test/walletFixtures.ts';
 
 async function saveProvider(url) {
@@ -29,10 +29,40 @@ test('lists a USDC transfer when the endpoint returns no logs', async () => {
   expect(await screen.findByText('+46.00 USDC')).toBeOnTheScreen();
 });
 
+test('lists ETH that arrived without a transaction to the wallet', async () => {
+  const { shop, rpcProxy } = await openFundedWallet({ funds: {} });
+  await screen.findByText('No activity yet');
+
+  // anvil changes the balance inside the latest block, which the wallet must not read halfway.
+  rpcProxy.getAction = () => 'refuse';
+  await screen.findByText('Stale');
+  await createAnvilClient(shop).setBalance({ address: TEST_ADDRESS, value: 2n * 10n ** 18n });
+  await createAnvilClient(shop).mine({ blocks: 1 });
+  rpcProxy.getAction = () => 'forward';
+
+  expect(await screen.findByText('+2.00 ETH')).toBeOnTheScreen();
+});
+
 test('omits received dust from the activity', async () => {
   await openFundedWallet({ funds: { USDC: '0.001' } });
 
   expect(await screen.findByText('No activity yet')).toBeOnTheScreen();
+});
+
+test('searches beyond ten transfers only after "Load older"', async () => {
+  const { shop, rpcProxy } = await openFundedWallet({ funds: {} });
+  rpcProxy.getAction = () => 'refuse';
+  await screen.findByText('Base network not reachable');
+  for (let amount = 1; amount <= 11; amount++) {
+    await transferTestFunds(shop, TEST_ADDRESS, String(amount), 'USDC');
+  }
+  rpcProxy.getAction = () => 'forward';
+  await screen.findByText('Load older', {}, { timeout: 60_000 });
+  expect(screen.queryByText('+1.00 USDC')).not.toBeOnTheScreen();
+
+  await pressButton('Load older');
+
+  expect(await screen.findByText('+1.00 USDC')).toBeOnTheScreen();
 });
 
 test('marks the cached balance as stale after a restart until the network returns', async () => {

@@ -46,6 +46,15 @@ function parseUriInteger(text: string): bigint | null {
   return parseTokenAmount(mantissa, Number(exponent));
 }
 
+// React Native's `URLSearchParams` throws on a malformed escape, and these values have no escapes.
+function findParameter(query: string, name: string): string | undefined {
+  const prefix = `${name}=`;
+  return query
+    .split('&')
+    .find((pair) => pair.startsWith(prefix))
+    ?.slice(prefix.length);
+}
+
 function parsePaymentUri(match: RegExpExecArray, ownAddress: Address): ParsedRecipient {
   const [, target = '', chainId, functionName, query = ''] = match;
   if (chainId !== undefined && Number(chainId) !== CHAINS.base.chainId) {
@@ -59,12 +68,14 @@ function parsePaymentUri(match: RegExpExecArray, ownAddress: Address): ParsedRec
     );
   }
 
-  const parameters = new URLSearchParams(query);
   // The target of a token request is the token's contract, not the recipient.
-  const recipient = parseAddress(isUsdc ? (parameters.get('address') ?? '') : target, ownAddress);
-  const amountText = parameters.get(isUsdc ? 'uint256' : 'value');
+  const recipient = parseAddress(
+    isUsdc ? (findParameter(query, 'address') ?? '') : target,
+    ownAddress,
+  );
+  const amountText = findParameter(query, isUsdc ? 'uint256' : 'value');
   if (!recipient.isValid) return recipient;
-  if (amountText === null) return isUsdc ? { ...recipient, asset: 'USDC' } : recipient;
+  if (amountText === undefined) return isUsdc ? { ...recipient, asset: 'USDC' } : recipient;
 
   const amountUnits = parseUriInteger(amountText);
   if (amountUnits === null) return createFailure('The amount in this request isn’t valid.');

@@ -1,10 +1,18 @@
 import { TransportError } from '@shop/client';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { parseEther } from 'viem';
+import { mnemonicToAccount } from 'viem/accounts';
 import { fillField, pressButton, scanQrCode } from '../../../../test/owner.ts';
-import { openFundedWallet, readAccount, reviewTransfer } from '../../../../test/wallet.ts';
-import { RECIPIENT_ADDRESS, TEST_ADDRESS } from '../../../../test/walletFixtures.ts';
+import {
+  createAnvilClient,
+  openFundedWallet,
+  readAccount,
+  reviewTransfer,
+} from '../../../../test/wallet.ts';
+import { RECIPIENT_ADDRESS, TEST_ADDRESS, TEST_PHRASE } from '../../../../test/walletFixtures.ts';
 import { USDC_CONTRACT } from '../chain/assets.ts';
+
+const INVALID_OPCODE = '0xfe';
 
 function setBroadcastAction(rpcProxy, action) {
   rpcProxy.getAction = (method) => (method === 'eth_sendRawTransaction' ? action : 'forward');
@@ -158,6 +166,33 @@ test('cancels a pending transfer', async () => {
 
   await screen.findByText('Cancelled');
   expect((await readRecipientBalances(shop)).USDC).toBe(0n);
+});
+
+test('shows a reverted transfer as failed', async () => {
+  const { shop, rpcProxy } = await openFundedWallet();
+  await sendPendingTransfer(rpcProxy);
+
+  await createAnvilClient(shop).setCode({
+    address: USDC_CONTRACT.address,
+    bytecode: INVALID_OPCODE,
+  });
+  setBroadcastAction(rpcProxy, 'forward');
+
+  expect(await screen.findByText('Failed')).toBeOnTheScreen();
+});
+
+test('shows a pending transfer as cancelled when another device uses its nonce', async () => {
+  const { shop, rpcProxy } = await openFundedWallet();
+  await sendPendingTransfer(rpcProxy);
+
+  await createAnvilClient(shop).sendTransaction({
+    account: mnemonicToAccount(TEST_PHRASE),
+    to: RECIPIENT_ADDRESS,
+    value: parseEther('0.5'),
+  });
+
+  expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+  expect(screen.getByText('−0.50 ETH')).toBeOnTheScreen();
 });
 
 test('sends while the shop server is unreachable', async () => {

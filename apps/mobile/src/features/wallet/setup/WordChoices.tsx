@@ -52,6 +52,7 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   choice: {
     flexGrow: 1,
+    minWidth: '30%',
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
