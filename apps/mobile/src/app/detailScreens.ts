@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import { OrderAlertsScreen } from '../features/alerts/OrderAlertsScreen.tsx';
+import { CatalogueShareScreen } from '../features/catalogue/CatalogueShareScreen.tsx';
 import { ConversationScreen } from '../features/chats/ConversationScreen.tsx';
 import { CheckEditorScreen } from '../features/checks/CheckEditorScreen.tsx';
 import { ChecksScreen } from '../features/checks/ChecksScreen.tsx';
@@ -13,6 +14,7 @@ import { DocumentScannerScreen } from '../features/documents/DocumentScannerScre
 import { DocumentsScreen } from '../features/documents/DocumentsScreen.tsx';
 import { DocumentViewerScreen } from '../features/documents/DocumentViewerScreen.tsx';
 import { NewDocumentScreen } from '../features/documents/NewDocumentScreen.tsx';
+import { ImportScreen } from '../features/import/ImportScreen.tsx';
 import { OrderAddressScreen } from '../features/orders/OrderAddressScreen.tsx';
 import { OrderDetailScreen } from '../features/orders/OrderDetailScreen.tsx';
 import { OrderNoteScreen } from '../features/orders/OrderNoteScreen.tsx';
@@ -59,6 +61,8 @@ export const DETAIL_SCREENS: { [Name in keyof DetailParamList]: DetailScreenDefi
   NewDocument: { component: NewDocumentScreen, isEditor: true },
   DocumentEditor: { component: DocumentEditorScreen, isEditor: true },
   DocumentViewer: { component: DocumentViewerScreen, isEditor: true },
+  Import: { component: ImportScreen, isEditor: true },
+  CatalogueShare: { component: CatalogueShareScreen },
   DeliveryOptions: { component: DeliveryOptionsScreen },
   DeliveryOptionEditor: { component: DeliveryOptionEditorScreen, isEditor: true },
   Payments: { component: PaymentsScreen, isEditor: true },

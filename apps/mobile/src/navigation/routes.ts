@@ -4,6 +4,7 @@ import type { Invite } from '@shop/core/api/invites';
 import type { ShopDocument } from '@shop/core/api/documents';
 import type { UploadedFile } from '../features/documents/UploadedFile.ts';
 import type { InboxSegmentName } from '../features/inbox/InboxSegmentName.ts';
+import type { PickedFile } from '../platform/files.ts';
 
 export type OrderFilter =
   | 'all'
@@ -33,6 +34,8 @@ export type DetailParamList = {
   NewDocument: { file: UploadedFile };
   DocumentEditor: { documentId: string };
   DocumentViewer: { document: ShopDocument };
+  Import: { source: 'table' | 'pdf' | 'photo'; file: PickedFile } | { source: 'scan' };
+  CatalogueShare: undefined;
   DeliveryOptions: undefined;
   DeliveryOptionEditor: { optionId?: string };
   Payments: undefined;

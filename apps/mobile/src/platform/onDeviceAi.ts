@@ -1,3 +1,5 @@
+import type { TextBox } from '@shop/core/import/layout/TextBox';
+
 export interface PdfRenderer {
   /** Rejects when the file is not a PDF or needs a password. */
   countPdfPages(pdfPath: string): Promise<number>;
@@ -5,16 +7,8 @@ export interface PdfRenderer {
   renderPdfPage(pdfPath: string, pageIndex: number, widthPixels: number): Promise<string>;
 }
 
-/** One word, with its bounds in pixels from the top left corner of the upright image. */
-export interface TextBox {
-  text: string;
-  left: number;
-  top: number;
-  width: number;
-  height: number;
-}
-
 export interface TextRecognizer {
+  /** Resolves to one box for each word. */
   recognizeText(imagePath: string): Promise<TextBox[]>;
 }
 

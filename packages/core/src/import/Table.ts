@@ -1,3 +1,5 @@
+import { assertColumnCount, assertRowCount } from './PriceListError.ts';
+
 export interface TableRow {
   /** Counted from 1, as a spreadsheet shows it. */
   rowNumber: number;
@@ -8,7 +10,8 @@ export type SkipReason = 'empty' | 'heading' | 'total' | 'image' | 'parent' | 'o
 
 /** A row that is not a product. */
 export interface SkippedRow {
-  rowNumber: number;
+  /** Absent for recognized text, where only the products are numbered. */
+  rowNumber?: number;
   text: string;
   reason: SkipReason;
 }
@@ -32,4 +35,16 @@ export function createSkippedRow(
 ): SkippedRow {
   const text = getCell(row, nameIndex) || (row.cells.find(Boolean) ?? '');
   return { rowNumber: row.rowNumber, text, reason: text === '' ? 'empty' : reason };
+}
+
+/** Builds a table from records of cells by header. It has a column for every header that occurs. */
+export function createTableFromRecords(records: Map<string, string>[]): Table {
+  assertRowCount(records.length);
+  const headers = [...new Set(records.flatMap((record) => [...record.keys()]))];
+  assertColumnCount(headers.length);
+  const rows = records.map((record, index) => ({
+    rowNumber: index + 1,
+    cells: headers.map((header) => record.get(header) ?? ''),
+  }));
+  return { headers, rows, skippedRows: [] };
 }

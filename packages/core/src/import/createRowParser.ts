@@ -6,7 +6,7 @@ import { parseStockCell } from './cells/parseStockCell.ts';
 import { parseCategoryCell, parseDescriptionCell, parseNameCell } from './cells/parseTextCells.ts';
 import type { ColumnMapping } from './columns/ColumnMapping.ts';
 import { findAuxiliaryColumns } from './columns/matchHeaders.ts';
-import type { ImportRow, ImportValues, ParsedCell, RowIssue } from './ImportRow.ts';
+import type { ImportRow, ParsedCell, RowIssue } from './ImportRow.ts';
 import type { ProductRecord } from './listProductRecords.ts';
 import { getCell } from './Table.ts';
 
@@ -15,6 +15,9 @@ const PATH_LIST_HEADER_PATTERN = /[ck]at[eé]gor(?:ies|[ií]as|ien)|product cate
 const TRUE_PATTERN = /^(?:yes|y|true|1|x|s[ií]|sì|oui|ja|sim)$/i;
 const UNPUBLISHED_PATTERN =
   /^(?:no|n|false|0|-1|draft|archived|hidden|private|inactive|unavailable)$/i;
+
+const PARSED_FIELDS = ['name', 'priceMinor', 'stock', 'description', 'category'] as const;
+type ParsedCells = Record<(typeof PARSED_FIELDS)[number], ParsedCell<unknown>>;
 
 interface RowFormat {
   headers: string[];
@@ -84,13 +87,13 @@ function createHiddenReader({ headers }: RowFormat): (record: ProductRecord) => 
   };
 }
 
-function listIssues(
-  cells: [keyof ImportValues, ParsedCell<unknown>][],
-  kind: 'error' | 'warning',
-): RowIssue[] {
-  return cells.flatMap(([field, { [kind]: message }]) =>
-    message === undefined ? [] : { field, message },
-  );
+function listIssues(cells: ParsedCells, kind: 'error' | 'warning'): RowIssue[] {
+  const issues: RowIssue[] = [];
+  for (const field of PARSED_FIELDS) {
+    const message = cells[field][kind];
+    if (message !== undefined) issues.push({ field, message });
+  }
+  return issues;
 }
 
 export function createRowParser(format: RowFormat): (record: ProductRecord) => ImportRow {
@@ -101,6 +104,7 @@ export function createRowParser(format: RowFormat): (record: ProductRecord) => I
   // The variants of a product share its description, and converting HTML is slow.
   const parseDescription = memoize(parseDescriptionCell);
   const hasCategoryPaths = PATH_LIST_HEADER_PATTERN.test(headers[mapping.category ?? -1] ?? '');
+  const parseCategory = memoize((text: string) => parseCategoryCell(text, hasCategoryPaths));
 
   return (record) => {
     const title = getInheritedCell(record, mapping.name);
@@ -110,7 +114,7 @@ export function createRowParser(format: RowFormat): (record: ProductRecord) => I
       description: parseDescription(getInheritedCell(record, mapping.description)),
       priceMinor: parsePrice(record),
       stock: parseStock(record),
-      category: parseCategoryCell(getInheritedCell(record, mapping.category), hasCategoryPaths),
+      category: parseCategory(getInheritedCell(record, mapping.category)),
     };
     // An unquoted `12,50` in a comma-separated file would otherwise be read as 12.
     if (record.row.cells.slice(headers.length).some(Boolean)) {
@@ -119,7 +123,6 @@ export function createRowParser(format: RowFormat): (record: ProductRecord) => I
         error: 'check the values, as it has more cells than the header',
       };
     }
-    const entries = Object.entries(cells) as [keyof ImportValues, ParsedCell<unknown>][];
     return {
       rowNumber: record.row.rowNumber,
       name: cells.name.value,
@@ -128,8 +131,8 @@ export function createRowParser(format: RowFormat): (record: ProductRecord) => I
       stock: cells.stock.value,
       category: cells.category.value,
       isHidden: readIsHidden(record),
-      errors: listIssues(entries, 'error'),
-      warnings: listIssues(entries, 'warning'),
+      errors: listIssues(cells, 'error'),
+      warnings: listIssues(cells, 'warning'),
     };
   };
 }

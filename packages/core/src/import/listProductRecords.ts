@@ -1,4 +1,5 @@
 import { normalizeText } from '../text/normalizeText.ts';
+import { isCurrencyMarker } from './cells/currencyMarkers.ts';
 import type { ColumnMapping } from './columns/ColumnMapping.ts';
 import { findAuxiliaryColumns } from './columns/matchHeaders.ts';
 import {
@@ -73,9 +74,20 @@ function linkVariants(table: Table, mapping: ColumnMapping): ProductRecord[] {
   });
 }
 
-function isTotalLabel(text: string): boolean {
-  // The hint spares most rows the cost of normalization.
-  return TOTAL_HINT_PATTERN.test(text) && TOTAL_PATTERN.test(normalizeText(text));
+/** A row with other text beside its label, such as a description, is a product named `Total`. */
+function isTotalRow({ cells }: TableRow, label: string, mapping: ColumnMapping): boolean {
+  return (
+    // The hint spares most rows the cost of normalization.
+    TOTAL_HINT_PATTERN.test(label) &&
+    TOTAL_PATTERN.test(normalizeText(label)) &&
+    cells.every(
+      (cell, index) =>
+        cell === label ||
+        index === mapping.category ||
+        /^$|\d/.test(cell) ||
+        isCurrencyMarker(cell),
+    )
+  );
 }
 
 /** Separates the rows that are products from totals, repeated headers, parents and image rows. */
@@ -99,7 +111,7 @@ export function listProductRecords(
     const label = getCell(row, mapping.name) || row.cells.find(Boolean);
     if (label === undefined) return 'empty';
     if (row.cells.every((cell, index) => cell === table.headers[index])) return 'heading';
-    if (variantName === '' && isTotalLabel(label)) return 'total';
+    if (isTotalRow(row, label, mapping)) return 'total';
     if (isImageRow(record)) return 'image';
     const isParent = parentRows.has(row) || PARENT_TYPE_PATTERN.test(getCell(row, typeIndex));
     return isParent && variantName === '' && getCell(row, mapping.price) === ''

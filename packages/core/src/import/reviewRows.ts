@@ -25,6 +25,15 @@ export interface ReviewedRow {
   duplicateOf: number | undefined;
 }
 
+// The review runs again after each edit, with the same objects for all the other rows.
+const nameKeyCache = new WeakMap<object, string>();
+
+function getCachedNameKey(record: { readonly name: string }): string {
+  const key = nameKeyCache.get(record) ?? getNameKey(record.name);
+  nameKeyCache.set(record, key);
+  return key;
+}
+
 /** Returns a function that lists a row's candidate products. An exact name excludes similar ones. */
 export function createProductMatcher(
   products: readonly Product[],
@@ -32,14 +41,14 @@ export function createProductMatcher(
   const productById = new Map(products.map((product) => [product.id, product]));
   const productsByKey = new Map<string, Product[]>();
   for (const product of products) {
-    const key = getNameKey(product.name);
+    const key = getCachedNameKey(product);
     productsByKey.set(key, [...(productsByKey.get(key) ?? []), product]);
   }
-  return ({ name, productId }) => {
-    const chosenProduct = productById.get(productId ?? '');
+  return (row) => {
+    const chosenProduct = productById.get(row.productId ?? '');
     if (chosenProduct) return [chosenProduct];
-    const candidates = productsByKey.get(getNameKey(name)) ?? [];
-    const exactMatches = candidates.filter((product) => product.name === name);
+    const candidates = productsByKey.get(getCachedNameKey(row)) ?? [];
+    const exactMatches = candidates.filter((product) => product.name === row.name);
     return exactMatches.length > 0 ? exactMatches : candidates;
   };
 }
@@ -92,7 +101,7 @@ export function reviewRows(
     const matches = matchProducts(draft);
     const product = matches.length === 1 ? matches[0] : undefined;
     const errors = listErrors(draft, matches.length);
-    const target = product ?? getNameKey(draft.name);
+    const target = product ?? getCachedNameKey(draft);
     const duplicateOf = rowNumberByTarget.get(target);
     if (duplicateOf === undefined && !draft.isExcluded && errors.length === 0) {
       rowNumberByTarget.set(target, draft.rowNumber);

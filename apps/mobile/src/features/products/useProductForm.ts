@@ -14,14 +14,14 @@ export interface ProductFormValues extends Omit<
   category: string;
 }
 
-const stockInputSchema = z
+export const stockInputSchema = z
   .string()
   .trim()
   .regex(/^\d{0,15}$/, 'Enter a whole number.')
   .transform((text) => (text === '' ? null : Number(text)))
   .pipe(productFieldsSchema.shape.stock);
 
-const categoryInputSchema = z
+export const categoryInputSchema = z
   .string()
   .transform((text) => text.trim() || null)
   .pipe(productFieldsSchema.shape.category);

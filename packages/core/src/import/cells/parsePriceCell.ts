@@ -12,7 +12,7 @@ import { quoteCell } from './quoteCell.ts';
 const MAX_PRICE_TEXT_LENGTH = 40;
 // An optional sign and currency, the amount, the dash of `12,-`, and another optional currency.
 const PRICE_PATTERN =
-  /^'?([-−]?)\s*((?:[^\d\s.,−-]+\.?)??)\s*([-−]?[.,]?\d(?:[\d.,'’\s]*\d)?)(?:[.,][-–—]{0,2})?\s*([^\d\s]*)(?:\s+(?:each|ea\.?))?$/;
+  /^'?([-−]?)\s*([^\d\s.,−-]*)\s*([-−]?[.,]?\d(?:[\d.,'’\s]*\d)?)(?:[.,][-–—]{0,2})?\s*([^\d\s]*)(?:\s+(?:each|ea\.?))?$/;
 
 interface PriceText {
   amountText: string;
@@ -30,8 +30,12 @@ export interface PriceFormat {
 /** Splits `€ 12,50` into its amount and currency. Returns null for text that is not a price. */
 export function splitPriceText(text: string): PriceText | null {
   if (text.length > MAX_PRICE_TEXT_LENGTH) return null;
+  // `12€50` is a French spelling, and the point in `Rs.50` is not a decimal mark.
   const match = PRICE_PATTERN.exec(
-    text.replace(/^(\d+)€(\d\d)$/, '$1,$2€').replace(/^(\p{L}+)\./u, '$1 '),
+    text
+      .normalize('NFKC')
+      .replace(/^(\d+)€(\d\d)$/, '$1,$2€')
+      .replace(/^([a-z]+)\./i, '$1 '),
   );
   if (!match) return null;
   const [, sign = '', prefix = '', amount = '', suffix = ''] = match;

@@ -42,7 +42,7 @@ export function parseStockCell(
   decimalMark: DecimalMark | undefined,
 ): ParsedCell<number | null> {
   if (text === '') return { value: null };
-  const match = COUNT_PATTERN.exec(text);
+  const match = COUNT_PATTERN.exec(text.normalize('NFKC'));
   if (!match) return parseStockWords(text);
 
   const [, sign, countText = ''] = match;

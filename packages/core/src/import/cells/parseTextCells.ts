@@ -35,7 +35,9 @@ function convertHtml(text: string): string {
 }
 
 function convertToLine(text: string): string {
-  return convertHtml(text).normalize('NFC').replace(/\s+/g, ' ');
+  return convertHtml(text)
+    .normalize('NFC')
+    .replace(/ ?[^\S ]\s*/g, ' ');
 }
 
 function limitLength(text: string, maxLength: number, label: string): ParsedCell<string> {

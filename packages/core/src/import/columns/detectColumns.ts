@@ -7,6 +7,10 @@ const SAMPLE_ROW_COUNT = 200;
 // WooCommerce and Magento use `Type` for these, where Shopify uses it for a category.
 const STRUCTURAL_TYPE_PATTERN = /^(?:simple|variable|variation|grouped|external|configurable)\b/;
 
+export function isProductCode(text: string): boolean {
+  return /^[A-Z]*[-_]?\d[A-Z\d_-]*$/.test(text);
+}
+
 /** Lists the columns in which most filled cells pass `isMatch`. */
 function findColumnsByContent(table: Table, isMatch: (cell: string) => boolean): number[] {
   const sampleRows = table.rows.slice(0, SAMPLE_ROW_COUNT);
@@ -22,8 +26,8 @@ function selectColumn(
   field: MappedField,
 ): number | undefined {
   const isFilled = (index: number): boolean => table.rows.some((row) => getCell(row, index) !== '');
-  // An empty price column must give errors, not the values of a cost column.
-  if (field === 'price') return columnIndexes[0];
+  // An empty price or name column must give errors, not the values of a cost or description column.
+  if (field === 'price' || field === 'name') return columnIndexes[0];
   if (field === 'category') {
     const typeIndexes = findColumnsByContent(table, (cell) => STRUCTURAL_TYPE_PATTERN.test(cell));
     return columnIndexes.find((index) => isFilled(index) && !typeIndexes.includes(index));
@@ -37,7 +41,6 @@ function selectColumn(
 function inferColumns(table: Table, usedIndexes: number[]): ColumnMapping {
   const findColumns = (isMatch: (cell: string) => boolean): number[] =>
     findColumnsByContent(table, isMatch).filter((index) => !usedIndexes.includes(index));
-  const isProductCode = (cell: string): boolean => /^[A-Z]*[-_]?\d[A-Z\d_-]*$/.test(cell);
   const [name, description] = findColumns((cell) => !isPriceText(cell) && !isProductCode(cell));
   const [markedPrice] = findColumns((cell) => Boolean(splitPriceText(cell)?.currencyMarker));
   if (table.headers.some(Boolean)) return { name, price: markedPrice };

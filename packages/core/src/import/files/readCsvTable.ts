@@ -8,14 +8,14 @@ import { createTable, HEADER_SEARCH_ROW_COUNT } from './createTable.ts';
 
 // The comma is last so that it loses a tie: in `Oil;12,50` it is the decimal mark.
 const DELIMITERS = ['\t', ';', '|', ','] as const;
+const SAMPLE_LENGTH = 8000;
 const BLANK_ROW_CHARACTERS = ' \n\t;|,';
 
 /** Papa Parse's own guess is misled by title rows and decimal commas. */
 function scoreDelimiter(text: string, delimiter: string): number {
-  const { data } = Papa.parse<string[]>(text, {
+  const { data } = Papa.parse<string[]>(text.slice(0, SAMPLE_LENGTH), {
     delimiter,
     preview: HEADER_SEARCH_ROW_COUNT,
-    fastMode: false,
   });
   const splitRows = data.filter((cells) => cells.length > 1);
   const knownHeaderCount = Math.max(1, ...splitRows.map(countKnownHeaders));

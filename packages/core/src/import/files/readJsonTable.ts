@@ -1,7 +1,7 @@
 import { maxBy } from 'es-toolkit/array';
 import { isPlainObject } from 'es-toolkit/predicate';
-import { assertColumnCount, assertRowCount, PriceListError } from '../PriceListError.ts';
-import type { Table } from '../Table.ts';
+import { assertRowCount, PriceListError } from '../PriceListError.ts';
+import { createTableFromRecords, type Table } from '../Table.ts';
 import { cleanCell } from './cleanCell.ts';
 import { createTable } from './createTable.ts';
 
@@ -98,13 +98,5 @@ export function readJsonTable(text: string): Table {
     return createTable(items.map((cells) => cells.map(formatCell)));
   }
   assertRowCount(items.length);
-  const records = items.flatMap(listProducts).flatMap(flattenProduct);
-  assertRowCount(records.length);
-  const headers = [...new Set(records.flatMap((record) => [...record.keys()]))];
-  assertColumnCount(headers.length);
-  const rows = records.map((record, index) => ({
-    rowNumber: index + 1,
-    cells: headers.map((header) => record.get(header) ?? ''),
-  }));
-  return { headers, rows, skippedRows: [] };
+  return createTableFromRecords(items.flatMap(listProducts).flatMap(flattenProduct));
 }

@@ -10,6 +10,9 @@ const WORKBOOK_SIGNATURES = [
   [0xd0, 0xcf, 0x11, 0xe0],
 ];
 const OTHER_FORMAT_PATTERN = /^\s*(?:%PDF-|\{\\rtf|<[!?a-z])/i;
+const BINARY_PATTERN = /\0[^\0]{0,200}\0/;
+// Text copied from a chat or an editor can have a code fence around it or a comment above it.
+const WRAPPER_PATTERN = /^\s*(?:```|\/\/).*|```\s*$/g;
 const JSON_START_PATTERN = /^\s*(?:\{|\[\s*(?:[[\]{"\d/]|$))/;
 
 /** Reads a CSV or JSON file, told apart by content. Throws a `PriceListError` for anything else. */
@@ -22,8 +25,8 @@ export function readPriceListFile(bytes: Uint8Array): Table {
       'This looks like an Excel or other spreadsheet file. Open it, save it as CSV, and import that file.',
     );
   }
-  const text = decodeText(bytes);
-  if (text.includes('\0') || OTHER_FORMAT_PATTERN.test(text)) {
+  const text = decodeText(bytes).replace(WRAPPER_PATTERN, '');
+  if (BINARY_PATTERN.test(text) || OTHER_FORMAT_PATTERN.test(text)) {
     throw new PriceListError(
       'This isn’t a CSV or JSON file. Save your price list as CSV (UTF-8) and try again.',
     );

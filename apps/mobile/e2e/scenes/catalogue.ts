@@ -1,0 +1,47 @@
+import { startOpenShop, startTestShop } from '../../test/startTestShop.ts';
+import type { Scene } from '../Scene.ts';
+import { startLongContentShop } from '../startLongContentShop.ts';
+
+async function openCatalogue(app) {
+  await app.openTab('Products');
+  await app.pressButton('Share catalogue');
+}
+
+async function showFirstPage(app) {
+  await openCatalogue(app);
+  await app.page.locator('img[src*="pdf-page"]').first().waitFor({ state: 'attached' });
+}
+
+export const scenes: Scene[] = [
+  { name: 'catalogue-pdf', showState: showFirstPage },
+  { name: 'catalogue-long-content', startShop: startLongContentShop, showState: showFirstPage },
+  {
+    name: 'catalogue-text',
+    async showState(app) {
+      await openCatalogue(app);
+      await app.pressControl('tab', 'Text');
+      await app.waitForText('Share text');
+    },
+  },
+  {
+    name: 'catalogue-missing-characters',
+    async startShop() {
+      const shop = await startOpenShop();
+      await shop.client.createProduct({ name: 'Mydło 石鹸', priceMinor: 450 });
+      return shop;
+    },
+    showState: showFirstPage,
+  },
+  {
+    name: 'catalogue-empty',
+    async startShop() {
+      const shop = await startTestShop();
+      await shop.client.createProduct({ name: 'Test Oil', priceMinor: 1250, isHidden: true });
+      return shop;
+    },
+    async showState(app) {
+      await openCatalogue(app);
+      await app.waitForText('Nothing to share yet');
+    },
+  },
+];

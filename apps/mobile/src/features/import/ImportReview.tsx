@@ -1,0 +1,86 @@
+import type { Product } from '@shop/core/api/products';
+import type { ReviewedRow } from '@shop/core/import/reviewRows';
+import type { Table } from '@shop/core/import/Table';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { OfflineBanner } from '../../connection/OfflineBanner.tsx';
+import { CardList } from '../../ui/CardList.tsx';
+import { FilterChips } from '../../ui/FilterChips.tsx';
+import { ContentColumn } from '../../ui/Screen.tsx';
+import { ImportNotices } from './ImportNotices.tsx';
+import { ImportSourceCard } from './ImportSourceCard.tsx';
+import { ReviewRow } from './ReviewRow.tsx';
+import { RowEditorSheet } from './RowEditorSheet.tsx';
+import { filterRows, listFilterChoices, type RowFilter } from './rowFilters.ts';
+import { SaveImportFooter } from './SaveImportFooter.tsx';
+import { SkippedRowList } from './SkippedRowList.tsx';
+import { useImportReview } from './useImportReview.ts';
+
+interface ImportReviewProps {
+  name: string;
+  table: Table;
+  /** True when the table comes from text recognition. */
+  isRecognized: boolean;
+  products: Product[];
+  currency: string;
+}
+
+export function ImportReview({
+  name,
+  table,
+  isRecognized,
+  products,
+  currency,
+}: ImportReviewProps): ReactElement {
+  const review = useImportReview(table, products, currency);
+  const {
+    rows,
+    editRow,
+    priceList: { skippedRows },
+  } = review;
+  const [editedRow, setEditedRow] = useState<ReviewedRow | null>(null);
+  const [chosenFilter, setChosenFilter] = useState<RowFilter>('all');
+  const choices = useMemo(() => listFilterChoices(rows, skippedRows.length), [rows, skippedRows]);
+  // A filter disappears with its last row, such as the last one to fix.
+  const filter = choices.some(({ value }) => value === chosenFilter) ? chosenFilter : 'all';
+  const visibleRows = useMemo(() => filterRows(rows, filter), [rows, filter]);
+  const renderRow = useCallback(
+    (row: ReviewedRow) => (
+      <ReviewRow row={row} currency={currency} onOpen={setEditedRow} onEdit={editRow} />
+    ),
+    [currency, editRow],
+  );
+
+  return (
+    <>
+      <OfflineBanner />
+      <ContentColumn>
+        <ImportSourceCard name={name} table={table} isRecognized={isRecognized} review={review} />
+      </ContentColumn>
+      <FilterChips choices={choices} value={filter} onChange={setChosenFilter} />
+      {filter === 'skipped' ? (
+        <SkippedRowList skippedRows={skippedRows} />
+      ) : (
+        <CardList
+          key={filter}
+          items={visibleRows}
+          renderRow={renderRow}
+          header={<ImportNotices review={review} isRecognized={isRecognized} />}
+        />
+      )}
+      <SaveImportFooter
+        rows={rows}
+        currency={currency}
+        hasUnsavedWork={review.hasEdits || isRecognized}
+      />
+      {editedRow && (
+        <RowEditorSheet
+          row={editedRow}
+          products={products}
+          currency={currency}
+          onEdit={(edit) => editRow(editedRow.draft.rowNumber, edit)}
+          onClose={() => setEditedRow(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,121 @@
+import {
+  MAX_PRODUCT_DESCRIPTION_LENGTH,
+  MAX_PRODUCT_NAME_LENGTH,
+  type Product,
+} from '@shop/core/api/products';
+import type { RowEdit } from '@shop/core/import/applyRowEdit';
+import type { ReviewedRow } from '@shop/core/import/reviewRows';
+import { upperFirst } from 'es-toolkit/string';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { FormTextField } from '../../forms/fields.tsx';
+import { Button, ButtonRow } from '../../ui/Button.tsx';
+import { Notice } from '../../ui/Notice.tsx';
+import { Sheet } from '../../ui/Sheet.tsx';
+import { describeRowErrors, describeRowWarnings } from './describeRow.ts';
+import { ProductMatchField } from './ProductMatchField.tsx';
+import { createRowEdit, useRowForm } from './useRowForm.ts';
+
+interface RowEditorSheetProps {
+  row: ReviewedRow;
+  products: Product[];
+  currency: string;
+  onEdit: (edit: RowEdit) => void;
+  onClose: () => void;
+}
+
+export function RowEditorSheet({
+  row,
+  products,
+  currency,
+  onEdit,
+  onClose,
+}: RowEditorSheetProps): ReactElement {
+  const { form, matches } = useRowForm(row.draft, products, currency);
+  const { control, setFocus, formState } = form;
+  const productIdField = useController({ control, name: 'productId' }).field;
+  const blankMeaning = matches.length > 0 ? 'No change' : undefined;
+
+  function finishEditing(edit: RowEdit): void {
+    onEdit(edit);
+    onClose();
+  }
+  const handleSubmit = (): void =>
+    void form.handleSubmit((fields) => finishEditing(createRowEdit(row.draft, fields)))();
+
+  return (
+    <Sheet
+      title={`Row ${row.draft.rowNumber}`}
+      // Dismissing the sheet keeps what was typed.
+      onClose={formState.isDirty ? handleSubmit : onClose}
+      footer={
+        <ButtonRow>
+          <Button
+            label="Leave out"
+            variant="secondary"
+            onPress={() => finishEditing({ isExcluded: true })}
+          />
+          <Button label="Use this row" onPress={handleSubmit} />
+        </ButtonRow>
+      }
+    >
+      {row.status === 'invalid' && (
+        <Notice
+          tone="critical"
+          icon={CircleAlert}
+          message={`${upperFirst(describeRowErrors(row))}.`}
+        />
+      )}
+      {row.draft.warnings.length > 0 && (
+        <Notice tone="attention" message={`${describeRowWarnings(row)}.`} />
+      )}
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        lengthLimit={MAX_PRODUCT_NAME_LENGTH}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('priceMinor')}
+      />
+      <ProductMatchField
+        products={products}
+        matches={matches}
+        productId={productIdField.value}
+        onChange={productIdField.onChange}
+      />
+      <FormTextField
+        control={control}
+        name="priceMinor"
+        label={`Price (${currency})`}
+        placeholder={blankMeaning}
+        inputMode="decimal"
+        enterKeyHint="done"
+      />
+      <FormTextField
+        control={control}
+        name="stock"
+        label="Stock"
+        placeholder={blankMeaning ?? 'Not tracked'}
+        inputMode="numeric"
+        enterKeyHint="done"
+      />
+      <FormTextField
+        control={control}
+        name="category"
+        label="Category"
+        placeholder={blankMeaning}
+        enterKeyHint="done"
+      />
+      <FormTextField
+        control={control}
+        name="description"
+        label="Description"
+        placeholder={blankMeaning}
+        lengthLimit={MAX_PRODUCT_DESCRIPTION_LENGTH}
+        multiline
+      />
+    </Sheet>
+  );
+}

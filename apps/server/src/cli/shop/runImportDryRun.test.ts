@@ -1,0 +1,46 @@
+import { spawnSync } from 'node:child_process';
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { expect, test } from 'vitest';
+import { createTemporaryDirectory } from '../../../test/createTemporaryDirectory.ts';
+
+const MAIN_PATH = fileURLToPath(new URL('./main.ts', import.meta.url));
+
+function runDryRun(content: string | null, currency = 'USD') {
+  const filePath = path.join(createTemporaryDirectory(), 'prices.csv');
+  if (content !== null) writeFileSync(filePath, content);
+  const commandArguments = ['import', filePath, '--dry-run', '--currency', currency];
+  return spawnSync(process.execPath, ['--import', 'tsx', MAIN_PATH, ...commandArguments], {
+    encoding: 'utf8',
+  });
+}
+
+test('prints the rows as JSON without a server', () => {
+  const { stdout } = runDryRun('Name,Price,Stock\nOil,12.50,3\nBalm,,\nTotal,12.50,3');
+
+  expect(JSON.parse(stdout)).toEqual({
+    rows: [
+      { name: 'Oil', description: '', priceMinor: 1250, stock: 3, errors: [] },
+      {
+        name: 'Balm',
+        description: '',
+        priceMinor: null,
+        stock: null,
+        errors: ['Row 3: add a price'],
+      },
+    ],
+  });
+});
+
+test.each([
+  ['a workbook', 'PK\x03\x04', 'USD', 'save it as CSV'],
+  ['a missing file', null, 'USD', 'There is no readable file'],
+  ['an unknown currency', 'Oil,1', 'dollars', 'isn’t a currency'],
+])('exits with a message for %s', (_name, content, currency, message) => {
+  expect(runDryRun(content, currency)).toMatchObject({
+    status: 1,
+    stdout: '',
+    stderr: expect.stringContaining(message),
+  });
+});
