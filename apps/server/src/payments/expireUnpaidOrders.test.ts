@@ -99,3 +99,14 @@ test('sends one reminder for an overdue manual order', async () => {
     (await listSentTexts(shop)).filter((text) => text.includes('haven’t seen your payment')),
   ).toHaveLength(1);
 });
+
+test('does not expire an order whose reminder is withheld', async () => {
+  const shop = await createOpenShop();
+  await createConfirmedOrder(shop);
+  shop.messenger.changeIdentity(MARTA.senderId);
+  await runExpiryAfterHours(shop, 20);
+
+  await runExpiryAfterHours(shop, 48);
+
+  expect((await getLatestOrder(shop)).state).toBe('confirmed');
+});

@@ -4,6 +4,7 @@ import { getCustomer } from '../customers/customers.ts';
 import type { OrderRow } from '../db/schema/orders.ts';
 import { hasPendingMessages } from '../messaging/hasPendingMessages.ts';
 import type { MessagingContext } from '../messaging/Messenger.ts';
+import { hasUnsentMessage } from '../messaging/undeliveredMessages.ts';
 import { cancelOrder } from '../orders/cancelOrder.ts';
 import { isOrderOverdue } from '../orders/isOrderOverdue.ts';
 import { listUnpaidOrders } from '../orders/orderRows.ts';
@@ -30,7 +31,9 @@ function remindOrExpire(context: MessagingContext, order: OrderRow): void {
   const reminderLeadMs = Math.round(expiryPeriodMs * REMINDER_LEAD_FRACTION);
   const expiresAt = order.stateChangedAt + expiryPeriodMs;
   if (nowMs < expiresAt - reminderLeadMs) return;
-  if (hasPendingMessages(context, getCustomer(context, order.customerId).messengerHandle)) return;
+  const { messengerHandle } = getCustomer(context, order.customerId);
+  if (hasPendingMessages(context, messengerHandle)) return;
+  if (hasUnsentMessage(context, messengerHandle)) return;
   if (hasUnsettledPayment(context, order.id) || !hasRecentPaymentReads(context, order.id)) return;
 
   if (order.remindedAt === null) {
