@@ -1,7 +1,7 @@
 import type { ShopContext } from '../db/ShopContext.ts';
 import { MINUTE_MS } from '../runtime/Clock.ts';
-import { getCardAccount, isActiveAccount } from './card/cardAccounts.ts';
-import { listOrderLinks } from './card/cardLinks.ts';
+import { getCardAccount } from './card/cardAccounts.ts';
+import { isLinkWatched, listOrderLinks } from './card/cardLinks.ts';
 import { findChainStatus } from './crypto/chainStatuses.ts';
 import { findInvoice, getInvoiceStatus } from './crypto/invoices.ts';
 import { listOpenExceptionRows } from './ledger/paymentExceptions.ts';
@@ -19,13 +19,15 @@ export function hasUnsettledPayment(context: ShopContext, orderId: string): bool
 
 /** True when every card account and chain on which the order can be paid has just been read. */
 export function hasRecentPaymentReads(context: ShopContext, orderId: string): boolean {
-  const pollTimes = listOrderLinks(context, orderId)
-    .map((link) => getCardAccount(context, link.accountId))
-    .filter(isActiveAccount)
-    .map((account) => account.polledAt);
+  const pollTimes = listOrderLinks(context, orderId).flatMap((link) => {
+    const account = getCardAccount(context, link.accountId);
+    return isLinkWatched(link, account) ? account.polledAt : [];
+  });
   const scanTimes = (findInvoice(context, orderId)?.issuedPairs ?? []).map(
     ({ chain }) => findChainStatus(context, chain)?.scannedAt ?? 0,
   );
-  const oldestAllowedTime = context.clock.getTime() - MAX_READ_AGE_MS;
-  return [...pollTimes, ...scanTimes].every((readAt) => readAt >= oldestAllowedTime);
+  const nowMs = context.clock.getTime();
+  return [...pollTimes, ...scanTimes].every(
+    (readAt) => Math.abs(nowMs - readAt) <= MAX_READ_AGE_MS,
+  );
 }

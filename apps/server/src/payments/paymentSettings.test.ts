@@ -11,3 +11,16 @@ test('rejects manualEnabled without manualText', async () => {
   });
   expect((await client.getPaymentSettings()).manualEnabled).toBe(false);
 });
+
+test.each([
+  ['cardEnabled', 'Connect your Stripe account first.'],
+  ['cryptoEnabled', 'Add a receiving key first.'],
+])('rejects %s without its key', async (fieldName, expectedText) => {
+  const { client } = await createTestServer();
+
+  await expect(
+    client.updatePaymentSettings({ version: 1, [fieldName]: true }),
+  ).rejects.toMatchObject({
+    fieldErrors: { [fieldName]: expectedText },
+  });
+});

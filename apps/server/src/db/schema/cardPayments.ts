@@ -21,6 +21,8 @@ export const cardAccounts = sqliteTable('card_accounts', {
 });
 export type CardAccountRow = typeof cardAccounts.$inferSelect;
 
+export const CARD_LINK_STATES = ['open', 'closing', 'closed'] as const;
+
 export const cardLinks = sqliteTable(
   'card_links',
   {
@@ -34,7 +36,7 @@ export const cardLinks = sqliteTable(
       .references(() => orders.id),
     url: text().notNull(),
     /** A `closing` link is no longer sent to the customer, and may still be active at the processor. */
-    state: text({ enum: ['open', 'closing', 'closed'] }).notNull(),
+    state: text({ enum: CARD_LINK_STATES }).notNull(),
     /** When the link was last sent to the customer, or when it was closed. */
     updatedAt: integer().notNull(),
   },

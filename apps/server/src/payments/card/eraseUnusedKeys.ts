@@ -1,3 +1,4 @@
+import { CARD_LINK_STATES } from '../../db/schema/cardPayments.ts';
 import type { ShopContext } from '../../db/ShopContext.ts';
 import { listPendingRefunds } from '../refunds/refundRows.ts';
 import {
@@ -7,24 +8,24 @@ import {
   updateCardAccount,
   type ActiveCardAccount,
 } from './cardAccounts.ts';
-import { findLatestLink } from './cardLinks.ts';
-import { MAX_CHECKOUT_DURATION_MS } from './pollSchedule.ts';
+import { findLatestLink, isLinkWatched } from './cardLinks.ts';
 
-/** A link is watched until a poll has outlasted every payment page that it can have opened. */
-function hasWatchedLink(context: ShopContext, { id, polledAt }: ActiveCardAccount): boolean {
-  if (findLatestLink(context, id, 'open') ?? findLatestLink(context, id, 'closing')) return true;
-  const closedLink = findLatestLink(context, id, 'closed');
-  return closedLink !== undefined && polledAt < closedLink.updatedAt + MAX_CHECKOUT_DURATION_MS;
+function isKeyNeeded(context: ShopContext, account: ActiveCardAccount): boolean {
+  if (account.state === 'key_rejected') return false;
+  const latestLinks = CARD_LINK_STATES.flatMap(
+    (state) => findLatestLink(context, account.id, state) ?? [],
+  );
+  return (
+    latestLinks.some((link) => isLinkWatched(link, account)) ||
+    listPendingRefunds(context).length > 0
+  );
 }
 
 /** Erases the secrets of each replaced or disconnected account that nothing needs any longer. */
 export function eraseUnusedKeys(context: ShopContext): void {
   const currentAccountId = findCurrentAccount(context)?.id;
   for (const account of listCardAccounts(context).filter(isActiveAccount)) {
-    const isInUse =
-      account.id === currentAccountId ||
-      hasWatchedLink(context, account) ||
-      listPendingRefunds(context).length > 0;
-    if (!isInUse) updateCardAccount(context, account.id, { secretKey: null, webhookSecret: null });
+    if (account.id === currentAccountId || isKeyNeeded(context, account)) continue;
+    updateCardAccount(context, account.id, { secretKey: null, webhookSecret: null });
   }
 }

@@ -1,0 +1,103 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { getLastSentText } from '../../../test/payments.ts';
+import {
+  createManualOrder,
+  createOpenShop,
+  createPaidOrder,
+  updateTestProduct,
+} from '../../../test/shop.ts';
+
+async function createShopWithPaidOrder() {
+  const shop = await createOpenShop();
+  const order = await createPaidOrder(shop);
+  return { ...shop, order, refundOrder: (input) => shop.client.refundOrder(order.id, input) };
+}
+
+async function getStock({ client, product }) {
+  return (await client.getProduct(product.id)).stock;
+}
+
+test('tells the customer the amount and reason', async () => {
+  const shop = await createShopWithPaidOrder();
+
+  await shop.refundOrder({ amountMinor: 500, reason: 'It arrived late.' });
+
+  expect(await getLastSentText(shop)).toBe(
+    'We’ve refunded $5.00 for order #1001.\n\nIt arrived late.',
+  );
+});
+
+test('subtracts a partial refund from the totals and keeps the order to fulfil', async () => {
+  const shop = await createShopWithPaidOrder();
+
+  await shop.refundOrder({ amountMinor: 500 });
+
+  expect(await shop.client.getHomeSummary()).toMatchObject({
+    totals: { last7Days: { totalMinor: 1250 } },
+    pendingActionCounts: { ordersToFulfil: 1 },
+  });
+});
+
+test('removes a fully refunded order from the orders to fulfil', async () => {
+  const shop = await createShopWithPaidOrder();
+
+  await shop.refundOrder({ amountMinor: 1750 });
+
+  expect((await shop.client.getHomeSummary()).pendingActionCounts.ordersToFulfil).toBe(0);
+  expect((await shop.client.listOrders({ state: 'paid' })).items).toEqual([]);
+});
+
+test('rejects refunds that together exceed the payment', async () => {
+  const shop = await createShopWithPaidOrder();
+  await shop.refundOrder({ amountMinor: 1000 });
+
+  await expect(shop.refundOrder({ amountMinor: 751 })).rejects.toMatchObject({
+    fieldErrors: { amountMinor: 'You can refund up to $7.50.' },
+  });
+});
+
+test('rejects a refund of an unpaid order', async () => {
+  const shop = await createOpenShop();
+  const order = await createManualOrder(shop);
+
+  await expect(shop.client.refundOrder(order.id, { amountMinor: 1 })).rejects.toMatchObject({
+    code: 'invalid_transition',
+  });
+});
+
+test('applies a repeated id once', async () => {
+  const shop = await createShopWithPaidOrder();
+  const input = { id: randomUUID(), amountMinor: 500 };
+
+  await shop.refundOrder(input);
+  await shop.refundOrder(input);
+
+  expect((await shop.client.getOrder(shop.order.id)).refundedMinor).toBe(500);
+});
+
+test('restocks an order once', async () => {
+  const shop = await createShopWithPaidOrder();
+
+  await shop.refundOrder({ amountMinor: 500, shouldRestock: true });
+  await shop.refundOrder({ amountMinor: 500, shouldRestock: true });
+
+  expect(await getStock(shop)).toBe(10);
+});
+
+test('leaves stock unchanged without shouldRestock', async () => {
+  const shop = await createShopWithPaidOrder();
+
+  await shop.refundOrder({ amountMinor: 1750 });
+
+  expect(await getStock(shop)).toBe(9);
+});
+
+test('leaves untracked stock untracked', async () => {
+  const shop = await createShopWithPaidOrder();
+  await updateTestProduct(shop, { stock: null });
+
+  await shop.refundOrder({ amountMinor: 1750, shouldRestock: true });
+
+  expect(await getStock(shop)).toBeNull();
+});
