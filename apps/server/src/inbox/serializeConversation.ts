@@ -6,9 +6,9 @@ import { conversations } from '../db/schema/chat.ts';
 import type { CustomerRow } from '../db/schema/customers.ts';
 import { outgoingMessages } from '../db/schema/messaging.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
+import { isUndelivered } from '../messaging/undeliveredMessages.ts';
 import { getProfile } from '../profile/profile.ts';
 import { formatTimestamp } from '../runtime/formatTimestamp.ts';
-import { isUndelivered } from '../messaging/undeliveredMessages.ts';
 import { serializeMessage } from './serializeMessage.ts';
 import { listTranscriptRows, TRANSCRIPT_END } from './transcriptRows.ts';
 

@@ -5,6 +5,7 @@ import type { TabParamList } from '../../navigation/routes.ts';
 import { ContentColumn, Screen } from '../../ui/Screen.tsx';
 import { LargeHeader } from '../../ui/ScreenHeader.tsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
+import { useHomeSummaryQuery } from '../home/queries.ts';
 import { INBOX_SEGMENTS } from './inboxSegments.ts';
 import { useInboxChoices } from './useInboxChoices.ts';
 
@@ -13,16 +14,15 @@ export function InboxScreen({
   navigation,
 }: BottomTabScreenProps<TabParamList, 'Inbox'>): ReactElement {
   const choices = useInboxChoices();
+  const hasCounts = useHomeSummaryQuery().data !== undefined;
   const requestedSegment = route.params?.segment;
   const firstPendingSegment = choices.find((choice) => choice.count > 0)?.value;
   const segment = requestedSegment ?? firstPendingSegment ?? 'chats';
 
-  // Stored in the route, so that the segment stays selected when its count reaches zero.
+  // Stored in the route, so that a later change of the counts does not switch the segment.
   useEffect(() => {
-    if (!requestedSegment && firstPendingSegment) {
-      navigation.setParams({ segment: firstPendingSegment });
-    }
-  }, [navigation, requestedSegment, firstPendingSegment]);
+    if (hasCounts && !requestedSegment) navigation.setParams({ segment });
+  }, [navigation, hasCounts, requestedSegment, segment]);
 
   const { component: SegmentContent } = INBOX_SEGMENTS[segment];
   return (
