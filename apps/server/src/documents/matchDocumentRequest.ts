@@ -4,7 +4,7 @@ import { difference, isSubset, partition } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
 import { parseDocumentText, splitTerms, type DocumentText } from './parseDocumentText.ts';
 
-// A message with more unknown terms is about something else, such as the customer's own lab results.
+// With more unknown terms, an ambiguous phrase is about something else, such as the customer's health.
 const MAX_UNKNOWN_TERM_COUNT = 2;
 // Without a topic, a request is this many words of a label that name no product: `dilution guide`.
 const MIN_LABEL_WORD_COUNT = 2;
@@ -40,28 +40,27 @@ function hasTopic(label: DocumentText, topic: DocumentTopic): boolean {
   return topic === 'any' || topic === label.topic;
 }
 
-/** A document without linked products belongs to a product only when its label names it. */
-function isAboutProducts(
+/** A document without linked products is in scope when its label holds one of `termGroups`. */
+function isInScope(
   { document, subjectTerms: labelTerms }: Candidate<MatchableDocument>,
   products: NamedProduct[],
-  productTerms: string[],
+  termGroups: string[][],
 ): boolean {
   if (products.length === 0) return true;
   if (document.productIds.length > 0) {
     return products.some((product) => document.productIds.includes(product.id));
   }
-  return productTerms.length > 0 && isSubset(labelTerms, productTerms);
+  return termGroups.some((terms) => terms.length > 0 && isSubset(labelTerms, terms));
 }
 
 /** True when the document is right whichever product was meant, and no term suggests another. */
 function isCertainMatch(
   { document, subjectTerms: labelTerms }: Candidate<MatchableDocument>,
-  products: NamedProduct[],
+  { products, subjectTerms }: DocumentRequest<MatchableDocument>,
   otherTerms: string[],
 ): boolean {
-  const productIds = products.map((product) => product.id);
-  const coversProducts =
-    document.productIds.length === 0 || isSubset(document.productIds, productIds);
+  if (document.productIds.length === 0) return isSubset(labelTerms, subjectTerms);
+  const coversProducts = products.every((product) => document.productIds.includes(product.id));
   return coversProducts && isSubset(labelTerms, otherTerms);
 }
 
@@ -81,19 +80,19 @@ export function matchDocumentRequest<Document extends MatchableDocument>(
 
   const candidates = loadDocuments()
     .map((document) => ({ ...parseLabel(document.label), document }))
-    .filter((candidate) => isAboutProducts(candidate, products, productTerms));
+    .filter((candidate) => isInScope(candidate, products, [productTerms, otherTerms]));
   const labelTerms = candidates.flatMap((label) => label.subjectTerms);
   const unknownTermCount = difference(otherTerms, labelTerms).length;
   const topicMatches = candidates.filter((label) => hasTopic(label, topic ?? 'any'));
   const labelMatches = topicMatches.filter((label) => isSubset(label.subjectTerms, otherTerms));
-  const isRequest =
-    topic === null ? labelMatches.length > 0 : unknownTermCount <= MAX_UNKNOWN_TERM_COUNT;
-  if (!isRequest) return null;
+  const isTopicRequested =
+    request.isTopicCertain || (topic !== null && unknownTermCount <= MAX_UNKNOWN_TERM_COUNT);
+  if (!isTopicRequested && labelMatches.length === 0) return null;
 
   const matches = labelMatches.length > 0 ? labelMatches : topicMatches;
   const [firstMatch] = matches;
   if (!firstMatch) return { kind: 'missing', documents: listCandidateDocuments(candidates) };
-  if (matches.length === 1 && isCertainMatch(firstMatch, products, otherTerms)) {
+  if (matches.length === 1 && isCertainMatch(firstMatch, request, otherTerms)) {
     return { kind: 'found', document: firstMatch.document };
   }
   const isSubjectUnknown = products.length === 0 && unknownTermCount > 0;

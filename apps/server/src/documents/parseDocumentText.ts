@@ -12,20 +12,31 @@ export function splitTerms(text: string): string[] {
   return splitWords(text.replace(/['’]|(?<=\d)(?=\p{L})/gu, ' '));
 }
 
+/** Pads with spaces, so that `includes` finds only whole terms. */
+function joinTerms(text: string): string {
+  return ` ${splitTerms(text).join(' ')} `;
+}
+
 // Every language applies to every shop, because a label and a request can be in different ones.
 const VOCABULARIES = LANGUAGES.map(getDocumentMessages);
 
 const STOP_WORDS = new Set(VOCABULARIES.flatMap(({ stopWords }) => splitTerms(stopWords)));
 
-/** The most specific topic first, and within a topic the longest phrase. Each is padded with spaces. */
+/** The most specific topic first, and within a topic the longest phrase. */
 const TOPIC_PHRASES = DOCUMENT_TOPICS.flatMap((topic) => {
   const phrases = VOCABULARIES.flatMap(({ topicPhrases }) => topicPhrases[topic].split(','));
-  const entries = phrases.map((phrase) => ({ topic, phrase: ` ${splitTerms(phrase).join(' ')} ` }));
+  const entries = phrases.map((phrase) => ({ topic, phrase: joinTerms(phrase) }));
   return sortBy(entries, [({ phrase }) => -phrase.length]);
 });
 
+const AMBIGUOUS_PHRASES = new Set(
+  VOCABULARIES.flatMap(({ ambiguousPhrases }) => ambiguousPhrases.split(',').map(joinTerms)),
+);
+
 export interface DocumentText {
   topic: DocumentTopic | null;
+  /** True when the text names a topic in words that can only mean a shop's document. */
+  isTopicCertain: boolean;
   /** The terms of the phrase that names the topic. */
   topicTerms: string[];
   /** The remaining terms, without stop words. They name a product or tell documents apart. */
@@ -34,11 +45,12 @@ export interface DocumentText {
 
 /** Reads a customer's request or a document's label. */
 export function parseDocumentText(text: string): DocumentText {
-  const paddedText = ` ${splitTerms(text).join(' ')} `;
+  const paddedText = joinTerms(text);
   const matches = TOPIC_PHRASES.filter(({ phrase }) => paddedText.includes(phrase));
   const subject = matches.reduce((rest, { phrase }) => rest.replaceAll(phrase, ' '), paddedText);
   return {
     topic: matches[0]?.topic ?? null,
+    isTopicCertain: matches.some(({ phrase }) => !AMBIGUOUS_PHRASES.has(phrase)),
     topicTerms: matches[0]?.phrase.trim().split(' ') ?? [],
     subjectTerms: subject.split(' ').filter((term) => term !== '' && !STOP_WORDS.has(term)),
   };

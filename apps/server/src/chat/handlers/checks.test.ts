@@ -61,12 +61,15 @@ test('asks a check with the order number and what to reply', async () => {
   );
 });
 
-test.each(["yes but I'm 17", 'ok', '25'])('asks an age check again after "%s"', async (text) => {
-  const shop = await createShopAtQuestion(AGE_CHECK);
+test.each(["yes but I'm 17", 'ok', '25', 'I am 25 years old', '👍'])(
+  'asks an age check again after "%s"',
+  async (text) => {
+    const shop = await createShopAtQuestion(AGE_CHECK);
 
-  expect(await sendCustomerMessage(shop, text)).toContain('Reply yes or no.');
-  expect(await getLatestOrderState(shop)).toBe('awaiting_checks');
-});
+    expect(await sendCustomerMessage(shop, text)).toContain('Reply yes or no.');
+    expect(await getLatestOrderState(shop)).toBe('awaiting_checks');
+  },
+);
 
 test('does not pass an age check with a second yes that was sent while the computer slept', async () => {
   const shop = await createShopWithChecks(AGE_CHECK);
@@ -155,7 +158,7 @@ test.each([[['Dana Reyes', 'A12345']], [['A12345', 'dana reyes']]])(
   },
 );
 
-test.each(['2 Test Oil', 'What is an NPI?'])(
+test.each(['2 Test Oil', 'What is an NPI?', 'what about order 1001'])(
   'does not take "%s" for licence details',
   async (text) => {
     const shop = await createShopAtQuestion(LICENCE_CHECK);
@@ -168,8 +171,34 @@ test.each([
   ['Here it is: https://verify.example.com/r/1?key=a.', 'https://verify.example.com/r/1?key=a'],
   ['http://verify.example.com/r/1', 'http://verify.example.com/r/1'],
   ['Done', null],
+  ['all done, thanks', null],
 ])('submits "%s" as the ID link %s', async (text, expectedLink) => {
   const { approval } = await createShopWithApproval(ID_CHECK, [text]);
 
   expect(approval.payload).toMatchObject({ type: 'id_link', link: expectedLink });
+});
+
+test('does not submit an ID check that is not done yet', async () => {
+  const shop = await createShopAtQuestion(ID_CHECK);
+
+  await sendCustomerMessage(shop, 'not done yet');
+
+  expect((await shop.client.listApprovals()).items).toEqual([]);
+});
+
+test('takes a name that shares a word with a product', async () => {
+  const shop = await createShopAtQuestion(LICENCE_CHECK);
+  await shop.client.createProduct({ name: 'Rose water', priceMinor: 1500 });
+
+  expect(await sendCustomerMessage(shop, 'Rose Miller')).toBe('What is the licence number?');
+});
+
+test('does not take "one moment" for the missing name', async () => {
+  const { approval } = await createShopWithApproval(LICENCE_CHECK, [
+    'A12345',
+    'one moment',
+    'Dana Reyes',
+  ]);
+
+  expect(approval.payload).toMatchObject({ name: 'Dana Reyes', number: 'A12345' });
 });

@@ -6,26 +6,17 @@ import { createCheckApproval } from '../../checks/checkApprovals.ts';
 import { recordCheckPass } from '../../checks/checkPasses.ts';
 import { getCheckRow } from '../../checks/checkQueries.ts';
 import { findOrderQuestion, saveLicenceDraft } from '../../checks/checkQuestions.ts';
-import { listOrdersAwaitingChecks } from '../../checks/orderChecks.ts';
-import { parseCheckReply, type CheckReply } from '../../checks/parseCheckReply.ts';
-import {
-  countDigits,
-  parseLicenceDetails,
-  type LicenceDetails,
-} from '../../checks/parseLicenceDetails.ts';
+import { isFinishedReply, parseCheckReply, type CheckReply } from '../../checks/parseCheckReply.ts';
 import type { CheckQuestionRow, CheckRow } from '../../db/schema/checks.ts';
 import type { OrderRow } from '../../db/schema/orders.ts';
 import { cancelOrder } from '../../orders/cancelOrder.ts';
 import { advanceChecks, resumeOrderChecks } from '../../shop/advanceChecks.ts';
 import { sendReply, type ChatTurn } from '../ChatTurn.ts';
+import { listVisibleUnpaidOrders } from '../customerOrders.ts';
 import { findMentionedProductIds } from '../findMentionedProductIds.ts';
+import { readLicenceAnswer } from './readLicenceAnswer.ts';
 
-// A longer message is no answer, and goes to the owner as a chat.
-const MAX_ANSWER_LENGTH = 2000;
-// Fewer digits may be a quantity or a pack size.
-const MIN_DISTINCTIVE_DIGIT_COUNT = 4;
-const MAX_NAME_WORD_COUNT = 6;
-const CAPITALISED_NAME_PATTERN = /^\P{Ll}.* \P{Ll}\S*$/u;
+const MAX_DRAFT_TEXT_LENGTH = 2000;
 const LINK_PATTERN = /(?:\b[a-z]+:\/\/|\b[a-z\d-]+(?:\.[a-z\d-]+)+\/)\S*[^\s.,;!)>]/i;
 
 interface CheckAnswer {
@@ -35,19 +26,16 @@ interface CheckAnswer {
   reply: CheckReply | null;
 }
 
-/** Returns false when the message is about something else. */
+/** Returns false, having changed nothing, when the message is not a usable answer. */
 type AnswerHandler = (turn: ChatTurn, answer: CheckAnswer) => boolean;
 
-/** Leaves out the orders from before an unconfirmed change of safety number. */
-function listAnswerableOrders({ context, customer }: ChatTurn): OrderRow[] {
-  return listOrdersAwaitingChecks(context, customer.id).filter(
-    (order) => order.createdAt > (customer.identityChangedAt ?? -Infinity),
-  );
-}
-
-function isAboutAnotherSubject(turn: ChatTurn): boolean {
+/** True for a message that tries to answer, such as `yes but I'm 17`, `25` or an emoji. */
+function isAttemptedAnswer(turn: ChatTurn, { check, question }: CheckAnswer): boolean {
   const { text } = turn.message;
-  return text.includes('?') || findMentionedProductIds(turn, text).length > 0;
+  if (text.includes('?') || findMentionedProductIds(turn, text).length > 0) return false;
+  const [firstWord] = splitWords(text);
+  if (firstWord === undefined || parseCheckReply(firstWord, turn.language) !== null) return true;
+  return check.type === 'age' ? /\d/.test(text) : question.licenceDraft !== null;
 }
 
 function submitForApproval(
@@ -59,37 +47,18 @@ function submitForApproval(
   advanceChecks(context, order.customerId);
 }
 
-function answerYesOrNo(turn: ChatTurn, { order, check, reply }: CheckAnswer): boolean {
-  const { context, language, message } = turn;
-  if (reply === 'yes') {
-    recordCheckPass(context, order.customerId, check, context.clock.getTime());
-    advanceChecks(context, order.customerId);
-    return true;
-  }
-  const [firstWord = ''] = splitWords(message.text);
-  const isAttempt = parseCheckReply(firstWord, language) !== null || /\d\W*$/.test(message.text);
-  if (!isAttempt || isAboutAnotherSubject(turn)) return false;
-  sendReply(turn, getCheckMessages(language).unclearReply);
-  resumeOrderChecks(context, order);
+function answerYesOrNo({ context }: ChatTurn, { order, check, reply }: CheckAnswer): boolean {
+  if (reply !== 'yes') return false;
+  recordCheckPass(context, order.customerId, check, context.clock.getTime());
+  advanceChecks(context, order.customerId);
   return true;
-}
-
-function isLicenceAnswer(
-  turn: ChatTurn,
-  { name, number }: LicenceDetails,
-  hasDraft: boolean,
-): boolean {
-  if (countDigits(number) >= MIN_DISTINCTIVE_DIGIT_COUNT) return true;
-  if (splitWords(name).length > MAX_NAME_WORD_COUNT || turn.message.text.includes('?'))
-    return false;
-  return hasDraft || (CAPITALISED_NAME_PATTERN.test(name) && !isAboutAnotherSubject(turn));
 }
 
 /** The name and the number may arrive together or in separate messages. */
 function answerLicence(turn: ChatTurn, answer: CheckAnswer): boolean {
   const { id: questionId, licenceDraft } = answer.question;
-  const details = parseLicenceDetails(turn.message.text);
-  if (!isLicenceAnswer(turn, details, licenceDraft !== null)) return false;
+  const details = readLicenceAnswer(turn, answer.order.number, licenceDraft !== null);
+  if (!details) return false;
 
   const draft = {
     name: details.name || (licenceDraft?.name ?? ''),
@@ -97,7 +66,7 @@ function answerLicence(turn: ChatTurn, answer: CheckAnswer): boolean {
     text: [licenceDraft?.text, turn.message.text]
       .filter(Boolean)
       .join('\n')
-      .slice(-MAX_ANSWER_LENGTH),
+      .slice(-MAX_DRAFT_TEXT_LENGTH),
   };
   if (draft.name && draft.number) {
     submitForApproval(turn, answer, {
@@ -116,7 +85,7 @@ function answerLicence(turn: ChatTurn, answer: CheckAnswer): boolean {
 function answerIdLink(turn: ChatTurn, answer: CheckAnswer): boolean {
   const { text } = turn.message;
   const link = LINK_PATTERN.exec(text)?.[0] ?? null;
-  if (link === null && answer.reply !== 'finished') return false;
+  if (link === null && !isFinishedReply(text, turn.language)) return false;
   submitForApproval(turn, answer, {
     type: 'id_link',
     link,
@@ -136,8 +105,8 @@ const ANSWER_HANDLERS: Record<CheckType, AnswerHandler> = {
 /** Handles the message if it answers a check question that is still open. */
 export function answerCheckQuestion(turn: ChatTurn): boolean {
   const { context, prompt, message } = turn;
-  if (prompt?.kind !== 'check' || message.text.length > MAX_ANSWER_LENGTH) return false;
-  const order = listAnswerableOrders(turn).find(({ id }) => id === prompt.orderId);
+  if (prompt?.kind !== 'check') return false;
+  const order = listVisibleUnpaidOrders(turn).find(({ id }) => id === prompt.orderId);
   const question = findOrderQuestion(context, prompt.orderId);
   if (!order || question?.id !== prompt.questionId) return false;
 
@@ -147,12 +116,17 @@ export function answerCheckQuestion(turn: ChatTurn): boolean {
     return true;
   }
   const check = getCheckRow(context, question.checkId);
-  return ANSWER_HANDLERS[check.type](turn, { order, question, check, reply });
+  const answer = { order, question, check, reply };
+  if (ANSWER_HANDLERS[check.type](turn, answer)) return true;
+  if (!isAttemptedAnswer(turn, answer)) return false;
+  sendReply(turn, getCheckMessages(turn.language).unclearReply);
+  resumeOrderChecks(context, order);
+  return true;
 }
 
 /** Asks the open check question of the customer's latest order that has one. */
 export function repeatCheckQuestion(turn: ChatTurn): void {
-  const order = listAnswerableOrders(turn).findLast(({ id }) =>
+  const order = listVisibleUnpaidOrders(turn).findLast(({ id }) =>
     findOrderQuestion(turn.context, id),
   );
   if (order) resumeOrderChecks(turn.context, order);

@@ -1,7 +1,7 @@
 import { getDocumentFileName } from '@shop/core/documents/getDocumentFileName';
 import { getDocumentMessages } from '@shop/core/messages/documents/getDocumentMessages';
 import { formatNumberedList, joinParagraphs } from '@shop/core/messages/markup';
-import { isSubset } from 'es-toolkit/array';
+import { intersection, isSubset } from 'es-toolkit/array';
 import { findVisibleProduct } from '../../catalogue/productQueries.ts';
 import type { ProductRow } from '../../db/schema/catalogue.ts';
 import {
@@ -84,18 +84,23 @@ function findRequestedProducts(
     : loadVisibleProducts(turn, [currentProductId]);
 }
 
+/** In a shop that sells one, `gift certificate` is a product, but `lavender certificate` is not. */
+function isTopicInProductName(turn: ChatTurn, { topicTerms }: DocumentText): boolean {
+  const { text } = turn.message;
+  const messageTerms = splitTerms(text);
+  return loadVisibleProducts(turn, findMentionedProductIds(turn, text)).some(({ name }) => {
+    const sharedTerms = intersection(splitTerms(name), messageTerms);
+    return isSubset(sharedTerms, topicTerms) && sharedTerms.length > topicTerms.length;
+  });
+}
+
 /** Handles the message if it asks for a document. */
 export function answerDocumentRequest(turn: ChatTurn): boolean {
   const request = parseDocumentText(turn.message.text);
   if (request.topic === null && !hasAnyDocument(turn.context)) return false;
+  if (request.topic !== null && isTopicInProductName(turn, request)) return false;
 
   const products = findRequestedProducts(turn, request);
-  // In a shop that sells one, `gift certificate` is a product.
-  const isProductName =
-    request.topic !== null &&
-    products.some(({ name }) => isSubset(splitTerms(name), request.topicTerms));
-  if (isProductName) return false;
-
   const loadDocuments = (): StoredDocument[] => listVisibleDocuments(turn.context);
   const match = matchDocumentRequest({ ...request, products, loadDocuments });
   if (match === null) return false;

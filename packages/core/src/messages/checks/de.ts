@@ -30,7 +30,7 @@ export const germanCheckMessages: CheckMessages = {
   licenceInstruction: `Antworten Sie mit Ihrem vollständigen Namen und Ihrer Zulassungsnummer oder mit ${formatCommand('no')}, um die Bestellung zu stornieren.`,
   licenceNameRequest: 'Welcher vollständige Name steht auf der Zulassung?',
   licenceNumberRequest: 'Wie lautet die Zulassungsnummer?',
-  unclearReply: 'Hier kann ich leider nur eine eindeutige Antwort annehmen.',
+  unclearReply: 'Diese Antwort kann ich leider nicht verwenden.',
   approved: {
     licence: 'Ihre Zulassungsdaten sind freigegeben.',
     id_link: 'Ihre Identitätsprüfung ist freigegeben.',

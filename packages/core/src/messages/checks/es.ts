@@ -30,7 +30,7 @@ export const spanishCheckMessages: CheckMessages = {
   licenceInstruction: `Responde con tu nombre completo y tu número de licencia, o ${formatCommand('no')} para cancelar el pedido.`,
   licenceNameRequest: '¿Qué nombre completo figura en la licencia?',
   licenceNumberRequest: '¿Cuál es el número de licencia?',
-  unclearReply: 'Lo siento, aquí solo puedo aceptar una respuesta simple.',
+  unclearReply: 'Lo siento, no puedo usar esa respuesta.',
   approved: {
     licence: 'Los datos de tu licencia están aprobados.',
     id_link: 'Tu verificación de identidad está aprobada.',

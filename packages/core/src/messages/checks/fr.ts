@@ -31,7 +31,7 @@ export const frenchCheckMessages: CheckMessages = {
   licenceInstruction: `Répondez avec votre nom complet et votre numéro de licence, ou ${formatCommand('no')} pour annuler la commande.`,
   licenceNameRequest: 'Quel nom complet figure sur la licence ?',
   licenceNumberRequest: 'Quel est le numéro de licence ?',
-  unclearReply: 'Désolé, je ne peux accepter ici qu’une réponse simple.',
+  unclearReply: 'Désolé, je ne peux pas utiliser cette réponse.',
   approved: {
     licence: 'Les informations de votre licence sont validées.',
     id_link: 'Votre vérification d’identité est validée.',

@@ -29,7 +29,7 @@ export const italianCheckMessages: CheckMessages = {
   licenceInstruction: `Rispondi con nome, cognome e numero di licenza, oppure ${formatCommand('no')} per annullare l’ordine.`,
   licenceNameRequest: 'Quali nome e cognome compaiono sulla licenza?',
   licenceNumberRequest: 'Qual è il numero di licenza?',
-  unclearReply: 'Mi dispiace, qui posso accettare solo una risposta semplice.',
+  unclearReply: 'Mi dispiace, non posso usare questa risposta.',
   approved: {
     licence: 'I dati della tua licenza sono stati approvati.',
     id_link: 'La tua verifica dell’identità è stata approvata.',

@@ -31,7 +31,7 @@ export const portugueseCheckMessages: CheckMessages = {
   licenceInstruction: `Responda com seu nome completo e o número da licença, ou ${formatCommand('no')} para cancelar o pedido.`,
   licenceNameRequest: 'Qual é o nome completo que consta na licença?',
   licenceNumberRequest: 'Qual é o número da licença?',
-  unclearReply: 'Desculpe, aqui só posso aceitar uma resposta simples.',
+  unclearReply: 'Desculpe, não consigo usar essa resposta.',
   approved: {
     licence: 'Os dados da sua licença foram aprovados.',
     id_link: 'Sua verificação de identidade foi aprovada.',

@@ -13,6 +13,8 @@ export type DocumentTopic = (typeof DOCUMENT_TOPICS)[number];
 export interface DocumentMessages {
   /** The phrases, separated by commas, that name each topic in a request or in a label. */
   topicPhrases: Record<DocumentTopic, string>;
+  /** The topic phrases that can also mean something of the customer's own, such as a blood test. */
+  ambiguousPhrases: string;
   /** The words of a request, separated by spaces, that name neither a product nor a document. */
   stopWords: string;
   notFound: string;

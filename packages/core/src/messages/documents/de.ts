@@ -10,6 +10,7 @@ export const germanDocumentMessages: DocumentMessages = {
     certificate: 'Zertifikat, Zertifikate',
     any: 'Dokument, Dokumente, Unterlagen',
   },
+  ambiguousPhrases: 'Analyse, Laborbericht, Laborergebnisse, Dokument, Dokumente, Unterlagen',
   stopWords:
     'bekommen bitte brauche danke das dem den der des die du ein eine einen es für gern gerne gibt haben habt hallo hast hätte ich ihr kann kannst können könnt mir möchte schick schicken sehen senden sie und vom von zu zum zur',
   notFound: 'Dieses Dokument haben wir leider nicht.',

@@ -10,6 +10,8 @@ export const spanishDocumentMessages: DocumentMessages = {
     certificate: 'certificado, certificados',
     any: 'documento, documentos, documentación',
   },
+  ambiguousPhrases:
+    'análisis, análisis de laboratorio, resultados de laboratorio, certificado, documento, documentos',
   stopWords:
     'al algún alguna de del el enviar enviarme envíame envías es este esta favor gracias hay hola la las los mandar mándame mandas me necesito para pasar pasas por puede puedes puedo qué quiero quisiera sobre su tenéis tiene tienen tienes un una ver y',
   notFound: 'Lo siento, no tenemos ese documento.',

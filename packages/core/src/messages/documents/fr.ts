@@ -10,6 +10,7 @@ export const frenchDocumentMessages: DocumentMessages = {
     certificate: 'certificat, certificats',
     any: 'document, documents, documentation',
   },
+  ambiguousPhrases: 'analyse, analyses, résultats de laboratoire, certificat',
   stopWords:
     'a aimerais avez avoir bonjour ce cette d de des du envoyer envoyez est et il j je l la le les m me merci moi peux plaît pour pourriez pouvez puis que s sur svp t un une voir votre voudrais vous y',
   notFound: 'Désolé, nous n’avons pas ce document.',

@@ -10,6 +10,8 @@ export const italianDocumentMessages: DocumentMessages = {
     certificate: 'certificato, certificati',
     any: 'documento, documenti, documentazione',
   },
+  ambiguousPhrases:
+    'analisi, analisi di laboratorio, referto di laboratorio, certificato, documento, documenti',
   stopWords:
     'avere avete c ciao dei del dell della dello di e favore grazie hai il inviare inviarmi l la le lo mandami mandare mandarmi mandi mi per posso potete puoi sul sulla un una vedere vorrei',
   notFound: 'Mi dispiace, non abbiamo questo documento.',

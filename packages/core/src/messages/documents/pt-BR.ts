@@ -10,6 +10,7 @@ export const portugueseDocumentMessages: DocumentMessages = {
     certificate: 'certificado, certificados',
     any: 'documento, documentos, documentação',
   },
+  ambiguousPhrases: 'análise, laudo, laudos, certificado, documento, documentos',
   stopWords:
     'a as da das de do dos e enviar eu favor gostaria manda mandar me o obrigada obrigado oi olá os para pode poderia por posso pra preciso queria quero sobre tem um uma ver você vocês',
   notFound: 'Desculpe, não temos esse documento.',
