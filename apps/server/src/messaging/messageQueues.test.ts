@@ -1,10 +1,11 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { listSentTexts, MARTA, sendCustomerMessage, TOM } from '../../test/chat.ts';
 import { createTestServer } from '../../test/createTestServer.ts';
 import { createManualOrder, createOpenShop } from '../../test/shop.ts';
 import { HOUR_MS } from '../runtime/Clock.ts';
 import { storeIncomingMessage } from './incomingQueue.ts';
 import { SendError } from './Messenger.ts';
+import { enqueueMessage } from './outbox.ts';
 
 async function createShopWithRateLimitedNotice() {
   const shop = await createOpenShop();
@@ -80,4 +81,20 @@ test('handles a stored message once after a restart', async () => {
   const restartedServer = await createTestServer({ directory: shop.directory });
 
   expect(await listSentTexts(restartedServer)).toEqual([expect.stringContaining('1 × Test Oil')]);
+});
+
+test('starts a send only after the recipient’s previous send has settled', async () => {
+  const server = await createTestServer();
+  let resolveFirstSend;
+  vi.spyOn(server.messenger, 'sendMessage').mockReturnValueOnce(
+    new Promise((resolve) => (resolveFirstSend = resolve)),
+  );
+
+  enqueueMessage(server.context, MARTA.senderId, { text: 'first' });
+  enqueueMessage(server.context, MARTA.senderId, { text: 'second' });
+  await sendCustomerMessage(server, 'help', TOM);
+  const earlyMessages = [...server.messenger.getLog(MARTA.senderId)];
+  resolveFirstSend();
+
+  expect(earlyMessages).toEqual([]);
 });

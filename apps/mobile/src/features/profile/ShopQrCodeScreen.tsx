@@ -85,7 +85,7 @@ function ShopQrContent({ profile, link }: { profile: ShopProfile; link: string }
 export function ShopQrCodeScreen(): ReactElement {
   return (
     <Screen width="form">
-      <ScreenHeader title="Share your shop" />
+      <ScreenHeader title="QR code" />
       <OfflineBanner />
       <QueryContent query={useSyncingProfileQuery()} skeleton={QR_SKELETON}>
         {(profile) => {

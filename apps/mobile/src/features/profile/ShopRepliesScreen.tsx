@@ -15,7 +15,7 @@ import { Card } from '../../ui/Card.tsx';
 import { Footnote } from '../../ui/Section.tsx';
 import { useProfileQuery } from './queries.ts';
 
-const TITLE = 'Automatic replies';
+const TITLE = 'Replies';
 
 const LANGUAGE_CHOICES = LANGUAGES.map((value) => ({ value, label: NATIVE_LANGUAGE_NAMES[value] }));
 

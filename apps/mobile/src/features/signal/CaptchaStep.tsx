@@ -22,9 +22,9 @@ const CAPTCHA_URL_BY_PURPOSE = {
 };
 
 const STEPS = [
-  { title: 'Open the captcha and solve it' },
+  { title: 'Solve the captcha' },
   { title: 'Copy the “Open Signal” link', subtitle: 'Press and hold it instead of opening it.' },
-  { title: 'Come back and paste it here' },
+  { title: 'Paste it here' },
 ];
 
 interface CaptchaStepProps {

@@ -46,7 +46,9 @@ export function useRegistration(initialPhoneNumber: string): Registration {
       const result = await client.requestVerificationCode(input);
       setRequest({ phoneNumber: input.phoneNumber, channel: input.channel });
       setOutcome(result.outcome);
-      if (result.outcome === 'accepted') showToast('success', 'Your code is on its way');
+      if (step === 'code' && result.outcome === 'accepted') {
+        showToast('success', 'A new code is on its way');
+      }
       setStep(NEXT_STEP_BY_OUTCOME[result.outcome] ?? step);
     },
   });
