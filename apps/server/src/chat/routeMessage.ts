@@ -42,6 +42,18 @@ function handleReplyToOwner(turn: ChatTurn, answer: Answer | null): boolean {
   return true;
 }
 
+function canRequestDocument(
+  { context, customer }: ChatTurn,
+  { mentions, unknownWordCount }: ParsedMessage,
+): boolean {
+  // In a shop that sells one, `gift certificate` is a product.
+  const namesOnlyProducts =
+    unknownWordCount === 0 &&
+    mentions.length > 0 &&
+    mentions.every(({ confidence, words }) => confidence === 'certain' && words.length > 1);
+  return !namesOnlyProducts && getCustomerAccess(context, customer.id) === 'admitted';
+}
+
 /** Reads text as a global command, then as an answer to the open prompt, then as a request. */
 function routeText(turn: ChatTurn, parsed: ParsedMessage): void {
   const command = findMainCommand(parsed);
@@ -51,10 +63,8 @@ function routeText(turn: ChatTurn, parsed: ParsedMessage): void {
   if (command && isWholeMessage && GLOBAL_COMMANDS.includes(command))
     return COMMAND_HANDLERS[command](turn, parsed);
 
-  if (handleReplyToOwner(turn, parsed.answer) || answerCheckQuestion(turn)) return;
-  const canSeeDocuments =
-    answer === null && getCustomerAccess(turn.context, turn.customer.id) === 'admitted';
-  if (canSeeDocuments && answerDocumentRequest(turn)) return;
+  if (handleReplyToOwner(turn, answer) || answerCheckQuestion(turn)) return;
+  if (answer === null && canRequestDocument(turn, parsed) && answerDocumentRequest(turn)) return;
   if (collectAddress(turn, answer)) return;
   if (answer === null) answerRequest(turn, parsed);
   else answerPrompt(turn, answer, parsed);

@@ -1,5 +1,6 @@
 import { uniq } from 'es-toolkit/array';
 import { sendReply, type ChatTurn } from '../ChatTurn.ts';
+import { listVisibleRecentOrders } from '../customerOrders.ts';
 import type { Command } from '../lexicon/Lexicon.ts';
 import { containsTag, type Mention } from '../parsing/elements.ts';
 import type { ParsedMessage } from '../parsing/parseMessage.ts';
@@ -23,6 +24,10 @@ function hasQuestionMark({ words }: ParsedMessage): boolean {
   return words.some((word) => word.text === '?');
 }
 
+function isQuestion(parsed: ParsedMessage): boolean {
+  return hasQuestionMark(parsed) || containsTag(parsed.words, 'question');
+}
+
 function answerInquiries(turn: ChatTurn, inquiries: Mention[]): void {
   const category = inquiries.length === 1 ? inquiries[0]?.category : undefined;
   if (category === undefined)
@@ -34,14 +39,38 @@ function answerInquiries(turn: ChatTurn, inquiries: Mention[]): void {
 
 /** Finds what else a message asks besides its order, such as `and how much is delivery?`. */
 function findSideCommand(parsed: ParsedMessage): Command | undefined {
-  const isQuestion = hasQuestionMark(parsed) || containsTag(parsed.words, 'question');
   const sideCommands: Command[] = ['complaint', 'paid', 'human', 'repeat'];
-  if (isQuestion) sideCommands.push('health', 'delivery', 'returns', 'status');
+  if (isQuestion(parsed)) sideCommands.push('health', 'delivery', 'returns', 'status');
   return parsed.commands.find((command) => sideCommands.includes(command));
+}
+
+/** With an empty cart, `remove the soap` is about an order, which only the owner can change. */
+function isAboutPlacedOrder(turn: ChatTurn, { changes }: ParsedMessage): boolean {
+  return (
+    turn.conversation.cart.length === 0 &&
+    changes.every((change) => change.operation === 'remove') &&
+    listVisibleRecentOrders(turn, 1).some(
+      ({ state }) => state !== 'fulfilled' && state !== 'cancelled',
+    )
+  );
+}
+
+/** A name in reply to `Which one do you mean?` narrows that choice and keeps its quantity. */
+function answerProductName(turn: ChatTurn, parsed: ParsedMessage): void {
+  const { prompt } = turn;
+  const [mention] = parsed.inquiries;
+  const isChoice =
+    prompt?.kind === 'cart_change' &&
+    prompt.question === 'product' &&
+    parsed.inquiries.length === 1;
+  if (!isChoice || !mention || isQuestion(parsed)) return answerInquiries(turn, parsed.inquiries);
+  const change = { ...prompt.change, candidateProductIds: mention.productIds, isUncertain: true };
+  applyCartChanges(turn, [change, ...prompt.remainingChanges]);
 }
 
 function answerOrder(turn: ChatTurn, parsed: ParsedMessage): void {
   const { conversation, messages, prompt } = turn;
+  if (isAboutPlacedOrder(turn, parsed)) return escalateConversation(turn, messages.escalated);
   if (parsed.commands.includes('clear_cart')) conversation.cart = [];
   const earlierChanges = prompt?.kind === 'cart_change' ? prompt.remainingChanges : [];
   const notes = parsed.unknownItems.map((text) => messages.formatProductNotFound(text));
@@ -60,6 +89,7 @@ function answerBareQuestion(turn: ChatTurn): void {
   const { conversation, prompt } = turn;
   runIfShopOpen(turn, () => {
     if (prompt?.kind === 'product_detail') showProducts(turn, [prompt.productId]);
+    else if (conversation.checkout) resumeCheckout(turn);
     else if (conversation.cart.length > 0) showCart(turn);
     else showMenu(turn);
   });
@@ -71,13 +101,17 @@ function answerWithoutSubject(turn: ChatTurn, parsed: ParsedMessage): void {
   const isFullyRead =
     unknownWordCount === 0 &&
     mentions.length === 0 &&
-    !containsTag(words, 'negation', 'no', 'hesitation');
+    !containsTag(words, 'negation', 'no', 'hesitation', 'past');
   if (!isFullyRead) handleUnparsedMessage(turn, parsed);
   else if (containsTag(words, 'question')) answerBareQuestion(turn);
   else if (containsTag(words, 'want', 'add')) startOrdering(turn);
   else if (hasQuestionMark(parsed)) handleUnparsedMessage(turn, parsed);
   else if (turn.conversation.checkout) resumeCheckout(turn);
-  else sendReply(turn, turn.messages.noActivePrompt);
+  else
+    sendReply(
+      turn,
+      containsTag(words, 'number') ? turn.messages.help : turn.messages.noActivePrompt,
+    );
 }
 
 /** Returns the command that the message is about. A greeting before other text is not that. */
@@ -99,7 +133,6 @@ export function answerRequest(turn: ChatTurn, parsed: ParsedMessage): void {
   const command = findMainCommand(parsed);
   if (command) COMMAND_HANDLERS[command](turn, parsed);
   else if (parsed.changes.length > 0) runIfShopOpen(turn, () => answerOrder(turn, parsed));
-  else if (parsed.inquiries.length > 0)
-    runIfShopOpen(turn, () => answerInquiries(turn, parsed.inquiries));
+  else if (parsed.inquiries.length > 0) runIfShopOpen(turn, () => answerProductName(turn, parsed));
   else answerWithoutSubject(turn, parsed);
 }

@@ -59,3 +59,54 @@ test('keeps the cart across a restart', async () => {
 
   expect(await sendCustomerMessage(restartedServer, 'cart')).toContain('2 × Test Oil');
 });
+
+test.each([
+  ['yes', '1 × Lavender oil'],
+  ['3', '3 × Lavender oil'],
+  ['two please', '2 × Lavender oil'],
+])('adds the product on show for the reply %j', async (text, expectedLine) => {
+  const shop = await createOilShop();
+
+  expect(await sendCustomerMessages(shop, ['menu', 'lavender', text])).toContain(expectedLine);
+});
+
+test('keeps browsing when a digit follows a product chosen by its number', async () => {
+  const shop = await createOilShop();
+
+  expect(await sendCustomerMessages(shop, ['menu', '1', '2'])).toMatch(/^Rosehip face oil\n/);
+});
+
+test('asks for a missing quantity', async () => {
+  const shop = await createOilShop();
+
+  expect(await sendCustomerMessage(shop, 'I’d like some lavender')).toContain('How many');
+  expect(await sendCustomerMessage(shop, '4 bottles')).toContain('4 × Lavender oil');
+});
+
+test('adds nothing when the customer rejects a suggestion', async () => {
+  const shop = await createOilShop();
+
+  expect(await sendCustomerMessages(shop, ['2 lavender shampoo', 'no'])).toContain('cart is empty');
+});
+
+test('repeats the last order', async () => {
+  const shop = await createOilShop();
+  await createConfirmedOrder(shop, { request: TWO_ITEM_REQUEST });
+
+  expect(await sendCustomerMessage(shop, 'same as last time')).toContain('Subtotal: $50.00');
+});
+
+test('keeps the quantity when a choice is answered with a name', async () => {
+  const shop = await createOilShop();
+
+  expect(await sendCustomerMessages(shop, ['4 oil', 'the rosehip one'])).toContain(
+    '4 × Rosehip face oil',
+  );
+});
+
+test('passes a change to a placed order to the owner', async () => {
+  const shop = await createOpenShop();
+  await createConfirmedOrder(shop);
+
+  expect(await sendCustomerMessage(shop, 'remove the test oil')).toContain('told the owner');
+});

@@ -156,3 +156,29 @@ test('skips payment for a total of zero', async () => {
 
   expect((await createConfirmedOrder(shop)).state).toBe('paid');
 });
+
+test('selects a delivery option by its name', async () => {
+  const shop = await createOpenShop();
+  await shop.client.createDeliveryOption({ name: 'Express courier', priceMinor: 900 });
+
+  expect(await sendCustomerMessages(shop, [...CHECKOUT_MESSAGES, 'by post please'])).toContain(
+    'delivery address',
+  );
+});
+
+test('answers a question at the address prompt and asks for the address again', async () => {
+  const shop = await createOpenShop();
+
+  expect(await sendCustomerMessages(shop, [...CHECKOUT_MESSAGES, 'how much is shipping'])).toMatch(
+    /Post · \$5\.00\nPlease send your full name/,
+  );
+});
+
+test('keeps the address when an item is added at the summary', async () => {
+  const shop = await createOpenShop();
+  await requestOrderSummary(shop);
+
+  expect(await sendCustomerMessages(shop, ['one more', 'checkout'])).toMatch(
+    /2 × Test Oil.*48 Alder Street/s,
+  );
+});

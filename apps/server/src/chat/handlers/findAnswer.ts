@@ -2,7 +2,7 @@ import { CHAINS } from '@shop/core/chains/chains';
 import type { Prompt } from '@shop/core/messages/Prompt';
 import { listDeliveryOptions } from '../../catalogue/deliveryOptions.ts';
 import type { ChatTurn } from '../ChatTurn.ts';
-import { containsTag } from '../parsing/elements.ts';
+import { containsTag, hasTag, type ElementTag } from '../parsing/elements.ts';
 import { findNamedOption, findNamedPaymentMethod } from '../parsing/namedOptions.ts';
 import type { Answer } from '../parsing/parseAnswer.ts';
 import type { ParsedMessage } from '../parsing/parseMessage.ts';
@@ -31,8 +31,22 @@ function findNamedDeliveryOption(
   );
 }
 
+/** Reads `yes, cancel it` and `yes, place the order`, which repeat what the prompt asks. */
+function isWordedYes(prompt: Prompt, { words, commands }: ParsedMessage): boolean {
+  const isYesWith = (...tags: ElementTag[]): boolean =>
+    containsTag(words, 'yes') &&
+    words.every(
+      (word) =>
+        word.text !== '?' &&
+        hasTag(word, 'yes', 'article', 'polite', 'thanks', 'punctuation', ...tags),
+    );
+  if (prompt.kind === 'cancel_confirmation') return isYesWith('cancel', 'order');
+  if (prompt.kind === 'order_summary') return isYesWith('checkout', 'order');
+  return prompt.kind === 'saved_address' && commands.includes('repeat');
+}
+
 function findWordedAnswer(turn: ChatTurn, prompt: Prompt, parsed: ParsedMessage): Answer | null {
-  const { words, language, commands } = parsed;
+  const { words, language } = parsed;
   const findProductNumber = (productIds: string[]): number | null =>
     findOptionNumber(
       productIds,
@@ -58,13 +72,7 @@ function findWordedAnswer(turn: ChatTurn, prompt: Prompt, parsed: ParsedMessage)
       ),
     );
   }
-  const isSameAddress = prompt.kind === 'saved_address' && commands.includes('repeat');
-  const isCancelConfirmed =
-    prompt.kind === 'cancel_confirmation' &&
-    commands.includes('cancel') &&
-    containsTag(words, 'yes') &&
-    parsed.unknownWordCount === 0;
-  return isSameAddress || isCancelConfirmed ? 'yes' : null;
+  return isWordedYes(prompt, parsed) ? 'yes' : null;
 }
 
 /** Returns the answer to the open prompt. An option's name, such as `by card`, gives its number. */

@@ -11,7 +11,7 @@ import { resumeOrderChecks } from '../../shop/advanceChecks.ts';
 import { sendReply, type ChatTurn } from '../ChatTurn.ts';
 import { listVisibleRecentOrders, listVisibleUnpaidOrders } from '../customerOrders.ts';
 import { clearCart } from './cart.ts';
-import { cancelCheckout, startCheckout } from './checkout.ts';
+import { cancelCheckout, resumeCheckout, startCheckout } from './checkout.ts';
 import { repeatCheckQuestion } from './checks.ts';
 import { showPaymentInfo } from './policies.ts';
 
@@ -83,6 +83,7 @@ function selectOrderForAction(turn: ChatTurn, action: OrderAction, orders: Order
 export function startPayment(turn: ChatTurn): void {
   const unpaidOrders = listVisibleUnpaidOrders(turn);
   if (unpaidOrders.length > 0) selectOrderForAction(turn, 'pay', unpaidOrders);
+  else if (turn.conversation.checkout !== null) resumeCheckout(turn);
   else if (turn.conversation.cart.length > 0) startCheckout(turn);
   else showPaymentInfo(turn);
 }

@@ -53,6 +53,10 @@ type GrammarTag =
   | 'article'
   | 'connector'
   | 'unit'
+  | 'past'
+  | 'with'
+  | 'small'
+  | 'large'
   | 'adjunct'
   | 'list_number'
   | 'filler';

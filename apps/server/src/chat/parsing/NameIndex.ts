@@ -36,6 +36,7 @@ function isCompoundPart(word: string, term: string, minSuffixLength: number): bo
 
 /** An inverted index from normalized words, called terms, to the names that contain them. */
 export class NameIndex {
+  readonly entries: NameEntry[] = [];
   private readonly entriesByTerm = new Map<string, NameEntry[]>();
   private readonly termPairs = new Set<string>();
   private readonly alphabeticTerms: string[];
@@ -116,6 +117,7 @@ export class NameIndex {
       .filter((token) => !STOP_WORD_PATTERN.test(token.sourceText))
       .map(getTerm);
     const entry = { id, terms, requiredTerms };
+    this.entries.push(entry);
     for (const term of new Set(terms)) {
       const entries = this.entriesByTerm.get(term);
       if (entries) entries.push(entry);

@@ -1,4 +1,5 @@
 import type { CartChange } from '@shop/core/messages/Prompt';
+import { MAX_LINE_QTY } from '@shop/core/money/limits';
 import {
   containsTag,
   hasTag,
@@ -35,6 +36,7 @@ const CURRENT_PRODUCT_TAGS: ElementTag[] = [
   'set',
   'swap',
   'remove',
+  'cancel',
   'cart',
 ];
 
@@ -58,7 +60,11 @@ export function isCartItem({ mention, verb, qtys, clause }: Item): boolean {
       !hasUnknownWords && !clause.isQuestion && !containsTag(elements, 'remove', 'cancel', 'yes')
     );
   const hasQty =
-    qtys.length > 0 && (containsTag(elements, 'number') || !hasUnknownWords || isQty(elements[0]));
+    qtys.length > 0 &&
+    (containsTag(elements, 'number') ||
+      !hasUnknownWords ||
+      isQty(elements[0]) ||
+      (mention.confidence === 'certain' && !clause.isQuestion));
   return hasQty || (verb !== null && (mention.confidence !== 'doubtful' || !hasUnknownWords));
 }
 
@@ -100,8 +106,17 @@ export function createCartChange(item: Item, clauses: Clause[]): CartChange {
     operation,
     candidateProductIds: item.mention.productIds,
     qty: isOneImplied ? 1 : statedQty,
-    isUncertain: isUncertain(item, clauses) || (operation === 'remove' && qtys.length > 1),
+    isUncertain:
+      isUncertain(item, clauses) ||
+      (isOneImplied && item.clause.elements.some(isUnknownWord)) ||
+      (operation === 'remove' && qtys.length > 1),
   };
+}
+
+/** `cancel that` and `cancel one` may mean a line, but `cancel 1042` and `cancel my order` do not. */
+function isLineCancellation(elements: Element[], qty: number | null): boolean {
+  const hasObject = qty === null ? containsTag(elements, 'article') : qty <= MAX_LINE_QTY;
+  return hasObject && !containsTag(elements, 'order', 'filler', 'cart');
 }
 
 /** Parses `add 2`, `make it 3`, `one more` and `remove it`, which name no product. */
@@ -115,6 +130,8 @@ export function parseCurrentProductChange(
     return null;
   const verb = findVerb(elements);
   const statedQty = qtys[0]?.value ?? null;
+  const isCancellation = containsTag(elements, 'cancel');
+  if (isCancellation && !isLineCancellation(elements, statedQty)) return null;
   const isCorrection = containsTag(elements, 'correction', 'no', 'instead');
   const isExplicit = verb === 'add' || verb === 'remove';
   const isAccepted = verb === 'want' && isProductShown && !containsTag(elements, 'more');
@@ -130,6 +147,7 @@ export function parseCurrentProductChange(
     operation,
     candidateProductIds: [productId],
     qty: statedQty ?? (isOneImplied ? 1 : null),
-    isUncertain: !isProductShown && !isExplicit && !isCorrection && verb !== 'set',
+    isUncertain:
+      isCancellation || (!isProductShown && !isExplicit && !isCorrection && verb !== 'set'),
   };
 }

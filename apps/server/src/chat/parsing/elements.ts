@@ -1,4 +1,4 @@
-import type { TermMatch } from './NameIndex.ts';
+import type { NameEntry, TermMatch } from './NameIndex.ts';
 import type { Tag, TaggedToken } from './tagTokens.ts';
 
 export interface Word extends TaggedToken {
@@ -11,6 +11,8 @@ export interface Mention {
   tag: 'product';
   productIds: string[];
   words: Word[];
+  /** The names that the words matched, unless they name a category or a list number. */
+  entries?: NameEntry[];
   /** Set when the words are the name of a category. */
   category?: string;
   /** `partial`: the customer may mean a product that the shop lacks. `doubtful`: they may mean none. */

@@ -16,6 +16,7 @@ import {
 import { filterEntries, matchName, type NameMatch } from './matchName.ts';
 import type { NameIndex } from './NameIndex.ts';
 import { matchToken } from './readWords.ts';
+import { isRelativeSize, selectByRelativeSize } from './relativeSizes.ts';
 import { untagNameWords } from './untagNameWords.ts';
 
 /** A doubtful word does no harm when the other words select the same products without it. */
@@ -52,6 +53,7 @@ function createProductMention(
     tag: 'product',
     productIds: (hasSiblings ? siblingEntries : entries).map((entry) => entry.id),
     words,
+    entries,
     confidence:
       hasSiblings || (match.isComplete && words.every((word) => word.match?.quality === 'exact'))
         ? 'certain'
@@ -133,8 +135,20 @@ function hasUnknownModifier(elements: Element[], index: number): boolean {
   return (
     isVariantLetter ||
     isUnknownWord(findNeighbor(elements, index, -1, ['connector', 'unit'])) ||
-    isUnknownWord(findNeighbor(elements, index, 1, ['connector', 'article']))
+    isUnknownWord(findNeighbor(elements, index, 1, ['connector', 'article', 'with']))
   );
+}
+
+/** Narrows a mention by the words around it, or lowers its confidence. */
+function applyModifiers(mention: Mention, elements: Element[], index: number): Mention {
+  if (mention.confidence !== 'certain') return mention;
+  if (hasUnknownModifier(elements, index)) return { ...mention, confidence: 'partial' };
+  const sizeWord = ([-1, 1] as const)
+    .map((step) => findNeighbor(elements, index, step, ['connector', 'article', 'unit']))
+    .find(isRelativeSize);
+  if (!sizeWord) return mention;
+  const entry = selectByRelativeSize(mention.entries ?? [], sizeWord);
+  return entry ? { ...mention, productIds: [entry.id] } : { ...mention, confidence: 'partial' };
 }
 
 /** Replaces the words that name products with mentions. */
@@ -168,8 +182,6 @@ export function findMentions(
     endIndex = index + (mention?.words.length ?? 1);
   }
   return elements.map((element, index) =>
-    isMention(element) && element.confidence === 'certain' && hasUnknownModifier(elements, index)
-      ? { ...element, confidence: 'partial' }
-      : element,
+    isMention(element) ? applyModifiers(element, elements, index) : element,
   );
 }

@@ -1,8 +1,8 @@
 import { containsTag, hasTag, isNameBoundary, isNameWord, type Word } from './elements.ts';
 import { CONJUNCTION_TERM, type NameEntry, type NameIndex } from './NameIndex.ts';
+import { SIZE_PATTERN } from './relativeSizes.ts';
 
 const MAX_GAP_LENGTH = 3;
-const SIZE_PATTERN = /^[\d.]+[^\d.]+$/;
 
 export interface NameMatch {
   entries: NameEntry[];
@@ -30,7 +30,7 @@ function findContinuationIndex(words: Word[], startIndex: number): number | null
     .slice(0, gapLength)
     .every(
       (word) =>
-        hasTag(word, 'connector', 'article', 'unit', 'filler', 'and') ||
+        hasTag(word, 'connector', 'article', 'unit', 'filler', 'with', 'and') ||
         (isSize && isLastWord && (word.text === ',' || word.tag === 'times')),
     );
   return canSkipGap ? startIndex + gapLength : null;
@@ -51,15 +51,21 @@ function selectBestEntries(entries: NameEntry[], words: Word[]): NameMatch {
       ({ text, match }) => match?.terms.filter((term) => term.length <= text.length + 1) ?? [],
     ),
   );
-  const completeEntries = entries.filter(({ requiredTerms }) =>
-    requiredTerms.every((term) => writtenTerms.has(term)),
+  const completeEntries = entries.filter(
+    ({ requiredTerms }) =>
+      requiredTerms.length <= words.length && requiredTerms.every((term) => writtenTerms.has(term)),
   );
   if (completeEntries.length > 0) return { entries: completeEntries, words, isComplete: true };
+  if (words.length === 1) return { entries, words, isComplete: false };
   const entriesLackingOnlySize = entries.filter(({ requiredTerms }) =>
     requiredTerms.every((term) => writtenTerms.has(term) || SIZE_PATTERN.test(term)),
   );
-  const isSpecific = words.length > 1 && entriesLackingOnlySize.length > 0;
-  return { entries: isSpecific ? entriesLackingOnlySize : entries, words, isComplete: false };
+
+  return {
+    entries: entriesLackingOnlySize.length > 0 ? entriesLackingOnlySize : entries,
+    words,
+    isComplete: false,
+  };
 }
 
 /** Returns the longest run of words from `startIndex` that all occur in one name, in any order. */
@@ -84,8 +90,9 @@ export function matchName(index: NameIndex, words: Word[], startIndex: number): 
     entries = remainingEntries;
     endIndex = nextIndex + 1;
   }
-  const sizedEntries = filterByBareSize(entries, words, endIndex);
+  const sizeIndex = hasTag(words[endIndex], 'connector') ? endIndex + 1 : endIndex;
+  const sizedEntries = filterByBareSize(entries, words, sizeIndex);
   return sizedEntries.length > 0
-    ? selectBestEntries(sizedEntries, words.slice(startIndex, endIndex + 1))
+    ? selectBestEntries(sizedEntries, words.slice(startIndex, sizeIndex + 1))
     : selectBestEntries(entries, words.slice(startIndex, endIndex));
 }

@@ -5,6 +5,7 @@ import { LEXICONS } from '../lexicon/lexicons.ts';
 import { containsTag, hasTag, isUnknownWord, type Word } from './elements.ts';
 import { NameIndex } from './NameIndex.ts';
 import { matchToken } from './readWords.ts';
+import { isRelativeSize, selectByRelativeSize } from './relativeSizes.ts';
 import { listPhrases } from './tagTokens.ts';
 
 const listKeywords = memoize(listPhrases);
@@ -52,7 +53,9 @@ export function findNamedOption(
     if (!match) return isUnknownWord(word) || word.tag === 'number' ? [[]] : [];
     return [index.listEntries(match.terms).map((entry) => entry.id)];
   });
-  if (idLists.length === 0) return null;
+  const sizeWord = words.find(isRelativeSize);
+  if (idLists.length === 0)
+    return (sizeWord && selectByRelativeSize(index.entries, sizeWord)?.id) ?? null;
   return (
     getOnlyItem(options.filter(({ id }) => idLists.every((ids) => ids.includes(id))))?.id ?? null
   );

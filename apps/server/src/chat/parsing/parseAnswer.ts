@@ -11,18 +11,12 @@ export function parseAnswer(allWords: Word[]): Answer | null {
   if (words.length === 0) return null;
   if (words.every((word) => word.tag === 'yes'))
     return allWords.some((word) => word.text === '?') ? null : 'yes';
-  if (words.every((word) => word.tag === 'no')) return 'no';
+  if (words.every((word) => word.tag === 'no' || word.text === 'n')) return 'no';
 
-  const hasOtherNumber = containsTag(words, 'ordinal', 'number');
+  // In `the second one`, `one` is a pronoun.
+  const hasOrdinal = containsTag(words, 'ordinal');
   const [number, ...otherWords] = words.filter(
-    (word) =>
-      !hasTag(word, 'article', 'list_number') &&
-      !(
-        hasOtherNumber &&
-        word.tag === 'one' &&
-        word === words.at(-1) &&
-        containsTag(words, 'ordinal')
-      ),
+    (word) => !hasTag(word, 'article', 'list_number') && !(hasOrdinal && word.tag === 'one'),
   );
   return otherWords.length === 0 ? (number?.value ?? null) : null;
 }

@@ -54,7 +54,7 @@ function findCountedMention(elements: Element[], index: number): Mention | undef
   if (hasTag(elements[index], 'one')) {
     // Otherwise it is a pronoun or an article, as in `the lavender one`.
     if (isMention(findNeighbor(elements, index, 1, [...QTY_GAP_TAGS, 'unknown']))) return next;
-    return containsTag(elements, 'set', 'swap', 'unit') && !containsTag(elements, 'number')
+    return containsTag(elements, 'set', 'swap', 'unit') && elements.filter(isQty).length === 1
       ? previous
       : undefined;
   }
@@ -70,7 +70,7 @@ function isSingular(elements: Element[], mention: Mention, verb: Verb | null): b
   );
   const index = elements.indexOf(mention);
   const hasArticle = hasTag(
-    findNeighbor(elements, index, -1, ['unit', 'connector', 'filler']),
+    findNeighbor(elements, index, -1, ['unit', 'connector', 'filler', 'small', 'large']),
     'article',
   );
   return !isPlural && !containsTag(elements, 'vague') && (hasArticle || verb === 'add');
@@ -100,7 +100,13 @@ function listClauseItems(clause: Clause, verb: Verb | null, isCorrection: boolea
 function applyDetachedQty(item: Item, clause: Clause, isCorrection: boolean): void {
   const qtys = clause.elements.filter(isQty).map((qty) => qty.value);
   const verb = findVerb(clause.elements);
-  if (item.qtys.length === 0 || isCorrection || verb === 'set' || item.verb === 'negate') {
+  if (
+    item.qtys.length === 0 ||
+    !item.clause.canChangeCart ||
+    isCorrection ||
+    verb === 'set' ||
+    item.verb === 'negate'
+  ) {
     const inheritedVerb = item.verb === 'negate' ? 'set' : (verb ?? item.verb);
     Object.assign(item, {
       qtys,

@@ -25,6 +25,7 @@ function detectLanguage(tokens: Token[], index: NameIndex, replyLanguage: Langua
     tagTokens(tokens, language).filter(
       (token) => isUntaggedWord(token) && !index.hasTerm(token.text),
     ).length;
+  if (countUnknownWords(replyLanguage) === 0) return replyLanguage;
   return minBy(uniq<Language>([replyLanguage, ...LANGUAGES]), countUnknownWords) ?? replyLanguage;
 }
 

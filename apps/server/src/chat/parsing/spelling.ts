@@ -32,19 +32,23 @@ function isTransposition(typedWord: string, word: string): boolean {
   return typedWord.slice(0, index) + swappedLetters + typedWord.slice(index + 2) === word;
 }
 
-function isComparable(typedWord: string, word: string): boolean {
+/** Compares the lengths first, because that is far cheaper than the edit distance. */
+function isWithinDistance(typedWord: string, word: string, maxDistance: number): boolean {
   return (
-    typedWord.length >= 3 &&
-    typedWord[0] === word[0] &&
-    Math.abs(typedWord.length - word.length) <= 2
+    Math.abs(typedWord.length - word.length) <= maxDistance &&
+    distance(typedWord, word) <= maxDistance
   );
+}
+
+function isComparable(typedWord: string, word: string): boolean {
+  return typedWord.length >= 3 && typedWord[0] === word[0] && isWithinDistance(typedWord, word, 2);
 }
 
 /** True for swapped, doubled or omitted letters, which rarely turn one real word into another. */
 export function isKeyingError(typedWord: string, word: string): boolean {
   if (!isComparable(typedWord, word)) return false;
   const isOmission =
-    typedWord.length >= 5 && typedWord.length < word.length && distance(typedWord, word) === 1;
+    typedWord.length >= 5 && typedWord.length < word.length && isWithinDistance(typedWord, word, 1);
   return (
     isOmission ||
     isTransposition(typedWord, word) ||
@@ -55,16 +59,20 @@ export function isKeyingError(typedWord: string, word: string): boolean {
 /** True when `typedWord` is too close to `word`, for its length, to be a different word. */
 export function isMisspelling(typedWord: string, word: string): boolean {
   if (!isComparable(typedWord, word)) return false;
-  const maxDistance = typedWord.length >= 8 ? 2 : 1;
   return (
-    (typedWord.length >= 6 && distance(typedWord, word) <= maxDistance) ||
+    typedWord.length >= 8 ||
+    (typedWord.length >= 6 && isWithinDistance(typedWord, word, 1)) ||
     isKeyingError(typedWord, word)
   );
 }
 
 /** True when `typedWord` may be a misspelling of `word` or a word of its own, as `soup` is. */
 export function isSimilarWord(typedWord: string, word: string): boolean {
-  const maxDistance = typedWord.length >= 6 ? 2 : 1;
-  const hasSameStart = typedWord[0] === word[0] || typedWord.length >= 7;
-  return hasSameStart && typedWord.length >= 2 && distance(typedWord, word) <= maxDistance;
+  const hasSameStart =
+    typedWord[0] === word[0] || (typedWord.length >= 5 && typedWord[1] === word[1]);
+  return (
+    hasSameStart &&
+    typedWord.length >= 2 &&
+    isWithinDistance(typedWord, word, typedWord.length >= 6 ? 2 : 1)
+  );
 }

@@ -20,7 +20,7 @@ const VERB_TAGS: ElementTag[] = [
   'no',
   'question',
 ];
-const NON_ORDER_TAGS: ElementTag[] = ['health', 'complaint', 'returns', 'paid', 'status'];
+const NON_ORDER_TAGS: ElementTag[] = ['health', 'complaint', 'past', 'returns', 'paid', 'status'];
 
 /** The words that can stand between a quantity and its product. */
 export const QTY_GAP_TAGS: ElementTag[] = [
@@ -33,6 +33,8 @@ export const QTY_GAP_TAGS: ElementTag[] = [
   'add',
   'each',
   'correction',
+  'small',
+  'large',
 ];
 
 export interface Clause {

@@ -4,7 +4,6 @@ import type { PhraseList, PhraseTag } from '../lexicon/Lexicon.ts';
 import { LEXICONS } from '../lexicon/lexicons.ts';
 import { tokenize, type Token } from './tokenize.ts';
 
-const MAX_PHRASE_LENGTH = 6;
 const UMLAUT_SPELLINGS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue' };
 
 export type Tag = PhraseTag | 'number' | 'ordinal' | 'punctuation' | 'unknown';
@@ -61,6 +60,13 @@ export const listCorrectableWords = memoize((language: Language): string[] => {
   return [...new Set(words)];
 });
 
+/** Maps each word to the word count of the longest phrase that starts with it. */
+const getMaxPhraseLengths = memoize((language: Language): Map<string, number> => {
+  const phrases = [...getMeaningsByPhrase(language).keys()].map((phrase) => phrase.split(' '));
+  phrases.sort((first, second) => first.length - second.length);
+  return new Map(phrases.map((words) => [words[0] ?? '', words.length]));
+});
+
 function tagLeadingPhrase(tokens: Token[], language: Language): TaggedToken[] {
   for (let length = tokens.length; length > 0; length--) {
     const phraseTokens = tokens.slice(0, length);
@@ -82,11 +88,10 @@ function tagLeadingPhrase(tokens: Token[], language: Language): TaggedToken[] {
 /** Gives each token the tag of the longest phrase of `language` that it is part of. */
 export function tagTokens(tokens: Token[], language: Language): TaggedToken[] {
   const taggedTokens: TaggedToken[] = [];
-  while (taggedTokens.length < tokens.length) {
-    const startIndex = taggedTokens.length;
-    taggedTokens.push(
-      ...tagLeadingPhrase(tokens.slice(startIndex, startIndex + MAX_PHRASE_LENGTH), language),
-    );
+  for (const [index, token] of tokens.entries()) {
+    if (index < taggedTokens.length) continue;
+    const maxLength = getMaxPhraseLengths(language).get(token.text) ?? 1;
+    taggedTokens.push(...tagLeadingPhrase(tokens.slice(index, index + maxLength), language));
   }
   return taggedTokens;
 }

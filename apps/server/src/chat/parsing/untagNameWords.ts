@@ -8,6 +8,7 @@ import {
   type Word,
 } from './elements.ts';
 import type { NameEntry, NameIndex } from './NameIndex.ts';
+import { isRelativeSize } from './relativeSizes.ts';
 
 const FUNCTION_TAGS: ElementTag[] = [
   'and',
@@ -16,6 +17,7 @@ const FUNCTION_TAGS: ElementTag[] = [
   'connector',
   'one',
   'adjunct',
+  'with',
   'times',
 ];
 
@@ -89,13 +91,14 @@ export function untagNameWords(words: Word[], index: NameIndex): Word[] {
       if (!isPartOfName(trimmedRun, index)) return [];
       // Names differ in their articles and prepositions, so those stay optional.
       return trimmedRun.filter(
-        (word) => word === trimmedRun.at(-1) || !hasTag(word, 'connector', 'article'),
+        (word) => word === trimmedRun.at(-1) || !hasTag(word, 'connector', 'article', 'with'),
       );
     }),
   );
   return words.map((word, wordIndex) => {
     if (word.match === null) return word;
-    if (nameWords.has(word)) return { ...word, tag: 'unknown', value: undefined };
+    if (nameWords.has(word) || isRelativeSize(word))
+      return { ...word, tag: 'unknown', value: undefined };
     if (!isUnitUsedAsName(words, wordIndex)) return word;
     return { ...word, tag: 'unknown', match: { ...word.match, quality: 'doubtful' } };
   });

@@ -1,7 +1,7 @@
 import type { CancelReason } from '../../api/orders.ts';
+import { createCommandFormatter } from '../chat/commandWords.ts';
 import { formatBold, formatNumberedList, joinParagraphs } from '../markup.ts';
 import type { OrderMessages } from './OrderMessages.ts';
-import { createCommandFormatter } from '../chat/commandWords.ts';
 
 const formatCommand = createCommandFormatter('en');
 

@@ -1,10 +1,10 @@
 import type { Language } from '../languages.ts';
-import type { OrderMessages } from './OrderMessages.ts';
 import { germanOrderMessages } from './de.ts';
 import { englishOrderMessages } from './en.ts';
 import { spanishOrderMessages } from './es.ts';
 import { frenchOrderMessages } from './fr.ts';
 import { italianOrderMessages } from './it.ts';
+import type { OrderMessages } from './OrderMessages.ts';
 import { portugueseOrderMessages } from './pt-BR.ts';
 
 export const ORDER_MESSAGES: Record<Language, OrderMessages> = {
