@@ -10,11 +10,12 @@ import type { ImportRow, ParsedCell, RowIssue } from './ImportRow.ts';
 import type { ProductRecord } from './listProductRecords.ts';
 import { getCell } from './Table.ts';
 
+// Far above the limit for a name. It bounds the work for a huge cell that many variants inherit.
+const MAX_TITLE_LENGTH = 1000;
 const MINOR_UNIT_HEADER_PATTERN = /minor|cents|centavos|centimes|money.amount/i;
 const PATH_LIST_HEADER_PATTERN = /[ck]at[eé]gor(?:ies|[ií]as|ien)|product category/i;
 const TRUE_PATTERN = /^(?:yes|y|true|1|x|s[ií]|sì|oui|ja|sim)$/i;
-const UNPUBLISHED_PATTERN =
-  /^(?:no|n|false|0|-1|draft|archived|hidden|private|inactive|unavailable)$/i;
+const UNPUBLISHED_PATTERN = /^(?:no|n|false|0|-1|draft|archived|hidden|private|inactive)$/i;
 
 const PARSED_FIELDS = ['name', 'priceMinor', 'stock', 'description', 'category'] as const;
 type ParsedCells = Record<(typeof PARSED_FIELDS)[number], ParsedCell<unknown>>;
@@ -107,7 +108,7 @@ export function createRowParser(format: RowFormat): (record: ProductRecord) => I
   const parseCategory = memoize((text: string) => parseCategoryCell(text, hasCategoryPaths));
 
   return (record) => {
-    const title = getInheritedCell(record, mapping.name);
+    const title = getInheritedCell(record, mapping.name).slice(0, MAX_TITLE_LENGTH);
     const hasVariant = title !== '' && record.variantName !== '' && record.variantName !== title;
     const cells = {
       name: parseNameCell(hasVariant ? `${title} - ${record.variantName}` : title),

@@ -34,6 +34,25 @@ describe('columns', () => {
     expect(parseRows('Cost,Sale price,Regular price,Name', '1,2,3,Oil')[0].priceMinor).toBe(300);
   });
 
+  test('prefers the price to a suggested retail price', () => {
+    expect(parseRows('Name,Retail Price,Price', 'Oil,0.00,3')[0].priceMinor).toBe(300);
+  });
+
+  test('does not take a stock setting for the stock', () => {
+    expect(parseRows('Name,Price,Track stock,In stock [Shop]', 'Oil,3,Y,7')[0].stock).toBe(7);
+  });
+
+  test('does not take article numbers for the names', () => {
+    expect(parseRows('Item,Description,Price', '1001,Oil,2')[0].name).toBe('Oil');
+  });
+
+  test('reads the rows under a header in an unknown language', () => {
+    expect(parseRows('Naam;Prijs', 'Olie;12,50')[1]).toMatchObject({
+      name: 'Olie',
+      priceMinor: 1250,
+    });
+  });
+
   test('does not fall back to the cost when the price column is empty', () => {
     expect(parseRows('Name,Price,Cost', 'Oil,,2')[0].priceMinor).toBeNull();
   });
@@ -145,6 +164,13 @@ describe('other cells', () => {
     ]);
   });
 
+  test.each([
+    ['Default Category/Care/Oils', 'Oils'],
+    ['Hats/Caps', 'Hats/Caps'],
+  ])('reads the categories %j as %j', (text, category) => {
+    expect(parseRows('Name,Price,Categories', `Oil,1,${text}`)[0].category).toBe(category);
+  });
+
   test('corrects negative stock with a warning', () => {
     expect(parseRows('Name,Price,Stock', 'Oil,1,-2')).toMatchObject([
       { stock: 0, errors: [], warnings: [{ message: 'stock -2 was changed to 0' }] },
@@ -249,6 +275,7 @@ describe('JSON', () => {
     '[["name", "price"], ["Oil", 12.5]]',
     '{"name": "Oil", "price": 12.5}',
     '{"Oil": 12.5}',
+    '{"links": [{"rel": "next"}], "data": [{"name": "Oil", "price": 12.5}]}',
     '```json\n[{"name": "Oil", "price": 12.5}]\n```',
   ])('reads %s', (text) => {
     expect(parseRows(text)).toMatchObject([{ name: 'Oil', priceMinor: 1250, errors: [] }]);

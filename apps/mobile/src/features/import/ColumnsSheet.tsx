@@ -1,9 +1,9 @@
+import { quoteCell } from '@shop/core/import/cells/quoteCell';
 import {
   MAPPED_FIELDS,
   type ColumnMapping,
   type MappedField,
 } from '@shop/core/import/columns/ColumnMapping';
-import { quoteCell } from '@shop/core/import/cells/quoteCell';
 import { getCell, type Table } from '@shop/core/import/Table';
 import { omitBy } from 'es-toolkit/object';
 import { useState, type ReactElement } from 'react';

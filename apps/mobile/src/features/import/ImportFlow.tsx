@@ -8,6 +8,7 @@ import { usePlatformServices } from '../../platform/usePlatformServices.ts';
 import { CameraGate } from '../../ui/camera/CameraGate.tsx';
 import { PageCapture } from '../../ui/camera/PageCapture.tsx';
 import { useCapturedPages } from '../../ui/camera/useCapturedPages.ts';
+import { ImportHeader } from './ImportHeader.tsx';
 import { PriceListReader } from './PriceListReader.tsx';
 import type { PriceListInput } from './readPriceList.ts';
 
@@ -16,25 +17,31 @@ const MAX_SCAN_PAGE_COUNT = 10;
 function ScanImport(): ReactElement {
   const pages = useCapturedPages();
   const [input, setInput] = useState<PriceListInput | null>(null);
-  if (input) {
-    return (
-      <PriceListReader
-        name={`Scan, ${formatCount(pages.paths.length, 'page')}`}
-        input={input}
-        exitLabel="Back to the camera"
-        onExit={() => setInput(null)}
-      />
-    );
-  }
   const finishButton = {
     label: 'Read prices',
     onPress: () => setInput({ kind: 'images', paths: pages.paths }),
   };
   return (
-    <CameraGate>
-      <PageCapture pages={pages} maxPageCount={MAX_SCAN_PAGE_COUNT} finishButton={finishButton} />
-      <DiscardGuard isActive={pages.paths.length > 0} />
-    </CameraGate>
+    <>
+      <ImportHeader isScanning={input === null} />
+      {input ? (
+        <PriceListReader
+          name={`Scan, ${formatCount(pages.paths.length, 'page')}`}
+          input={input}
+          exitLabel="Back to the camera"
+          onExit={() => setInput(null)}
+        />
+      ) : (
+        <CameraGate>
+          <PageCapture
+            pages={pages}
+            maxPageCount={MAX_SCAN_PAGE_COUNT}
+            finishButton={finishButton}
+          />
+          <DiscardGuard isActive={pages.paths.length > 0} />
+        </CameraGate>
+      )}
+    </>
   );
 }
 
@@ -54,12 +61,15 @@ function FileImport({
     [source, file],
   );
   return (
-    <PriceListReader
-      name={file.name}
-      input={input}
-      exitLabel="Back to products"
-      onExit={() => navigation.goBack()}
-    />
+    <>
+      <ImportHeader />
+      <PriceListReader
+        name={file.name}
+        input={input}
+        exitLabel="Back to products"
+        onExit={() => navigation.goBack()}
+      />
+    </>
   );
 }
 

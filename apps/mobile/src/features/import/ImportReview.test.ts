@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { importCsv } from '../../../test/importFile.ts';
-import { fillField, pressButton, pressControl } from '../../../test/owner.ts';
+import { fillField, pressButton, pressControl, setSwitch } from '../../../test/owner.ts';
 import { renderApp } from '../../../test/renderApp.tsx';
 import { startOpenShop } from '../../../test/startTestShop.ts';
 
@@ -62,6 +62,17 @@ test('reads prices from the column that the owner chooses', async () => {
   await pressButton('Done');
 
   expect(await saveImport(shop)).toMatchObject([{ priceMinor: 800 }]);
+});
+
+test('shows customers a draft whose switch the owner turns off', async () => {
+  const shop = await openReview('Name,Price,Status\nBalm,4,draft');
+
+  await pressButton(/Balm/);
+  await setSwitch('Hide from customers', false);
+  await pressButton('Use this row');
+  await screen.findByText('$4.00 · stock not tracked');
+
+  expect((await saveImport(shop))[0]).toMatchObject({ name: 'Balm', isHidden: false });
 });
 
 test('asks what an ambiguous price means', async () => {

@@ -9,8 +9,9 @@ import { upperFirst } from 'es-toolkit/string';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { FormTextField } from '../../forms/fields.tsx';
+import { FormSwitchRow, FormTextField } from '../../forms/fields.tsx';
 import { Button, ButtonRow } from '../../ui/Button.tsx';
+import { Card } from '../../ui/Card.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
 import { describeRowErrors, describeRowWarnings } from './describeRow.ts';
@@ -32,9 +33,10 @@ export function RowEditorSheet({
   onEdit,
   onClose,
 }: RowEditorSheetProps): ReactElement {
-  const { form, matches } = useRowForm(row.draft, products, currency);
+  const { form, matches } = useRowForm(row, products, currency);
   const { control, setFocus, formState } = form;
   const productIdField = useController({ control, name: 'productId' }).field;
+  const hasVisibleErrors = Object.keys(formState.errors).length > 0;
   const blankMeaning = matches.length > 0 ? 'No change' : undefined;
 
   function finishEditing(edit: RowEdit): void {
@@ -42,13 +44,13 @@ export function RowEditorSheet({
     onClose();
   }
   const handleSubmit = (): void =>
-    void form.handleSubmit((fields) => finishEditing(createRowEdit(row.draft, fields)))();
+    void form.handleSubmit((fields) => finishEditing(createRowEdit(row, fields)))();
 
   return (
     <Sheet
       title={`Row ${row.draft.rowNumber}`}
-      // Dismissing the sheet keeps what was typed.
-      onClose={formState.isDirty ? handleSubmit : onClose}
+      // Dismissing the sheet keeps what was typed, unless its errors have already been shown.
+      onClose={formState.isDirty && !hasVisibleErrors ? handleSubmit : onClose}
       footer={
         <ButtonRow>
           <Button
@@ -116,6 +118,9 @@ export function RowEditorSheet({
         lengthLimit={MAX_PRODUCT_DESCRIPTION_LENGTH}
         multiline
       />
+      <Card>
+        <FormSwitchRow control={control} name="isHidden" title="Hide from customers" />
+      </Card>
     </Sheet>
   );
 }

@@ -7,7 +7,7 @@ const LABEL_BY_REASON: Record<SkipReason, string | undefined> = {
   empty: undefined,
   heading: 'A title or heading',
   total: 'A total',
-  image: 'Only an extra image',
+  image: 'An extra image or option, without a price',
   parent: 'Its variants have the prices',
   other_text: 'Text without a price',
 };

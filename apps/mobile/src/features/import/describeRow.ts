@@ -25,7 +25,7 @@ export function describeRowChanges(
   const details = [
     prices.join(' → '),
     changes.stock === undefined
-      ? status === 'new' && 'stock not tracked'
+      ? status === 'new' && !changes.category && 'stock not tracked'
       : `stock ${changes.stock}`,
     product && changes.description !== undefined && 'new description',
     product && changes.category ? `moves to ${changes.category}` : changes.category,

@@ -7,9 +7,9 @@ export type RowFilter = 'all' | RowStatus | 'corrected' | 'skipped';
 const LABEL_BY_FILTER: Record<RowFilter, string> = {
   all: 'All',
   invalid: 'To fix',
-  corrected: 'Corrected',
   new: 'New',
   update: 'Updates',
+  corrected: 'Corrected',
   unchanged: 'No change',
   excluded: 'Left out',
   skipped: 'Skipped',

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { productFieldsSchema, type Product } from '@shop/core/api/products';
 import type { RowEdit } from '@shop/core/import/applyRowEdit';
 import type { ImportValues } from '@shop/core/import/ImportRow';
-import { createProductMatcher, type DraftRow } from '@shop/core/import/reviewRows';
+import { createProductMatcher, type ReviewedRow } from '@shop/core/import/reviewRows';
 import { formatDecimal } from '@shop/core/money/formatMoney';
 import { pickBy } from 'es-toolkit/object';
 import { useMemo } from 'react';
@@ -11,11 +11,12 @@ import { z } from 'zod';
 import { createPriceInputSchema } from '../../forms/createPriceInputSchema.ts';
 import { categoryInputSchema, stockInputSchema } from '../products/useProductForm.ts';
 
-interface RowFields extends Omit<ImportValues, 'isHidden'> {
+interface RowFields extends ImportValues {
+  isHidden: boolean;
   /** Empty to match by name. */
   productId: string;
 }
-type RowFormValues = Record<keyof RowFields, string>;
+type RowFormValues = Record<Exclude<keyof RowFields, 'isHidden'>, string> & { isHidden: boolean };
 
 interface RowForm {
   form: UseFormReturn<RowFormValues, unknown, RowFields>;
@@ -35,12 +36,18 @@ function createRowSchema(
       : createPriceInputSchema(currency),
     stock: stockInputSchema,
     category: categoryInputSchema,
+    isHidden: z.boolean(),
     productId: z.string(),
   });
 }
 
+function isSavedAsHidden({ draft, product }: ReviewedRow): boolean {
+  return draft.isHidden ?? product?.isHidden ?? false;
+}
+
 /** Keeps the fields that changed or had an error, so that the others follow a new column mapping. */
-export function createRowEdit(draft: DraftRow, { productId, ...values }: RowFields): RowEdit {
+export function createRowEdit(row: ReviewedRow, { productId, ...values }: RowFields): RowEdit {
+  const draft = { ...row.draft, isHidden: isSavedAsHidden(row) };
   const editedValues = pickBy(
     values,
     (value, field) => value !== draft[field] || draft.errors.some((error) => error.field === field),
@@ -48,7 +55,8 @@ export function createRowEdit(draft: DraftRow, { productId, ...values }: RowFiel
   return { ...editedValues, productId: productId || undefined, isExcluded: false };
 }
 
-export function useRowForm(draft: DraftRow, products: Product[], currency: string): RowForm {
+export function useRowForm(row: ReviewedRow, products: Product[], currency: string): RowForm {
+  const { draft } = row;
   const matchProducts = useMemo(() => createProductMatcher(products), [products]);
   const form = useForm<RowFormValues, unknown, RowFields>({
     defaultValues: {
@@ -57,12 +65,14 @@ export function useRowForm(draft: DraftRow, products: Product[], currency: strin
       priceMinor: draft.priceMinor === null ? '' : formatDecimal(draft.priceMinor, currency),
       stock: draft.stock?.toString() ?? '',
       category: draft.category ?? '',
+      isHidden: isSavedAsHidden(row),
       productId: draft.productId ?? '',
     },
     resolver(values, context, options) {
       // Only an existing product can do without a price: it keeps its own.
-      const isPriceOmitted =
-        values.priceMinor.trim() === '' && matchProducts({ ...values }).length > 0;
+      const isMatched =
+        matchProducts({ name: values.name, productId: values.productId }).length > 0;
+      const isPriceOmitted = isMatched && values.priceMinor.trim() === '';
       return zodResolver(createRowSchema(currency, isPriceOmitted))(values, context, options);
     },
   });

@@ -10,7 +10,7 @@ const BLANK_PATTERN = /^(?:|n ?a|null|nan)$/;
 const UNCOUNTED_PATTERN =
   /^(?:unlimited|not tracked|in ?stock|available|yes|true|si|oui|ja|sim|en stock|disponible|auf lager|disponibile|em estoque)$/;
 const SOLD_OUT_PATTERN =
-  /^(?:out ?of ?stock|sold out|agotado|epuise|ausverkauft|esaurito|esgotado)$/;
+  /^(?:out ?of ?stock|sold out|no|false|non|nein|nao|agotado|epuise|ausverkauft|esaurito|esgotado)$/;
 
 /** Returns the one whole number that `text` can be. `1.000` is two without a `columnMark`. */
 function parseCount(text: string, columnMark: DecimalMark | undefined): number | undefined {

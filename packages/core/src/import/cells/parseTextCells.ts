@@ -11,6 +11,9 @@ import type { ParsedCell } from '../ImportRow.ts';
 // A closing tag, a tag that needs none, or an entity. `<5 ml` and `R&D` are plain text.
 const HTML_PATTERN = /<\/[a-z][a-z\d]*>|<(?:br|p|li|img)[\s/>]|&(?:[a-z]{2,8}|#\d+|#x[\da-f]+);/i;
 
+// A slash separates only in a path from a root, since `Hats/Caps` is one category.
+const PATH_SEPARATOR_PATTERN = />|^(?:Default Category)?\/(?:.*\/)?/;
+
 const getHtmlConverter = once(() =>
   compile({
     wordwrap: false,
@@ -68,6 +71,8 @@ export function parseDescriptionCell(text: string): ParsedCell<string> {
 /** Of a list of paths such as `Clothing > Shirts, Sale`, the category is the end of the first. */
 export function parseCategoryCell(text: string, isPathList: boolean): ParsedCell<string | null> {
   const line = convertToLine(text);
-  const category = isPathList ? (line.split(',')[0]?.split('>').at(-1)?.trim() ?? '') : line;
+  const category = isPathList
+    ? (line.split(',')[0]?.split(PATH_SEPARATOR_PATTERN).at(-1)?.trim() ?? '')
+    : line;
   return category === '' ? { value: null } : limitLength(category, MAX_CATEGORY_LENGTH, 'category');
 }

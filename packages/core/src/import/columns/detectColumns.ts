@@ -13,7 +13,8 @@ export function isProductCode(text: string): boolean {
 
 /** Lists the columns in which most filled cells pass `isMatch`. */
 function findColumnsByContent(table: Table, isMatch: (cell: string) => boolean): number[] {
-  const sampleRows = table.rows.slice(0, SAMPLE_ROW_COUNT);
+  // The first row may be a header in an unknown language.
+  const sampleRows = table.rows.slice(table.rows.length > 1 ? 1 : 0, SAMPLE_ROW_COUNT);
   return table.headers.flatMap((_header, index) => {
     const cells = sampleRows.map((row) => getCell(row, index)).filter(Boolean);
     return cells.filter(isMatch).length * 2 > cells.length ? index : [];
@@ -26,8 +27,15 @@ function selectColumn(
   field: MappedField,
 ): number | undefined {
   const isFilled = (index: number): boolean => table.rows.some((row) => getCell(row, index) !== '');
-  // An empty price or name column must give errors, not the values of a cost or description column.
-  if (field === 'price' || field === 'name') return columnIndexes[0];
+  // An empty price column must give errors, not the values of a cost column.
+  if (field === 'price') return columnIndexes[0];
+  if (field === 'name') {
+    // `Item` can head the article numbers, beside a `Description` that has the names.
+    const codeIndexes = findColumnsByContent(table, isProductCode).filter(
+      (index) => !/name/i.test(table.headers[index] ?? ''),
+    );
+    return columnIndexes.find((index) => !codeIndexes.includes(index)) ?? columnIndexes[0];
+  }
   if (field === 'category') {
     const typeIndexes = findColumnsByContent(table, (cell) => STRUCTURAL_TYPE_PATTERN.test(cell));
     return columnIndexes.find((index) => isFilled(index) && !typeIndexes.includes(index));

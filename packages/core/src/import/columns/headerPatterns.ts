@@ -19,7 +19,7 @@ const PRODUCT_CODE = 'id|sku|code|number|no|nr|ref';
 const NOT_SELLING_PRICE =
   'sale|special|compare|wholesale|cost|purchase|supplier|old|total|date|show|measure|currency|type|id|oferta|rebajado|compra|costo|coste|promo|promocional|achat|ek|einkaufspreis|angebotspreis|gesamtpreis|offerta|acquisto|custo';
 const NOT_STOCK_COUNT =
-  'alert|low|min|minimal|minimum|minimo|mindestbestand|max|maximum|tracker|policy|management|manage|status|when|out|value|code|number|no|id|price|time';
+  'alert|low|min|minimal|minimum|minimo|mindestbestand|max|maximum|track|tracker|policy|management|manage|status|when|out|value|code|number|no|id|price|time';
 
 function matchWhole(words: string): RegExp {
   return new RegExp(`^(?:${words})$`);
@@ -32,11 +32,13 @@ function matchWord(words: string, excludedWords: string): RegExp {
 /** Patterns for a normalized header, best first. Fields take their column in this order. */
 export const PATTERNS_BY_FIELD: Record<MappedField, RegExp[]> = {
   price: [
-    matchWhole(`(?:regular|regularer|variant|retail|selling) (?:${PRICE})`),
+    matchWhole(`(?:regular|regularer|variant|selling) (?:${PRICE})`),
     matchWhole(
       `(?:${PRICE}) (?:normal|regulier|di listino|de venta|de vente|di vendita|de venda)|verkaufspreis`,
     ),
-    matchWhole(`new price|${PRICE}`),
+    matchWhole('new price'),
+    matchWhole(PRICE),
+    matchWhole('retail price'),
     matchWord(
       `(?:${PRICE}) .*(?:incl?|inkl|included|ttc|brutto|con iva)|bruttopreis|gross price`,
       NOT_SELLING_PRICE,
@@ -48,7 +50,7 @@ export const PATTERNS_BY_FIELD: Record<MappedField, RegExp[]> = {
   ],
   stock: [
     matchWhole(`(?:variant )?(?:${STOCK}) (?:${QUANTITY})|new quantity.*`),
-    matchWhole(STOCK),
+    matchWhole(`(?:in |en )?(?:${STOCK})`),
     matchWhole(QUANTITY),
     matchWord(`${STOCK}|${QUANTITY}`, NOT_STOCK_COUNT),
     matchWhole('available|units|count|disponibles?|verfugbar|disponibilita|disponivel'),
@@ -95,7 +97,7 @@ export const PATTERN_BY_AUXILIARY_COLUMN = {
   hidden: matchWhole('(?:is )?hidden|oculto|masque|versteckt|nascosto'),
   archived: matchWhole('archived'),
   published: matchWhole(
-    'published(?: on online store)?|status|active|visible|.*visibility.*|publicado|publie|veroffentlicht|pubblicato',
+    'published(?: on online store)?|status|active|visible|(?:catalog )?visibility(?: in catalog)?|publicado|publie|veroffentlicht|pubblicato',
   ),
 };
 export type AuxiliaryColumn = keyof typeof PATTERN_BY_AUXILIARY_COLUMN;

@@ -2,7 +2,8 @@
 const INVISIBLE_PATTERN = /[^\t\n -~\u00a0-\uffff]|[\u200b\ufeff]/g;
 // Exports stop a spreadsheet from evaluating a cell with a leading apostrophe, or with `="text"`.
 const FORMULA_ESCAPE_PATTERN = /^'(?='*[=+\-@\t\n])/;
-const TEXT_FORMULA_PATTERN = /^="([^"]*)"$/;
+// Papa Parse also leaves the quotation marks of a cell that starts with a space.
+const QUOTED_TEXT_PATTERN = /^(?:=| +)"([^"]*)"$/;
 
 export function removeInvisibleCharacters(text: string): string {
   return text.replace(INVISIBLE_PATTERN, '');
@@ -11,7 +12,7 @@ export function removeInvisibleCharacters(text: string): string {
 export function cleanCell(text: string): string {
   if (text === '') return text;
   return removeInvisibleCharacters(text)
-    .replace(TEXT_FORMULA_PATTERN, '$1')
+    .replace(QUOTED_TEXT_PATTERN, '$1')
     .replace(FORMULA_ESCAPE_PATTERN, '')
     .trim();
 }

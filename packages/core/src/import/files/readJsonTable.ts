@@ -1,6 +1,7 @@
 import { maxBy } from 'es-toolkit/array';
 import { isPlainObject } from 'es-toolkit/predicate';
-import { assertRowCount, PriceListError } from '../PriceListError.ts';
+import { countKnownHeaders } from '../columns/matchHeaders.ts';
+import { assertColumnCount, assertRowCount, PriceListError } from '../PriceListError.ts';
 import { createTableFromRecords, type Table } from '../Table.ts';
 import { cleanCell } from './cleanCell.ts';
 import { createTable } from './createTable.ts';
@@ -59,6 +60,8 @@ function flattenProduct({ variants, variations, ...product }: JsonObject): Map<s
   const productEntries = flattenValue('', product);
   const variantObjects = [variants, variations].flat().filter(isPlainObject);
   if (variantObjects.length === 0) return [new Map(productEntries)];
+  assertColumnCount(productEntries.length);
+  assertRowCount(variantObjects.length);
   return variantObjects.map((variant) => {
     const variantEntries = flattenValue('', variant).map(([header, cell]): CellEntry => [
       NAME_KEY_PATTERN.test(header) ? 'variant name' : header,
@@ -80,9 +83,11 @@ function listProducts(item: unknown): JsonObject[] {
 function listItems(root: unknown): unknown[] {
   const arrays = listArrays(root);
   if (arrays.length > 0 || !isPlainObject(root)) {
-    const objectArrays = arrays.filter((array) => array.some(isPlainObject));
-    return objectArrays.length > 0
-      ? objectArrays.flat()
+    const productArrays = arrays.filter(
+      ([item]) => isPlainObject(item) && countKnownHeaders(Object.keys(item)) > 1,
+    );
+    return productArrays.length > 0
+      ? productArrays.flat()
       : (maxBy(arrays, (array) => array.length) ?? []);
   }
   // An object keyed by product name: `{"Oil": 12.5}` or `{"Oil": {"price": 12.5}}`.

@@ -33,6 +33,7 @@ test.each([
   'sep=;\nName;Price\nOil, mild;12,50',
   'Prices, March, 2027\n\nName;Price\nOil, mild;12,50\n;\n;\n',
   'Oil, mild;12,50',
+  'Name; Price\n"Oil, mild"; "12,50"',
 ])('finds the delimiter of %j', (text) => {
   expect(readCells(text)).toEqual([['Oil, mild', '12,50']]);
 });

@@ -1,14 +1,29 @@
 import { sumBy } from 'es-toolkit/math';
+import type { PDFPage } from 'pdf-lib';
 import type { DrawingContext } from './DrawingContext.ts';
+import type { EmbeddedPhoto } from './embedPhotos.ts';
 import { COLORS, MARGIN, PAGE_WIDTH, TEXT_STYLES } from './pdfStyles.ts';
-import { drawBox, drawPhoto, drawQrCode } from './shapes.ts';
+import { drawBox, drawPhoto, drawQrCode, type Frame } from './shapes.ts';
 
-const HEIGHT = 196;
+const HEIGHT = 184;
 const GAP = 20;
 const PHOTO_SIZE = 76;
+const PHOTO_RING_WIDTH = 1.5;
 const QR_SIZE = 88;
 const QR_PADDING = 13;
 const QR_CARD_WIDTH = QR_SIZE + 2 * QR_PADDING;
+
+function drawShopPhoto(page: PDFPage, photo: EmbeddedPhoto): void {
+  const createCircle = (size: number): Frame => ({
+    left: MARGIN + (PHOTO_SIZE - size) / 2,
+    top: (HEIGHT - size) / 2,
+    width: size,
+    height: size,
+    radius: size / 2,
+  });
+  drawBox(page, createCircle(PHOTO_SIZE), COLORS.mastheadText);
+  drawPhoto(page, photo, createCircle(PHOTO_SIZE - 2 * PHOTO_RING_WIDTH));
+}
 
 function drawQrCard({ catalogue, messages, flow, typesetter }: DrawingContext, link: string): void {
   const captionWidth = QR_CARD_WIDTH - QR_PADDING;
@@ -34,16 +49,7 @@ export function drawMasthead(context: DrawingContext, date: Date): void {
   drawBox(flow.page, { left: 0, top: 0, width: PAGE_WIDTH, height: HEIGHT }, COLORS.masthead);
   if (catalogue.link !== null) drawQrCard(context, catalogue.link);
   const photo = context.getPhoto(catalogue.photoId);
-  if (photo) {
-    const top = (HEIGHT - PHOTO_SIZE) / 2;
-    drawPhoto(flow.page, photo, {
-      left: MARGIN,
-      top,
-      width: PHOTO_SIZE,
-      height: PHOTO_SIZE,
-      radius: PHOTO_SIZE / 2,
-    });
-  }
+  if (photo) drawShopPhoto(flow.page, photo);
 
   const left = MARGIN + (photo ? PHOTO_SIZE + GAP : 0);
   const width = PAGE_WIDTH - MARGIN - left - (catalogue.link === null ? 0 : QR_CARD_WIDTH + GAP);
@@ -62,5 +68,5 @@ export function drawMasthead(context: DrawingContext, date: Date): void {
   ];
   const textHeight = sumBy(paragraphs, (paragraph) => paragraph.height);
   typesetter.drawParagraphs(flow.page, paragraphs, { x: left, top: (HEIGHT - textHeight) / 2 });
-  flow.top = HEIGHT + 28;
+  flow.top = HEIGHT + 24;
 }

@@ -43,9 +43,9 @@ export const TEXT_STYLES = {
   qrCaption: { font: HelveticaBold, size: 8.5, lineHeight: 11, color: COLORS.masthead },
   heading: { font: TimesRoman, size: 20, lineHeight: 26, color: COLORS.masthead },
   monogram: { font: TimesRoman, size: 28, lineHeight: 28, color: COLORS.accent },
-  name: { font: HelveticaBold, size: 10.5, lineHeight: 13.5, color: COLORS.text },
+  name: { font: HelveticaBold, size: 11, lineHeight: 14.5, color: COLORS.text },
   body: { font: Helvetica, size: 10.5, lineHeight: 14, color: COLORS.text },
-  caption: { font: Helvetica, size: 8.5, lineHeight: 11.5, color: COLORS.textSecondary },
-  price: { font: HelveticaBold, size: 11, lineHeight: 14, color: COLORS.accent },
+  caption: { font: Helvetica, size: 9, lineHeight: 12, color: COLORS.textSecondary },
+  price: { font: HelveticaBold, size: 11.5, lineHeight: 14, color: COLORS.accent },
   soldOut: { font: HelveticaBold, size: 8.5, lineHeight: 15.5, color: COLORS.critical },
 } satisfies Record<string, TextStyle>;

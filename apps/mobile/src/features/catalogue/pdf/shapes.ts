@@ -24,7 +24,7 @@ import { COLORS, PAGE_HEIGHT } from './pdfStyles.ts';
 const CORNER_CONTROL_RATIO = 0.4477;
 
 /** A rectangle measured from the top left corner of the page. */
-interface Frame {
+export interface Frame {
   left: number;
   top: number;
   width: number;
