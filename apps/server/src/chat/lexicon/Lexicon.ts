@@ -57,6 +57,8 @@ type GrammarTag =
   | 'with'
   | 'small'
   | 'large'
+  | 'interrogative'
+  | 'only'
   | 'adjunct'
   | 'list_number'
   | 'filler';
@@ -71,6 +73,8 @@ export interface Lexicon {
   /** From 2 upwards. The words for 1 have the tag `one`, because they are also articles. */
   numbers: Record<number, PhraseList>;
   ordinals: Record<number, PhraseList>;
+  /** Words of everyday speech that names also use. One alone does not identify a product. */
+  commonWords: PhraseList;
   /** This language's name in each of the six languages. */
   languageNames: PhraseList;
   paymentMethods: Record<PaymentMethod, PhraseList>;

@@ -2,6 +2,7 @@ import type { CartChange } from '@shop/core/messages/Prompt';
 import { MAX_LINE_QTY } from '@shop/core/money/limits';
 import {
   containsTag,
+  CORRECTION_TAGS,
   hasTag,
   isQty,
   isUnknownWord,
@@ -26,9 +27,7 @@ const CURRENT_PRODUCT_TAGS: ElementTag[] = [
   'thanks',
   'greeting',
   'yes',
-  'no',
-  'correction',
-  'instead',
+  ...CORRECTION_TAGS,
   'want',
   'order',
   'add',
@@ -54,7 +53,8 @@ function getOperation(
 export function isCartItem({ mention, verb, qtys, clause }: Item): boolean {
   const { elements } = clause;
   const hasUnknownWords = elements.some(isUnknownWord);
-  if (!clause.canChangeCart || verb === 'ask') return false;
+  const isOpenQuestion = containsTag(elements.slice(0, elements.indexOf(mention)), 'interrogative');
+  if (!clause.canChangeCart || verb === 'ask' || isOpenQuestion) return false;
   if (verb === 'negate')
     return (
       !hasUnknownWords && !clause.isQuestion && !containsTag(elements, 'remove', 'cancel', 'yes')
@@ -68,16 +68,25 @@ export function isCartItem({ mention, verb, qtys, clause }: Item): boolean {
   return hasQty || (verb !== null && (mention.confidence !== 'doubtful' || !hasUnknownWords));
 }
 
-function isUncertain({ mention, verb, qtys, clause }: Item, clauses: Clause[]): boolean {
+function isUncertain(
+  { mention, verb, qtys, mayBeRetracted, clause }: Item,
+  clauses: Clause[],
+): boolean {
   const { elements } = clause;
   const hasUnknownSize = clauses.some((other) =>
     other.elements.some((element) => isUnknownWord(element) && element.kind === 'measure'),
+  );
+  // `can I get a discount on 10 soaps` asks for the discount.
+  const hasOtherObject = elements.some(
+    (element, index) => hasTag(element, 'one', 'article') && isUnknownWord(elements[index + 1]),
   );
   const isBareQuestion =
     clause.isQuestion && clause === clauses.at(-1) && !containsTag(elements, 'polite', 'filler');
   return (
     mention.confidence !== 'certain' ||
     hasUnknownSize ||
+    hasOtherObject ||
+    (mayBeRetracted && verb !== 'remove' && verb !== 'negate') ||
     containsTag(elements, 'hesitation') ||
     (verb !== 'negate' &&
       verb !== 'set' &&
@@ -132,7 +141,7 @@ export function parseCurrentProductChange(
   const statedQty = qtys[0]?.value ?? null;
   const isCancellation = containsTag(elements, 'cancel');
   if (isCancellation && !isLineCancellation(elements, statedQty)) return null;
-  const isCorrection = containsTag(elements, 'correction', 'no', 'instead');
+  const isCorrection = containsTag(elements, ...CORRECTION_TAGS);
   const isExplicit = verb === 'add' || verb === 'remove';
   const isAccepted = verb === 'want' && isProductShown && !containsTag(elements, 'more');
   if (verb === 'negate' || (statedQty === null && !isExplicit && !isAccepted)) return null;

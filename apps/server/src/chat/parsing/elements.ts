@@ -22,6 +22,9 @@ export interface Mention {
 export type Element = Word | Mention;
 export type ElementTag = Tag | Mention['tag'];
 
+/** With one of these, a quantity replaces the one in the cart and is not added to it. */
+export const CORRECTION_TAGS: ElementTag[] = ['correction', 'only', 'no', 'instead'];
+
 export function hasTag(element: Pick<Element, 'tag'> | undefined, ...tags: ElementTag[]): boolean {
   return element !== undefined && tags.includes(element.tag);
 }

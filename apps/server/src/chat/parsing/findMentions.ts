@@ -1,6 +1,7 @@
 import type { Language } from '@shop/core/messages/languages';
 import type { NumberedOptions } from '@shop/core/messages/Prompt';
 import { union } from 'es-toolkit/array';
+import { LEXICONS } from '../lexicon/lexicons.ts';
 import type { CatalogueIndex } from './CatalogueIndex.ts';
 import {
   findNeighbor,
@@ -17,6 +18,7 @@ import { filterEntries, matchName, type NameMatch } from './matchName.ts';
 import type { NameIndex } from './NameIndex.ts';
 import { matchToken } from './readWords.ts';
 import { isRelativeSize, selectByRelativeSize } from './relativeSizes.ts';
+import { joinTokens, listPhrases } from './tagTokens.ts';
 import { untagNameWords } from './untagNameWords.ts';
 
 /** A doubtful word does no harm when the other words select the same products without it. */
@@ -132,16 +134,30 @@ function hasUnknownModifier(elements: Element[], index: number): boolean {
     /^[a-w]$/.test(next.text) &&
     isNameBoundary(elements[index + 2]) &&
     !hasTag(elements[index + 2], 'and');
+  // The unknown word is a verb in `I love the soap`, but a noun in `a photo of the soap`.
+  const startsNounPhrase =
+    hasTag(elements[index - 1], 'article') && !hasTag(elements[index - 2], 'connector');
   return (
     isVariantLetter ||
-    isUnknownWord(findNeighbor(elements, index, -1, ['connector', 'unit'])) ||
+    (!startsNounPhrase &&
+      isUnknownWord(findNeighbor(elements, index, -1, ['connector', 'article', 'unit']))) ||
     isUnknownWord(findNeighbor(elements, index, 1, ['connector', 'article', 'with']))
   );
 }
 
+/** `give me a hand` does not order the hand balm. */
+function isCommonWord({ words, entries = [] }: Mention, language: Language): boolean {
+  return (
+    listPhrases(LEXICONS[language].commonWords).includes(joinTokens(words)) &&
+    entries.some(({ requiredTerms }) => requiredTerms.length > 1)
+  );
+}
+
 /** Narrows a mention by the words around it, or lowers its confidence. */
-function applyModifiers(mention: Mention, elements: Element[], index: number): Mention {
+function applyModifiers(mention: Mention, elements: Element[], language: Language): Mention {
+  const index = elements.indexOf(mention);
   if (mention.confidence !== 'certain') return mention;
+  if (isCommonWord(mention, language)) return { ...mention, confidence: 'doubtful' };
   if (hasUnknownModifier(elements, index)) return { ...mention, confidence: 'partial' };
   const sizeWord = ([-1, 1] as const)
     .map((step) => findNeighbor(elements, index, step, ['connector', 'article', 'unit']))
@@ -181,7 +197,7 @@ export function findMentions(
     else elements.push(word);
     endIndex = index + (mention?.words.length ?? 1);
   }
-  return elements.map((element, index) =>
-    isMention(element) ? applyModifiers(element, elements, index) : element,
+  return elements.map((element) =>
+    isMention(element) ? applyModifiers(element, elements, language) : element,
   );
 }

@@ -1,14 +1,11 @@
 import { PAYMENT_METHODS, type PaymentMethod } from '@shop/core/api/payments';
 import { LANGUAGES, type Language } from '@shop/core/messages/languages';
-import { memoize } from 'es-toolkit/function';
 import { LEXICONS } from '../lexicon/lexicons.ts';
 import { containsTag, hasTag, isUnknownWord, type Word } from './elements.ts';
 import { NameIndex } from './NameIndex.ts';
 import { matchToken } from './readWords.ts';
 import { isRelativeSize, selectByRelativeSize } from './relativeSizes.ts';
 import { listPhrases } from './tagTokens.ts';
-
-const listKeywords = memoize(listPhrases);
 
 function getOnlyItem<Item>(items: Item[]): Item | null {
   return items.length === 1 ? (items[0] ?? null) : null;
@@ -20,7 +17,7 @@ export function findRequestedLanguage(words: Word[]): Language | null {
   if (!word || containsTag(words, 'number', 'one', 'negation', 'no', 'delivery')) return null;
   return (
     LANGUAGES.find((language) =>
-      listKeywords(LEXICONS[language].languageNames).includes(word.text),
+      listPhrases(LEXICONS[language].languageNames).includes(word.text),
     ) ?? null
   );
 }
@@ -31,7 +28,7 @@ export function findNamedPaymentMethod(words: Word[]): PaymentMethod | null {
   const methods = PAYMENT_METHODS.filter((method) =>
     LANGUAGES.some((language) =>
       words.some((word) =>
-        listKeywords(LEXICONS[language].paymentMethods[method]).includes(word.text),
+        listPhrases(LEXICONS[language].paymentMethods[method]).includes(word.text),
       ),
     ),
   );

@@ -1,5 +1,6 @@
 import {
   containsTag,
+  CORRECTION_TAGS,
   findNeighbor,
   hasTag,
   isMention,
@@ -21,6 +22,8 @@ export interface Item {
   /** True for `the soap`, which implies a quantity of 1, and false for `soap` or `some soaps`. */
   isSingular: boolean;
   isCorrection: boolean;
+  /** True for the soaps of `2 soaps, sorry, 2 candles`. */
+  mayBeRetracted: boolean;
   clause: Clause;
 }
 
@@ -91,6 +94,7 @@ function listClauseItems(clause: Clause, verb: Verb | null, isCorrection: boolea
       qtys: qtys.filter((qty) => qty.mention === mention).map((qty) => qty.value),
       isSingular: !isSwap && isSingular(elements, mention, verb),
       isCorrection,
+      mayBeRetracted: false,
       clause,
     };
   });
@@ -139,19 +143,24 @@ export function parseItems(clauses: Clause[]): Item[] {
   const items: Item[] = [];
   let previousVerb: Verb | null = null;
   let isCorrection = false;
+  let isRetraction = false;
   let leadingQtys: number[] = [];
   for (const clause of clauses) {
     const { elements } = clause;
     const verb: Verb | null = findVerb(elements) ?? inheritVerb(previousVerb, clause);
     const lastItem = items.at(-1);
     const hasMention = elements.some(isMention);
-    isCorrection ||= containsTag(elements, 'correction', 'no', 'instead');
+    isCorrection ||= containsTag(elements, ...CORRECTION_TAGS);
+    isRetraction ||= containsTag(elements, 'correction', 'no', 'instead');
     if (hasMention) {
+      if (lastItem && isRetraction && [null, 'set', 'want'].includes(verb))
+        lastItem.mayBeRetracted = true;
       const clauseItems = listClauseItems(clause, verb, isCorrection);
       clauseItems[0]?.qtys.push(...leadingQtys);
       items.push(...clauseItems);
       leadingQtys = [];
       isCorrection = false;
+      isRetraction = false;
     } else if (elements.some(isQty) && !elements.some(isUnknownWord)) {
       if (lastItem) applyDetachedQty(lastItem, clause, isCorrection);
       else

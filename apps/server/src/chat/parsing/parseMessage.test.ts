@@ -78,6 +78,7 @@ test.each([
   ['actually just 1 soap', 'set 1 soap'],
   ['3 soaps, not 2', 'set 3 soap'],
   ['2 soaps, sorry, 3', 'add 3 soap'],
+  ['2 soaps and just 1 candle', 'add 2 soap, set 1 candle'],
   ['0 soap', 'set 0 soap'],
 ])('reads the correction %j', (text, expected) => {
   expect(formatChanges(text)).toBe(expected);
@@ -98,6 +99,10 @@ test.each([
   ['I want 2 soaps with charcoal', 'add 2 soap?'],
   ['I want to review the soap', 'add 1 soap?'],
   ['2 large soaps', 'add 2 soap?'],
+  ['can you send a photo of the soap', 'add 1 soap?'],
+  ['can I get a discount on 10 soaps', 'add 10 soap?'],
+  ['2 soaps, sorry, 2 candles', 'add 2 soap?, set 2 candle'],
+  ['I need a face', 'add 1 rosehip?'],
   ['maybe 2 soaps', 'add 2 soap?'],
   ['2 or 3 soaps', 'add ? soap'],
   ['I want some candles', 'add ? candle'],
@@ -113,6 +118,8 @@ test.each([
   'how much are 2 soaps?',
   'do you have 3 candles in stock',
   'the 2 candles arrived broken',
+  'how do I take the capsules?',
+  'why did you add 2 soaps',
   'I bought 2 soaps last week',
   'I want to return 2 soaps',
   'is 1 sleep balm safe when pregnant?',

@@ -32,7 +32,7 @@ export const QTY_GAP_TAGS: ElementTag[] = [
   'more',
   'add',
   'each',
-  'correction',
+  'only',
   'small',
   'large',
 ];

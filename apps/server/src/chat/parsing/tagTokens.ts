@@ -17,7 +17,7 @@ interface Meaning {
 export type TaggedToken = Token & Meaning;
 
 /** Returns each phrase as normalized words, also as typed without apostrophes or umlauts. */
-export function listPhrases(phraseList: PhraseList): string[] {
+export const listPhrases = memoize((phraseList: PhraseList): string[] => {
   const spellings = phraseList
     .toLowerCase()
     .split(/,\s*/)
@@ -27,7 +27,7 @@ export function listPhrases(phraseList: PhraseList): string[] {
       phrase.replace(/[äöü]/g, (umlaut) => UMLAUT_SPELLINGS[umlaut] ?? umlaut),
     ]);
   return [...new Set(spellings)].map((spelling) => joinTokens(tokenize(spelling)));
-}
+});
 
 export function joinTokens(tokens: Token[]): string {
   return tokens.map((token) => token.text).join(' ');
