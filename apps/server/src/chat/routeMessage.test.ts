@@ -121,6 +121,18 @@ test.each([
   expect(await sendCustomerMessage(shop, text)).toContain(expected);
 });
 
+test.each([
+  'can I take the test oil for gout?',
+  'test oil for gout?',
+  'can I have the test oil with warfarin?',
+])('passes %j to the owner although it has no health keyword', async (text) => {
+  const shop = await createOpenShop();
+
+  await sendCustomerMessage(shop, text);
+
+  expect(getTestConversation(shop)).toMatchObject({ isEscalated: true, cart: [] });
+});
+
 test('answers a voice note and notes it for the owner', async () => {
   const shop = await createOpenShop();
 

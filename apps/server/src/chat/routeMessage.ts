@@ -71,7 +71,7 @@ function routeText(turn: ChatTurn, parsed: ParsedMessage): void {
 }
 
 function handleText(turn: ChatTurn): void {
-  const isNewcomer = !turn.conversation.isWelcomed;
+  const isNewcomer = !turn.conversation.isWelcomed && turn.prompt === null;
   const parsed = parseTurnText(turn, turn.message.text);
   const language = findRequestedLanguage(parsed.words);
   // To a customer who already reads English, `English` is the breakfast tea.

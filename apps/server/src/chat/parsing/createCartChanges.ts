@@ -65,7 +65,8 @@ export function isCartItem({ mention, verb, qtys, clause }: Item): boolean {
       !hasUnknownWords ||
       isQty(elements[0]) ||
       (mention.confidence === 'certain' && !clause.isQuestion));
-  return hasQty || (verb !== null && (mention.confidence !== 'doubtful' || !hasUnknownWords));
+  const isUnclear = hasUnknownWords && (mention.confidence === 'doubtful' || clause.isQuestion);
+  return hasQty || (verb !== null && !isUnclear);
 }
 
 function isUncertain(

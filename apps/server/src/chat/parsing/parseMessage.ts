@@ -48,7 +48,8 @@ export interface ParsedMessage {
 function isInquiry({ mention, verb, clause }: Item, items: Item[]): boolean {
   const unknownWordCount = clause.elements.filter(isUnknownWord).length;
   if (mention.confidence === 'doubtful' && (unknownWordCount > 0 || items.length > 1)) return false;
-  return verb === 'ask' ? unknownWordCount <= 1 : verb === null && unknownWordCount === 0;
+  if (verb !== 'ask') return verb === null && unknownWordCount === 0;
+  return unknownWordCount <= (containsTag(clause.elements, 'adjunct', 'with') ? 0 : 1);
 }
 
 /** In `2 lavender and rosehip`, the rosehip is ordered too, and its quantity is asked for. */

@@ -116,12 +116,15 @@ function replaceNegatedQtys(elements: Element[]): Element[] {
 }
 
 function splitSentence(sentence: Element[], shouldRemoveAdjuncts: boolean): Clause[] {
+  const isQuestion = isPunctuation(sentence.at(-1), '?');
+  // In `can I take the oil for gout?`, the adjunct is what the question is about.
+  const keepsAdjuncts = !shouldRemoveAdjuncts || (isQuestion && !sentence.some(isQty));
   const groups = splitAfter(sentence, (element) => hasTag(element, 'punctuation', 'and'))
     .map((group) => group.filter((element) => !hasTag(element, 'punctuation', 'and')))
-    .map((group) => (shouldRemoveAdjuncts ? removeAdjuncts(group) : group))
+    .map((group) => (keepsAdjuncts ? group : removeAdjuncts(group)))
     .filter((group) => group.length > 0)
     .flatMap(splitAtVerbs);
-  const isQuestion = isPunctuation(sentence.at(-1), '?');
+
   const canChangeCart = !containsTag(groups.flat(), ...NON_ORDER_TAGS);
   return groups.map((elements) => ({ elements, isQuestion, canChangeCart }));
 }
