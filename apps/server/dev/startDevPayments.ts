@@ -1,9 +1,9 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { EvmChainReader } from '../src/adapters/evm/EvmChainReader.ts';
 import { StripeCardProcessor } from '../src/adapters/stripe/StripeCardProcessor.ts';
 import type { PaymentContext } from '../src/payments/PaymentContext.ts';
 import type { LocalChain } from './chain/startLocalChain.ts';
+import { createDevChainReader } from './createDevChainReader.ts';
 import { FakeStripe, type FakeStripeState } from './stripe/FakeStripe.ts';
 import { FakeStripeApi } from './stripe/FakeStripeApi.ts';
 
@@ -31,11 +31,7 @@ export async function startDevPayments(
   return {
     adapters: {
       cardProcessor: new StripeCardProcessor(await stripeApi.start()),
-      // The local chain mines only after a transaction, so its latest block can be of any age.
-      chainReader: new EvmChainReader(
-        { base: chain ? [chain.url] : [] },
-        { pollIntervalMs: 1_000, maxBlockAgeMs: Infinity },
-      ),
+      chainReader: createDevChainReader(chain),
     },
     stripe,
     chain,

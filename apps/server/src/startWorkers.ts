@@ -1,5 +1,5 @@
-import { startLicenceLookupWorker } from './approvals/licenceLookups.ts';
 import { startAlertWorker } from './alerts/startAlertWorker.ts';
+import { startLicenceLookupWorker } from './approvals/licenceLookups.ts';
 import { startModelWorker } from './chat/model/startModelWorker.ts';
 import { startChatWorker } from './chat/startChatWorker.ts';
 import { deleteExpiredFiles } from './files/storedFiles.ts';
@@ -7,8 +7,8 @@ import type { ServerContext } from './http/ServerContext.ts';
 import { startRetentionWorker } from './inbox/startRetentionWorker.ts';
 import { startOutboxWorker } from './messaging/startOutboxWorker.ts';
 import { startExpiryWorker } from './payments/startExpiryWorker.ts';
-import { startProfileSyncWorker } from './profile/startProfileSyncWorker.ts';
 import { startPaymentWorkers } from './payments/startPaymentWorkers.ts';
+import { startProfileSyncWorker } from './profile/startProfileSyncWorker.ts';
 import { HOUR_MS } from './runtime/Clock.ts';
 import { startPollingWorker, type Worker } from './runtime/startPollingWorker.ts';
 

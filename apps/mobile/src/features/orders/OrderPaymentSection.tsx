@@ -27,7 +27,7 @@ const ICON_BY_METHOD: Record<PaymentMethod, LucideIcon> = {
 
 function describePaymentMethod(order: Order, invoice: CryptoInvoice | null | undefined): string {
   if (order.paymentMethod === 'crypto' && invoice) {
-    return `${formatInvoiceAmount(invoice)} on ${CHAINS[invoice.chain].label}`;
+    return `Invoice for ${formatInvoiceAmount(invoice)} on ${CHAINS[invoice.chain].label}`;
   }
   if (order.paymentMethod) return PAYMENT_METHOD_LABELS[order.paymentMethod];
   return order.totalMinor === 0 ? 'Nothing to pay' : 'No method chosen';

@@ -12,6 +12,7 @@ function describeMethods({ manualEnabled, cardEnabled, cryptoEnabled }: PaymentS
     cardEnabled && 'card',
     cryptoEnabled && 'crypto',
   ]);
+  if (names.length > 2) return `${names.length} methods`;
   return names.length === 0 ? 'None yet' : capitalize(names.join(', '));
 }
 

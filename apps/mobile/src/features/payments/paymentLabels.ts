@@ -1,9 +1,9 @@
-import type { ReceivedMoney } from '@shop/core/api/orderPayments';
-import type { Asset } from '@shop/core/payments/isSameAsset';
 import type { CryptoInvoice } from '@shop/core/api/cryptoPayments';
+import type { ReceivedMoney } from '@shop/core/api/orderPayments';
 import { CHAINS } from '@shop/core/chains/chains';
 import { formatTokenAmount } from '@shop/core/chains/tokenAmounts';
 import { getTokenContract } from '@shop/core/chains/tokens';
+import type { Asset } from '@shop/core/payments/isSameAsset';
 import { formatReceivedMoney } from '@shop/core/payments/tokenCents';
 
 /** `USDC on Base` */

@@ -1,4 +1,5 @@
 import type Stripe from 'stripe';
+import { z } from 'zod';
 import {
   CardProcessorError,
   type CardCheckout,
@@ -11,7 +12,6 @@ import {
 } from '../../payments/card/CardProcessor.ts';
 import { convertToStripeAmount } from '../../payments/card/stripeAmounts.ts';
 import { hasErrorCode } from '../../runtime/errors.ts';
-import { z } from 'zod';
 import { parseCheckoutSession } from './parseCheckoutSession.ts';
 
 export const STRIPE_API_URL = 'https://api.stripe.com';

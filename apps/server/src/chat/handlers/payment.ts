@@ -1,10 +1,10 @@
-import { isSameAsset } from '@shop/core/payments/isSameAsset';
 import type { PaymentMethod } from '@shop/core/api/payments';
 import { CHAINS } from '@shop/core/chains/chains';
 import type { CryptoPair } from '@shop/core/chains/tokens';
 import { formatNumberedList, joinParagraphs } from '@shop/core/messages/markup';
 import { getPaymentMessages } from '@shop/core/messages/payments/getPaymentMessages';
 import { canApplyTransition } from '@shop/core/orders/transitions';
+import { isSameAsset } from '@shop/core/payments/isSameAsset';
 import type { OrderRow } from '../../db/schema/orders.ts';
 import { getOrderRow } from '../../orders/orderRows.ts';
 import { sendOrderNotice } from '../../orders/recordOrderEvent.ts';

@@ -1,6 +1,6 @@
-import { isSameAsset, type Asset } from '@shop/core/payments/isSameAsset';
 import type { CryptoInvoice } from '@shop/core/api/cryptoPayments';
 import { getTokenContract } from '@shop/core/chains/tokens';
+import { isSameAsset, type Asset } from '@shop/core/payments/isSameAsset';
 import { convertCentsToUnits } from '@shop/core/payments/tokenCents';
 import { eq, sql } from 'drizzle-orm';
 import { cachePreparedQuery } from '../../db/Database.ts';

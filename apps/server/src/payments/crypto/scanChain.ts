@@ -1,6 +1,6 @@
-import { isSameAsset } from '@shop/core/payments/isSameAsset';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { ChainName } from '@shop/core/chains/chains';
+import { isSameAsset } from '@shop/core/payments/isSameAsset';
 import { chunk, uniq } from 'es-toolkit/array';
 import type { CryptoInvoiceRow } from '../../db/schema/cryptoPayments.ts';
 import type { ShopContext } from '../../db/ShopContext.ts';

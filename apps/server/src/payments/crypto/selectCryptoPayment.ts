@@ -1,7 +1,7 @@
-import { isSameAsset } from '@shop/core/payments/isSameAsset';
 import { CHAINS } from '@shop/core/chains/chains';
 import type { CryptoPair } from '@shop/core/chains/tokens';
 import { getPaymentMessages } from '@shop/core/messages/payments/getPaymentMessages';
+import { isSameAsset } from '@shop/core/payments/isSameAsset';
 import { convertPriceToCents, formatTokenCents } from '@shop/core/payments/tokenCents';
 import { uniqWith } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';

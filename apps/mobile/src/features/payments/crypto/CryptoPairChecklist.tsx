@@ -1,10 +1,10 @@
-import { isSameAsset } from '@shop/core/payments/isSameAsset';
 import { TOKEN_CONTRACTS, type CryptoPair } from '@shop/core/chains/tokens';
+import { isSameAsset } from '@shop/core/payments/isSameAsset';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { Card, CardBlock } from '../../../ui/Card.tsx';
-import { SwitchRow } from '../../../ui/SwitchRow.tsx';
 import { Section } from '../../../ui/Section.tsx';
+import { SwitchRow } from '../../../ui/SwitchRow.tsx';
 import { FieldError } from '../../../ui/TextField.tsx';
 import { OtherChainsNotice } from '../../wallet/OtherChainsNotice.tsx';
 import { formatAsset } from '../paymentLabels.ts';

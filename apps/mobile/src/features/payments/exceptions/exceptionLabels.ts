@@ -1,5 +1,5 @@
-import type { PaymentException, PaymentExceptionKind } from '@shop/core/api/orderPayments';
 import type { CryptoInvoice } from '@shop/core/api/cryptoPayments';
+import type { PaymentException, PaymentExceptionKind } from '@shop/core/api/orderPayments';
 import { getCustomerFirstName } from '../../orders/orderLabels.ts';
 import { formatInvoiceAmount, formatMoneyWithSource } from '../paymentLabels.ts';
 
