@@ -1,5 +1,5 @@
 import type { PdfRenderer, TextRecognizer } from '../../src/platform/onDeviceAi.ts';
-import { fetchBridgeJson } from './bridge.ts';
+import { fetchBridgeJson } from './bridgeClient.ts';
 
 export const bridgePdfRenderer: PdfRenderer = {
   countPdfPages: (fileName) => fetchBridgeJson('/pdf-page-counts', { fileName }),

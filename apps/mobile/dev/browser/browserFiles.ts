@@ -1,5 +1,5 @@
 import type { FileKind, FilePicker, PickedFile, ShareSheet } from '../../src/platform/files.ts';
-import { bridgeFileStore } from './bridge.ts';
+import { bridgeFileStore } from './bridgeClient.ts';
 
 const EXTENSIONS_BY_KIND: Record<FileKind, string> = {
   csv: '.csv,.tsv,.txt',

@@ -7,7 +7,7 @@ import type {
   QrScannerViewProps,
 } from '../../src/platform/Camera.ts';
 import { TextButton } from '../../src/ui/TextButton.tsx';
-import { fetchBridgeJson } from './bridge.ts';
+import { fetchBridgeJson } from './bridgeClient.ts';
 import { browserFilePicker } from './browserFiles.ts';
 
 function QrScannerView({ onScan }: QrScannerViewProps): ReactElement {

@@ -2,7 +2,7 @@ import type { PlatformServices } from '../../src/platform/PlatformServices.ts';
 import type { KeyValueStore } from '../../src/platform/storage.ts';
 import { FakeKeychain } from '../fakes/FakeKeychain.ts';
 import { FakeLanguageModel } from '../fakes/FakeLanguageModel.ts';
-import { bridgeFileStore, bridgeTransport } from './bridge.ts';
+import { bridgeFileStore, bridgeTransport } from './bridgeClient.ts';
 import { bridgePdfRenderer, bridgeTextRecognizer } from './bridgeRecognition.ts';
 import { browserFilePicker, browserShareSheet } from './browserFiles.ts';
 import { createBrowserCamera } from './createBrowserCamera.tsx';

@@ -4,7 +4,7 @@ import { App } from '../../src/app/App.tsx';
 import { PRODUCTION_CONFIG } from '../../src/connection/AppConfig.ts';
 import { deleteServerLink, saveServerLink } from '../../src/connection/serverLink.ts';
 import type { PreviewSetup } from '../bridgeContract.ts';
-import { fetchBridgeJson } from './bridge.ts';
+import { fetchBridgeJson } from './bridgeClient.ts';
 import { createBrowserPlatformServices } from './createBrowserPlatformServices.ts';
 
 // Shorter than on the phone, so that an order typed beside the preview appears at once.

@@ -15,7 +15,6 @@ export function PairShopCard(): ReactElement | null {
     <Card>
       <ListRow
         title="Pair with your shop"
-        subtitle="Manage orders and collect takings"
         leading={<IconTile icon={Store} tone="success" />}
         hasChevron
         onPress={() => navigation.navigate('Pairing')}

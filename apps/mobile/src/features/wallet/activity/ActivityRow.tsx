@@ -55,4 +55,6 @@ export function ActivityRow({
   );
 }
 
-const styles = StyleSheet.create({ trailing: { alignItems: 'flex-end', gap: 2 } });
+const styles = StyleSheet.create({
+  trailing: { marginLeft: 'auto', alignItems: 'flex-end', gap: 2 },
+});

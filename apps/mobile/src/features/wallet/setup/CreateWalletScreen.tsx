@@ -3,7 +3,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../../ui/Button.tsx';
 import { Notice } from '../../../ui/Notice.tsx';
-import { Screen, ScreenFooter, ScrollContent } from '../../../ui/Screen.tsx';
+import { Screen, ScrollContent } from '../../../ui/Screen.tsx';
 import { ScreenHeader } from '../../../ui/ScreenHeader.tsx';
 import { generatePhraseWords } from '../keys/phrases.ts';
 import { PhraseConfirmation } from './PhraseConfirmation.tsx';
@@ -28,23 +28,20 @@ export function CreateWalletScreen(): ReactElement {
           onConfirm={() => savePhrase.run(words.join(' '))}
         />
       ) : (
-        <>
-          <ScrollContent>
-            <StepIntroduction
-              title="Write down these 12 words"
-              message="They’re your recovery phrase: the only way to your money if you lose this device. You won’t see them again."
-            />
-            <PhraseGrid words={words} />
-            <Notice
-              tone="attention"
-              icon={EyeOff}
-              message="Anyone with these words can take your money. Keep them on paper, and never share them."
-            />
-          </ScrollContent>
-          <ScreenFooter>
-            <Button label="I’ve written them down" onPress={() => setIsConfirming(true)} />
-          </ScreenFooter>
-        </>
+        <ScrollContent>
+          <StepIntroduction
+            title="Write down these 12 words"
+            message="They’re your recovery phrase: the only way to your money if you lose this device. You won’t see them again."
+          />
+          <PhraseGrid words={words} />
+          <Notice
+            tone="attention"
+            icon={EyeOff}
+            message="Anyone with these words can take your money. Keep them on paper, and never share them."
+          />
+          {/* Not in a footer, where a small screen would offer it while the last words are hidden. */}
+          <Button label="I’ve written them down" onPress={() => setIsConfirming(true)} />
+        </ScrollContent>
       )}
     </Screen>
   );
