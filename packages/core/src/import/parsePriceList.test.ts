@@ -185,6 +185,8 @@ describe('other cells', () => {
 
   test.each([
     ['<p>Salt &amp; <a href=x>lime</a></p><ul><li>Mild</li></ul>', 'Salt & lime\n\n• Mild'],
+    ['<style>p {}</style><table><tr><td>Size</td><td>5&nbsp;ml</td></tr></table>', 'Size 5 ml'],
+    ['One<br>two <b>three', 'One\ntwo three'],
     ['Use <5 ml for R&D', 'Use <5 ml for R&D'],
   ])('reads the description %j', (text, description) => {
     expect(parseRows('Name,Price,Description', `Oil,1,${text}`)[0].description).toBe(description);

@@ -1,5 +1,3 @@
-import { once } from 'es-toolkit/function';
-import { compile } from 'html-to-text';
 import {
   MAX_CATEGORY_LENGTH,
   MAX_PRODUCT_DESCRIPTION_LENGTH,
@@ -7,6 +5,7 @@ import {
 } from '../../api/products.ts';
 import { removeInvisibleCharacters } from '../files/cleanCell.ts';
 import type { ParsedCell } from '../ImportRow.ts';
+import { convertHtmlToText } from './convertHtmlToText.ts';
 
 // A closing tag, a tag that needs none, or an entity. `<5 ml` and `R&D` are plain text.
 const HTML_PATTERN = /<\/[a-z][a-z\d]*>|<(?:br|p|li|img)[\s/>]|&(?:[a-z]{2,8}|#\d+|#x[\da-f]+);/i;
@@ -14,27 +13,8 @@ const HTML_PATTERN = /<\/[a-z][a-z\d]*>|<(?:br|p|li|img)[\s/>]|&(?:[a-z]{2,8}|#\
 // A slash separates only in a path from a root, since `Hats/Caps` is one category.
 const PATH_SEPARATOR_PATTERN = />|^(?:Default Category)?\/(?:.*\/)?/;
 
-const getHtmlConverter = once(() =>
-  compile({
-    wordwrap: false,
-    limits: { maxDepth: 50 },
-    selectors: [
-      { selector: 'a', format: 'inline' },
-      { selector: 'ul', options: { itemPrefix: '• ' } },
-      { selector: 'td', format: 'inlineSurround', options: { suffix: ' ' } },
-      ...['img', 'hr', 'style', 'script'].map((selector) => ({ selector, format: 'skip' })),
-      ...['h1', 'h2', 'h3', 'h4', 'h5', 'h6', 'blockquote', 'tr'].map((selector) => ({
-        selector,
-        format: 'block',
-      })),
-    ],
-  }),
-);
-
 function convertHtml(text: string): string {
-  return HTML_PATTERN.test(text)
-    ? removeInvisibleCharacters(getHtmlConverter()(text)).trim()
-    : text;
+  return HTML_PATTERN.test(text) ? removeInvisibleCharacters(convertHtmlToText(text)).trim() : text;
 }
 
 function convertToLine(text: string): string {
