@@ -76,6 +76,7 @@ export const scenes: Scene[] = [
     async showState(app) {
       await openApprovals(app, 'Lookup unavailable');
       for (const [name] of UNUSUAL_SUBMISSIONS.toReversed()) await app.scrollToText(name);
+      await app.scrollToText('Noah Kim');
     },
   },
 ];

@@ -64,6 +64,16 @@ export const scenes: Scene[] = [
       await app.waitForText('Whole-shop checks always apply');
     },
   },
+  {
+    name: 'checks-of-customer',
+    async showState(app) {
+      await app.openTab('Shop');
+      await app.pressButton(/^Customers/);
+      await app.fillField(/^Search/, 'Ivo');
+      await app.pressButton(/Ivo Marin/);
+      await app.scrollToText('Passed checks');
+    },
+  },
   { name: 'setup-assistant', showState: (app) => openAssistant(app, '') },
   {
     name: 'setup-assistant-drafts',

@@ -42,7 +42,7 @@ export const scenes: Scene[] = [
     showState: (app) => addFile(app, '%PDF-1.4', 'Uploading'),
   },
   { name: 'documents-refused', showState: (app) => addFile(app, 'name,price', 'Not added') },
-  { name: 'document-new', showState: (app) => addFile(app, '%PDF-1.4', 'New document') },
+  { name: 'document-new', showState: (app) => addFile(app, '%PDF-1.4', 'Uploaded ·') },
   { name: 'document-editor', showState: openEditor },
   {
     name: 'document-viewer',

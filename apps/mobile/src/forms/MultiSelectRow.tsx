@@ -37,7 +37,7 @@ export function MultiSelectRow(props: MultiSelectRowProps): ReactElement {
     <>
       <ListRow
         title={title}
-        value={describeSelection(props)}
+        subtitle={describeSelection(props)}
         hasChevron
         onPress={() => setIsOpen(true)}
       />

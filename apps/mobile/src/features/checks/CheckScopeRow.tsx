@@ -33,7 +33,7 @@ export function CheckScopeRow({ control }: { control: CheckFormControl }): React
     <>
       <ListRow
         title="Applies to"
-        value={describeCheckScope(
+        subtitle={describeCheckScope(
           { scope: scope.value, productIds: productIds.value },
           productOptions,
         )}

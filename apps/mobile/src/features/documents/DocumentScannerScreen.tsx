@@ -44,7 +44,7 @@ export function DocumentScannerScreen({
 
   return (
     <Screen width="form">
-      <ScreenHeader title="Scan document" dismissal="cancel" />
+      <ScreenHeader title="Scan" dismissal="cancel" />
       <OfflineBanner />
       <UploadStatusBanner status={upload.status} />
       <CameraGate>

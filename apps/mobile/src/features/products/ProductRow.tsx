@@ -20,7 +20,7 @@ interface ProductRowProps {
 function describeChecks(checks: Check[]): string | undefined {
   const [firstCheck] = checks;
   return checks.length > 1
-    ? `${checks.length} checks`
+    ? `${checks.length}\u00a0checks`
     : firstCheck && getCheckTitle(firstCheck.type);
 }
 

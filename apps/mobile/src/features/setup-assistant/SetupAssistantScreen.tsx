@@ -24,7 +24,7 @@ import { CheckDraftCard } from './CheckDraftCard.tsx';
 import { MAX_RULES_LENGTH, type DraftRequest } from './draftChecks.ts';
 import { useCheckDrafts, type DraftFailure } from './useCheckDrafts.ts';
 
-const TITLE = 'Setup assistant';
+const TITLE = 'Assistant';
 
 const FAILURE_MESSAGES: Record<DraftFailure, string> = {
   model_failed: 'The assistant couldn’t draft that. Try again with shorter sentences.',
