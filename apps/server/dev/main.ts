@@ -66,6 +66,8 @@ await runCommand(async () => {
     // Imported here so that an empty shop does not load the image renderer.
     const { seedDemoShop } = await import('./demo/seedDemoShop.ts');
     await seedDemoShop(server.context, payments);
+    const { seedDemoAgent } = await import('./demo/seedDemoAgent.ts');
+    console.log(`Try the agent CLI: ${await seedDemoAgent(server.context, config.dataDirectory)}`);
   }
 
   const simulatorPort = portSchema.parse(process.env.SHOP_SIMULATOR_PORT || '8445');

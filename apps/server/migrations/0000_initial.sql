@@ -25,6 +25,35 @@ CREATE TABLE `neutral_replies` (
 	FOREIGN KEY (`customer_id`) REFERENCES `customers`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `agent_activity` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`change` text NOT NULL,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `agent_proposals` (
+	`approval_id` text PRIMARY KEY NOT NULL,
+	`token_id` text NOT NULL,
+	`edit_hash` text NOT NULL,
+	`import_rows` text NOT NULL,
+	FOREIGN KEY (`approval_id`) REFERENCES `approvals`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `agent_proposals_token` ON `agent_proposals` (`token_id`);--> statement-breakpoint
+CREATE TABLE `agent_settings` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`agent_sees_delivery` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `agent_tokens` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`token_hash` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`last_used_at` integer
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `agent_tokens_tokenHash_unique` ON `agent_tokens` (`token_hash`);--> statement-breakpoint
 CREATE TABLE `approvals` (
 	`sequence_number` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`id` text NOT NULL,

@@ -1,4 +1,5 @@
 import { HttpClient, type ShopClientOptions } from './HttpClient.ts';
+import { createAgentsResource, type AgentsResource } from './resources/agents.ts';
 import { createApprovalsResource, type ApprovalsResource } from './resources/approvals.ts';
 import { createCatalogueResource, type CatalogueResource } from './resources/catalogue.ts';
 import { createImportResource, type ImportResource } from './resources/import.ts';
@@ -19,6 +20,7 @@ import type { Transport } from './Transport.ts';
 
 export type ShopClient = CatalogueResource &
   ImportResource &
+  AgentsResource &
   ApprovalsResource &
   ChecksResource &
   DocumentsResource &
@@ -37,6 +39,7 @@ export function createShopClient(transport: Transport, options: ShopClientOption
   return {
     ...createCatalogueResource(http),
     ...createImportResource(http),
+    ...createAgentsResource(http),
     ...createApprovalsResource(http),
     ...createChecksResource(http),
     ...createDocumentsResource(http),

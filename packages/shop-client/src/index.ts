@@ -1,4 +1,4 @@
 export { ApiError } from './ApiError.ts';
 export { createShopClient, type ShopClient } from './createShopClient.ts';
-export type { ShopClientOptions } from './HttpClient.ts';
+export { HttpClient, type ShopClientOptions } from './HttpClient.ts';
 export * from './Transport.ts';

@@ -1,4 +1,7 @@
 import type { ComponentType } from 'react';
+import { AgentActivityScreen } from '../features/agents/AgentActivityScreen.tsx';
+import { AgentsScreen } from '../features/agents/AgentsScreen.tsx';
+import { ProposedImportScreen } from '../features/agents/ProposedImportScreen.tsx';
 import { OrderAlertsScreen } from '../features/alerts/OrderAlertsScreen.tsx';
 import { CatalogueShareScreen } from '../features/catalogue/CatalogueShareScreen.tsx';
 import { ConversationScreen } from '../features/chats/ConversationScreen.tsx';
@@ -80,6 +83,9 @@ export const DETAIL_SCREENS: { [Name in keyof DetailParamList]: DetailScreenDefi
   RateLimitCaptcha: { component: RateLimitCaptchaScreen },
   UndeliveredMessages: { component: UndeliveredMessagesScreen },
   OrderAlerts: { component: OrderAlertsScreen },
+  Agents: { component: AgentsScreen },
+  AgentActivity: { component: AgentActivityScreen },
+  ProposedImport: { component: ProposedImportScreen },
   ShopServer: { component: ShopServerScreen },
   Settings: { component: SettingsScreen },
 };

@@ -13,6 +13,7 @@ const MESSAGE_BY_ERROR_CODE: Record<ErrorCode | TransportErrorCode, string> = {
   not_found: 'This no longer exists. It may have been deleted on another device.',
   version_conflict: 'This changed in the meantime. Check it and try again.',
   approval_closed: 'This was already decided, or no longer needs a decision.',
+  proposal_stale: 'Your shop changed after the agent asked, so nothing was applied.',
   invalid_transition: 'This order changed in the meantime. It now shows its current state.',
   insufficient_stock: 'There isn’t enough stock for that.',
   customer_has_unsettled_order: 'This customer has an open order or payment. Settle it first.',

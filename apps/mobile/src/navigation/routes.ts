@@ -53,6 +53,9 @@ export type DetailParamList = {
   RateLimitCaptcha: undefined;
   UndeliveredMessages: undefined;
   OrderAlerts: undefined;
+  Agents: undefined;
+  AgentActivity: undefined;
+  ProposedImport: { approvalId: string; currency: string };
   ShopServer: undefined;
   Settings: undefined;
 };

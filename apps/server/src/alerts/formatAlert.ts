@@ -8,6 +8,7 @@ const LABELS_BY_COUNT_NAME: Record<CountName, [singular: string, plural: string]
   manualPaymentsDue: ['manual payment to look out for', 'manual payments to look out for'],
   paymentExceptions: ['payment problem', 'payment problems'],
   customerApprovals: ['customer to approve', 'customers to approve'],
+  agentChanges: ['agent change to review', 'agent changes to review'],
   conversationsToReview: ['chat waiting for you', 'chats waiting for you'],
 };
 

@@ -1,5 +1,7 @@
 import type { Approval, ApprovalDecision } from '@shop/core/api/approvals';
 import { eq } from 'drizzle-orm';
+import { applyProposal } from '../agents/applyProposal.ts';
+import { rejectStaleProposal } from '../agents/rejectStaleProposal.ts';
 import { runInTransaction } from '../db/Database.ts';
 import { approvals } from '../db/schema/approvals.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
@@ -13,6 +15,7 @@ export function decideApproval(
   approvalId: string,
   decision: ApprovalDecision,
 ): Approval {
+  if (decision.state === 'approved') rejectStaleProposal(context, approvalId);
   return runInTransaction(context.database, () => {
     const approval = getApproval(context, approvalId);
     if (approval.state === decision.state) return approval;
@@ -29,6 +32,7 @@ export function decideApproval(
       .where(eq(approvals.id, approvalId))
       .run();
     if (approval.kind === 'customer_check') applyCheckDecision(context, approval, decision);
+    else if (decision.state === 'approved') applyProposal(context, approvalId, approval.payload);
     return getApproval(context, approvalId);
   });
 }

@@ -17,6 +17,7 @@ const RECENT_ORDER_COUNT = 10;
 export function getPendingActionCounts(context: ShopContext): PendingActionCounts {
   return {
     customerApprovals: countPendingApprovals(context, 'customer_check'),
+    agentChanges: countPendingApprovals(context, 'agent_change'),
     ordersToFulfil: countOrdersToFulfil(context),
     manualPaymentsDue: countManualPaymentsDue(context),
     paymentExceptions: countOpenExceptions(context),

@@ -1,4 +1,5 @@
 import { registerInviteRoutes } from '../access/routes.ts';
+import { registerAgentRoutes } from '../agents/routes.ts';
 import { registerApprovalRoutes } from '../approvals/routes.ts';
 import { registerAlertRoutes } from '../alerts/routes.ts';
 import { registerCustomerRoutes } from '../accounts/customerRoutes.ts';
@@ -18,9 +19,12 @@ import { registerProductRoutes } from '../shop/productRoutes.ts';
 import { registerProfileRoutes } from '../shop/profileRoutes.ts';
 import { registerMessengerRoutes } from '../status/messengerRoutes.ts';
 import { registerStatusRoutes } from '../status/routes.ts';
+import { interceptAgentRequests } from './authenticateRequest.ts';
 import type { ServerContext } from './ServerContext.ts';
 
 export function registerRoutes(app: HttpApp, context: ServerContext): void {
+  interceptAgentRequests(app, context);
+  registerAgentRoutes(app, context);
   registerApprovalRoutes(app, context);
   registerCheckRoutes(app, context);
   registerAlertRoutes(app, context);

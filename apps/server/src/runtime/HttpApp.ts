@@ -15,7 +15,8 @@ export type HttpApp = FastifyInstance<
 
 /** The holder of a request's token. */
 export interface Principal {
-  kind: 'device';
+  kind: 'device' | 'agent';
+  /** The id of the device or of the agent token. */
   id: string;
 }
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { agentChangeSchema } from './agentChanges.ts';
 import { createTextSchema, idSchema, pageLimitSchema, timestampSchema } from './common.ts';
 
 export const MAX_DECLINE_REASON_LENGTH = 500;
@@ -34,14 +35,6 @@ const idLinkSubmissionSchema = z.object({
 export type IdLinkSubmission = z.infer<typeof idLinkSubmissionSchema>;
 
 export type CheckSubmission = LicenceSubmission | IdLinkSubmission;
-
-const agentChangeSchema = z.object({
-  type: z.literal('diff'),
-  changes: z.array(
-    z.object({ field: z.string(), previousValue: z.unknown(), proposedValue: z.unknown() }),
-  ),
-});
-export type AgentChange = z.infer<typeof agentChangeSchema>;
 
 const licenceLookupSchema = z.object({
   /** True for the active record of a person with the submitted name. */
@@ -91,6 +84,7 @@ const agentApprovalSchema = z.object({
   payload: agentChangeSchema,
   lookup: z.null(),
 });
+export type AgentApproval = z.infer<typeof agentApprovalSchema>;
 
 export const approvalSchema = z.discriminatedUnion('kind', [
   customerApprovalSchema,

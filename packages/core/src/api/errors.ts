@@ -9,6 +9,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   not_found: 404,
   version_conflict: 409,
   approval_closed: 409,
+  proposal_stale: 409,
   invalid_transition: 409,
   insufficient_stock: 409,
   customer_has_unsettled_order: 409,

@@ -27,6 +27,7 @@ export type PaidTotals = z.infer<typeof paidTotalsSchema>;
 
 const pendingActionCountsSchema = z.object({
   customerApprovals: z.number(),
+  agentChanges: z.number(),
   ordersToFulfil: z.number(),
   manualPaymentsDue: z.number(),
   paymentExceptions: z.number(),

@@ -1,34 +1,13 @@
-import type { Approval, CustomerApproval } from '@shop/core/api/approvals';
-import Check from 'lucide-react-native/icons/check';
+import type { CustomerApproval } from '@shop/core/api/approvals';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { QueryContent } from '../../connection/QueryContent.tsx';
-import { useRefreshQueries } from '../../connection/sessionContext.ts';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useDetailNavigation } from '../../navigation/useDetailNavigation.ts';
 import { Button } from '../../ui/Button.tsx';
-import { Card } from '../../ui/Card.tsx';
-import { CardList } from '../../ui/CardList.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
-import { IconTile } from '../../ui/IconTile.tsx';
-import { ListRow } from '../../ui/ListRow.tsx';
 import { getCustomerFirstName } from '../orders/orderLabels.ts';
+import { ApprovalList } from './ApprovalList.tsx';
 import { CustomerApprovalCard } from './CustomerApprovalCard.tsx';
 import { DeclineSheet } from './DeclineSheet.tsx';
-import { useApprovalListQuery } from './queries.ts';
-
-const NOTHING_PENDING_CARD = (
-  <Card>
-    <ListRow
-      leading={<IconTile icon={Check} tone="success" />}
-      title="Nothing to approve"
-      subtitle="No customer is waiting for you."
-    />
-  </Card>
-);
-
-function getSectionTitle(approval: Approval): string {
-  return approval.state === 'pending' ? '' : 'Earlier';
-}
 
 function EmptyApprovalList(): ReactElement {
   const { openDetail } = useDetailNavigation();
@@ -50,12 +29,6 @@ function EmptyApprovalList(): ReactElement {
 
 /** The Customer segment of the Inbox. */
 export function CustomerApprovalList(): ReactElement {
-  const refreshQueries = useRefreshQueries();
-  const { data, error, loadNextPage } = useApprovalListQuery('customer_check');
-  const approvals = useMemo(
-    () => data?.items.filter((item) => item.kind === 'customer_check'),
-    [data],
-  );
   // The sheet is outside the list, so a typed reason survives when a poll moves the rows.
   const [approvalToDecline, setApprovalToDecline] = useState<CustomerApproval | null>(null);
   const renderRow = useCallback(
@@ -71,23 +44,12 @@ export function CustomerApprovalList(): ReactElement {
 
   return (
     <>
-      <QueryContent query={{ data: approvals, error }}>
-        {(items) =>
-          items.length === 0 ? (
-            <EmptyApprovalList />
-          ) : (
-            <CardList
-              items={items}
-              renderRow={renderRow}
-              hasCardPerItem
-              getSectionTitle={getSectionTitle}
-              header={items[0]?.state === 'pending' ? undefined : NOTHING_PENDING_CARD}
-              onRefresh={refreshQueries}
-              onLoadMore={loadNextPage}
-            />
-          )
-        }
-      </QueryContent>
+      <ApprovalList
+        kind="customer_check"
+        renderRow={renderRow}
+        nothingPendingText="No customer is waiting for you."
+        emptyState={<EmptyApprovalList />}
+      />
       {approvalToDecline && (
         <DeclineSheet
           approvalId={approvalToDecline.id}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PendingActionCounts } from '@shop/core/api/home';
 import Banknote from 'lucide-react-native/icons/banknote';
+import Bot from 'lucide-react-native/icons/bot';
 import Check from 'lucide-react-native/icons/check';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Package from 'lucide-react-native/icons/package';
@@ -50,6 +51,14 @@ function usePendingActions(counts: PendingActionCounts): PendingAction[] {
       icon: ShieldCheck,
       tone: 'review',
       onPress: () => navigation.navigate('Inbox', { segment: 'customer' }),
+    },
+    {
+      count: counts.agentChanges,
+      label: 'Agent change',
+      pluralLabel: 'Agent changes',
+      icon: Bot,
+      tone: 'info',
+      onPress: () => navigation.navigate('Inbox', { segment: 'agent' }),
     },
     {
       count: counts.conversationsToReview,

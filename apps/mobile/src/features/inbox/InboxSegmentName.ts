@@ -1,1 +1,1 @@
-export type InboxSegmentName = 'customer' | 'chats';
+export type InboxSegmentName = 'customer' | 'agent' | 'chats';

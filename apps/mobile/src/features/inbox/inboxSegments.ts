@@ -1,5 +1,6 @@
 import type { PendingActionCounts } from '@shop/core/api/home';
 import type { ComponentType } from 'react';
+import { AgentApprovalList } from '../agents/AgentApprovalList.tsx';
 import { CustomerApprovalList } from '../approvals/CustomerApprovalList.tsx';
 import { ConversationList } from '../chats/ConversationList.tsx';
 import type { InboxSegmentName } from './InboxSegmentName.ts';
@@ -14,5 +15,6 @@ interface InboxSegment {
 /** In display order. */
 export const INBOX_SEGMENTS: Record<InboxSegmentName, InboxSegment> = {
   customer: { label: 'Customer', countName: 'customerApprovals', component: CustomerApprovalList },
+  agent: { label: 'Agent', countName: 'agentChanges', component: AgentApprovalList },
   chats: { label: 'Chats', countName: 'conversationsToReview', component: ConversationList },
 };

@@ -12,6 +12,7 @@ import { ListRow } from '../../ui/ListRow.tsx';
 import { Screen, ScrollContent } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { Section } from '../../ui/Section.tsx';
+import { AgentsSection } from '../agents/AgentsSection.tsx';
 import { OrderAlertsSection } from '../alerts/OrderAlertsSection.tsx';
 import { ChatHistorySection } from '../chats/ChatHistorySection.tsx';
 import { ServerStatusBadge } from '../server/ServerStatusBadge.tsx';
@@ -50,6 +51,7 @@ export function SettingsScreen(): ReactElement {
             />
           </Card>
         </Section>
+        <AgentsSection />
         <OnDeviceAiSection />
         <ChatHistorySection />
         <UnpairButton />

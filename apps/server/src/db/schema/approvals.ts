@@ -1,8 +1,8 @@
+import type { AgentChange } from '@shop/core/api/agentChanges';
 import {
   APPROVAL_KINDS,
   APPROVAL_STATES,
   LOOKUP_STATES,
-  type AgentChange,
   type CheckSubmission,
   type LicenceLookup,
 } from '@shop/core/api/approvals';

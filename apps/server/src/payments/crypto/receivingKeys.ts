@@ -1,7 +1,7 @@
 import type { ReceivingKey } from '@shop/core/api/cryptoPayments';
 import type { PaymentSettings } from '@shop/core/api/payments';
 import { runInTransaction } from '../../db/Database.ts';
-import { receivingKeys } from '../../db/schema/cryptoPayments.ts';
+import { receivingKeys, type ReceivingKeyRow } from '../../db/schema/cryptoPayments.ts';
 import type { ShopContext } from '../../db/ShopContext.ts';
 import { savePaymentSettings, serializeReceivingKey } from '../paymentSettings.ts';
 import { deriveAddress } from './deriveAddress.ts';
@@ -12,11 +12,10 @@ export async function previewReceivingKey(extendedPublicKey: string): Promise<Re
 }
 
 /** Selects the key for new invoices. Each earlier invoice keeps the key that has issued it. */
-export async function setReceivingKey(
+export function saveReceivingKey(
   context: ShopContext,
-  extendedPublicKey: string,
-): Promise<PaymentSettings> {
-  const { address: firstAddress, parentPath } = await deriveAddress(extendedPublicKey, 0);
+  { extendedPublicKey, firstAddress, parentPath }: Omit<ReceivingKeyRow, 'id' | 'nextIndex'>,
+): PaymentSettings {
   return runInTransaction(context.database, () => {
     const key = context.database
       .insert(receivingKeys)
@@ -29,4 +28,12 @@ export async function setReceivingKey(
       .get();
     return savePaymentSettings(context, { receivingKeyId: key.id });
   });
+}
+
+export async function setReceivingKey(
+  context: ShopContext,
+  extendedPublicKey: string,
+): Promise<PaymentSettings> {
+  const { address: firstAddress, parentPath } = await deriveAddress(extendedPublicKey, 0);
+  return saveReceivingKey(context, { extendedPublicKey, firstAddress, parentPath });
 }

@@ -1,0 +1,32 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Pencil from 'lucide-react-native/icons/pencil';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement } from 'react';
+import { Card } from '../../ui/Card.tsx';
+import { IconTile } from '../../ui/IconTile.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { Section } from '../../ui/Section.tsx';
+
+export function AgentPermissions(): ReactElement {
+  return (
+    <Section title="What a token allows">
+      <Card>
+        <ListRow
+          leading={<IconTile icon={Pencil} tone="success" />}
+          title="Edits at once"
+          subtitle="Names, descriptions, stock, policies, documents, and opening or closing the shop"
+        />
+        <ListRow
+          leading={<IconTile icon={ShieldCheck} tone="review" />}
+          title="Asks you first"
+          subtitle="Prices, new or deleted products, payments, checks and who can order"
+        />
+        <ListRow
+          leading={<IconTile icon={EyeOff} />}
+          title="Never sees"
+          subtitle="Chats, licence and ID details, your notes and payment keys"
+        />
+      </Card>
+    </Section>
+  );
+}
