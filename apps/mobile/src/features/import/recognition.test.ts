@@ -31,6 +31,11 @@ async function createPdf(pageTexts: string[]) {
   return pdf.save();
 }
 
+async function renderImage(services, text: string) {
+  const pdfFile = await createPickedFile(services, 'page.pdf', await createPdf([text]));
+  return services.pdfRenderer.renderPdfPage(pdfFile.path, 0, 2000);
+}
+
 test.each(Object.entries(PRICE_LIST_LAYOUTS))(
   'reads at least 19 of the 20 rows in the %s layout',
   async (_name, layout) => {
@@ -80,14 +85,7 @@ test('explains that a damaged PDF cannot be read', async () => {
 test('saves the products on a scanned page', async () => {
   const shop = await startTestShop();
   const services = await renderApp(shop);
-  const pdfFile = await createPickedFile(
-    services,
-    'page.pdf',
-    await createPdf(['Rose water $9.50']),
-  );
-  services.camera.capturePhoto.mockResolvedValue(
-    await services.pdfRenderer.renderPdfPage(pdfFile.path, 0, 2000),
-  );
+  services.camera.capturePhoto.mockResolvedValue(await renderImage(services, 'Rose water $9.50'));
 
   await openImportMenu();
   await pressSheetButton(/^Scan/);
@@ -100,6 +98,17 @@ test('saves the products on a scanned page', async () => {
   expect((await shop.client.listProducts()).items).toMatchObject([
     { name: 'Rose water', priceMinor: 950 },
   ]);
+});
+
+test('reviews the rows in a photo from the library', async () => {
+  const services = await renderApp(await startTestShop());
+  const imagePath = await renderImage(services, 'Rose water $9.50');
+
+  await importFile(services, /^Photo/, await services.fileStore.readBytes(imagePath));
+
+  expect(
+    await screen.findByText('Rose water', {}, { timeout: RECOGNITION_TIMEOUT_MS }),
+  ).toBeOnTheScreen();
 });
 
 test('offers only file import on a device without text recognition', async () => {
