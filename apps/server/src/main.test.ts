@@ -9,6 +9,8 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { createTemporaryDirectory } from '../test/createTemporaryDirectory.ts';
 import { FakeSignalCli, SENDER_ID } from '../test/fakes/FakeSignalCli.ts';
 
+const LAUNCHER_PATH = fileURLToPath(new URL('../run.js', import.meta.url));
+
 vi.setConfig({ testTimeout: 120_000 });
 
 function createEnvironment(signalCliCommand?: string) {
@@ -26,7 +28,7 @@ function createEnvironment(signalCliCommand?: string) {
 /** Runs an entry point as a process, and pairs a client with the payload that it prints. */
 async function startEntryAndPair(entryPath: string, commandArguments: string[], env) {
   const entry = fileURLToPath(new URL(entryPath, import.meta.url));
-  const child = spawn(process.execPath, ['--import', 'tsx', entry, ...commandArguments], {
+  const child = spawn(process.execPath, [LAUNCHER_PATH, entry, ...commandArguments], {
     env,
     stdio: ['ignore', 'pipe', 'inherit'],
   });

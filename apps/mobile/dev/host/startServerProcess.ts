@@ -31,9 +31,9 @@ export async function startServerProcess({
   environment,
   isQuiet,
 }: ServerProcessOptions): Promise<ServerProcess> {
-  const child = fork('apps/server/dev/main.ts', flags, {
+  const child = fork('apps/server/run.js', ['dev/main.ts', ...flags], {
     cwd: REPOSITORY_ROOT,
-    execArgv: ['--import', 'tsx'],
+    execArgv: [],
     env: { ...process.env, ...environment },
     stdio: ['ignore', isQuiet ? 'ignore' : 'inherit', 'inherit', 'ipc'],
   });

@@ -15,8 +15,8 @@ export interface Certificate {
 
 export async function generateCertificate(timeMs: number): Promise<Certificate> {
   // Imported here because only a shop's first start needs this large library.
-  const { generate } = await import('selfsigned');
-  const result = await generate([{ name: 'commonName', value: CERTIFICATE_HOST_NAME }], {
+  const { default: selfsigned } = await import('selfsigned');
+  const result = await selfsigned.generate([{ name: 'commonName', value: CERTIFICATE_HOST_NAME }], {
     keyType: 'ec',
     curve: 'P-256',
     algorithm: 'sha256',
