@@ -4,7 +4,9 @@ import { parseArgs } from 'node:util';
 import { createKeyStore } from '../src/adapters/key-store/createKeyStore.ts';
 import { createLocalModel } from '../src/adapters/local-model/createLocalModel.ts';
 import { createServer } from '../src/createServer.ts';
+import { lockDataDirectory } from '../src/db/fileLocks.ts';
 import { openDatabase } from '../src/db/openDatabase.ts';
+import { getLocalHostName } from '../src/pairing/getLocalHostName.ts';
 import { systemClock } from '../src/runtime/Clock.ts';
 import { createLogger } from '../src/runtime/createLogger.ts';
 import { loadConfig, portSchema, type Config } from '../src/runtime/loadConfig.ts';
@@ -42,6 +44,7 @@ function loadDevConfig(): Config {
 
 await runCommand(async () => {
   const config = loadDevConfig();
+  lockDataDirectory(config.dataDirectory);
   const database = await openDatabase(config.dataDirectory, createKeyStore(config));
   const messenger = new FakeMessenger({
     isUnregistered: flags.unregistered,
@@ -58,6 +61,7 @@ await runCommand(async () => {
     messenger,
     languageModel: createLocalModel(process.env),
     licenceRegister: new SampleLicenceRegister(),
+    localHostName: flags.lan ? getLocalHostName(config.host) : 'localhost',
     clock: systemClock,
     logger,
   });

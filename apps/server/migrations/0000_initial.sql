@@ -76,6 +76,46 @@ CREATE UNIQUE INDEX `approvals_id_unique` ON `approvals` (`id`);--> statement-br
 CREATE INDEX `approvals_state` ON `approvals` (`state`,`kind`);--> statement-breakpoint
 CREATE INDEX `approvals_customer` ON `approvals` (`customer_id`,`state`);--> statement-breakpoint
 CREATE INDEX `approvals_lookup_state` ON `approvals` (`lookup_state`);--> statement-breakpoint
+CREATE TABLE `backup_state` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`directory` text,
+	`succeeded_at` integer,
+	`size_bytes` integer NOT NULL,
+	`attempted_at` integer NOT NULL,
+	`failure_code` text,
+	`is_recovery_key_stored` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `restores` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`backup_created_at` integer NOT NULL,
+	`restored_at` integer NOT NULL,
+	`is_reviewed` integer DEFAULT false NOT NULL,
+	`scan_state` text DEFAULT 'pending' NOT NULL,
+	`scanned_at` integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `skipped_addresses` (
+	`address` text PRIMARY KEY NOT NULL,
+	`restore_id` integer NOT NULL,
+	`receiving_key_id` integer NOT NULL,
+	`derivation_index` integer NOT NULL,
+	FOREIGN KEY (`restore_id`) REFERENCES `restores`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`receiving_key_id`) REFERENCES `receiving_keys`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `unmatched_payments` (
+	`id` text PRIMARY KEY NOT NULL,
+	`reference` text NOT NULL,
+	`amount_minor` integer NOT NULL,
+	`currency` text NOT NULL,
+	`chain` text,
+	`address` text,
+	`is_resolved` integer DEFAULT false NOT NULL,
+	FOREIGN KEY (`address`) REFERENCES `skipped_addresses`(`address`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `unmatched_payments_reference_unique` ON `unmatched_payments` (`reference`);--> statement-breakpoint
 CREATE TABLE `card_accounts` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`secret_key` text,
@@ -410,7 +450,8 @@ CREATE TABLE `devices` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
 	`token_hash` text NOT NULL,
-	`paired_at` integer NOT NULL
+	`paired_at` integer NOT NULL,
+	`last_seen_at` integer
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `devices_tokenHash_unique` ON `devices` (`token_hash`);--> statement-breakpoint

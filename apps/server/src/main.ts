@@ -6,7 +6,9 @@ import { NPI_REGISTRY_URL, NpiRegister } from './adapters/npi/NpiRegister.ts';
 import { SignalMessenger } from './adapters/signal/SignalMessenger.ts';
 import { STRIPE_API_URL, StripeCardProcessor } from './adapters/stripe/StripeCardProcessor.ts';
 import { createServer } from './createServer.ts';
+import { lockDataDirectory } from './db/fileLocks.ts';
 import { openDatabase } from './db/openDatabase.ts';
+import { getLocalHostName } from './pairing/getLocalHostName.ts';
 import { systemClock } from './runtime/Clock.ts';
 import { createLogger } from './runtime/createLogger.ts';
 import { loadConfig } from './runtime/loadConfig.ts';
@@ -16,6 +18,7 @@ import { serveShop } from './serveShop.ts';
 await runCommand(async () => {
   const config = loadConfig(process.env);
   const { dataDirectory } = config;
+  lockDataDirectory(dataDirectory);
   const logger = createLogger();
   const server = await createServer({
     database: await openDatabase(dataDirectory, createKeyStore(config)),
@@ -24,6 +27,7 @@ await runCommand(async () => {
     licenceRegister: new NpiRegister(NPI_REGISTRY_URL),
     cardProcessor: new StripeCardProcessor(STRIPE_API_URL),
     chainReader: new EvmChainReader(loadRpcUrls(process.env)),
+    localHostName: getLocalHostName(config.host),
     clock: systemClock,
     logger,
   });

@@ -1,4 +1,6 @@
 import type { ServerAddress } from '@shop/core/api/pairing';
+import { startRestoreScanWorker } from './backup/restore/startRestoreScanWorker.ts';
+import { startBackupWorker } from './backup/startBackupWorker.ts';
 import type { ShopServer } from './createServer.ts';
 import { startPairingPromptWorker } from './pairing/pairingPrompt.ts';
 import { writeListenAddress } from './runtime/listenAddressFile.ts';
@@ -18,14 +20,17 @@ export async function serveShop(server: ShopServer, config: Config): Promise<Run
   console.log(`Shop server: https://${address.host}:${address.port}`);
   console.log(`Data directory: ${config.dataDirectory}`);
 
-  const workers = startWorkers(server.context);
-  const pairingPrompt = startPairingPromptWorker(server.context, address);
+  const workers = [
+    startWorkers(server.context),
+    startPairingPromptWorker(server.context, address),
+    startRestoreScanWorker(server.context),
+    startBackupWorker(server.context),
+  ];
   return {
     address,
     async stop() {
       await server.close();
-      await pairingPrompt.stop();
-      await workers.stop();
+      await Promise.all(workers.map((worker) => worker.stop()));
       server.context.database.$client.close();
     },
   };

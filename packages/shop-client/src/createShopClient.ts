@@ -1,6 +1,7 @@
 import { HttpClient, type ShopClientOptions } from './HttpClient.ts';
 import { createAgentsResource, type AgentsResource } from './resources/agents.ts';
 import { createApprovalsResource, type ApprovalsResource } from './resources/approvals.ts';
+import { createBackupResource, type BackupResource } from './resources/backup.ts';
 import { createCatalogueResource, type CatalogueResource } from './resources/catalogue.ts';
 import { createImportResource, type ImportResource } from './resources/import.ts';
 import { createChecksResource, type ChecksResource } from './resources/checks.ts';
@@ -22,6 +23,7 @@ export type ShopClient = CatalogueResource &
   ImportResource &
   AgentsResource &
   ApprovalsResource &
+  BackupResource &
   ChecksResource &
   DocumentsResource &
   MessengerResource &
@@ -41,6 +43,7 @@ export function createShopClient(transport: Transport, options: ShopClientOption
     ...createImportResource(http),
     ...createAgentsResource(http),
     ...createApprovalsResource(http),
+    ...createBackupResource(http),
     ...createChecksResource(http),
     ...createDocumentsResource(http),
     ...createMessengerResource(http),

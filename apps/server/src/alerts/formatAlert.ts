@@ -10,6 +10,8 @@ const LABELS_BY_COUNT_NAME: Record<CountName, [singular: string, plural: string]
   customerApprovals: ['customer to approve', 'customers to approve'],
   agentChanges: ['agent change to review', 'agent changes to review'],
   conversationsToReview: ['chat waiting for you', 'chats waiting for you'],
+  failedBackups: ['failed backup', 'failed backups'],
+  unmatchedPayments: ['payment without an order', 'payments without an order'],
 };
 
 /** The text is built from counts alone, so it cannot hold a customer's details. */

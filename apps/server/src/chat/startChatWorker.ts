@@ -1,4 +1,5 @@
 import { recordIdentityChange } from '../customers/recordIdentityChange.ts';
+import { isPausedAfterRestore } from '../db/isPausedAfterRestore.ts';
 import {
   findNextUnhandledMessage,
   listSendersWithUnhandledMessages,
@@ -18,7 +19,8 @@ export function startChatWorker(context: ChatContext): Worker {
     logger: context.logger,
     intervalMs: 5_000,
     wakeSignal,
-    listQueueKeys: () => listSendersWithUnhandledMessages(context),
+    listQueueKeys: () =>
+      isPausedAfterRestore(context) ? [] : listSendersWithUnhandledMessages(context),
     async processNextItem(senderId) {
       const message = findNextUnhandledMessage(context, senderId);
       if (message) await handleIncomingMessage(context, message);

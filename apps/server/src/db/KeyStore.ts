@@ -5,4 +5,6 @@ export interface KeyStore {
   /** Resolves to null when no key is stored. */
   readKey(): Promise<string | null>;
   writeKey(key: string): Promise<void>;
+  /** Moves the stored key to a name that ends in `suffix`, so that another one can be written. */
+  archiveKey(suffix: string): Promise<void>;
 }

@@ -52,6 +52,41 @@ test('refuses a wrong key and leaves the database unchanged', async () => {
   expect(readFileSync(databasePath).equals(originalContent)).toBe(true);
 });
 
+test.each([
+  ['missing', rmSync],
+  ['empty', (databasePath) => writeFileSync(databasePath, '')],
+])('refuses a %s shop.db in a directory that has held a shop', async (_state, destroyFile) => {
+  const server = await createStoppedServer();
+  destroyFile(getDatabasePath(server.dataDirectory));
+
+  await expect(openDatabase(server.dataDirectory, createKeyStore(server))).rejects.toThrow(
+    'this directory has held a shop',
+  );
+});
+
+test('refuses a database from a newer release', async () => {
+  const server = await createTestServer();
+  server.context.database.$client.exec(
+    'update __drizzle_migrations set created_at = created_at + 1',
+  );
+  await server.stop();
+
+  await expect(openDatabase(server.dataDirectory, createKeyStore(server))).rejects.toThrow(
+    'from a newer release',
+  );
+});
+
+test('refuses a pending migration when canMigrate is false', async () => {
+  const server = await createTestServer();
+  server.context.database.$client.exec(
+    'update __drizzle_migrations set created_at = created_at - 1',
+  );
+
+  await expect(
+    openDatabase(server.dataDirectory, createKeyStore(server), { canMigrate: false }),
+  ).rejects.toThrow('An older release of the shop server is still running');
+});
+
 test('creates no database when the key store does not return the new key', async () => {
   const dataDirectory = createTemporaryDirectory();
   const keyStore = {

@@ -1,5 +1,8 @@
 import type { HomeSummary, PendingActionCounts } from '@shop/core/api/home';
 import { countPendingApprovals } from '../approvals/approvalQueries.ts';
+import { countFailedBackups, getBackupState } from '../backup/backupState.ts';
+import { countUnmatchedPayments } from '../backup/restore/unmatchedPayments.ts';
+import { isPausedAfterRestore } from '../db/isPausedAfterRestore.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
 import { countConversationsToReview } from '../inbox/conversationsToReview.ts';
 import { getPaidTotals } from '../orders/getPaidTotals.ts';
@@ -22,6 +25,8 @@ export function getPendingActionCounts(context: ShopContext): PendingActionCount
     manualPaymentsDue: countManualPaymentsDue(context),
     paymentExceptions: countOpenExceptions(context),
     conversationsToReview: countConversationsToReview(context),
+    failedBackups: countFailedBackups(context),
+    unmatchedPayments: countUnmatchedPayments(context),
   };
 }
 
@@ -32,5 +37,7 @@ export function getHomeSummary(context: ShopContext): HomeSummary {
     openOrderCounts: countOpenOrders(context),
     recentOrders: listOrders(context, { limit: RECENT_ORDER_COUNT }).items,
     readiness: getShopReadiness(context),
+    isRecoveryKeyStored: getBackupState(context).isRecoveryKeyStored,
+    isPausedAfterRestore: isPausedAfterRestore(context),
   };
 }

@@ -50,6 +50,8 @@ export interface Messenger {
   start(listener: MessengerListener): void;
   stop(): Promise<void>;
   getStatus(): MessengerStatus;
+  /** Makes the account's files readable for a backup, until the caller next yields. */
+  unlockAccountFiles?(): Promise<void>;
   /** Resolves once the service has accepted the message, and rejects with a `SendError` otherwise. */
   sendMessage(message: OutgoingMessage): Promise<void>;
 }

@@ -1,5 +1,6 @@
 import type { SendFailureCode } from '@shop/core/api/messenger';
 import { and, eq } from 'drizzle-orm';
+import { isPausedAfterRestore } from '../db/isPausedAfterRestore.ts';
 import { outgoingMessages, type OutgoingMessageRow } from '../db/schema/messaging.ts';
 import { MINUTE_MS } from '../runtime/Clock.ts';
 import type { Worker } from '../runtime/startPollingWorker.ts';
@@ -72,7 +73,7 @@ export function startOutboxWorker(context: MessagingContext): Worker {
     intervalMs: 1_000,
     wakeSignal: context.outboxSignal,
     listQueueKeys: () =>
-      context.messenger.getStatus().state === 'connected'
+      context.messenger.getStatus().state === 'connected' && !isPausedAfterRestore(context)
         ? listRecipientsWithUnsentMessages(context)
         : [],
     processNextItem: (recipientId) => sendNextMessage(context, recipientId),

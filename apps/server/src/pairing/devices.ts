@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import type { PairRequest, PairResponse } from '@shop/core/api/pairing';
+import type { Device, PairRequest, PairResponse } from '@shop/core/api/pairing';
 import { eq, sql } from 'drizzle-orm';
 import { cachePreparedQuery, runInTransaction } from '../db/Database.ts';
 import { devices } from '../db/schema/pairing.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
+import { formatTimestamp } from '../runtime/formatTimestamp.ts';
 import { generateSecret, hashSecret } from '../runtime/secrets.ts';
 import { consumePairingCode } from './pairingCodes.ts';
 
@@ -42,4 +43,20 @@ export function hasPairedDevice({ database }: ShopContext): boolean {
 
 export function revokeDevice({ database }: ShopContext, deviceId: string): void {
   database.delete(devices).where(eq(devices.id, deviceId)).run();
+}
+
+/** Lists the devices in the order of their pairing. */
+export function listDevices(
+  { database }: ShopContext,
+  currentDeviceId: string,
+  timeZone: string,
+): Device[] {
+  const rows = database.select().from(devices).orderBy(devices.pairedAt).all();
+  return rows.map(({ id, name, pairedAt, lastSeenAt }) => ({
+    id,
+    name,
+    pairedAt: formatTimestamp(pairedAt, timeZone),
+    lastSeenAt: formatTimestamp(lastSeenAt ?? pairedAt, timeZone),
+    isCurrent: id === currentDeviceId,
+  }));
 }

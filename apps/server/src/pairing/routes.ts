@@ -1,12 +1,24 @@
-import { healthSchema, pairRequestSchema, pairResponseSchema } from '@shop/core/api/pairing';
+import {
+  healthSchema,
+  pairRequestSchema,
+  pairResponseSchema,
+  serverNameSchema,
+} from '@shop/core/api/pairing';
 import type { ShopContext } from '../db/ShopContext.ts';
 import { MINUTE_MS } from '../runtime/Clock.ts';
 import type { HttpApp } from '../runtime/HttpApp.ts';
 import { pairDevice, revokeDevice } from './devices.ts';
+import type { LocalHostNameContext } from './getLocalHostName.ts';
+import { trackDeviceActivity } from './trackDeviceActivity.ts';
 
 const PAIRING_RATE_LIMIT = { max: 10, timeWindow: MINUTE_MS };
 
-export function registerPairingRoutes(app: HttpApp, context: ShopContext): void {
+export function registerPairingRoutes(
+  app: HttpApp,
+  context: ShopContext & LocalHostNameContext,
+): void {
+  trackDeviceActivity(app, context);
+
   app.get(
     '/health',
     { config: { isPublic: true }, schema: { response: { 200: healthSchema } } },
@@ -21,6 +33,10 @@ export function registerPairingRoutes(app: HttpApp, context: ShopContext): void 
     },
     (request) => pairDevice(context, request.body),
   );
+
+  app.get('/server-name', { schema: { response: { 200: serverNameSchema } } }, () => ({
+    localHostName: context.localHostName ?? null,
+  }));
 
   app.post('/unpair', (request, reply) => {
     revokeDevice(context, request.principal.id);

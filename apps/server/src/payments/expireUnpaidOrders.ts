@@ -1,6 +1,7 @@
 import { isAwaitingManualPayment } from '@shop/core/orders/isAwaitingManualPayment';
 import { isAwaitingApproval } from '../checks/orderChecks.ts';
 import { getCustomer } from '../customers/customers.ts';
+import { isPausedAfterRestore } from '../db/isPausedAfterRestore.ts';
 import type { OrderRow } from '../db/schema/orders.ts';
 import { hasPendingMessages } from '../messaging/hasPendingMessages.ts';
 import type { MessagingContext } from '../messaging/Messenger.ts';
@@ -53,7 +54,7 @@ function remindOrExpire(context: MessagingContext, order: OrderRow): void {
 
 /** Reminds the customers of old unpaid orders and cancels the expired ones. */
 export function expireUnpaidOrders(context: MessagingContext): void {
-  if (context.messenger.getStatus().state !== 'connected') return;
+  if (context.messenger.getStatus().state !== 'connected' || isPausedAfterRestore(context)) return;
   for (const order of listUnpaidOrders(context)) {
     if (isAwaitingApproval(context, order)) continue;
     // A manual payment may be in transit, so its order never expires.

@@ -32,6 +32,8 @@ const pendingActionCountsSchema = z.object({
   manualPaymentsDue: z.number(),
   paymentExceptions: z.number(),
   conversationsToReview: z.number(),
+  failedBackups: z.number(),
+  unmatchedPayments: z.number(),
 });
 export type PendingActionCounts = z.infer<typeof pendingActionCountsSchema>;
 
@@ -39,7 +41,7 @@ const shopReadinessSchema = z.object({
   hasProduct: z.boolean(),
   hasDeliveryOption: z.boolean(),
   hasPaymentMethod: z.boolean(),
-  /** True when the three conditions hold and the open switch is on. */
+  /** True when the three conditions hold, the open switch is on and no restore awaits review. */
   isAcceptingOrders: z.boolean(),
 });
 export type ShopReadiness = z.infer<typeof shopReadinessSchema>;
@@ -58,5 +60,7 @@ export const homeSummarySchema = z.object({
   openOrderCounts: openOrderCountsSchema,
   recentOrders: z.array(orderSummarySchema),
   readiness: shopReadinessSchema,
+  isRecoveryKeyStored: z.boolean(),
+  isPausedAfterRestore: z.boolean(),
 });
 export type HomeSummary = z.infer<typeof homeSummarySchema>;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema } from './common.ts';
+import { createTextSchema, timestampSchema } from './common.ts';
 
 /** A DNS name, an IPv4 address, or an IPv6 address without brackets. */
 export const hostSchema = z.string().regex(/^[A-Za-z0-9._:-]{1,253}$/);
@@ -28,3 +28,19 @@ export type PairResponse = z.infer<typeof pairResponseSchema>;
 
 export const healthSchema = z.object({ status: z.literal('ok') });
 export type Health = z.infer<typeof healthSchema>;
+
+export const serverNameSchema = z.object({
+  /** The computer's `.local` name, or null when the server is not on the local network. */
+  localHostName: hostSchema.nullable(),
+});
+export type ServerName = z.infer<typeof serverNameSchema>;
+
+export const deviceSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  pairedAt: timestampSchema,
+  lastSeenAt: timestampSchema,
+  /** True for the device that has sent the request. */
+  isCurrent: z.boolean(),
+});
+export type Device = z.infer<typeof deviceSchema>;

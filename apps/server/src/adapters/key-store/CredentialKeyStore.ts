@@ -16,4 +16,11 @@ export class CredentialKeyStore implements KeyStore {
   writeKey(key: string): Promise<void> {
     return this.entry.setPassword(key);
   }
+
+  async archiveKey(suffix: string): Promise<void> {
+    const key = await this.readKey();
+    if (key === null) return;
+    await new AsyncEntry(SERVICE_NAME, `${ACCOUNT_NAME}.${suffix}`).setPassword(key);
+    await this.entry.deleteCredential();
+  }
 }

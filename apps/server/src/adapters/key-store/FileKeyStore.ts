@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { KeyStore } from '../../db/KeyStore.ts';
 
@@ -18,5 +18,9 @@ export class FileKeyStore implements KeyStore {
   async writeKey(key: string): Promise<void> {
     await mkdir(path.dirname(this.location), { recursive: true, mode: 0o700 });
     await writeFile(this.location, `${key}\n`, { mode: 0o600, flag: 'wx', flush: true });
+  }
+
+  archiveKey(suffix: string): Promise<void> {
+    return rename(this.location, `${this.location}.${suffix}`);
   }
 }

@@ -59,8 +59,9 @@ export class SignalCliSupervisor {
     await this.supervision;
   }
 
-  restartProcess(): void {
-    void this.process?.stop();
+  /** Resolves once the process has ended, which is before the next one starts. */
+  async restartProcess(): Promise<void> {
+    await this.process?.stop();
   }
 
   async sendRequest(method: string, params: object = {}, extraTimeoutMs = 0): Promise<unknown> {
@@ -146,7 +147,7 @@ export class SignalCliSupervisor {
   }
 }
 
-function isBelowMinimumVersion(version: string): boolean {
+export function isBelowMinimumVersion(version: string): boolean {
   return version.localeCompare(MIN_SIGNAL_CLI_VERSION, 'en', { numeric: true }) < 0;
 }
 

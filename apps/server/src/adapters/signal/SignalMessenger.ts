@@ -68,6 +68,11 @@ export class SignalMessenger implements Messenger {
     return this.supervisor.stop();
   }
 
+  async unlockAccountFiles(): Promise<void> {
+    // signal-cli locks its account file, and only on Windows does a lock block readers.
+    if (process.platform === 'win32') await this.supervisor.restartProcess();
+  }
+
   getStatus(): MessengerStatus {
     return { ...this.supervisor.status, isCaptchaRequired: this.account.challenge !== null };
   }
@@ -110,7 +115,7 @@ export class SignalMessenger implements Messenger {
     } catch (error) {
       // Signal queues further messages for as long as the process is down.
       this.logger.error(describeFailure(error), 'Incoming payload handling failed');
-      this.supervisor.restartProcess();
+      void this.supervisor.restartProcess();
     }
   }
 

@@ -17,4 +17,6 @@ export const devices = sqliteTable('devices', {
   name: text().notNull(),
   tokenHash: text().notNull().unique(),
   pairedAt: integer().notNull(),
+  /** Null until the device's first request. */
+  lastSeenAt: integer(),
 });

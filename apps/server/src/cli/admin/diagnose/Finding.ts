@@ -1,0 +1,6 @@
+export interface Finding {
+  subject: string;
+  summary: string;
+  /** Set only for a problem. */
+  remedy?: string;
+}
