@@ -2,10 +2,26 @@ import type { FrameLocator, Page } from 'playwright-core';
 
 type Name = string | RegExp;
 
+const SETTLE_OPTIONS = { idleMs: 120, timeoutMs: 1_500 };
+
+/** Runs in the page. Resolves once the document has not changed for `idleMs`. */
+function waitForIdleDocument({ idleMs, timeoutMs }) {
+  const { promise, resolve } = Promise.withResolvers();
+  let idleTimer = setTimeout(resolve, idleMs);
+  setTimeout(resolve, timeoutMs);
+  const observer = new MutationObserver(() => {
+    clearTimeout(idleTimer);
+    idleTimer = setTimeout(resolve, idleMs);
+  });
+  observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+  return promise.finally(() => observer.disconnect());
+}
+
 /** Operates the app's browser preview as its owner. */
 export class AppPage {
   readonly page: Page;
   private readonly root: Page | FrameLocator;
+  private scrollTarget?: Name;
 
   constructor(page: Page, root: Page | FrameLocator = page) {
     this.page = page;
@@ -46,7 +62,17 @@ export class AppPage {
   }
 
   scrollToText(text: Name) {
+    this.scrollTarget = text;
     return this.getText(text).evaluate((element) => element.scrollIntoView({ block: 'start' }));
+  }
+
+  /** Waits for layout and animations to end, then repeats the last scroll, which a resize moves. */
+  async waitUntilSettled() {
+    await this.page.evaluate(() => new Promise(requestAnimationFrame));
+    await this.page.evaluate(waitForIdleDocument, SETTLE_OPTIONS);
+    if (this.scrollTarget && (await this.getText(this.scrollTarget).isVisible())) {
+      await this.scrollToText(this.scrollTarget);
+    }
   }
 
   /** Presses a button that opens the file picker or the camera, and supplies `file`. */

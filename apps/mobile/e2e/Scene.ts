@@ -12,6 +12,8 @@ export interface Scene {
   startShop?: () => Promise<TestShop>;
   /** The query string of the preview's address, such as `unpaired`. */
   search?: string;
+  /** The state ends by itself, as a toast does, so each device needs its own page load. */
+  isTransient?: boolean;
   /** Runs before the app loads, for intercepting its first requests. */
   preparePage?: (app: AppPage, shop: TestShop) => Promise<unknown>;
   /** Navigates to the state and waits until it shows. */

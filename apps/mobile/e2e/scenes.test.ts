@@ -1,19 +1,27 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, test } from 'vitest';
 import { runCleanups } from '../test/cleanups.ts';
 import { loadScenes } from './Scene.ts';
+import { createSceneBatches } from './sceneBatches.ts';
 import { startSceneRunner } from './startSceneRunner.ts';
 
-let openScene;
+const BATCH_TIMEOUT_MS = 600_000;
+
+let runScenes;
 
 beforeAll(async () => {
-  openScene = await startSceneRunner();
+  runScenes = await startSceneRunner();
 });
 
 afterAll(runCleanups);
 
-test.each(await loadScenes())('reaches scene $name without an error', async (scene) => {
-  const { page, pageErrors } = await openScene(scene);
-  await page.close();
+for (const { startShop, scenes } of createSceneBatches(await loadScenes())) {
+  test.concurrent(
+    `reaches scenes without an error: ${scenes.map((scene) => scene.name).join(', ')}`,
+    { timeout: BATCH_TIMEOUT_MS },
+    async ({ expect }) => {
+      const runs = scenes.map((scene) => ({ scene }));
 
-  expect(pageErrors).toEqual([]);
-});
+      expect(await runScenes(startShop, runs)).toEqual([]);
+    },
+  );
+}

@@ -1,58 +1,75 @@
-import { memoize } from 'es-toolkit/function';
+import type { Browser } from 'playwright-core';
 import { startPreview } from '../dev/host/startPreview.ts';
 import { addCleanup } from '../test/cleanups.ts';
-import { startTestShop } from '../test/startTestShop.ts';
+import type { TestShop } from '../test/startTestShop.ts';
 import { AppPage } from './AppPage.ts';
 import { buildPreview } from './buildPreview.ts';
+import { PHONE, type Device } from './devices.ts';
 import { launchBrowser } from './launchBrowser.ts';
 import type { Scene } from './Scene.ts';
 
-export const DEVICES = {
-  phone: { width: 390, height: 844 },
-  'small-phone': { width: 320, height: 568 },
-  'large-phone': { width: 440, height: 956 },
-  tablet: { width: 1180, height: 820 },
-  'tablet-portrait': { width: 820, height: 1180 },
-};
-
-function startDemoShop() {
-  return startTestShop({ flags: [] });
+/** One page load of a scene. */
+export interface SceneRun {
+  scene: Scene;
+  device?: Device;
+  /** Runs while the scene's state shows. */
+  inspectApp?: (app: AppPage) => Promise<unknown>;
 }
 
-/** Returns a function that opens a scene in a new page. `runCleanups` stops what it has started. */
+interface SceneEnvironment {
+  browser: Browser;
+  shop: TestShop;
+  previewUrl: string;
+}
+
+/** Returns a message for each error in the page or in the scene's steps. */
+async function runScene(
+  { browser, shop, previewUrl }: SceneEnvironment,
+  { scene, device = PHONE, inspectApp }: SceneRun,
+) {
+  const { width, height, fontScale = 1 } = device;
+  const page = await browser.newPage({
+    viewport: { width, height },
+    screen: { width, height },
+    deviceScaleFactor: 2,
+    reducedMotion: 'reduce',
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  const errors: Error[] = [];
+  page.on('pageerror', (error) => errors.push(error));
+
+  const app = new AppPage(page);
+  await scene.preparePage?.(app, shop);
+  await page.goto(`${previewUrl}app.html?font-scale=${fontScale}&${scene.search ?? ''}`);
+  // A scene that fails is still inspected, since its picture shows the step that failed.
+  await scene.showState(app, shop).catch((error) => errors.push(error));
+  await inspectApp?.(app).catch((error) => errors.push(error));
+  await page.close();
+  return errors.map(
+    (error) => `Scene failed: name=${scene.name}, device=${device.name}\n${error.message}`,
+  );
+}
+
+/**
+ * Returns a function that starts a shop, runs scenes on it in order, stops it, and returns the
+ * error messages. `runCleanups` closes the browser.
+ */
 export async function startSceneRunner() {
-  const buildDirectory = await buildPreview();
-  const browser = await launchBrowser();
+  const [buildDirectory, browser] = await Promise.all([buildPreview(), launchBrowser()]);
   addCleanup(() => browser.close());
 
-  const getEnvironment = memoize(async (startShop) => {
+  return async function runScenes(startShop: () => Promise<TestShop>, runs: SceneRun[]) {
     const shop = await startShop();
     const preview = await startPreview(shop, { port: 0, buildDirectory });
-    addCleanup(preview.stop);
-    return { shop, preview };
-  });
-
-  return async function openScene(scene: Scene, deviceName = 'phone') {
-    const { shop, preview } = await getEnvironment(scene.startShop ?? startDemoShop);
-    const size = DEVICES[deviceName];
-    const page = await browser.newPage({
-      viewport: size,
-      screen: size,
-      deviceScaleFactor: 2,
-      reducedMotion: 'reduce',
-      permissions: ['clipboard-read', 'clipboard-write'],
-    });
-    const pageErrors: Error[] = [];
-    page.on('pageerror', (error) => pageErrors.push(error));
-
-    const app = new AppPage(page);
+    const errorMessages: string[] = [];
     try {
-      await scene.preparePage?.(app, shop);
-      await page.goto(`${preview.url}app.html?${scene.search ?? ''}`);
-      await scene.showState(app, shop);
-    } catch (error) {
-      pageErrors.push(error);
+      for (const run of runs) {
+        errorMessages.push(...(await runScene({ browser, shop, previewUrl: preview.url }, run)));
+      }
+    } finally {
+      await preview.stop();
+      await shop.stop();
     }
-    return { page, pageErrors };
+    return errorMessages;
   };
 }

@@ -1,4 +1,5 @@
 import { defineConfig } from 'vitest/config';
+import { MAX_CONCURRENT_BATCH_COUNT } from './concurrency.ts';
 
 export default defineConfig({
   test: {
@@ -6,5 +7,6 @@ export default defineConfig({
     testTimeout: 120_000,
     hookTimeout: 240_000,
     fileParallelism: false,
+    maxConcurrency: MAX_CONCURRENT_BATCH_COUNT,
   },
 });

@@ -22,6 +22,26 @@
       textarea {
         field-sizing: content;
       }
+      /* react-native-web draws its own switch. These rules give it the shape of the iOS one. */
+      div:has(> [role='switch']:is(input)) {
+        width: 51px !important;
+        height: 31px !important;
+        > :first-child {
+          height: 100% !important;
+          border-radius: 16px !important;
+        }
+        > :nth-child(2) {
+          width: 27px !important;
+          height: 27px !important;
+          margin: 2px !important;
+        }
+        &:has(:checked) > :nth-child(2) {
+          margin-left: -29px !important;
+        }
+        &:has(:disabled) {
+          opacity: 0.5;
+        }
+      }
       #root {
         display: flex;
         height: 100dvh;

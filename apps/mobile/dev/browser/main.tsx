@@ -6,6 +6,7 @@ import { deleteServerLink, saveServerLink } from '../../src/connection/serverLin
 import type { PreviewSetup } from '../bridgeContract.ts';
 import { fetchBridgeJson } from './bridgeClient.ts';
 import { createBrowserPlatformServices } from './createBrowserPlatformServices.ts';
+import { emulateFontScale } from './emulateFontScale.ts';
 
 // Shorter than on the phone, so that an order typed beside the preview appears at once.
 const POLL_INTERVAL_MS = 2_000;
@@ -22,6 +23,7 @@ const config = {
   pollIntervalMs: POLL_INTERVAL_MS,
   baseRpcUrls: setup.baseRpcUrls,
 };
+emulateFontScale();
 createRoot(document.querySelector('#root') as Element).render(
   <App platformServices={platformServices} config={config} />,
 );

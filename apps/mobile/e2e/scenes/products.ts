@@ -61,6 +61,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'product-editor-saved',
+    isTransient: true,
     async showState(app) {
       await openEditor(app);
       await app.pressButton('Save');

@@ -17,7 +17,7 @@ interface FieldBinding<Values extends FieldValues, Fields, Value> {
   name: FieldPathByValue<Values, Value>;
 }
 
-function RowError({ message }: { message: string | undefined }): ReactElement | null {
+export function RowError({ message }: { message: string | undefined }): ReactElement | null {
   return message === undefined ? null : (
     <CardBlock>
       <FieldError message={message} />
