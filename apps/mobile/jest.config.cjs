@@ -7,6 +7,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   'lucide-react-native',
+  'pkce-challenge',
   'uuid',
 ];
 

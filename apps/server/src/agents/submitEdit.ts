@@ -8,6 +8,7 @@ import { getAgentName } from './agentTokens.ts';
 import { applyRecordChange } from './applyProposal.ts';
 import { diffFields, type FieldValues } from './fieldChanges.ts';
 import { getLinkedNames, getRecordName } from './getLinkedNames.ts';
+import { getOwnProposal } from './proposalQueries.ts';
 import { createProposal } from './proposalRows.ts';
 import { RECORD_TYPES, runUseCase, type RecordSubject } from './recordTypes.ts';
 import { runAndRollBack } from './runAndRollBack.ts';
@@ -72,7 +73,9 @@ export function submitEdit(context: ShopContext, rule: EditRule, edit: Edit): Ed
     };
     if (changedFields.some((field) => !rule.directFields?.includes(field))) {
       const approvalId = createProposal(context, edit.tokenId, change);
-      return { ...result, state: 'pending', approvalId };
+      // A repeated request to create a record gets the id from the first request.
+      const { recordId } = getOwnProposal(context, edit.tokenId, approvalId);
+      return { ...result, state: 'pending', approvalId, recordId };
     }
     applyRecordChange(context, target, changes);
     recordAgentActivity(context, change);

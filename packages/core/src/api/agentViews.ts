@@ -28,6 +28,7 @@ export const productViewSchema = productSchema.pick({
   isHidden: true,
   checkIds: true,
   documentIds: true,
+  updatedAt: true,
   version: true,
 });
 

@@ -14,17 +14,17 @@ export function AgentPermissions(): ReactElement {
         <ListRow
           leading={<IconTile icon={Pencil} tone="success" />}
           title="Edits at once"
-          subtitle="Names, descriptions, stock, policies, documents, and opening or closing the shop"
+          subtitle="Product text, stock, profile, policies and documents"
         />
         <ListRow
           leading={<IconTile icon={ShieldCheck} tone="review" />}
           title="Asks you first"
-          subtitle="Prices, new or deleted products, payments, checks and who can order"
+          subtitle="Prices, payments, checks and who can order"
         />
         <ListRow
           leading={<IconTile icon={EyeOff} />}
           title="Never sees"
-          subtitle="Chats, licence and ID details, your notes and payment keys"
+          subtitle="Chats, licences, IDs, your notes and payment keys"
         />
       </Card>
     </Section>

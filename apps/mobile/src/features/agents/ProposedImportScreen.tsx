@@ -4,25 +4,13 @@ import { OfflineBanner } from '../../connection/OfflineBanner.tsx';
 import { QueryContent } from '../../connection/QueryContent.tsx';
 import type { DetailScreenProps } from '../../navigation/routes.ts';
 import { CardList } from '../../ui/CardList.tsx';
-import { ListRow } from '../../ui/ListRow.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
-import { describeFields } from './describeFields.ts';
+import { ProposedImportRow } from './ProposedImportRow.tsx';
 import { useImportRowsQuery } from './queries.ts';
 
 function getSectionTitle({ productId }: ImportRowChange): string {
   return productId === null ? 'New products' : 'Changed products';
-}
-
-function describeImportRow({ productId, changes }: ImportRowChange, currency: string): string {
-  const action = productId === null ? 'create' : 'update';
-  return describeFields(changes, action, { currency, nameById: {} })
-    .map(({ label, previousText, proposedText }) =>
-      previousText === null
-        ? `${label}: ${proposedText}`
-        : `${label}: ${previousText} → ${proposedText}`,
-    )
-    .join('\n');
 }
 
 /** Every row of an agent's import. The owner decides on the whole import in the Inbox. */
@@ -30,9 +18,7 @@ export function ProposedImportScreen({ route }: DetailScreenProps<'ProposedImpor
   const { approvalId, currency } = route.params;
   const query = useImportRowsQuery(approvalId);
   const renderRow = useCallback(
-    (row: ImportRowChange) => (
-      <ListRow title={row.name} subtitle={describeImportRow(row, currency)} />
-    ),
+    (row: ImportRowChange) => <ProposedImportRow row={row} currency={currency} />,
     [currency],
   );
   return (
@@ -44,6 +30,7 @@ export function ProposedImportScreen({ route }: DetailScreenProps<'ProposedImpor
           <CardList
             items={items}
             renderRow={renderRow}
+            hasCardPerItem
             getSectionTitle={getSectionTitle}
             onLoadMore={query.loadNextPage}
           />

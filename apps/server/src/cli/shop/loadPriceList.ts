@@ -1,30 +1,69 @@
-import { readFile, stat } from 'node:fs/promises';
-import path from 'node:path';
+import { readFile } from 'node:fs/promises';
+import type { Product } from '@shop/core/api/products';
 import { readPriceListFile } from '@shop/core/import/files/readPriceListFile';
-import {
-  parsePriceList,
-  type ParseOptions,
-  type PriceList,
-} from '@shop/core/import/parsePriceList';
+import { parsePriceList, type PriceList } from '@shop/core/import/parsePriceList';
 import { assertImportSize, PriceListError } from '@shop/core/import/PriceListError';
-import { hasErrorCode, StartupError } from '../../runtime/errors.ts';
+import { reviewRows, type ReviewedRow } from '@shop/core/import/reviewRows';
+import { isCurrencyCode } from '@shop/core/money/currencies';
+import type { DecimalMark } from '@shop/core/money/parseMoney';
+import { StartupError } from '../../runtime/errors.ts';
+import { resolveInputFile } from './resolveInputFile.ts';
+import { sanitizeText } from './terminalText.ts';
 
-/** Reads and parses a file named on the command line. A refusal is thrown as a `StartupError`. */
-export async function loadPriceList(
-  fileName: string,
-  currency: string,
-  options: ParseOptions,
-): Promise<PriceList> {
-  // npm runs scripts in the repository root, and keeps the caller's directory in INIT_CWD.
-  const filePath = path.resolve(process.env.INIT_CWD ?? '', fileName);
-  try {
-    assertImportSize((await stat(filePath)).size);
-    return parsePriceList(readPriceListFile(await readFile(filePath)), currency, options);
-  } catch (error) {
-    if (error instanceof PriceListError) throw new StartupError(error.message);
-    if (['ENOENT', 'ENOTDIR', 'EISDIR', 'EACCES'].some((code) => hasErrorCode(error, code))) {
-      throw new StartupError(`There is no readable file at ${filePath}.`);
-    }
-    throw error;
+export interface PriceListOptions {
+  currency?: string;
+  decimalMark?: DecimalMark;
+}
+
+interface PriceListSource extends PriceListOptions {
+  file: string;
+  currency: string;
+}
+
+async function readPriceList({ file, currency, decimalMark }: PriceListSource): Promise<PriceList> {
+  if (!isCurrencyCode(currency)) {
+    throw new StartupError(`${currency} isn’t a currency. Use a code such as USD or EUR.`);
   }
+  const { filePath, sizeBytes } = await resolveInputFile(file);
+  try {
+    assertImportSize(sizeBytes);
+    return parsePriceList(readPriceListFile(await readFile(filePath)), currency, { decimalMark });
+  } catch (error) {
+    throw error instanceof PriceListError ? new StartupError(sanitizeText(error.message)) : error;
+  }
+}
+
+function listWarnings(
+  { skippedRows, ambiguousAmount }: PriceList,
+  rows: ReviewedRow[],
+  { decimalMark }: PriceListOptions,
+): string[] {
+  const warnings = rows.flatMap(({ draft, duplicateOf }) => {
+    const messages = draft.warnings.map(({ message }) => message);
+    if (duplicateOf !== undefined) messages.push(`same name as row ${duplicateOf}`);
+    return messages.map((message) => `Row ${draft.rowNumber}: ${message}`);
+  });
+  if (skippedRows.length > 0) {
+    warnings.push(`Rows skipped as not being products: ${skippedRows.length}`);
+  }
+  if (ambiguousAmount !== undefined && !decimalMark) {
+    warnings.push(
+      `To read prices like ${ambiguousAmount}, add --decimal-mark . or --decimal-mark ,`,
+    );
+  }
+  return warnings;
+}
+
+export function listRowErrors({ draft, errors }: ReviewedRow): string[] {
+  return errors.map(({ message }) => `Row ${draft.rowNumber}: ${message}`);
+}
+
+/** Reads a price list and matches its rows to `products`. A refusal is thrown as a `StartupError`. */
+export async function loadPriceList(
+  source: PriceListSource,
+  products: Product[],
+): Promise<{ rows: ReviewedRow[]; warnings: string[] }> {
+  const priceList = await readPriceList(source);
+  const rows = reviewRows(priceList.rows, products);
+  return { rows, warnings: listWarnings(priceList, rows, source) };
 }

@@ -1,0 +1,140 @@
+import { startShopWithAgent, updateAsAgent } from '../../test/agent.ts';
+import { startTestShop } from '../../test/startTestShop.ts';
+import type { Scene } from '../Scene.ts';
+
+const EXTENDED_PUBLIC_KEY =
+  'xpub6DCoCpSuQZB2k9PnGSMK9tinTK8kx3hcv7F4BWwhs5N2wnwGiLg17r9J7j2JcYP9gkip3sC87J1F99YxeBHGuFMg6ejA8qQEKSuzzaKvqBR';
+
+async function startShopWithPaymentProposals() {
+  const shop = await startShopWithAgent();
+  await updateAsAgent(
+    shop,
+    { manualText: 'Bank transfer to Test Shop\nAccount 87654321' },
+    '/payments',
+  );
+  await shop.agent.post('/payments/receiving-key', { extendedPublicKey: EXTENDED_PUBLIC_KEY });
+  return shop;
+}
+
+async function startShopWithCatalogueProposals() {
+  const shop = await startShopWithAgent();
+  const { agent, client, product } = shop;
+  const { approvalId } = await updateAsAgent(shop, { priceMinor: 1500 });
+  const { version } = await client.updateProduct(product.id, { version: 1, priceMinor: 1300 });
+  await Promise.allSettled([client.decideApproval(approvalId, { state: 'approved' })]);
+  await agent.delete(`/products/${product.id}`);
+  await agent.post('/import/commit', {
+    currency: 'USD',
+    newProducts: [
+      { name: 'Arnica balm, 50 g', priceMinor: 1800, stock: 24, category: 'Balms' },
+      {
+        name: 'Nettle tea',
+        priceMinor: 650,
+        description: 'Whole leaves, picked in May and dried in the shade.',
+      },
+    ],
+    updates: [{ productId: product.id, version, priceMinor: 1400, stock: 30 }],
+  });
+  return shop;
+}
+
+async function openAgentInbox(app, expectedText) {
+  await app.openTab(/Inbox/);
+  await app.pressControl('tab', /^Agent/);
+  await app.waitForText(expectedText);
+}
+
+async function openSettings(app) {
+  await app.openTab('Shop');
+  await app.pressButton('Settings');
+  await app.scrollToText('AI agents');
+}
+
+/** Opens Settings, presses the buttons in order, and waits for `expectedText`. */
+function createSettingsSteps(buttonNames, expectedText) {
+  return async (app) => {
+    await openSettings(app);
+    for (const name of buttonNames) await app.pressButton(name);
+    await app.waitForText(expectedText);
+  };
+}
+
+export const scenes: Scene[] = [
+  { name: 'agent-inbox', showState: (app) => openAgentInbox(app, '$15.00') },
+  {
+    name: 'agent-inbox-empty',
+    startShop: startTestShop,
+    showState: (app) => openAgentInbox(app, 'No agent changes'),
+  },
+  {
+    name: 'agent-decline',
+    async showState(app) {
+      await openAgentInbox(app, '$15.00');
+      await app.pressButton('Decline');
+      await app.waitForText('The price stays at $12.50');
+    },
+  },
+  {
+    name: 'agent-receiving-key',
+    startShop: startShopWithPaymentProposals,
+    showState: (app) => openAgentInbox(app, 'First address'),
+  },
+  {
+    name: 'agent-payment-instructions',
+    startShop: startShopWithPaymentProposals,
+    async showState(app) {
+      await openAgentInbox(app, 'First address');
+      await app.scrollToText('Payment instructions');
+    },
+  },
+  {
+    name: 'agent-import',
+    startShop: startShopWithCatalogueProposals,
+    showState: (app) => openAgentInbox(app, 'Price list import'),
+  },
+  {
+    name: 'agent-import-rows',
+    startShop: startShopWithCatalogueProposals,
+    async showState(app) {
+      await openAgentInbox(app, 'Price list import');
+      await app.pressButton('See 3 rows');
+      await app.waitForText('Nettle tea');
+    },
+  },
+  {
+    name: 'agent-stale',
+    startShop: startShopWithCatalogueProposals,
+    async showState(app) {
+      await openAgentInbox(app, 'Price list import');
+      await app.scrollToText('Delete product');
+      await app.scrollToText('Not applied');
+    },
+  },
+  { name: 'agent-settings', showState: openSettings },
+  { name: 'agent-activity', showState: createSettingsSteps([/^Agent activity/], 'Jojoba oil') },
+  {
+    name: 'agent-activity-empty',
+    startShop: startTestShop,
+    showState: createSettingsSteps([/^Agent activity/], 'No edits yet'),
+  },
+  { name: 'agent-tokens', showState: createSettingsSteps([/^Agents/], 'Last used') },
+  {
+    name: 'agent-tokens-empty',
+    startShop: startTestShop,
+    showState: createSettingsSteps([/^Agents/], 'No agents yet'),
+  },
+  {
+    name: 'agent-revoke',
+    showState: createSettingsSteps([/^Agents/, 'Revoke Catalogue agent'], 'Keep agent'),
+  },
+  {
+    name: 'agent-new-token',
+    startShop: startShopWithAgent,
+    async showState(app) {
+      await createSettingsSteps([/^Agents/, 'Add agent'], 'Create token')(app);
+      await app.fillField('Name', 'Stock agent');
+      await app.pressButton('Create token');
+      await app.waitForText('Copy token');
+    },
+  },
+];
