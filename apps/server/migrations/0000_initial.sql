@@ -370,6 +370,8 @@ CREATE TABLE `outgoing_messages` (
 	`failure_count` integer DEFAULT 0 NOT NULL,
 	`failure_code` text,
 	`retry_at` integer,
+	`retry_delay_ms` integer DEFAULT 0 NOT NULL,
+	`has_unconfirmed_attempt` integer DEFAULT false NOT NULL,
 	`is_suspended` integer DEFAULT false NOT NULL,
 	`discarded_at` integer
 );
@@ -548,6 +550,7 @@ CREATE TABLE `refunds` (
 	`id` text PRIMARY KEY NOT NULL,
 	`order_id` text NOT NULL,
 	`exception_id` text,
+	`is_order_refund` integer DEFAULT true NOT NULL,
 	`card_payment_id` integer,
 	`amount_minor` integer NOT NULL,
 	`currency` text NOT NULL,
@@ -562,4 +565,7 @@ CREATE TABLE `refunds` (
 );
 --> statement-breakpoint
 CREATE INDEX `refunds_order` ON `refunds` (`order_id`);--> statement-breakpoint
-CREATE INDEX `refunds_state` ON `refunds` (`state`);
+CREATE INDEX `refunds_state` ON `refunds` (`state`);--> statement-breakpoint
+CREATE TABLE `storage_probes` (
+	`content` blob NOT NULL
+);

@@ -1,5 +1,6 @@
 import type { AddressInfo } from 'node:net';
 import type { ServerAddress } from '@shop/core/api/pairing';
+import { assertStorageWritable } from './db/storageState.ts';
 import { createHttpApp } from './http/createHttpApp.ts';
 import type { ServerContext } from './http/ServerContext.ts';
 import { getCertificateFingerprint, loadCertificate } from './pairing/certificate.ts';
@@ -23,6 +24,8 @@ export interface ShopServer {
 /** Builds the server without starting a timer; the entry point calls `startWorkers`. */
 export async function createServer(dependencies: ServerDependencies): Promise<ShopServer> {
   const context: ServerContext = { ...dependencies, outboxSignal: new WakeSignal() };
+  // Signal hands each waiting message over once, so a server that cannot store it must not start.
+  assertStorageWritable(context.database);
   const certificate = await loadCertificate(context);
   const app = await createHttpApp(context, certificate);
 

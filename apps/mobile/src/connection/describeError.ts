@@ -27,6 +27,9 @@ const MESSAGE_BY_ERROR_CODE: Record<ErrorCode | TransportErrorCode, string> = {
   card_processor_unreachable:
     'Stripe isn’t reachable. Check your computer’s internet, then try again.',
   rate_limited: 'Too many attempts. Wait a minute, then try again.',
+  storage_unwritable:
+    'The shop couldn’t save that. Free some space on your computer, then try again.',
+  storage_damaged: 'Part of your shop’s data is damaged. Restore a backup on your computer.',
   internal_error: 'Something went wrong on the shop server. Try again.',
 };
 

@@ -3,7 +3,7 @@ import { alertAccount, type AlertAccountRow } from '../db/schema/access.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
 import type { IncomingMessage } from '../messaging/Messenger.ts';
 import { enqueueMessage } from '../messaging/outbox.ts';
-import { MINUTE_MS } from '../runtime/Clock.ts';
+import { isPeriodRunning, MINUTE_MS } from '../runtime/Clock.ts';
 import { generateMessageCode, listCodeCandidates } from './messageCodes.ts';
 
 const LINK_CODE_LIFETIME_MS = 15 * MINUTE_MS;
@@ -36,7 +36,7 @@ export function updateAlertAccount(
 /** Returns the link code unless it has been used or has expired. */
 export function findAlertLinkCode(context: ShopContext): string | null {
   const { linkCode, linkCodeExpiresAt } = getAlertAccount(context);
-  return linkCodeExpiresAt > context.clock.getTime() ? linkCode : null;
+  return isPeriodRunning(context.clock, linkCodeExpiresAt, LINK_CODE_LIFETIME_MS) ? linkCode : null;
 }
 
 export function createAlertLinkCode(context: ShopContext): void {

@@ -1,4 +1,4 @@
-import { eq, lte, sql } from 'drizzle-orm';
+import { eq, notBetween, sql } from 'drizzle-orm';
 import { cachePreparedQuery } from '../db/Database.ts';
 import { neutralReplies } from '../db/schema/access.ts';
 import { orders } from '../db/schema/orders.ts';
@@ -39,7 +39,8 @@ export function claimNeutralReply({ database, clock }: ShopContext, customerId: 
     .onConflictDoUpdate({
       target: neutralReplies.customerId,
       set: { sentAt },
-      setWhere: lte(neutralReplies.sentAt, sentAt - DAY_MS),
+      // A time in the future means that the clock was set back.
+      setWhere: notBetween(neutralReplies.sentAt, sentAt - DAY_MS + 1, sentAt),
     })
     .run();
   return changes > 0;

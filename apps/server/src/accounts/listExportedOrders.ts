@@ -1,4 +1,4 @@
-import { and, between, eq, isNull, sql } from 'drizzle-orm';
+import { and, between, eq, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array';
 import { cachePreparedQuery } from '../db/Database.ts';
 import { customers } from '../db/schema/customers.ts';
@@ -74,7 +74,7 @@ const getRefundsQuery = cachePreparedQuery((database) =>
         isInRange,
         eq(refunds.orderId, orders.id),
         eq(refunds.state, 'succeeded'),
-        isNull(refunds.exceptionId),
+        eq(refunds.isOrderRefund, true),
       ),
     )
     .orderBy(refunds.createdAt)

@@ -6,7 +6,7 @@ import type { ShopContext } from '../db/ShopContext.ts';
 import { getPendingActionCounts } from '../home/getHomeSummary.ts';
 import { enqueueMessage } from '../messaging/outbox.ts';
 import { hasUnsentMessage } from '../messaging/undeliveredMessages.ts';
-import { MINUTE_MS } from '../runtime/Clock.ts';
+import { isPeriodRunning, MINUTE_MS } from '../runtime/Clock.ts';
 import { formatAlert } from './formatAlert.ts';
 
 const MIN_ALERT_INTERVAL_MS = 2 * MINUTE_MS;
@@ -22,7 +22,7 @@ export function sendDueAlert(context: ShopContext): void {
   const timeMs = context.clock.getTime();
   const isDue =
     !isEqual(counts, baseline) &&
-    timeMs >= lastAlertAt + MIN_ALERT_INTERVAL_MS &&
+    !isPeriodRunning(context.clock, lastAlertAt + MIN_ALERT_INTERVAL_MS, MIN_ALERT_INTERVAL_MS) &&
     !hasUnsentMessage(context, messengerHandle);
 
   if (isDue) {

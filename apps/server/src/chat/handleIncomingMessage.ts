@@ -1,6 +1,8 @@
 import { runInTransaction } from '../db/Database.ts';
 import type { IncomingMessageRow } from '../db/schema/messaging.ts';
+import { recordStorageFault } from '../db/storageState.ts';
 import { markMessageHandled } from '../messaging/incomingQueue.ts';
+import { hasErrorCode } from '../runtime/errors.ts';
 import type { ChatContext } from './ChatContext.ts';
 import { createChatTurn, type AsyncStep, type ChatTurn, type TurnHandler } from './ChatTurn.ts';
 import { saveConversation } from './conversations.ts';
@@ -37,6 +39,11 @@ export async function handleIncomingMessage(
     let asyncStep = runChatTurn(context, message, routeMessage);
     while (asyncStep !== null) asyncStep = runChatTurn(context, message, await asyncStep());
   } catch (error) {
+    const isTemporary =
+      recordStorageFault(context.database, error) === 'unwritable' ||
+      hasErrorCode(error, 'SQLITE_BUSY');
+    // The message stays unhandled, and the worker's next pass tries it again.
+    if (isTemporary) throw error;
     // The owner takes over, so that a message which always fails cannot block its sender's queue.
     context.logger.error({ err: error, messageId: message.id }, 'Message handling failed');
     runChatTurn(context, message, reportFailure);

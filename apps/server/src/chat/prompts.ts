@@ -10,13 +10,24 @@ import { isWithheld } from './customerOrders.ts';
 
 const getLastQuestionQuery = cachePreparedQuery((database) =>
   database
-    .select({ author: outgoingMessages.author, createdAt: outgoingMessages.createdAt })
+    .select({
+      author: outgoingMessages.author,
+      createdAt: outgoingMessages.createdAt,
+      sentAt: outgoingMessages.sentAt,
+    })
     .from(outgoingMessages)
     .where(
       and(
         eq(outgoingMessages.recipientId, sql.placeholder('recipientId')),
         or(isNotNull(outgoingMessages.prompt), eq(outgoingMessages.author, 'owner')),
-        lte(outgoingMessages.sentAt, sql.placeholder('receivedAt')),
+        or(
+          lte(outgoingMessages.sentAt, sql.placeholder('receivedAt')),
+          and(
+            eq(outgoingMessages.hasUnconfirmedAttempt, true),
+            eq(outgoingMessages.isSuspended, false),
+            lte(outgoingMessages.createdAt, sql.placeholder('receivedAt')),
+          ),
+        ),
       ),
     )
     .orderBy(desc(outgoingMessages.id))
@@ -37,7 +48,9 @@ export function findOpenPrompt(
 ): OpenPrompt {
   const recipientId = customer.messengerHandle;
   const lastQuestion = getLastQuestionQuery(context.database).get({ recipientId, receivedAt });
-  if (!lastQuestion) return { prompt: null, ownerMessageAt: null };
+  // The message may answer an unconfirmed attempt or the prompt before it, so it answers neither.
+  if (!lastQuestion || (lastQuestion.sentAt ?? Infinity) > receivedAt)
+    return { prompt: null, ownerMessageAt: null };
 
   const ownerMessageAt = lastQuestion.author === 'owner' ? lastQuestion.createdAt : null;
   const prompt = findLastPromptSentBefore(context, recipientId, receivedAt);

@@ -1,5 +1,6 @@
 import { recordIdentityChange } from '../customers/recordIdentityChange.ts';
 import { isPausedAfterRestore } from '../db/isPausedAfterRestore.ts';
+import { recordStorageFault } from '../db/storageState.ts';
 import {
   findNextUnhandledMessage,
   listSendersWithUnhandledMessages,
@@ -30,7 +31,12 @@ export function startChatWorker(context: ChatContext): Worker {
 
   context.messenger.start({
     onMessage(message) {
-      storeIncomingMessage(context, message);
+      try {
+        storeIncomingMessage(context, message);
+      } catch (error) {
+        recordStorageFault(context.database, error);
+        throw error;
+      }
       wakeSignal.notifyListener();
     },
     onIdentityChange: (messengerHandle) => recordIdentityChange(context, messengerHandle),

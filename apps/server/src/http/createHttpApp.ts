@@ -7,12 +7,14 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
+import { recordStorageFault } from '../db/storageState.ts';
 import type { Certificate } from '../pairing/certificate.ts';
 import { MINUTE_MS } from '../runtime/Clock.ts';
 import { DomainError } from '../runtime/errors.ts';
 import type { HttpApp } from '../runtime/HttpApp.ts';
 import { authenticateRequest } from './authenticateRequest.ts';
 import { handleRequestError } from './handleRequestError.ts';
+import { registerJsonParser } from './registerJsonParser.ts';
 import { registerRoutes } from './registerRoutes.ts';
 import type { ServerContext } from './ServerContext.ts';
 
@@ -39,12 +41,17 @@ export async function createHttpApp(
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleRequestError);
+  app.addHook('onError', (_request, _reply, error, done) => {
+    recordStorageFault(context.database, error);
+    done();
+  });
   app.setNotFoundHandler((request) => {
     throw new DomainError(
       'not_found',
       `Route not found: method=${request.method}, url=${request.url}`,
     );
   });
+  registerJsonParser(app);
   app.addContentTypeParser(FILE_CONTENT_TYPES, { parseAs: 'buffer' }, (_request, body, done) => {
     done(null, body);
   });

@@ -9,7 +9,12 @@ import {
   hasZodFastifySchemaValidationErrors,
   type ZodFastifySchemaValidationError,
 } from 'fastify-type-provider-zod';
+import { classifyStorageError } from '../runtime/classifyStorageError.ts';
 import { DomainError } from '../runtime/errors.ts';
+
+// An import can have an issue in each of its fields.
+const MAX_FIELD_ERROR_COUNT = 100;
+const MAX_MESSAGE_LENGTH = 2_000;
 
 const ERROR_CODE_BY_FRAMEWORK_STATUS: Partial<Record<number, ErrorCode>> = {
   413: 'payload_too_large',
@@ -19,6 +24,7 @@ const ERROR_CODE_BY_FRAMEWORK_STATUS: Partial<Record<number, ErrorCode>> = {
 
 function collectFieldErrors(issues: ZodFastifySchemaValidationError[]): FieldErrors {
   const entries = issues
+    .slice(0, MAX_FIELD_ERROR_COUNT)
     .map(
       (issue) => [issue.instancePath.slice(1).replaceAll('/', '.'), issue.message ?? ''] as const,
     )
@@ -27,7 +33,7 @@ function collectFieldErrors(issues: ZodFastifySchemaValidationError[]): FieldErr
 }
 
 function describeError(error: FastifyError | DomainError): ErrorResponse {
-  const { message } = error;
+  const message = error.message.slice(0, MAX_MESSAGE_LENGTH);
   if (error instanceof DomainError) {
     return { code: error.code, message, fieldErrors: error.fieldErrors };
   }
@@ -42,6 +48,13 @@ function describeError(error: FastifyError | DomainError): ErrorResponse {
   if (statusCode < 500) {
     return { code: ERROR_CODE_BY_FRAMEWORK_STATUS[statusCode] ?? 'validation_failed', message };
   }
+  const storageFault = classifyStorageError(error);
+  if (storageFault) {
+    return {
+      code: `storage_${storageFault}`,
+      message: `Storage is ${storageFault}: code=${error.code}`,
+    };
+  }
   return { code: 'internal_error', message: 'Internal error; the server log has the cause' };
 }
 
@@ -52,12 +65,13 @@ export function handleRequestError(
   reply: FastifyReply,
 ): void {
   const response = describeError(error);
-  if (response.code === 'internal_error') {
+  const statusCode = HTTP_STATUS_BY_ERROR_CODE[response.code];
+  if (statusCode >= 500) {
     // The route pattern is logged instead of the URL, whose query can hold a customer's name.
     request.log.error({ err: error, route: request.routeOptions.url }, 'Request failed');
   }
   // Fastify closes the connection on a rejected body, and a client still uploading would then see
   // a network error instead of this response.
   reply.removeHeader('connection');
-  void reply.code(HTTP_STATUS_BY_ERROR_CODE[response.code]).send(response);
+  void reply.code(statusCode).send(response);
 }

@@ -3,6 +3,8 @@ import { cachePreparedQuery } from '../db/Database.ts';
 import { incomingMessages, type IncomingMessageRow } from '../db/schema/messaging.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
 import type { IncomingMessage } from './Messenger.ts';
+import { rewindSendTimes } from './rewindSendTimes.ts';
+import { flushSendOutcome } from './sendOutcomes.ts';
 
 const getNextUnhandledQuery = cachePreparedQuery((database) =>
   database
@@ -23,11 +25,12 @@ function stripControlCharacters(text: string): string {
 }
 
 /** Stores a message for handling. A message that is already stored is ignored. */
-export function storeIncomingMessage(
-  { database, clock }: ShopContext,
-  message: IncomingMessage,
-): void {
-  database
+export function storeIncomingMessage(context: ShopContext, message: IncomingMessage): void {
+  // On this computer's clock, so that it compares with the `sentAt` of outgoing messages.
+  const receivedAt = context.clock.getTime() - message.deliveryDelayMs;
+  flushSendOutcome(context, message.senderId);
+  rewindSendTimes(context, message.senderId, receivedAt);
+  context.database
     .insert(incomingMessages)
     .values({
       senderId: message.senderId,
@@ -35,8 +38,7 @@ export function storeIncomingMessage(
       senderTimestamp: message.senderTimestamp,
       text: stripControlCharacters(message.text),
       attachmentKind: message.attachmentKind,
-      // On this computer's clock, so that it compares with the `sentAt` of outgoing messages.
-      receivedAt: clock.getTime() - message.deliveryDelayMs,
+      receivedAt,
     })
     .onConflictDoNothing()
     .run();

@@ -1,7 +1,7 @@
 import type { MessageStatus } from '@shop/core/api/orders';
 import { parseMarkup } from '@shop/core/messages/markup';
 import type { Prompt } from '@shop/core/messages/Prompt';
-import { and, desc, eq, isNotNull, isNull, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, isNull, lte, min, sql } from 'drizzle-orm';
 import { cachePreparedQuery } from '../db/Database.ts';
 import {
   outgoingMessages,
@@ -86,6 +86,20 @@ export function listRecipientsWithUnsentMessages({ database }: ShopContext): str
     .where(isQueued)
     .all()
     .map((row) => row.recipientId);
+}
+
+/** Call it at start: the previous process may have ended while sending the head of each queue. */
+export function markQueueHeadsUnconfirmed({ database }: ShopContext): void {
+  const headIds = database
+    .select({ id: min(outgoingMessages.id) })
+    .from(outgoingMessages)
+    .where(isQueued)
+    .groupBy(outgoingMessages.recipientId);
+  database
+    .update(outgoingMessages)
+    .set({ hasUnconfirmedAttempt: true })
+    .where(inArray(outgoingMessages.id, headIds))
+    .run();
 }
 
 /** Returns the head of the recipient's queue, which excludes suspended messages. */

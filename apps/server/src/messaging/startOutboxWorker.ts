@@ -1,17 +1,25 @@
 import type { SendFailureCode } from '@shop/core/api/messenger';
 import { and, eq } from 'drizzle-orm';
+import { clamp } from 'es-toolkit/math';
 import { isPausedAfterRestore } from '../db/isPausedAfterRestore.ts';
 import { outgoingMessages, type OutgoingMessageRow } from '../db/schema/messaging.ts';
-import { MINUTE_MS } from '../runtime/Clock.ts';
+import { DAY_MS, isPeriodRunning, MINUTE_MS } from '../runtime/Clock.ts';
 import type { Worker } from '../runtime/startPollingWorker.ts';
 import { startQueueWorker } from '../runtime/startQueueWorker.ts';
 import { loadAttachment } from './loadAttachment.ts';
 import { SendError, type MessagingContext } from './Messenger.ts';
-import { findNextUnsentMessage, listRecipientsWithUnsentMessages } from './outbox.ts';
+import {
+  findNextUnsentMessage,
+  listRecipientsWithUnsentMessages,
+  markQueueHeadsUnconfirmed,
+} from './outbox.ts';
+import { rewindSendTimes } from './rewindSendTimes.ts';
+import { flushSendOutcome, saveSendOutcome } from './sendOutcomes.ts';
 import { clearRetryDelays } from './undeliveredMessages.ts';
 
 const FIRST_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 30 * MINUTE_MS;
+const MAX_REQUESTED_DELAY_MS = DAY_MS;
 
 /** A message is suspended after this many equal failures. Other failures are retried without limit. */
 const MAX_ATTEMPT_COUNT_BY_CODE: Partial<Record<SendFailureCode, number>> = {
@@ -27,12 +35,16 @@ function recordFailure(
   const { code, retryAfterMs = 0 } = error instanceof SendError ? error : new SendError('rejected');
   const failureCount = code === message.failureCode ? message.failureCount + 1 : 1;
   const backoffMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
+  const retryDelayMs = clamp(retryAfterMs, backoffMs, MAX_REQUESTED_DELAY_MS);
   context.database
     .update(outgoingMessages)
     .set({
       failureCode: code,
       failureCount,
-      retryAt: context.clock.getTime() + Math.max(backoffMs, retryAfterMs),
+      retryAt: context.clock.getTime() + retryDelayMs,
+      retryDelayMs,
+      // A send that has timed out may still have been delivered.
+      hasUnconfirmedAttempt: message.hasUnconfirmedAttempt || code === 'unavailable',
       isSuspended: failureCount >= (MAX_ATTEMPT_COUNT_BY_CODE[code] ?? Infinity),
     })
     // A message that was withheld or discarded during the attempt stays so.
@@ -41,24 +53,35 @@ function recordFailure(
   context.logger.warn({ messageId: message.id, failureCode: code }, 'Message send failed');
 }
 
-function markMessageSent({ database, clock }: MessagingContext, messageId: number): void {
-  database
+function markMessageSent(
+  context: MessagingContext,
+  message: OutgoingMessageRow,
+  sentAt: number,
+): void {
+  rewindSendTimes(context, message.recipientId, sentAt);
+  context.database
     .update(outgoingMessages)
-    .set({ sentAt: clock.getTime(), failureCode: null, retryAt: null })
-    .where(eq(outgoingMessages.id, messageId))
+    .set({ sentAt, failureCode: null, retryAt: null })
+    .where(eq(outgoingMessages.id, message.id))
     .run();
 }
 
 /** Attempts the head of the recipient's queue. Resolves to false when nothing is due. */
 async function sendNextMessage(context: MessagingContext, recipientId: string): Promise<boolean> {
+  flushSendOutcome(context, recipientId);
   const message = findNextUnsentMessage(context, recipientId);
-  if (!message || (message.retryAt ?? 0) > context.clock.getTime()) return false;
+  if (!message || isPeriodRunning(context.clock, message.retryAt ?? 0, message.retryDelayMs))
+    return false;
 
   const { text, boldRanges } = message;
   const attachments = message.attachments.flatMap((file) => loadAttachment(context, file) ?? []);
   await context.messenger.sendMessage({ recipientId, text, boldRanges, attachments }).then(
-    () => markMessageSent(context, message.id),
-    (error: unknown) => recordFailure(context, message, error),
+    () => {
+      const sentAt = context.clock.getTime();
+      saveSendOutcome(context, recipientId, () => markMessageSent(context, message, sentAt));
+    },
+    (error: unknown) =>
+      saveSendOutcome(context, recipientId, () => recordFailure(context, message, error)),
   );
   return true;
 }
@@ -67,6 +90,7 @@ async function sendNextMessage(context: MessagingContext, recipientId: string): 
 export function startOutboxWorker(context: MessagingContext): Worker {
   // A demand for a captcha is held in memory, so after a restart only a new attempt reveals it.
   clearRetryDelays(context);
+  markQueueHeadsUnconfirmed(context);
   return startQueueWorker({
     name: 'outbox',
     logger: context.logger,

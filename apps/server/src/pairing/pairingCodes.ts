@@ -1,4 +1,4 @@
-import { eq, lte } from 'drizzle-orm';
+import { eq, notBetween } from 'drizzle-orm';
 import { pairingCodes } from '../db/schema/pairing.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
 import { MINUTE_MS } from '../runtime/Clock.ts';
@@ -18,7 +18,10 @@ export function createPairingCode({ database, clock }: ShopContext): string {
 }
 
 export function consumePairingCode({ database, clock }: ShopContext, code: string): void {
-  database.delete(pairingCodes).where(lte(pairingCodes.expiresAt, clock.getTime())).run();
+  const nowMs = clock.getTime();
+  // The upper bound keeps a clock that was set back from prolonging a code's life.
+  const isExpired = notBetween(pairingCodes.expiresAt, nowMs + 1, nowMs + PAIRING_CODE_LIFETIME_MS);
+  database.delete(pairingCodes).where(isExpired).run();
   const { changes } = database
     .delete(pairingCodes)
     .where(eq(pairingCodes.codeHash, hashSecret(code)))

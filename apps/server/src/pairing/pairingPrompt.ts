@@ -1,6 +1,7 @@
 import type { PairingPayload, ServerAddress } from '@shop/core/api/pairing';
 import { renderUnicodeCompact } from 'uqr';
 import type { ShopContext } from '../db/ShopContext.ts';
+import { isPeriodRunning } from '../runtime/Clock.ts';
 import { startPollingWorker, type Worker } from '../runtime/startPollingWorker.ts';
 import { hasPairedDevice } from './devices.ts';
 import { createPairingCode, PAIRING_CODE_LIFETIME_MS } from './pairingCodes.ts';
@@ -35,7 +36,7 @@ export function startPairingPromptWorker(context: ShopContext, address: ServerAd
     runPass() {
       if (hasPairedDevice(context)) {
         promptExpiresAt = 0;
-      } else if (context.clock.getTime() >= promptExpiresAt) {
+      } else if (!isPeriodRunning(context.clock, promptExpiresAt, PAIRING_CODE_LIFETIME_MS)) {
         promptExpiresAt = context.clock.getTime() + PAIRING_CODE_LIFETIME_MS;
         printPairingPrompt(context, address);
       }

@@ -10,6 +10,7 @@ import { cancelOrder } from '../orders/cancelOrder.ts';
 import { isOrderOverdue } from '../orders/isOrderOverdue.ts';
 import { listUnpaidOrders } from '../orders/orderRows.ts';
 import { findReminderSentAt, sendOrderReminder } from '../orders/reminders.ts';
+import { restartExpiryPeriod } from '../orders/restartExpiryPeriod.ts';
 import { getProfile } from '../profile/profile.ts';
 import { HOUR_MS } from '../runtime/Clock.ts';
 import { hasRecentPaymentReads, hasUnsettledPayment } from './expiryConditions.ts';
@@ -57,6 +58,11 @@ export function expireUnpaidOrders(context: MessagingContext): void {
   if (context.messenger.getStatus().state !== 'connected' || isPausedAfterRestore(context)) return;
   for (const order of listUnpaidOrders(context)) {
     if (isAwaitingApproval(context, order)) continue;
+    // After the clock was set back, the order would hold its stock until the clock caught up.
+    if (Math.max(order.stateChangedAt, order.remindedAt ?? 0) > context.clock.getTime() + HOUR_MS) {
+      restartExpiryPeriod(context, order.id);
+      continue;
+    }
     // A manual payment may be in transit, so its order never expires.
     if (isAwaitingManualPayment(order)) remindIfOverdue(context, order);
     else remindOrExpire(context, order);

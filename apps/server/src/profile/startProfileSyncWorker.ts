@@ -2,7 +2,7 @@ import { runInTransaction } from '../db/Database.ts';
 import type { ProfileRow } from '../db/schema/profile.ts';
 import { loadAttachment } from '../messaging/loadAttachment.ts';
 import type { MessagingContext } from '../messaging/Messenger.ts';
-import { MINUTE_MS } from '../runtime/Clock.ts';
+import { isPeriodRunning, MINUTE_MS } from '../runtime/Clock.ts';
 import { startPollingWorker, type Worker } from '../runtime/startPollingWorker.ts';
 import { getProfile, saveProfile } from './profile.ts';
 import {
@@ -58,7 +58,8 @@ export function startProfileSyncWorker(context: MessagingContext): Worker {
     logger,
     intervalMs: 1_000,
     async runPass() {
-      if (messenger.getStatus().state !== 'connected' || clock.getTime() < retryAt) return;
+      if (messenger.getStatus().state !== 'connected') return;
+      if (isPeriodRunning(clock, retryAt, MAX_RETRY_DELAY_MS)) return;
       try {
         await syncProfile(context);
         failureCount = 0;

@@ -1,12 +1,27 @@
+import { classifyStorageError, type StorageFault } from './classifyStorageError.ts';
 import { StartupError } from './errors.ts';
 
-/** Runs the body of an entry point, and exits with the message alone on a `StartupError`. */
+const ADVICE_BY_STORAGE_FAULT: Record<StorageFault, string> = {
+  unwritable:
+    'The shop’s data can’t be saved, because the disk is full, read-only or failing. Free some space, then try again.',
+  damaged:
+    'The shop database is damaged. Run "npm run admin -- restore BACKUP_FILE" with your latest backup.',
+};
+
+function findAdvice(error: unknown): string | null {
+  if (error instanceof StartupError) return error.message;
+  const storageFault = classifyStorageError(error);
+  return storageFault && ADVICE_BY_STORAGE_FAULT[storageFault];
+}
+
+/** Runs the body of an entry point. A failure that the owner can remedy prints no stack trace. */
 export async function runCommand(command: () => Promise<unknown>): Promise<void> {
   try {
     await command();
   } catch (error) {
-    if (!(error instanceof StartupError)) throw error;
-    console.error(error.message);
+    const advice = findAdvice(error);
+    if (advice === null) throw error;
+    console.error(advice);
     process.exit(1);
   }
 }

@@ -22,6 +22,8 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   card_processor_unreachable: 424,
   rate_limited: 429,
   internal_error: 500,
+  storage_damaged: 503,
+  storage_unwritable: 507,
 } as const;
 
 export type ErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;

@@ -32,6 +32,7 @@ export const PAYMENT_EXCEPTION_KINDS = [
   'duplicate',
   'wrong_chain',
   'wrong_amount',
+  'refund_refused',
 ] as const;
 export type PaymentExceptionKind = (typeof PAYMENT_EXCEPTION_KINDS)[number];
 

@@ -6,6 +6,7 @@ import { Notice } from '../../ui/Notice.tsx';
 import { hasPaymentServiceProblem } from '../payments/hasPaymentServiceProblem.ts';
 import { isMessengerSetUp } from './messengerStatus.ts';
 import { useServerStatusQuery } from './queries.ts';
+import { STORAGE_PROBLEMS } from './storageStatus.ts';
 
 function describeProblem({ messenger, undeliveredMessageCount }: ServerStatus): string | null {
   // The set-up checklist covers a shop that was never connected.
@@ -24,7 +25,11 @@ function describePaymentProblem(status: ServerStatus): string | null {
 export function ServerProblemNotice(): ReactElement | null {
   const { openDetail } = useDetailNavigation();
   const status = useServerStatusQuery().data;
-  const message = status && (describeProblem(status) ?? describePaymentProblem(status));
+  const message =
+    status &&
+    (STORAGE_PROBLEMS[status.storage]?.summary ??
+      describeProblem(status) ??
+      describePaymentProblem(status));
   if (!message) return null;
   return (
     <Notice

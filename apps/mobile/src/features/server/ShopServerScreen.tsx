@@ -9,6 +9,7 @@ import { PaymentStatusRows } from '../payments/PaymentStatusRows.tsx';
 import { LanguageModelRow } from './LanguageModelRow.tsx';
 import { MessengerRows } from './MessengerRows.tsx';
 import { useServerStatusQuery } from './queries.ts';
+import { StorageRow } from './StorageRow.tsx';
 
 export function ShopServerScreen(): ReactElement {
   const refreshQueries = useRefreshQueries();
@@ -20,6 +21,7 @@ export function ShopServerScreen(): ReactElement {
         {(status) => (
           <ScrollContent onRefresh={refreshQueries}>
             <Card>
+              <StorageRow state={status.storage} />
               <MessengerRows status={status} />
               <LanguageModelRow status={status.languageModel} />
               <PaymentStatusRows status={status.payments} />

@@ -64,8 +64,14 @@ export class SignalMessenger implements Messenger {
     this.supervisor.start();
   }
 
-  stop(): Promise<void> {
-    return this.supervisor.stop();
+  async stop(): Promise<void> {
+    await this.supervisor.stop();
+    try {
+      this.storeMessages();
+    } catch (error) {
+      const messageCount = this.unstoredMessages.length;
+      this.logger.error({ err: error, messageCount }, 'Unstored incoming messages were lost');
+    }
   }
 
   async unlockAccountFiles(): Promise<void> {

@@ -9,13 +9,16 @@ const attachmentSchema = z.object({
   isVoiceNote: z.boolean().nullish(),
 });
 
+// An impossible time is dropped, and its message is kept.
+const serverTimeSchema = z.int().min(0).max(Date.UTC(3000)).nullish().catch(null);
+
 const directMessageSchema = z.object({
   envelope: z.object({
     sourceUuid: z.string(),
     sourceName: z.string().nullish(),
     timestamp: z.number(),
-    serverReceivedTimestamp: z.number().nullish(),
-    serverDeliveredTimestamp: z.number().nullish(),
+    serverReceivedTimestamp: serverTimeSchema,
+    serverDeliveredTimestamp: serverTimeSchema,
     dataMessage: z.object({
       message: z.string().nullish(),
       attachments: z.array(attachmentSchema).default([]),

@@ -48,6 +48,10 @@ export const outgoingMessages = sqliteTable(
     failureCount: integer().notNull().default(0),
     failureCode: text({ enum: SEND_FAILURE_CODES }),
     retryAt: integer(),
+    /** The length of the delay that ends at `retryAt`. */
+    retryDelayMs: integer().notNull().default(0),
+    /** True when an attempt before the one at `sentAt` may have reached the recipient. */
+    hasUnconfirmedAttempt: integer({ mode: 'boolean' }).notNull().default(false),
     /** A suspended message is not attempted and does not block the recipient's later messages. */
     isSuspended: integer({ mode: 'boolean' }).notNull().default(false),
     /** When the owner cancelled this undelivered message. It then stays suspended. */

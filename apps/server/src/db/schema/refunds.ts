@@ -10,8 +10,10 @@ export const refunds = sqliteTable(
     orderId: text()
       .notNull()
       .references(() => orders.id),
-    /** Set when the money never counted towards the order, so its refund leaves totals unchanged. */
+    /** The exception that this refund resolves. It opens again if the refund fails. */
     exceptionId: text().references(() => paymentExceptions.id),
+    /** False when the money never counted towards the order, so its refund leaves totals unchanged. */
+    isOrderRefund: integer({ mode: 'boolean' }).notNull().default(true),
     /** The payment that the card processor refunds. Null when the owner returns the money. */
     cardPaymentId: integer().references(() => payments.id),
     amountMinor: integer().notNull(),

@@ -35,7 +35,7 @@ function listPendingRequests(context: CardContext): PendingRequest[] {
     ...listPendingRefunds(context).map((refund) => ({
       id: refund.id,
       firstAttemptAt: refund.createdAt,
-      send: () => submitCardRefund(context, refund),
+      send: () => submitCardRefund(context, refund, { isQueued: true }),
     })),
   ];
 }

@@ -33,7 +33,7 @@ export function acceptPaymentException(
     assertCurrentVersion('order', order.version, orderVersion ?? order.version);
     if (order.paidAt === null) {
       settleOrder(context, getPaymentRow(context, exception.paymentId), exception);
-    } else {
+    } else if (exception.kind !== 'refund_refused') {
       reduceShortfall(context, order, exception.amountMinor);
     }
     return getOrderRow(context, order.id);

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { PaymentException } from '@shop/core/api/orderPayments';
 import { and, count, eq, ne, type SQL } from 'drizzle-orm';
 import { cachePreparedQuery } from '../../db/Database.ts';
@@ -28,6 +29,16 @@ export function listOpenExceptionRows(
     .from(paymentExceptions)
     .where(and(eq(paymentExceptions.orderId, orderId), isOpen))
     .all();
+}
+
+export function insertException(
+  { database, clock }: ShopContext,
+  values: Omit<typeof paymentExceptions.$inferInsert, 'id' | 'state' | 'createdAt'>,
+): void {
+  database
+    .insert(paymentExceptions)
+    .values({ ...values, id: randomUUID(), state: 'open', createdAt: clock.getTime() })
+    .run();
 }
 
 export function setExceptionState(

@@ -1,20 +1,22 @@
-import { randomUUID } from 'node:crypto';
 import type { PaymentExceptionKind, ReceivedMoney } from '@shop/core/api/orderPayments';
 import { CHAINS } from '@shop/core/chains/chains';
 import type { Language } from '@shop/core/messages/languages';
 import { getPaymentMessages } from '@shop/core/messages/payments/getPaymentMessages';
 import { formatReceivedMoney } from '@shop/core/payments/tokenCents';
 import type { OrderRow } from '../../db/schema/orders.ts';
-import { paymentExceptions, type PaymentRow } from '../../db/schema/payments.ts';
+import type { PaymentRow } from '../../db/schema/payments.ts';
 import type { ShopContext } from '../../db/ShopContext.ts';
 import { getOrderRow } from '../../orders/orderRows.ts';
 import { createOrderReference, recordOrderEvent } from '../../orders/recordOrderEvent.ts';
+import { insertException } from './paymentExceptions.ts';
 import { calculateDifferenceFromTotal } from './tokenValue.ts';
+
+type MismatchKind = Exclude<PaymentExceptionKind, 'refund_refused'>;
 
 function formatNotice(
   context: ShopContext,
   order: OrderRow,
-  { kind, ...money }: ReceivedMoney & { kind: PaymentExceptionKind },
+  { kind, ...money }: ReceivedMoney & { kind: MismatchKind },
   language: Language,
 ): string {
   const messages = getPaymentMessages(language);
@@ -46,22 +48,12 @@ function formatNotice(
 export function raisePaymentException(
   context: ShopContext,
   payment: PaymentRow,
-  kind: PaymentExceptionKind,
+  kind: MismatchKind,
   { amountMinor, currency, tokenAmount }: ReceivedMoney = payment,
 ): void {
   const order = getOrderRow(context, payment.orderId);
   const exception = { kind, amountMinor, currency, tokenAmount };
-  context.database
-    .insert(paymentExceptions)
-    .values({
-      ...exception,
-      id: randomUUID(),
-      orderId: order.id,
-      paymentId: payment.id,
-      state: 'open',
-      createdAt: context.clock.getTime(),
-    })
-    .run();
+  insertException(context, { ...exception, orderId: order.id, paymentId: payment.id });
   recordOrderEvent(
     context,
     order,

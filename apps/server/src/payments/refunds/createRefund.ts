@@ -8,10 +8,10 @@ import { refunds, type RefundRow } from '../../db/schema/refunds.ts';
 import type { ShopContext } from '../../db/ShopContext.ts';
 import { getOrderRow } from '../../orders/orderRows.ts';
 import { DomainError } from '../../runtime/errors.ts';
-import { resolveException } from '../ledger/paymentExceptions.ts';
+import { listOpenExceptionRows, resolveException } from '../ledger/paymentExceptions.ts';
 import { findSettlement, getPaymentRow } from '../ledger/paymentRows.ts';
 import { completeRefund } from './finishRefund.ts';
-import { findRefundRow, getRefundLimits } from './refundRows.ts';
+import { findRefundRow, getRefundLimits, listRefundRows } from './refundRows.ts';
 import { getRefundingAccount } from './submitCardRefund.ts';
 
 type RefundValues = Omit<typeof refunds.$inferInsert, 'cardPaymentId' | 'state' | 'createdAt'>;
@@ -66,13 +66,45 @@ function assertSameRefund(refund: RefundRow, orderId: string, amountMinor: numbe
   );
 }
 
+function insertOrderRefund(
+  context: ShopContext,
+  orderId: string,
+  { isRecordOnly, ...values }: RefundOrderInput & Pick<RefundValues, 'id' | 'exceptionId'>,
+): void {
+  const order = getOrderRow(context, orderId);
+  const { refundableMinor, canRestock } = getRefundLimits(context, order);
+  assertRefundable(order, values.amountMinor, refundableMinor);
+  insertRefund(
+    context,
+    {
+      ...values,
+      orderId,
+      currency: order.currency,
+      shouldRestock: canRestock && values.shouldRestock,
+    },
+    isRecordOnly ? undefined : findSettlement(context, orderId)?.paymentId,
+  );
+}
+
+/** Closes the exception of the refused refund that a new one replaces, and returns its id. */
+function resolveRefusedRefund(
+  context: ShopContext,
+  orderId: string,
+  amountMinor: number,
+): string | null {
+  const exception = listOpenExceptionRows(context, orderId).find(
+    (candidate) => candidate.kind === 'refund_refused' && candidate.amountMinor === amountMinor,
+  );
+  return exception ? resolveException(context, exception.id, 'refunded').id : null;
+}
+
 /** Stores a refund of a paid order and returns its id. A repeated `input.id` stores nothing. */
 export function createOrderRefund(
   context: ShopContext,
   orderId: string,
   input: RefundOrderInput,
 ): string {
-  const { id = randomUUID(), amountMinor, reason } = input;
+  const { id = randomUUID(), amountMinor } = input;
   runInTransaction(context.database, () => {
     // A refused refund has moved no money, so the owner may correct it and send it again.
     context.database
@@ -82,15 +114,8 @@ export function createOrderRefund(
     const earlierRefund = findRefundRow(context, id);
     if (earlierRefund) return assertSameRefund(earlierRefund, orderId, amountMinor);
 
-    const order = getOrderRow(context, orderId);
-    const { refundableMinor, canRestock } = getRefundLimits(context, order);
-    assertRefundable(order, amountMinor, refundableMinor);
-    const shouldRestock = canRestock && input.shouldRestock;
-    insertRefund(
-      context,
-      { id, orderId, amountMinor, currency: order.currency, reason, shouldRestock },
-      input.isRecordOnly ? undefined : findSettlement(context, orderId)?.paymentId,
-    );
+    const exceptionId = resolveRefusedRefund(context, orderId, amountMinor);
+    insertOrderRefund(context, orderId, { ...input, id, exceptionId });
   });
   return id;
 }
@@ -105,9 +130,17 @@ export function createExceptionRefund(
   runInTransaction(context.database, () => {
     const exception = resolveException(context, exceptionId, 'refunded');
     const { orderId, amountMinor, currency, tokenAmount } = exception;
+    if (exception.kind === 'refund_refused') {
+      const { reason, shouldRestock } =
+        listRefundRows(context, orderId).findLast(
+          (refund) => refund.state === 'failed' && refund.amountMinor === amountMinor,
+        ) ?? {};
+      const values = { id, exceptionId, amountMinor, reason, shouldRestock, isRecordOnly };
+      return insertOrderRefund(context, orderId, values);
+    }
     insertRefund(
       context,
-      { id, orderId, exceptionId, amountMinor, currency, tokenAmount },
+      { id, orderId, exceptionId, amountMinor, currency, tokenAmount, isOrderRefund: false },
       isRecordOnly ? undefined : exception.paymentId,
     );
   });

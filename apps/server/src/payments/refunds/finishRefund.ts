@@ -9,7 +9,7 @@ import { refunds, type RefundRow } from '../../db/schema/refunds.ts';
 import type { ShopContext } from '../../db/ShopContext.ts';
 import { getOrderRow, listOrderLines } from '../../orders/orderRows.ts';
 import { recordOrderEvent } from '../../orders/recordOrderEvent.ts';
-import { setExceptionState } from '../ledger/paymentExceptions.ts';
+import { insertException, setExceptionState } from '../ledger/paymentExceptions.ts';
 import { getSettledMinor } from './refundRows.ts';
 
 /** Returns false when the refund is no longer pending, because another attempt has finished it. */
@@ -46,7 +46,7 @@ export function completeRefund(context: ShopContext, refund: RefundRow): void {
   runInTransaction(context.database, () => {
     if (!leavePendingState(context, refund.id, 'succeeded')) return;
     const order = getOrderRow(context, refund.orderId);
-    if (refund.exceptionId === null) applyRefundToOrder(context, order, refund);
+    if (refund.isOrderRefund) applyRefundToOrder(context, order, refund);
 
     recordOrderEvent(context, order, 'refund', (_messages, reference, language) => {
       const messages = getPaymentMessages(language);
@@ -60,11 +60,28 @@ export function completeRefund(context: ShopContext, refund: RefundRow): void {
   });
 }
 
-/** Records the processor's refusal. The shop still holds the money, so its exception opens again. */
-export function failRefund(context: ShopContext, refund: RefundRow): void {
+/**
+ * Records the processor's refusal. The shop still holds the money, so the refund's exception opens
+ * again. A queued refund without one raises one, because no request is waiting for its outcome.
+ */
+export function failRefund(
+  context: ShopContext,
+  refund: RefundRow & { cardPaymentId: number },
+  isQueued: boolean,
+): void {
+  const { orderId, amountMinor, currency, exceptionId, cardPaymentId: paymentId } = refund;
   runInTransaction(context.database, () => {
-    if (leavePendingState(context, refund.id, 'failed') && refund.exceptionId !== null) {
-      setExceptionState(context, refund.exceptionId, 'open');
+    if (!leavePendingState(context, refund.id, 'failed')) return;
+    if (exceptionId !== null) {
+      setExceptionState(context, exceptionId, 'open');
+    } else if (isQueued) {
+      insertException(context, {
+        kind: 'refund_refused',
+        orderId,
+        paymentId,
+        amountMinor,
+        currency,
+      });
     }
   });
 }

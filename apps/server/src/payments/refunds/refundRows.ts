@@ -42,7 +42,7 @@ export function getRefundLimits(
   order: OrderRow,
 ): { refundableMinor: number; canRestock: boolean } {
   const orderRefunds = listRefundRows(context, order.id).filter(
-    (refund) => refund.exceptionId === null && refund.state !== 'failed',
+    (refund) => refund.isOrderRefund && refund.state !== 'failed',
   );
   return {
     refundableMinor:

@@ -23,7 +23,11 @@ export function getRefundingAccount(context: ShopContext, paymentId: number): Ac
 }
 
 /** Sends a pending card refund. It rejects and leaves the refund pending if the outcome is unknown. */
-export async function submitCardRefund(context: CardContext, refund: RefundRow): Promise<void> {
+export async function submitCardRefund(
+  context: CardContext,
+  refund: RefundRow,
+  { isQueued = false } = {},
+): Promise<void> {
   const { cardPaymentId, amountMinor, currency } = refund;
   // A corrected refund keeps the id of the refused one, and must not replay its outcome.
   const refundId = `${refund.id}:${refund.createdAt}`;
@@ -40,7 +44,7 @@ export async function submitCardRefund(context: CardContext, refund: RefundRow):
   } catch (error) {
     if (!(error instanceof CardProcessorError && error.code === 'request_rejected')) throw error;
     logProcessorError(context, error);
-    failRefund(context, refund);
+    failRefund(context, { ...refund, cardPaymentId }, isQueued);
     return;
   }
   completeRefund(context, refund);

@@ -10,9 +10,10 @@ export const EXCEPTION_TITLES: Record<PaymentExceptionKind, string> = {
   duplicate: 'Extra payment',
   wrong_chain: 'Wrong network or coin',
   wrong_amount: 'Wrong amount',
+  refund_refused: 'Refund refused',
 };
 
-const EXPLANATIONS: Record<PaymentExceptionKind, string> = {
+const EXPLANATIONS: Record<Exclude<PaymentExceptionKind, 'refund_refused'>, string> = {
   partial: ', which is less than the total.',
   excess: ' on top of the total.',
   late: ' after the order was cancelled.',
@@ -25,6 +26,9 @@ export function describeException(
   exception: PaymentException,
   invoice: CryptoInvoice | null,
 ): string {
+  if (exception.kind === 'refund_refused') {
+    return `Stripe refused your refund of ${formatMoneyWithSource(exception)} to ${getCustomerFirstName(exception)}. Check the payment in your Stripe dashboard.`;
+  }
   const explanation =
     exception.kind === 'partial' && invoice
       ? `, but the total is ${formatInvoiceAmount(invoice)}.`

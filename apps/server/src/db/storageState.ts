@@ -1,0 +1,48 @@
+import { statfsSync } from 'node:fs';
+import type { StorageState } from '@shop/core/api/storage';
+import { classifyStorageError, type StorageFault } from '../runtime/classifyStorageError.ts';
+import { runInTransaction, type Database } from './Database.ts';
+import { storageProbes } from './schema/storage.ts';
+
+const LOW_SPACE_BYTES = 200 * 1024 * 1024;
+// Larger than the transaction of an order, so that a probe does not pass where an order would fail.
+const PROBE_SIZE_BYTES = 256 * 1024;
+
+// In memory, because a failing database cannot store its own failure.
+const faultByDatabase = new WeakMap<Database, StorageFault>();
+
+/** Remembers a storage error for `getStorageState`. Returns null for any other error. */
+export function recordStorageFault(database: Database, error: unknown): StorageFault | null {
+  const fault = classifyStorageError(error);
+  if (fault && faultByDatabase.get(database) !== 'damaged') faultByDatabase.set(database, fault);
+  return fault;
+}
+
+/** Commits a write that leaves no data behind, and throws SQLite's error if that fails. */
+export function assertStorageWritable(database: Database): void {
+  runInTransaction(database, () => {
+    database
+      .insert(storageProbes)
+      .values({ content: Buffer.alloc(PROBE_SIZE_BYTES) })
+      .run();
+    database.delete(storageProbes).run();
+  });
+}
+
+function probeStorage(database: Database): void {
+  try {
+    assertStorageWritable(database);
+    faultByDatabase.delete(database);
+  } catch (error) {
+    if (!recordStorageFault(database, error)) throw error;
+  }
+}
+
+/** `unwritable` lasts until a write succeeds, and `damaged` until the server stops. */
+export function getStorageState(database: Database): StorageState {
+  if (faultByDatabase.get(database) === 'unwritable') probeStorage(database);
+  const fault = faultByDatabase.get(database);
+  if (fault) return fault;
+  const { bavail: freeBlockCount, bsize: blockSizeBytes } = statfsSync(database.$client.name);
+  return freeBlockCount * blockSizeBytes < LOW_SPACE_BYTES ? 'low' : 'ok';
+}
