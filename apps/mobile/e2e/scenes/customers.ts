@@ -52,7 +52,7 @@ export const scenes: Scene[] = [
       await openCustomers(app);
       await app.fillField('Search customers', 'ivo');
       await app.pressFirstRow(/Ivo Marin.*orders? ·/);
-      await app.scrollToText('Latest orders');
+      await app.scrollToText('Recent orders');
       await app.waitForText('Revoke');
     },
   },

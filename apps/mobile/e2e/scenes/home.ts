@@ -1,4 +1,4 @@
-import { startTestShop } from '../../test/startTestShop.ts';
+import { startOpenShop, startTestShop } from '../../test/startTestShop.ts';
 import type { Scene } from '../Scene.ts';
 import { startLongContentShop } from '../startLongContentShop.ts';
 
@@ -15,6 +15,11 @@ export const scenes: Scene[] = [
     name: 'home-first-run',
     startShop: startTestShop,
     showState: (app) => app.waitForText('Get ready to open'),
+  },
+  {
+    name: 'home-just-opened',
+    startShop: startOpenShop,
+    showState: (app) => app.waitForText('Tell your customers'),
   },
   {
     name: 'home-long-content',

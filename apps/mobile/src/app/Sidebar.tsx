@@ -1,36 +1,29 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { InboxCountBadge } from '../features/inbox/InboxCountBadge.tsx';
 import { ShopIdentity } from '../features/profile/ShopIdentity.tsx';
 import { Text } from '../ui/Text.tsx';
-import { createThemedStyles, PRESSED_OPACITY, radii, spacing, useColors } from '../ui/theme.ts';
+import { createThemedStyles, radii, spacing, useColors } from '../ui/theme.ts';
+import { TabButton } from './TabButton.tsx';
 import { TAB_NAMES, TABS, type TabName } from './tabs.ts';
 
 function SidebarItem({ name, isSelected }: { name: TabName; isSelected: boolean }): ReactElement {
   const styles = useStyles();
-  const navigation = useNavigation();
   const { icon: Icon } = TABS[name];
   const color = isSelected ? 'success' : 'text';
   return (
-    <Pressable
-      role="tab"
-      aria-label={name}
-      aria-selected={isSelected}
-      onPress={() => navigation.navigate(name)}
-      style={({ pressed }) => [
-        styles.item,
-        isSelected && styles.selected,
-        pressed && styles.pressed,
-      ]}
+    <TabButton
+      name={name}
+      isSelected={isSelected}
+      style={[styles.item, isSelected && styles.selected]}
     >
       <Icon size={22} strokeWidth={1.8} color={useColors()[color]} />
       <Text variant="bodyMedium" color={color} maxFontSizeMultiplier={1.4} style={styles.label}>
         {name}
       </Text>
       {name === 'Inbox' && <InboxCountBadge />}
-    </Pressable>
+    </TabButton>
   );
 }
 
@@ -68,5 +61,4 @@ const useStyles = createThemedStyles((colors) => ({
   },
   label: { flex: 1 },
   selected: { backgroundColor: colors.successFill },
-  pressed: { opacity: PRESSED_OPACITY },
 }));

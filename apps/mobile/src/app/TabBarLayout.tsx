@@ -1,26 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { InboxCountBadge } from '../features/inbox/InboxCountBadge.tsx';
 import { HasTabBarContext } from '../ui/Screen.tsx';
 import { Text } from '../ui/Text.tsx';
-import { createThemedStyles, PRESSED_OPACITY, spacing, useColors } from '../ui/theme.ts';
+import { createThemedStyles, spacing, useColors } from '../ui/theme.ts';
+import { TabButton } from './TabButton.tsx';
 import { TAB_NAMES, TABS, type TabName } from './tabs.ts';
 
 function TabBarItem({ name, isSelected }: { name: TabName; isSelected: boolean }): ReactElement {
   const styles = useStyles();
-  const navigation = useNavigation();
   const { icon: Icon } = TABS[name];
   const color = isSelected ? 'accent' : 'textSecondary';
   return (
-    <Pressable
-      role="tab"
-      aria-label={name}
-      aria-selected={isSelected}
-      onPress={() => navigation.navigate(name)}
-      style={({ pressed }) => [styles.item, pressed && styles.pressed]}
-    >
+    <TabButton name={name} isSelected={isSelected} style={styles.item}>
       <Icon size={24} strokeWidth={isSelected ? 2.3 : 1.8} color={useColors()[color]} />
       <Text
         variant={isSelected ? 'captionStrong' : 'caption'}
@@ -31,7 +24,7 @@ function TabBarItem({ name, isSelected }: { name: TabName; isSelected: boolean }
         {name}
       </Text>
       {name === 'Inbox' && <InboxCountBadge style={styles.badge} />}
-    </Pressable>
+    </TabButton>
   );
 }
 
@@ -72,5 +65,4 @@ const useStyles = createThemedStyles((colors) => ({
   },
   item: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
   badge: { position: 'absolute', top: 3, left: '50%', marginLeft: spacing.xs },
-  pressed: { opacity: PRESSED_OPACITY },
 }));

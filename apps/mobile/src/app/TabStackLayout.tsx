@@ -1,5 +1,6 @@
 import {
   CommonActions,
+  StackActions,
   type NavigationHelpers,
   type NavigationState,
   type ParamListBase,
@@ -12,6 +13,7 @@ import { useWindowLayout } from '../ui/layout.ts';
 import { createThemedStyles } from '../ui/theme.ts';
 import { Sidebar } from './Sidebar.tsx';
 import { TabBarLayout } from './TabBarLayout.tsx';
+import { PopToTabRootContext } from './TabButton.tsx';
 import type { TabName } from './tabs.ts';
 
 interface TabStackLayoutProps {
@@ -52,6 +54,10 @@ export function TabStackLayout({
       stackNavigation.dispatch((state) => createOpenDetailAction(state, route)),
     [stackNavigation],
   );
+  const hasDetail = stackState.index > 0;
+  const popToTabRoot = useCallback(() => {
+    if (hasDetail) stackNavigation.dispatch(StackActions.popToTop());
+  }, [hasDetail, stackNavigation]);
   const detailNavigation = useMemo(
     () => ({ openDetail, selectedRoute }),
     [openDetail, selectedRoute],
@@ -59,13 +65,15 @@ export function TabStackLayout({
 
   return (
     <DetailNavigationContext value={detailNavigation}>
-      <TabBarLayout tabName={tabName} isTabBarVisible={isSplit && !hasSidebar}>
-        <View style={styles.panes}>
-          {hasSidebar && <Sidebar tabName={tabName} />}
-          {list && <View style={styles.listPane}>{list}</View>}
-          <View style={styles.detailPane}>{children}</View>
-        </View>
-      </TabBarLayout>
+      <PopToTabRootContext value={popToTabRoot}>
+        <TabBarLayout tabName={tabName} isTabBarVisible={isSplit && !hasSidebar}>
+          <View style={styles.panes}>
+            {hasSidebar && <Sidebar tabName={tabName} />}
+            {list && <View style={styles.listPane}>{list}</View>}
+            <View style={styles.detailPane}>{children}</View>
+          </View>
+        </TabBarLayout>
+      </PopToTabRootContext>
     </DetailNavigationContext>
   );
 }

@@ -1,8 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
-import { getButtonState, type Mutation } from '../connection/useMutation.ts';
-import { Button } from '../ui/Button.tsx';
-import { ConfirmSheet } from '../ui/ConfirmSheet.tsx';
+import type { ReactElement } from 'react';
+import type { Mutation } from '../connection/useMutation.ts';
+import { DestructiveButton } from './DestructiveButton.tsx';
 
 interface DeleteButtonProps {
   /** The kind of record, such as `product`. */
@@ -18,33 +17,16 @@ export function DeleteButton({
   consequence,
   deletion,
 }: DeleteButtonProps): ReactElement {
-  const [isConfirming, setIsConfirming] = useState(false);
-  const label = `Delete ${recordType}`;
-
-  // The sheet closes first, because iOS cannot dismiss an editor and a sheet above it at once.
-  function handleConfirm(): void {
-    setIsConfirming(false);
-    deletion.run();
-  }
-
   return (
-    <>
-      <Button
-        label={label}
-        icon={Trash}
-        variant="destructiveSecondary"
-        onPress={() => setIsConfirming(true)}
-        {...getButtonState(deletion)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          title={`Delete ${recordName}?`}
-          message={consequence}
-          confirmButton={{ label, variant: 'destructive', onPress: handleConfirm }}
-          dismissLabel={`Keep ${recordType}`}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <DestructiveButton
+      label={`Delete ${recordType}`}
+      icon={Trash}
+      confirmation={{
+        title: `Delete ${recordName}?`,
+        message: consequence,
+        dismissLabel: `Keep ${recordType}`,
+      }}
+      mutation={deletion}
+    />
   );
 }

@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { ApiError, type ShopClient } from '@shop/client';
 import { isEqual } from 'es-toolkit/predicate';
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { useForm, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { describeError } from '../connection/describeError.ts';
 import { useMutation, type Mutation } from '../connection/useMutation.ts';
+import { IsPaneRootContext } from '../ui/ScreenHeader.tsx';
 import { useShowToast } from '../ui/toast/useShowToast.ts';
 import { saveChangedFields, type SaveOutcome, type VersionedRecord } from './saveChangedFields.ts';
 
@@ -29,7 +30,7 @@ interface RecordFormOptions<Values, Fields, StoredRecord> {
 export interface FormController {
   save: Mutation;
   hasUnsavedChanges: boolean;
-  /** True once the form is saved or its record is deleted; the screen then closes. */
+  /** True once the screen should close, after a save or the deletion of its record. */
   isFinished: boolean;
 }
 
@@ -60,6 +61,7 @@ export function useRecordForm<
     updateRecord,
   } = options;
   const showToast = useShowToast();
+  const isPaneRoot = useContext(IsPaneRootContext);
   const [isFinished, setIsFinished] = useState(false);
   // The record that the edits are relative to. It follows polls only while nothing is edited.
   const [baseRecord, setBaseRecord] = useState(record);
@@ -89,10 +91,20 @@ export function useRecordForm<
     );
   }
 
+  function handleSaved(savedRecord: StoredRecord): void {
+    showToast('success', options.successMessage);
+    if (!isPaneRoot) {
+      setIsFinished(true);
+      return;
+    }
+    // Closing would leave a tablet's detail pane empty, so the editor continues from the saved record.
+    setBaseRecord(savedRecord);
+    form.reset(getValues(savedRecord), { keepDirtyValues: false, keepDirty: false });
+  }
+
   function handleOutcome(outcome: SaveOutcome<Fields, StoredRecord>): void {
     if (outcome.conflictingNames.length === 0) {
-      showToast('success', options.successMessage);
-      setIsFinished(true);
+      handleSaved(outcome.record);
       return;
     }
     setBaseRecord(outcome.record);

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+import { useIsLargeText } from './layout.ts';
 import { Text } from './Text.tsx';
 import {
   DISABLED_OPACITY,
@@ -65,12 +66,13 @@ export function Button({
   );
 }
 
-/** Lays out buttons side by side with equal widths. */
+/** Lays out buttons side by side with equal widths, or in a column at large text sizes. */
 export function ButtonRow({ children }: { children: ReactElement[] }): ReactElement {
+  const isSideBySide = !useIsLargeText();
   return (
-    <View style={styles.row}>
+    <View style={[styles.group, isSideBySide && styles.row]}>
       {children.map((button, index) => (
-        <View key={index} style={styles.rowItem}>
+        <View key={index} style={isSideBySide && styles.rowItem}>
           {button}
         </View>
       ))}
@@ -92,6 +94,7 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1 },
   pressed: { opacity: PRESSED_OPACITY },
   disabled: { opacity: DISABLED_OPACITY },
-  row: { flexDirection: 'row', gap: spacing.sm },
+  group: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
   rowItem: { flex: 1 },
 });

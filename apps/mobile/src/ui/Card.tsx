@@ -1,8 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, radii, spacing } from './theme.ts';
 
 export const SEPARATOR_WIDTH = 1;
+
+/** True inside a sheet, which has a card's own colour, so that the card needs an outline. */
+export const IsOnSurfaceContext = createContext(false);
 
 interface CardProps {
   children: ReactNode;
@@ -20,9 +23,15 @@ export function Card({
   isLastSlice = true,
 }: CardProps): ReactElement {
   const styles = useStyles();
+  const isOnSurface = useContext(IsOnSurfaceContext);
   return (
     <View
-      style={[styles.card, isFirstSlice && styles.roundedTop, isLastSlice && styles.roundedBottom]}
+      style={[
+        styles.card,
+        isOnSurface && styles.outlined,
+        isFirstSlice && styles.roundedTop,
+        isLastSlice && styles.roundedBottom,
+      ]}
     >
       <View style={isPadded ? styles.padded : isFirstSlice && styles.withoutFirstSeparator}>
         {children}
@@ -38,6 +47,7 @@ export function CardBlock({ children }: { children: ReactNode }): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   card: { backgroundColor: colors.surface, overflow: 'hidden' },
+  outlined: { borderWidth: SEPARATOR_WIDTH, borderColor: colors.separator },
   roundedTop: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   roundedBottom: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
   padded: { padding: spacing.lg, gap: spacing.lg },

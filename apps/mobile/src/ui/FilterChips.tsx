@@ -1,7 +1,11 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { Text } from './Text.tsx';
 import { createThemedStyles, PRESSED_OPACITY, radii, spacing } from './theme.ts';
+import { useReduceMotion } from './useReduceMotion.ts';
+
+// Leaves part of the previous chip in view.
+const SELECTED_CHIP_INSET = 96;
 
 export interface Choice<Value> {
   value: Value;
@@ -22,9 +26,20 @@ export function FilterChips<Value extends string>({
   onChange,
 }: ChoiceGroupProps<Value>): ReactElement {
   const styles = useStyles();
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [offsetByValue, setOffsetByValue] = useState<Record<string, number>>({});
+  const selectedOffset = offsetByValue[value] ?? 0;
+  const isAnimated = !useReduceMotion();
+  // Another screen can select a chip that is out of view.
+  useEffect(() => {
+    const x = Math.max(0, selectedOffset - SELECTED_CHIP_INSET);
+    scrollViewRef.current?.scrollTo({ x, animated: isAnimated });
+  }, [selectedOffset, isAnimated]);
+
   return (
     <View>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         role="radiogroup"
         showsHorizontalScrollIndicator={false}
@@ -38,6 +53,9 @@ export function FilterChips<Value extends string>({
               key={choice.value}
               role="radio"
               aria-checked={isSelected}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setOffsetByValue((offsets) => ({ ...offsets, [choice.value]: layout.x }))
+              }
               onPress={() => onChange(choice.value)}
               style={({ pressed }) => [styles.touchArea, pressed && styles.pressed]}
             >
@@ -48,7 +66,7 @@ export function FilterChips<Value extends string>({
                     <Text
                       variant="secondary"
                       color={isSelected ? 'background' : 'textSecondary'}
-                    >{` ${choice.count}`}</Text>
+                    >{` ${choice.count.toLocaleString('en')}`}</Text>
                   ) : null}
                 </Text>
               </View>

@@ -19,10 +19,14 @@ interface ListRowProps {
   titleLineCount?: number;
   subtitle?: string;
   subtitleColor?: ColorName;
+  subtitleLineCount?: number;
   leading?: ReactNode;
   /** Short secondary text at the end of the row. */
   value?: string;
+  /** Moves under the title when the row is too narrow for both. */
   trailing?: ReactNode;
+  /** A control or mark of fixed size, which always stays at the end of the row. */
+  accessory?: ReactNode;
   hasChevron?: boolean;
   isSelected?: boolean;
   isDisabled?: boolean;
@@ -36,9 +40,11 @@ function RowContent(props: ListRowProps): ReactElement {
     titleLineCount,
     subtitle,
     subtitleColor = 'textSecondary',
+    subtitleLineCount,
     leading,
     value,
     trailing,
+    accessory,
     hasChevron,
   } = props;
   const styles = useStyles();
@@ -54,7 +60,7 @@ function RowContent(props: ListRowProps): ReactElement {
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="secondary" color={subtitleColor}>
+              <Text variant="secondary" color={subtitleColor} numberOfLines={subtitleLineCount}>
                 {subtitle}
               </Text>
             ) : null}
@@ -71,6 +77,7 @@ function RowContent(props: ListRowProps): ReactElement {
           ) : null}
           {trailing}
         </View>
+        {accessory}
         {hasChevron && <ChevronRight size={18} color={colors.outline} />}
       </View>
     </>

@@ -2,8 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from './layout.ts';
 import { Text } from './Text.tsx';
-import { TextButton } from './TextButton.tsx';
+import { TextButton, type TextButtonProps } from './TextButton.tsx';
 import { radii, spacing, useColors, type Tone } from './theme.ts';
 import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement.ts';
 
@@ -12,7 +13,7 @@ interface NoticeProps {
   icon?: LucideIcon;
   title?: string;
   message: string;
-  action?: { label: string; onPress: () => void; isBusy?: boolean };
+  action?: Omit<TextButtonProps, 'color' | 'variant'>;
 }
 
 export function Notice({
@@ -25,6 +26,8 @@ export function Notice({
   const colors = useColors();
   const isWarning = tone === 'critical' || tone === 'attention';
   useVoiceOverAnnouncement(isWarning ? (title ?? message) : null);
+  const isLargeText = useIsLargeText();
+  const button = action && <TextButton {...action} variant="secondaryStrong" color={tone} />;
   return (
     <View aria-live="polite" style={[styles.notice, { backgroundColor: colors[`${tone}Fill`] }]}>
       <Icon size={20} color={colors[tone]} />
@@ -37,8 +40,9 @@ export function Notice({
         <Text variant="secondary" color={tone}>
           {message}
         </Text>
+        {isLargeText && button && <View style={styles.stackedButton}>{button}</View>}
       </View>
-      {action && <TextButton {...action} variant="secondaryStrong" color={tone} />}
+      {!isLargeText && button}
     </View>
   );
 }
@@ -52,4 +56,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   texts: { flex: 1, paddingVertical: spacing.md },
+  stackedButton: { alignItems: 'flex-start', marginLeft: -spacing.xs, marginBottom: -spacing.sm },
 });

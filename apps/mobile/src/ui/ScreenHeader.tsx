@@ -1,34 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
+import { clamp } from 'es-toolkit/math';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from './IconButton.tsx';
+import { useWindowLayout } from './layout.ts';
 import { useContentColumnStyle } from './Screen.tsx';
 import { Text } from './Text.tsx';
-import { TextButton } from './TextButton.tsx';
-import { HEADER_HEIGHT, spacing } from './theme.ts';
+import { MAX_TEXT_BUTTON_FONT_SCALE, TextButton } from './TextButton.tsx';
+import { HEADER_HEIGHT, MIN_TOUCH_SIZE, spacing } from './theme.ts';
+
+const CANCEL_BUTTON_WIDTH = 62;
 
 /** True for the first screen of a tablet's detail pane, which has no screen to go back to. */
 export const IsPaneRootContext = createContext(false);
 
 interface LargeHeaderProps {
   title: string;
-  variant?: 'largeTitle' | 'title';
   /** Buttons at the end of the header. */
   children?: ReactNode;
 }
 
 /** The header of a tab's first screen. */
-export function LargeHeader({
-  title,
-  variant = 'largeTitle',
-  children,
-}: LargeHeaderProps): ReactElement {
+export function LargeHeader({ title, children }: LargeHeaderProps): ReactElement {
   return (
     <View style={[useContentColumnStyle(), styles.header]}>
       <Text
         role="heading"
-        variant={variant}
+        variant="largeTitle"
         numberOfLines={1}
         maxFontSizeMultiplier={1.3}
         style={styles.largeTitle}
@@ -40,46 +39,77 @@ export function LargeHeader({
   );
 }
 
-interface ScreenHeaderProps extends Omit<LargeHeaderProps, 'variant'> {
+interface ScreenHeaderProps extends LargeHeaderProps {
   /** Editors are left with Cancel, other screens with a back arrow. */
   dismissal?: 'back' | 'cancel';
 }
 
-export function ScreenHeader({
-  title,
-  dismissal = 'back',
-  children,
-}: ScreenHeaderProps): ReactElement {
+function DismissButton({ dismissal }: Pick<ScreenHeaderProps, 'dismissal'>): ReactElement {
   const navigation = useNavigation();
-  if (useContext(IsPaneRootContext)) {
-    return (
-      <LargeHeader title={title} variant="title">
-        {children}
-      </LargeHeader>
-    );
-  }
   const handleDismiss = (): void => navigation.goBack();
+  return dismissal === 'cancel' ? (
+    <TextButton label="Cancel" variant="body" onPress={handleDismiss} />
+  ) : (
+    <IconButton icon={ChevronLeft} label="Back" variant="plain" onPress={handleDismiss} />
+  );
+}
+
+function PhoneHeader({ title, dismissal, children }: ScreenHeaderProps): ReactElement {
+  const isEditor = dismissal === 'cancel';
+  const { fontScale } = useWindowDimensions();
+  // Sides of equal width centre the title between buttons of different widths.
+  const flexBasis =
+    (isEditor ? CANCEL_BUTTON_WIDTH : MIN_TOUCH_SIZE) *
+    clamp(fontScale, 1, MAX_TEXT_BUTTON_FONT_SCALE);
+  const sideStyle = [styles.side, { flexBasis }];
   return (
-    <View style={[styles.header, dismissal === 'back' ? styles.iconMargins : styles.textMargins]}>
-      <View style={styles.side}>
-        {dismissal === 'back' ? (
-          <IconButton icon={ChevronLeft} label="Back" variant="plain" onPress={handleDismiss} />
-        ) : (
-          <TextButton label="Cancel" variant="body" onPress={handleDismiss} />
-        )}
+    <View style={[styles.header, isEditor ? styles.textMargins : styles.iconMargins]}>
+      <View style={sideStyle}>
+        <DismissButton dismissal={dismissal} />
       </View>
       <Text
         role="heading"
         variant="heading"
-        numberOfLines={1}
+        align="center"
+        numberOfLines={2}
         maxFontSizeMultiplier={1.3}
         style={styles.title}
       >
         {title}
       </Text>
-      <View style={[styles.side, styles.trailingSide]}>{children}</View>
+      <View style={[sideStyle, styles.trailingSide]}>{children}</View>
     </View>
   );
+}
+
+/** Spans the content column, so that its buttons stay near the content on a wide window. */
+function TabletHeader({ title, dismissal, children }: ScreenHeaderProps): ReactElement {
+  const isPaneRoot = useContext(IsPaneRootContext);
+  const isEditor = dismissal === 'cancel';
+  return (
+    <View style={[useContentColumnStyle(), styles.header]}>
+      {!isEditor && !isPaneRoot && (
+        <View style={styles.tabletBackButton}>
+          <DismissButton />
+        </View>
+      )}
+      <Text
+        role="heading"
+        variant="title"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+        style={styles.largeTitle}
+      >
+        {title}
+      </Text>
+      {isEditor && <DismissButton dismissal="cancel" />}
+      {children}
+    </View>
+  );
+}
+
+export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
+  return useWindowLayout().isSplit ? <TabletHeader {...props} /> : <PhoneHeader {...props} />;
 }
 
 const styles = StyleSheet.create({
@@ -95,6 +125,7 @@ const styles = StyleSheet.create({
   textMargins: { paddingHorizontal: spacing.lg },
   largeTitle: { flex: 1, paddingLeft: spacing.xs },
   title: { flexShrink: 1 },
-  side: { flexGrow: 1, flexBasis: 80, flexDirection: 'row' },
+  tabletBackButton: { marginHorizontal: -spacing.md },
+  side: { flexGrow: 1, flexDirection: 'row' },
   trailingSide: { justifyContent: 'flex-end' },
 });

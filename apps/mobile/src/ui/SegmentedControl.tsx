@@ -50,7 +50,9 @@ export function SegmentedControl<Value extends string>({
                 align="center"
                 maxFontSizeMultiplier={1.4}
               >
-                {choice.count ? `${choice.label} ${choice.count}` : choice.label}
+                {choice.count
+                  ? `${choice.label} ${choice.count.toLocaleString('en')}`
+                  : choice.label}
               </Text>
             </View>
           </Pressable>

@@ -1,13 +1,11 @@
 import { filterByWords } from '@shop/core/text/filterByWords';
-import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement } from 'react';
 import { Card } from './Card.tsx';
+import { ChoiceRow } from './ChoiceRow.tsx';
 import type { ChoiceGroupProps } from './FilterChips.tsx';
-import { ListRow } from './ListRow.tsx';
 import { SearchField } from './SearchField.tsx';
 import { Footnote } from './Section.tsx';
 import { Sheet } from './Sheet.tsx';
-import { useColors } from './theme.ts';
 
 const MAX_VISIBLE_CHOICE_COUNT = 12;
 
@@ -24,7 +22,6 @@ export function SelectSheet<Value extends string>({
   onChange,
   onClose,
 }: SelectSheetProps<Value>): ReactElement {
-  const colors = useColors();
   const [searchText, setSearchText] = useState('');
   const matches = filterByWords(choices, searchText, (choice) => choice.label);
   const hiddenCount = matches.length - MAX_VISIBLE_CHOICE_COUNT;
@@ -41,11 +38,10 @@ export function SelectSheet<Value extends string>({
       )}
       <Card>
         {matches.slice(0, MAX_VISIBLE_CHOICE_COUNT).map((choice) => (
-          <ListRow
+          <ChoiceRow
             key={choice.value}
             title={choice.label}
             isSelected={choice.value === value}
-            trailing={choice.value === value && <Check size={20} color={colors.accent} />}
             onPress={() => handleSelect(choice.value)}
           />
         ))}

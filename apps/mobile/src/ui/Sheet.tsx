@@ -10,6 +10,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IsOnSurfaceContext } from './Card.tsx';
 import { MAX_CONTENT_WIDTH } from './layout.ts';
 import { Text } from './Text.tsx';
 import { createThemedStyles, radii, spacing } from './theme.ts';
@@ -80,7 +81,7 @@ export function Sheet({ title, message, onClose, children, footer }: SheetProps)
               </Text>
               {message !== undefined && <Text color="textSecondary">{message}</Text>}
             </View>
-            {children}
+            <IsOnSurfaceContext value>{children}</IsOnSurfaceContext>
           </ScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>

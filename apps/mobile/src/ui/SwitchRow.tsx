@@ -22,13 +22,14 @@ export function SwitchRow({
   return (
     <ListRow
       {...rowProps}
-      trailing={
+      accessory={
         <Switch
           aria-label={rowProps.title}
           value={value}
           onValueChange={onChange}
           disabled={isDisabled}
           trackColor={{ true: colors.accent, false: colors.outline }}
+          ios_backgroundColor={colors.outline}
           thumbColor={colors.heroText}
         />
       }

@@ -10,7 +10,9 @@ import {
   type ColorName,
 } from './theme.ts';
 
-interface TextButtonProps {
+export const MAX_TEXT_BUTTON_FONT_SCALE = 1.5;
+
+export interface TextButtonProps {
   label: string;
   onPress: () => void;
   color?: ColorName;
@@ -44,7 +46,7 @@ export function TextButton({
       {isBusy ? (
         <ActivityIndicator color={colors[color]} />
       ) : (
-        <Text variant={variant} color={color} maxFontSizeMultiplier={1.4}>
+        <Text variant={variant} color={color} maxFontSizeMultiplier={MAX_TEXT_BUTTON_FONT_SCALE}>
           {label}
         </Text>
       )}

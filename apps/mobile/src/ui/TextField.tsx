@@ -18,6 +18,8 @@ export interface TextFieldProps extends Omit<
   error?: string;
   /** Shows a counter. Longer text is not cut off, so a paste never loses its end. */
   lengthLimit?: number;
+  /** Turns the return key into Next, which calls this and keeps the keyboard open. */
+  onNext?: () => void;
   ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
@@ -39,6 +41,7 @@ export function TextField({
   hint,
   error,
   lengthLimit = Infinity,
+  onNext,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
@@ -77,6 +80,7 @@ export function TextField({
           isFocused && styles.focused,
           error !== undefined && styles.invalid,
         ]}
+        {...(onNext && { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: onNext })}
         {...inputProps}
       />
       {error !== undefined && <FieldError message={error} />}

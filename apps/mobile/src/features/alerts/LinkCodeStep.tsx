@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { getButtonState } from '../../connection/useMutation.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
+import { StepLayout } from '../../ui/StepLayout.tsx';
 import { StepList } from '../../ui/StepList.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useCopyText } from '../../ui/useCopyText.ts';
+import { useOpenUrl } from '../../ui/useOpenUrl.ts';
 import { useShopChatLink } from '../profile/useShopChatLink.ts';
-import { StepLayout } from '../signal/StepLayout.tsx';
-import { useOpenUrl } from '../signal/useOpenUrl.ts';
 import { useUnlinkAlertAccount } from './queries.ts';
 
 const STEPS = [

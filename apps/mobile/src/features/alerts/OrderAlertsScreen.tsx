@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { combineQueries } from '../../connection/combineQueries.ts';
 import { OfflineBanner } from '../../connection/OfflineBanner.tsx';
 import { QueryContent } from '../../connection/QueryContent.tsx';
 import { getButtonState } from '../../connection/useMutation.ts';
+import { DestructiveButton } from '../../forms/DestructiveButton.tsx';
 import { Button } from '../../ui/Button.tsx';
-import { ConfirmSheet } from '../../ui/ConfirmSheet.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
@@ -15,8 +15,6 @@ import { isMessengerSetUp } from '../server/messengerStatus.ts';
 import { useServerStatusQuery } from '../server/queries.ts';
 import { LinkCodeStep } from './LinkCodeStep.tsx';
 import { useAlertSettingsQuery, useCreateAlertLinkCode, useUnlinkAlertAccount } from './queries.ts';
-
-const UNLINK_LABEL = 'Turn off alerts';
 
 function UnlinkedState({ hasMessenger }: { hasMessenger: boolean }): ReactElement {
   const navigation = useNavigation();
@@ -42,7 +40,6 @@ function UnlinkedState({ hasMessenger }: { hasMessenger: boolean }): ReactElemen
 }
 
 function LinkedState({ displayName }: { displayName: string }): ReactElement {
-  const [isConfirming, setIsConfirming] = useState(false);
   const unlink = useUnlinkAlertAccount();
   const accountName = displayName ? `${displayName} on Signal` : 'your Signal account';
   return (
@@ -51,26 +48,15 @@ function LinkedState({ displayName }: { displayName: string }): ReactElement {
       title="Order alerts are on"
       message={`Your shop messages ${accountName} when something needs you.`}
     >
-      <Button
-        label={UNLINK_LABEL}
-        variant="destructiveSecondary"
-        isDisabled={unlink.isDisabled}
-        onPress={() => setIsConfirming(true)}
+      <DestructiveButton
+        label="Turn off alerts"
+        confirmation={{
+          title: 'Turn off order alerts?',
+          message: `Your shop stops sending alerts to ${accountName}.`,
+          dismissLabel: 'Keep alerts on',
+        }}
+        mutation={unlink}
       />
-      {isConfirming && (
-        <ConfirmSheet
-          title="Turn off order alerts?"
-          message={`Your shop stops sending alerts to ${accountName}.`}
-          confirmButton={{
-            label: UNLINK_LABEL,
-            variant: 'destructive',
-            onPress: unlink.run,
-            ...getButtonState(unlink),
-          }}
-          dismissLabel="Keep alerts on"
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
     </EmptyState>
   );
 }

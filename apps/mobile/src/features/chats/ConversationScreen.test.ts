@@ -1,6 +1,6 @@
-import { TransportError } from '@shop/client';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createPaidOrder, getLastChatText, sendCustomerMessages } from '../../../test/customer.ts';
+import { dropNextWriteResponse } from '../../../test/dropNextWriteResponse.ts';
 import { fillField, openOrder, pressButton, waitForTextToDisappear } from '../../../test/owner.ts';
 import { renderApp } from '../../../test/renderApp.tsx';
 import { startOpenShop } from '../../../test/startTestShop.ts';
@@ -18,16 +18,6 @@ async function openEscalatedConversation() {
   return { shop, services };
 }
 
-function dropFirstReplyResponse({ transport }) {
-  const sendRequest = transport.sendRequest.getMockImplementation();
-  transport.sendRequest.mockImplementation(async (request) => {
-    const response = await sendRequest(request);
-    if (request.method !== 'POST') return response;
-    transport.sendRequest.mockImplementation(sendRequest);
-    throw new TransportError('timeout', 'Response dropped');
-  });
-}
-
 test("delivers the owner's answer to an escalated question", async () => {
   const { shop } = await openEscalatedConversation();
 
@@ -40,7 +30,7 @@ test("delivers the owner's answer to an escalated question", async () => {
 
 test('sends one message when a reply is sent again after a timeout', async () => {
   const { shop, services } = await openEscalatedConversation();
-  dropFirstReplyResponse(services);
+  dropNextWriteResponse(services);
   await fillField('Your reply', ANSWER);
   await pressButton('Send');
   await screen.findAllByText(/didn’t answer in time/);

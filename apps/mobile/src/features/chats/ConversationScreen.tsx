@@ -10,12 +10,12 @@ import { EmptyState } from '../../ui/EmptyState.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
+import { useIsKeyboardVisible } from '../../ui/useIsKeyboardVisible.ts';
 import { getCustomerName } from '../orders/orderLabels.ts';
 import { ConversationNotices } from './ConversationNotices.tsx';
 import { useConversationQuery } from './queries.ts';
 import { ReplyComposer } from './ReplyComposer.tsx';
 import { Transcript, TRANSCRIPT_SKELETON, type TranscriptList } from './Transcript.tsx';
-import { useIsKeyboardVisible } from './useIsKeyboardVisible.ts';
 
 function ConversationContent({ conversation }: { conversation: Conversation }): ReactElement {
   const listRef = useRef<TranscriptList>(null);

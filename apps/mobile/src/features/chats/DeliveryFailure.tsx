@@ -1,46 +1,83 @@
 import type { SendFailureCode } from '@shop/core/api/messenger';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getButtonState, useMutation } from '../../connection/useMutation.ts';
+import { ConfirmSheet } from '../../ui/ConfirmSheet.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { TextButton } from '../../ui/TextButton.tsx';
 import { spacing } from '../../ui/theme.ts';
 
-const FAILURE_DESCRIPTIONS: Record<SendFailureCode, string> = {
-  unavailable: 'Signal couldn’t be reached. The shop keeps trying.',
-  rate_limited: 'Signal is limiting messages. The shop keeps trying.',
+const REASON_BY_FAILURE_CODE: Record<SendFailureCode, string> = {
+  unavailable: 'Signal couldn’t be reached.',
+  rate_limited: 'Signal is limiting your shop’s messages.',
   unregistered: 'This person is no longer on Signal.',
-  rejected: 'Signal refused this message.',
-  identity_changed: 'Held back until you confirm this person.',
+  rejected: 'Signal couldn’t send this message.',
+  identity_changed: 'Their safety number changed. Confirm them in the chat to send it.',
 };
 
 interface DeliveryFailureProps {
-  messageId: number;
+  messageId: string;
   failureCode: SendFailureCode;
+  /** True while the server retries by itself. */
+  isRetrying: boolean;
+  align?: 'right';
 }
 
-export function DeliveryFailure({ messageId, failureCode }: DeliveryFailureProps): ReactElement {
+function DiscardMessageButton({ messageId }: { messageId: string }): ReactElement {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const discard = useMutation({
+    sendRequest: (client) => client.discardMessage(messageId),
+    successMessage: 'Message cancelled',
+  });
+
+  function handleConfirm(): void {
+    setIsConfirming(false);
+    discard.run();
+  }
+
+  return (
+    <>
+      <TextButton
+        label="Don’t send"
+        variant="secondaryStrong"
+        color="critical"
+        onPress={() => setIsConfirming(true)}
+        {...getButtonState(discard)}
+      />
+      {isConfirming && (
+        <ConfirmSheet
+          title="Cancel this message?"
+          message="They’ll never get it. Their later messages no longer wait for it."
+          confirmButton={{
+            label: 'Cancel message',
+            variant: 'destructive',
+            onPress: handleConfirm,
+          }}
+          dismissLabel="Keep message"
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** Says why a message was not delivered, and offers to retry or discard it. */
+export function DeliveryFailure({
+  messageId,
+  failureCode,
+  isRetrying,
+  align,
+}: DeliveryFailureProps): ReactElement {
   const retry = useMutation({
-    sendRequest: (client) => client.retryMessage(String(messageId)),
+    sendRequest: (client) => client.retryMessage(messageId),
     successMessage: 'Trying again',
   });
-  const discard = useMutation({
-    sendRequest: (client) => client.discardMessage(String(messageId)),
-    successMessage: 'This message won’t be sent',
-  });
   return (
-    <View style={styles.container}>
-      <Text variant="captionStrong" color="critical" align="right">
-        {FAILURE_DESCRIPTIONS[failureCode]}
+    <View>
+      <Text variant="secondary" color="critical" align={align}>
+        {REASON_BY_FAILURE_CODE[failureCode] + (isRetrying ? ' The shop keeps trying.' : '')}
       </Text>
-      <View style={styles.buttons}>
-        <TextButton
-          label="Don’t send"
-          variant="secondaryStrong"
-          color="textSecondary"
-          onPress={discard.run}
-          {...getButtonState(discard)}
-        />
+      <View style={[styles.buttons, align === 'right' && styles.rightAligned]}>
         {failureCode !== 'identity_changed' && (
           <TextButton
             label="Try again"
@@ -49,12 +86,13 @@ export function DeliveryFailure({ messageId, failureCode }: DeliveryFailureProps
             {...getButtonState(retry)}
           />
         )}
+        <DiscardMessageButton messageId={messageId} />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'flex-end', paddingHorizontal: spacing.xs },
-  buttons: { flexDirection: 'row', gap: spacing.lg },
+  buttons: { flexDirection: 'row', gap: spacing.lg, marginHorizontal: -spacing.xs },
+  rightAligned: { justifyContent: 'flex-end' },
 });

@@ -22,6 +22,8 @@ const STATUS_LABELS = {
   discarded: 'Not sent',
 } as const;
 
+const RETRIED_FAILURE_CODES = ['unavailable', 'rate_limited'];
+
 function formatCaption({ author, createdAt, status }: TranscriptMessage): string {
   return [AUTHORS[author].label, formatTime(createdAt), status && STATUS_LABELS[status]]
     .filter(Boolean)
@@ -76,7 +78,14 @@ export const TranscriptRow = memo(function TranscriptRow({
         {formatCaption(message)}
       </Text>
       {message.status === 'undelivered' && message.failureCode && (
-        <DeliveryFailure messageId={message.id} failureCode={message.failureCode} />
+        <View style={styles.caption}>
+          <DeliveryFailure
+            messageId={String(message.id)}
+            failureCode={message.failureCode}
+            isRetrying={RETRIED_FAILURE_CODES.includes(message.failureCode)}
+            align="right"
+          />
+        </View>
       )}
     </View>
   );

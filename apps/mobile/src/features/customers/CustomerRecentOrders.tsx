@@ -21,7 +21,7 @@ export function CustomerRecentOrders({ customerId }: { customerId: string }): Re
     />
   );
   return (
-    <Section title="Latest orders" action={listQuery.data?.nextCursor ? seeAllButton : null}>
+    <Section title="Recent orders" action={listQuery.data?.nextCursor ? seeAllButton : null}>
       <QueryContent query={listQuery} skeleton={<SkeletonRows rowCount={2} />}>
         {({ items }) => (
           <Card>

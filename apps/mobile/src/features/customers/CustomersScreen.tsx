@@ -1,13 +1,12 @@
 import type { CustomerSummary } from '@shop/core/api/customers';
-import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { OfflineBanner } from '../../connection/OfflineBanner.tsx';
 import { QueryContent } from '../../connection/QueryContent.tsx';
 import { useRefreshQueries } from '../../connection/sessionContext.ts';
-import { Button } from '../../ui/Button.tsx';
 import { CardList } from '../../ui/CardList.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
+import { NoMatches } from '../../ui/NoMatches.tsx';
 import { ContentColumn, Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
@@ -23,19 +22,6 @@ const NO_CUSTOMERS = (
   />
 );
 
-function NoMatches({ onClear }: { onClear: () => void }): ReactElement {
-  return (
-    <EmptyState
-      icon={SearchX}
-      tone="neutral"
-      title="No matching customers"
-      message="Try another name."
-    >
-      <Button label="Show all customers" variant="secondary" onPress={onClear} />
-    </EmptyState>
-  );
-}
-
 function renderRow(customer: CustomerSummary): ReactElement {
   return <CustomerRow customer={customer} />;
 }
@@ -45,7 +31,16 @@ export function CustomersScreen(): ReactElement {
   const query = useDebouncedValue(searchText.trim());
   const listQuery = useCustomerListQuery(query);
   const refreshQueries = useRefreshQueries();
-  const emptyState = query === '' ? NO_CUSTOMERS : <NoMatches onClear={() => setSearchText('')} />;
+  const emptyState =
+    query === '' ? (
+      NO_CUSTOMERS
+    ) : (
+      <NoMatches
+        pluralName="customers"
+        message="Try another name."
+        onShowAll={() => setSearchText('')}
+      />
+    );
   return (
     <Screen>
       <ScreenHeader title="Customers" />

@@ -32,11 +32,10 @@ function DeliveryOptionForm({ title, option, currency }: DeliveryOptionFormProps
           control={control}
           name="name"
           label="Name"
+          autoFocus={!option}
           placeholder="For example, Tracked delivery"
           lengthLimit={MAX_DELIVERY_NAME_LENGTH}
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('priceMinor')}
+          onNext={() => setFocus('priceMinor')}
         />
         <FormTextField
           control={control}

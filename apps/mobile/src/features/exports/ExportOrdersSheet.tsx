@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { dateRangeSchema, type DateRange } from '@shop/core/api/exports';
 import { isEqual } from 'es-toolkit/predicate';
-import Check from 'lucide-react-native/icons/check';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
@@ -9,10 +8,10 @@ import { StyleSheet, View } from 'react-native';
 import { getButtonState } from '../../connection/useMutation.ts';
 import { FormTextField } from '../../forms/fields.tsx';
 import { Card } from '../../ui/Card.tsx';
+import { ChoiceRow } from '../../ui/ChoiceRow.tsx';
 import { ConfirmSheet } from '../../ui/ConfirmSheet.tsx';
 import { useIsLargeText } from '../../ui/layout.ts';
-import { ListRow } from '../../ui/ListRow.tsx';
-import { spacing, useColors } from '../../ui/theme.ts';
+import { spacing } from '../../ui/theme.ts';
 import { listDateRangePresets } from './dateRangePresets.ts';
 import { useCsvExport } from './useCsvExport.ts';
 
@@ -32,7 +31,7 @@ function DateFields({ control }: { control: Control<DateRange> }): ReactElement 
             control={control}
             placeholder="YYYY-MM-DD"
             keyboardType="numbers-and-punctuation"
-            returnKeyType="done"
+            enterKeyHint="done"
             autoCorrect={false}
           />
         </View>
@@ -47,7 +46,6 @@ interface ExportOrdersSheetProps {
 }
 
 export function ExportOrdersSheet({ today, onClose }: ExportOrdersSheetProps): ReactElement {
-  const colors = useColors();
   const presets = listDateRangePresets(today);
   const { control, reset, handleSubmit } = useForm<DateRange>({
     resolver: zodResolver(dateRangeSchema),
@@ -75,11 +73,10 @@ export function ExportOrdersSheet({ today, onClose }: ExportOrdersSheetProps): R
       <DateFields control={control} />
       <Card>
         {presets.map((preset) => (
-          <ListRow
+          <ChoiceRow
             key={preset.label}
             title={preset.label}
             isSelected={preset === selectedPreset}
-            trailing={preset === selectedPreset && <Check size={20} color={colors.accent} />}
             onPress={() => reset(preset.dateRange)}
           />
         ))}

@@ -1,6 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ShopReadiness } from '@shop/core/api/home';
 import type { ReactElement } from 'react';
-import { useDetailNavigation, type DetailRoute } from '../../navigation/useDetailNavigation.ts';
+import { useDetailNavigation } from '../../navigation/useDetailNavigation.ts';
 import { Card } from '../../ui/Card.tsx';
 import { CheckCircle } from '../../ui/CheckCircle.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
@@ -14,11 +15,12 @@ interface SetupStep {
   title: string;
   hint: string;
   isDone: boolean;
-  route: DetailRoute;
+  onPress: () => void;
 }
 
 /** The steps before a shop can open. It renders nothing once all are done. */
 export function SetupChecklist({ readiness }: { readiness: ShopReadiness }): ReactElement | null {
+  const navigation = useNavigation();
   const { openDetail } = useDetailNavigation();
   const profile = useProfileQuery().data;
   const status = useServerStatusQuery().data;
@@ -29,31 +31,31 @@ export function SetupChecklist({ readiness }: { readiness: ShopReadiness }): Rea
       title: 'Name your shop',
       hint: 'And check its currency and time zone',
       isDone: profile.name !== '',
-      route: { name: 'ShopDetails' },
+      onPress: () => openDetail({ name: 'ShopDetails' }),
     },
     {
       title: 'Connect Signal',
       hint: 'Where customers chat with your shop',
       isDone: isMessengerSetUp(status.messenger),
-      route: { name: 'ConnectSignal' },
+      onPress: () => openDetail({ name: 'ConnectSignal' }),
     },
     {
       title: 'Add products',
-      hint: 'A name and a price are enough',
+      hint: 'Type them in or import a price list',
       isDone: readiness.hasProduct,
-      route: { name: 'ProductEditor', params: {} },
+      onPress: () => navigation.navigate('Products'),
     },
     {
       title: 'Add a delivery option',
       hint: 'Post, courier or pickup',
       isDone: readiness.hasDeliveryOption,
-      route: { name: 'DeliveryOptionEditor', params: {} },
+      onPress: () => openDetail({ name: 'DeliveryOptionEditor', params: {} }),
     },
     {
       title: 'Choose how to get paid',
       hint: 'Customers pay after they confirm',
       isDone: readiness.hasPaymentMethod,
-      route: { name: 'Payments' },
+      onPress: () => openDetail({ name: 'Payments' }),
     },
   ];
   const doneCount = steps.filter((step) => step.isDone).length;
@@ -67,7 +69,7 @@ export function SetupChecklist({ readiness }: { readiness: ShopReadiness }): Rea
       }
     >
       <Card>
-        {steps.map(({ title, hint, isDone, route }) =>
+        {steps.map(({ title, hint, isDone, onPress }) =>
           isDone ? (
             <ListRow
               key={title}
@@ -82,7 +84,7 @@ export function SetupChecklist({ readiness }: { readiness: ShopReadiness }): Rea
               title={title}
               subtitle={hint}
               hasChevron
-              onPress={() => openDetail(route)}
+              onPress={onPress}
             />
           ),
         )}

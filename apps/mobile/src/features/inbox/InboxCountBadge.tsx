@@ -1,15 +1,14 @@
-import { sumBy } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles, radii } from '../../ui/theme.ts';
-import { useInboxChoices } from './useInboxChoices.ts';
+import { useInboxCount } from './useInboxChoices.ts';
 
 const MAX_SHOWN_COUNT = 99;
 
 export function InboxCountBadge({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
   const styles = useStyles();
-  const pendingCount = sumBy(useInboxChoices(), (choice) => choice.count);
+  const pendingCount = useInboxCount();
   if (pendingCount === 0) return null;
   return (
     <View testID="inbox-count" style={[styles.badge, style]}>

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import type { Choice } from '../../ui/FilterChips.tsx';
 import { useHomeSummaryQuery } from '../home/queries.ts';
 import type { InboxSegmentName } from './InboxSegmentName.ts';
@@ -12,4 +13,8 @@ export function useInboxChoices(): Required<Choice<InboxSegmentName>>[] {
     const { label, countName } = INBOX_SEGMENTS[name];
     return { value: name, label, count: counts?.[countName] ?? 0 };
   });
+}
+
+export function useInboxCount(): number {
+  return sumBy(useInboxChoices(), (choice) => choice.count);
 }

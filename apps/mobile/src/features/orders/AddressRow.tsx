@@ -15,7 +15,7 @@ export function AddressRow({ address }: { address: Address }): ReactElement {
       leading={<IconTile icon={MapPin} />}
       title={address.name}
       subtitle={formatAddressLines(address).join('\n')}
-      trailing={
+      accessory={
         <IconButton
           icon={Copy}
           label="Copy address"

@@ -36,9 +36,7 @@ function AddressForm({ order }: { order: Order }): ReactElement {
           {...fieldProps}
           name="address.name"
           label="Name"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('address.lines')}
+          onNext={() => setFocus('address.lines')}
         />
         <FormTextField
           {...fieldProps}
@@ -46,12 +44,7 @@ function AddressForm({ order }: { order: Order }): ReactElement {
           label="Street, town and postcode"
           multiline
         />
-        <FormTextField
-          {...fieldProps}
-          name="address.country"
-          label="Country"
-          returnKeyType="done"
-        />
+        <FormTextField {...fieldProps} name="address.country" label="Country" enterKeyHint="done" />
       </Card>
       <Footnote>The customer gets no message about this change.</Footnote>
     </FormScreen>

@@ -22,12 +22,12 @@ import { MarkFulfilledButton } from './MarkFulfilledButton.tsx';
 import { MarkPaidButton } from './MarkPaidButton.tsx';
 import { OrderDeliverySection } from './OrderDeliverySection.tsx';
 import { OrderItemsSection } from './OrderItemsSection.tsx';
-import { getCustomerName } from './orderLabels.ts';
+import { CANCEL_REASON_LABELS, getCustomerName } from './orderLabels.ts';
 import { OrderNoteSection } from './OrderNoteSection.tsx';
 import { OrderPaymentSection } from './OrderPaymentSection.tsx';
 import { OrderProgress } from './OrderProgress.tsx';
 import { OrderStateBadge } from './OrderStateBadge.tsx';
-import { CANCEL_REASON_LABELS, OrderTimelineSection } from './OrderTimelineSection.tsx';
+import { OrderTimelineSection } from './OrderTimelineSection.tsx';
 import { useOrderQuery } from './queries.ts';
 
 const ORDER_SKELETON = (

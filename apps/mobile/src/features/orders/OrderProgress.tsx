@@ -6,11 +6,19 @@ import { Card } from '../../ui/Card.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles, radii, spacing } from '../../ui/theme.ts';
 
+// Three labels share the card's width.
+const MAX_STEP_FONT_SCALE = 1.3;
+
+function getPaidLabel({ paidAt, paymentMethod }: Order): string {
+  const hasNamedMethod = paymentMethod === 'card' || paymentMethod === 'crypto';
+  return paidAt && hasNamedMethod ? `Paid by ${paymentMethod}` : 'Paid';
+}
+
 export function OrderProgress({ order }: { order: Order }): ReactElement {
   const styles = useStyles();
   const steps = [
     { label: 'Confirmed', completedAt: order.confirmedAt },
-    { label: 'Paid', completedAt: order.paidAt },
+    { label: getPaidLabel(order), completedAt: order.paidAt },
     { label: 'Fulfilled', completedAt: order.fulfilledAt },
   ];
   const nextStepIndex = steps.findIndex((step) => step.completedAt === null);
@@ -23,11 +31,15 @@ export function OrderProgress({ order }: { order: Order }): ReactElement {
             <Text
               variant="secondaryStrong"
               color={completedAt ? 'text' : 'textSecondary'}
-              maxFontSizeMultiplier={1.15}
+              maxFontSizeMultiplier={MAX_STEP_FONT_SCALE}
             >
               {label}
             </Text>
-            <Text variant="caption" color="textSecondary">
+            <Text
+              variant="caption"
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_STEP_FONT_SCALE}
+            >
               {completedAt
                 ? formatTimeOrDate(completedAt)
                 : index === nextStepIndex

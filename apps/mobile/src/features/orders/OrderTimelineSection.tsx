@@ -1,71 +1,12 @@
-import type { CancelReason, MessageStatus, Order, OrderEvent } from '@shop/core/api/orders';
-import type { LucideIcon } from 'lucide-react-native';
-import Bell from 'lucide-react-native/icons/bell';
-import Check from 'lucide-react-native/icons/check';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
-import Clock from 'lucide-react-native/icons/clock';
-import Eye from 'lucide-react-native/icons/eye';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import PackageCheck from 'lucide-react-native/icons/package-check';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import Undo2 from 'lucide-react-native/icons/undo-2';
-import X from 'lucide-react-native/icons/x';
+import type { MessageStatus, Order } from '@shop/core/api/orders';
 import type { ReactElement } from 'react';
 import { formatDayAndTime } from '../../format/dates.ts';
 import { Card } from '../../ui/Card.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Section } from '../../ui/Section.tsx';
-import type { Tone } from '../../ui/theme.ts';
-import { getCustomerFirstName, PAYMENT_METHOD_LABELS } from './orderLabels.ts';
-
-export const CANCEL_REASON_LABELS: Record<CancelReason, string> = {
-  owner: 'Cancelled by you',
-  customer: 'Cancelled by the customer',
-  expired: 'Expired without payment',
-  check_failed: 'Cancelled after a check wasn’t passed',
-};
-
-function describeEvent(
-  event: OrderEvent,
-  order: Order,
-): { title: string; icon: LucideIcon; tone: Tone } {
-  const payment = event.paymentMethod && PAYMENT_METHOD_LABELS[event.paymentMethod];
-  switch (event.type) {
-    case 'create':
-      return { title: 'Ordered in the chat', icon: MessageCircle, tone: 'neutral' };
-    case 'confirm':
-      return { title: 'Order confirmed', icon: CircleDot, tone: 'info' };
-    case 'select_payment_method':
-      return { title: `${payment} chosen`, icon: Clock, tone: 'attention' };
-    case 'remind':
-      return { title: 'Reminder', icon: Bell, tone: 'attention' };
-    case 'pay':
-      return {
-        title: payment ? `${payment} received` : 'Nothing to pay',
-        icon: Check,
-        tone: 'success',
-      };
-    case 'accept_late_payment':
-      return { title: 'Late payment accepted', icon: Check, tone: 'success' };
-    case 'detect_transfer':
-      return { title: 'Crypto transfer seen', icon: Eye, tone: 'info' };
-    case 'drop_transfer':
-      return { title: 'Transfer dropped by the network', icon: X, tone: 'attention' };
-    case 'raise_payment_exception':
-      return { title: 'Payment didn’t match the order', icon: TriangleAlert, tone: 'critical' };
-    case 'refund':
-      return { title: 'Refund made', icon: Undo2, tone: 'neutral' };
-    case 'fulfil':
-      return { title: 'Order fulfilled', icon: PackageCheck, tone: 'success' };
-    case 'cancel':
-      return {
-        title: order.cancelReason ? CANCEL_REASON_LABELS[order.cancelReason] : 'Cancelled',
-        icon: X,
-        tone: 'critical',
-      };
-  }
-}
+import { describeOrderEvent } from './describeOrderEvent.ts';
+import { getCustomerFirstName } from './orderLabels.ts';
 
 function describeNotice(status: MessageStatus, firstName: string): string {
   const descriptions: Record<MessageStatus, string> = {
@@ -81,7 +22,7 @@ export function OrderTimelineSection({ order }: { order: Order }): ReactElement 
     <Section title="Timeline">
       <Card>
         {[...order.timeline].reverse().map((event) => {
-          const { title, icon, tone } = describeEvent(event, order);
+          const { title, icon, tone } = describeOrderEvent(event, order);
           const time = formatDayAndTime(event.createdAt);
           return (
             <ListRow

@@ -1,7 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { OrderSummary } from '@shop/core/api/orders';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { OfflineBanner } from '../../connection/OfflineBanner.tsx';
 import { QueryContent } from '../../connection/QueryContent.tsx';
@@ -9,16 +7,16 @@ import { useRefreshQueries } from '../../connection/sessionContext.ts';
 import { formatDay } from '../../format/dates.ts';
 import type { OrderFilter, TabParamList } from '../../navigation/routes.ts';
 import { useDetailNavigation } from '../../navigation/useDetailNavigation.ts';
-import { Button } from '../../ui/Button.tsx';
 import { CardList } from '../../ui/CardList.tsx';
-import { EmptyState } from '../../ui/EmptyState.tsx';
 import { FilterChips } from '../../ui/FilterChips.tsx';
+import { NoMatches } from '../../ui/NoMatches.tsx';
 import { ContentColumn, Screen } from '../../ui/Screen.tsx';
 import { LargeHeader } from '../../ui/ScreenHeader.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
 import { useDebouncedValue } from '../../ui/useDebouncedValue.ts';
 import { ExportOrdersButton } from '../exports/ExportOrdersButton.tsx';
 import { useHomeSummaryQuery } from '../home/queries.ts';
+import { NoOrders } from './NoOrders.tsx';
 import { getFilterParameters, listFilterChoices } from './orderFilters.ts';
 import { OrderRow } from './OrderRow.tsx';
 import { useOrderListQuery } from './queries.ts';
@@ -74,24 +72,15 @@ export function OrdersScreen({
     if (route.params) resetList(route.params.filter);
   }, [route.params, resetList]);
 
-  const emptyState =
-    summary?.recentOrders.length === 0 ? (
-      <EmptyState
-        icon={ReceiptText}
-        title="No orders yet"
-        message="When a customer confirms an order in the chat, it appears here."
-      />
-    ) : (
-      <EmptyState
-        icon={SearchX}
-        tone="neutral"
-        title="No matching orders"
-        message="Try another name, number or filter."
-      >
-        <Button label="Show all orders" variant="secondary" onPress={() => resetList('all')} />
-      </EmptyState>
+  if (summary?.recentOrders.length === 0 && listQuery.data?.items.length === 0) {
+    return (
+      <Screen>
+        <LargeHeader title="Orders" />
+        <OfflineBanner />
+        <NoOrders />
+      </Screen>
     );
-
+  }
   return (
     <Screen>
       <LargeHeader title="Orders">
@@ -113,7 +102,11 @@ export function OrdersScreen({
       <QueryContent query={listQuery}>
         {({ items }) =>
           items.length === 0 ? (
-            emptyState
+            <NoMatches
+              pluralName="orders"
+              message="Try another name, number or filter."
+              onShowAll={() => resetList('all')}
+            />
           ) : (
             <OrderList key={filter} orders={items} onLoadMore={listQuery.loadNextPage} />
           )

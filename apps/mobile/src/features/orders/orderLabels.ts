@@ -1,4 +1,4 @@
-import type { OrderSummary } from '@shop/core/api/orders';
+import type { CancelReason, OrderSummary } from '@shop/core/api/orders';
 import type { PaymentMethod } from '@shop/core/api/payments';
 
 export const PAYMENT_METHOD_LABELS: Record<PaymentMethod, string> = {
@@ -14,3 +14,10 @@ export function getCustomerName(order: Pick<OrderSummary, 'customerName'>): stri
 export function getCustomerFirstName(order: Pick<OrderSummary, 'customerName'>): string {
   return order.customerName.split(' ')[0] || 'Customer';
 }
+
+export const CANCEL_REASON_LABELS: Record<CancelReason, string> = {
+  owner: 'Cancelled by you',
+  customer: 'Cancelled by the customer',
+  expired: 'Expired without payment',
+  check_failed: 'Cancelled after a check wasn’t passed',
+};

@@ -22,6 +22,19 @@ test('pairs with a pasted payload that has line breaks and curly quotes', async 
   expect(await screen.findByText('No orders yet')).toBeOnTheScreen();
 });
 
+test('gives a new shop the phone’s currency and time zone', async () => {
+  const shop = await startTestShop();
+  await renderApp(null);
+
+  await pasteCode(JSON.stringify(await shop.createPairingPayload()));
+
+  await screen.findByText('€0.00');
+  expect(await shop.client.getProfile()).toMatchObject({
+    currency: 'EUR',
+    timeZone: 'Europe/Berlin',
+  });
+});
+
 test('explains a code that the server rejects', async () => {
   const shop = await startTestShop();
   await renderApp(null);

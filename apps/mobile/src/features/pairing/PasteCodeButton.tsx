@@ -3,6 +3,7 @@ import { usePlatformServices } from '../../platform/usePlatformServices.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
 import { TextField } from '../../ui/TextField.tsx';
+import { useAsyncAction } from '../../ui/useAsyncAction.ts';
 import { usePairing } from './usePairing.ts';
 
 function PasteCodeSheet({ onClose }: { onClose: () => void }): ReactElement {
@@ -10,6 +11,11 @@ function PasteCodeSheet({ onClose }: { onClose: () => void }): ReactElement {
   const pairing = usePairing();
   const [text, setText] = useState('');
   const handleSubmit = (): void => pairing.run(text);
+  const paste = useAsyncAction(async () => {
+    const clipboardText = await clipboard.readText();
+    setText(clipboardText);
+    pairing.run(clipboardText);
+  });
   return (
     <Sheet
       title="Paste the pairing code"
@@ -18,11 +24,7 @@ function PasteCodeSheet({ onClose }: { onClose: () => void }): ReactElement {
       footer={
         <>
           <Button label="Connect" onPress={handleSubmit} isBusy={pairing.isPending} />
-          <Button
-            label="Paste from clipboard"
-            variant="secondary"
-            onPress={() => void clipboard.readText().then(setText)}
-          />
+          <Button label="Paste from clipboard" variant="secondary" onPress={paste.run} />
         </>
       }
     >

@@ -6,6 +6,7 @@ import { useSessionManager } from '../../connection/sessionContext.ts';
 import { usePlatformServices } from '../../platform/usePlatformServices.ts';
 import { useShowToast } from '../../ui/toast/useShowToast.ts';
 import { useAsyncAction, type AsyncAction } from '../../ui/useAsyncAction.ts';
+import { applyDeviceLocale } from './applyDeviceLocale.ts';
 
 export interface Pairing extends AsyncAction<string> {
   errorMessage: string | undefined;
@@ -31,9 +32,18 @@ function describePairingError(error: unknown): string {
 /** Pairs with the server that a scanned or pasted text describes. */
 export function usePairing(): Pairing {
   const sessionManager = useSessionManager();
-  const { system } = usePlatformServices();
+  const { system, deviceInfo } = usePlatformServices();
   const showToast = useShowToast();
   const [errorMessage, setErrorMessage] = useState<string>();
+
+  async function initializeShop(): Promise<void> {
+    const { session } = sessionManager.state;
+    if (!session) return;
+    await applyDeviceLocale(session.client, deviceInfo).catch(() =>
+      showToast('error', 'Connected. Check your shop’s currency and time zone.'),
+    );
+    await session.cache.refreshObservedEntries();
+  }
 
   async function pairWithText(text: string): Promise<void> {
     const payload = parsePairingPayload(text);
@@ -47,6 +57,7 @@ export function usePairing(): Pairing {
     } else {
       await sessionManager.pairDevice(payload);
       showToast('success', 'Connected to your shop');
+      await initializeShop();
     }
   }
 

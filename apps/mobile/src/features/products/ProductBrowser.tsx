@@ -1,13 +1,11 @@
 import type { Product } from '@shop/core/api/products';
 import { filterByWords } from '@shop/core/text/filterByWords';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useRefreshQueries } from '../../connection/sessionContext.ts';
 import { useDetailNavigation } from '../../navigation/useDetailNavigation.ts';
-import { Button } from '../../ui/Button.tsx';
 import { CardList } from '../../ui/CardList.tsx';
-import { EmptyState } from '../../ui/EmptyState.tsx';
 import { FilterChips, type Choice } from '../../ui/FilterChips.tsx';
+import { NoMatches } from '../../ui/NoMatches.tsx';
 import { ContentColumn } from '../../ui/Screen.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
 import { useDebouncedValue } from '../../ui/useDebouncedValue.ts';
@@ -79,14 +77,11 @@ export function ProductBrowser({ products }: { products: Product[] }): ReactElem
       </ContentColumn>
       <FilterChips choices={choices} value={filter} onChange={setFilter} />
       {matches.length === 0 ? (
-        <EmptyState
-          icon={SearchX}
-          tone="neutral"
-          title="No matching products"
+        <NoMatches
+          pluralName="products"
           message="Try another name or filter."
-        >
-          <Button label="Show all products" variant="secondary" onPress={handleShowAll} />
-        </EmptyState>
+          onShowAll={handleShowAll}
+        />
       ) : (
         <CardList key={filter} items={matches} renderRow={renderRow} onRefresh={refreshQueries} />
       )}

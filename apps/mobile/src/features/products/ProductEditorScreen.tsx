@@ -3,7 +3,7 @@ import {
   MAX_PRODUCT_NAME_LENGTH,
   type Product,
 } from '@shop/core/api/products';
-import type { ReactElement } from 'react';
+import { useContext, useEffect, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { combineQueries } from '../../connection/combineQueries.ts';
 import { DeleteButton } from '../../forms/DeleteButton.tsx';
@@ -15,6 +15,7 @@ import { useEditedRecord } from '../../forms/useEditedRecord.ts';
 import { useRecordId } from '../../forms/useRecordId.ts';
 import type { DetailScreenProps } from '../../navigation/routes.ts';
 import { Card } from '../../ui/Card.tsx';
+import { IsPaneRootContext } from '../../ui/ScreenHeader.tsx';
 import { useProfileQuery } from '../profile/queries.ts';
 import { CategoryField } from './CategoryField.tsx';
 import { ProductLinksCard } from './ProductLinksCard.tsx';
@@ -24,6 +25,7 @@ import { useProductForm } from './useProductForm.ts';
 
 interface ProductFormProps {
   title: string;
+  productId: string;
   product: Product | null;
   currency: string;
 }
@@ -34,8 +36,7 @@ function getStockHint(product: Product | null): string {
     : 'Leave it empty if you don’t track stock.';
 }
 
-function ProductForm({ title, product, currency }: ProductFormProps): ReactElement {
-  const productId = useRecordId(product);
+function ProductForm({ title, productId, product, currency }: ProductFormProps): ReactElement {
   const controller = useProductForm(productId, product, currency);
   const deletion = useDeleteProduct(productId, controller.finishEditing);
   const { control, setFocus, watch } = controller.form;
@@ -51,19 +52,16 @@ function ProductForm({ title, product, currency }: ProductFormProps): ReactEleme
           control={control}
           name="name"
           label="Name"
+          autoFocus={!product}
           lengthLimit={MAX_PRODUCT_NAME_LENGTH}
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('priceMinor')}
+          onNext={() => setFocus('priceMinor')}
         />
         <FormTextField
           control={control}
           name="priceMinor"
           label={`Price (${currency})`}
           inputMode="decimal"
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('stock')}
+          onNext={() => setFocus('stock')}
         />
         <FormTextField
           control={control}
@@ -106,17 +104,32 @@ function ProductForm({ title, product, currency }: ProductFormProps): ReactEleme
   );
 }
 
-export function ProductEditorScreen({ route }: DetailScreenProps<'ProductEditor'>): ReactElement {
+export function ProductEditorScreen({
+  route,
+  navigation,
+}: DetailScreenProps<'ProductEditor'>): ReactElement {
   const { productId } = route.params;
   const title = productId ? 'Edit product' : 'New product';
-  const query = combineQueries(
-    useEditedRecord(useProductListQuery(), productId),
-    useProfileQuery(),
-  );
+  const listQuery = useProductListQuery();
+  const query = combineQueries(useEditedRecord(listQuery, productId), useProfileQuery());
+
+  // A tablet's pane stays open after a save, so its route takes the new product's id.
+  const newId = useRecordId(null);
+  const isCreated = listQuery.data?.items.some(({ id }) => id === newId);
+  const isPaneRoot = useContext(IsPaneRootContext);
+  useEffect(() => {
+    if (isCreated && isPaneRoot) navigation.setParams({ productId: newId });
+  }, [isCreated, isPaneRoot, navigation, newId]);
+
   return (
     <FormLoader title={title} query={query}>
       {([product, profile]) => (
-        <ProductForm title={title} product={product} currency={profile.currency} />
+        <ProductForm
+          title={title}
+          productId={productId ?? newId}
+          product={product}
+          currency={profile.currency}
+        />
       )}
     </FormLoader>
   );

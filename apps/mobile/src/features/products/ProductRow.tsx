@@ -32,7 +32,7 @@ export const ProductRow = memo(function ProductRow({
 }: ProductRowProps): ReactElement {
   const details = [
     formatMoney(product.priceMinor, product.currency),
-    product.reserved > 0 && `${product.reserved} reserved`,
+    product.reserved > 0 && `${product.reserved}\u00a0reserved`,
     describeChecks(checks),
     product.isHidden && 'Hidden',
   ];

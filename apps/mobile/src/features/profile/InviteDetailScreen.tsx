@@ -1,14 +1,14 @@
 import type { Invite } from '@shop/core/api/invites';
 import Share from 'lucide-react-native/icons/share';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OfflineBanner } from '../../connection/OfflineBanner.tsx';
-import { getButtonState, useMutation } from '../../connection/useMutation.ts';
+import { useMutation } from '../../connection/useMutation.ts';
+import { DestructiveButton } from '../../forms/DestructiveButton.tsx';
 import type { DetailScreenProps } from '../../navigation/routes.ts';
 import { usePlatformServices } from '../../platform/usePlatformServices.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
-import { ConfirmSheet } from '../../ui/ConfirmSheet.tsx';
 import { Screen, ScrollContent } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { Text } from '../../ui/Text.tsx';
@@ -18,8 +18,6 @@ import { InviteBadge } from './InviteBadge.tsx';
 import { useInviteListQuery, useProfileQuery } from './queries.ts';
 import { useShareAction } from './useShareAction.ts';
 import { useShopChatLink } from './useShopChatLink.ts';
-
-const REVOKE_LABEL = 'Revoke invite';
 
 function describeInvite({ used, isRevoked }: Invite): string {
   if (isRevoked) return 'They can’t place new orders. A new invite lets them back in.';
@@ -44,17 +42,11 @@ export function InviteDetailScreen({
   const { id } = route.params.invite;
   const invite =
     useInviteListQuery().data?.items.find((item) => item.id === id) ?? route.params.invite;
-  const [isConfirming, setIsConfirming] = useState(false);
   const revocation = useMutation({
     sendRequest: (client) => client.revokeInvite(id),
     successMessage: 'Invite revoked',
     onSuccess: () => navigation.isFocused() && navigation.goBack(),
   });
-
-  function handleConfirm(): void {
-    setIsConfirming(false);
-    revocation.run();
-  }
 
   return (
     <Screen width="form">
@@ -77,27 +69,19 @@ export function InviteDetailScreen({
         </Card>
         {!invite.used && <ShareInviteButton code={invite.code} />}
         {!invite.isRevoked && (
-          <Button
-            label={REVOKE_LABEL}
-            variant="destructiveSecondary"
-            onPress={() => setIsConfirming(true)}
-            {...getButtonState(revocation)}
+          <DestructiveButton
+            label="Revoke invite"
+            confirmation={{
+              title: `Revoke the invite for ${invite.label}?`,
+              message: invite.used
+                ? 'They can no longer place new orders. Their existing orders continue.'
+                : 'Its code stops working.',
+              dismissLabel: 'Keep invite',
+            }}
+            mutation={revocation}
           />
         )}
       </ScrollContent>
-      {isConfirming && (
-        <ConfirmSheet
-          title={`Revoke the invite for ${invite.label}?`}
-          message={
-            invite.used
-              ? 'They can no longer place new orders. Their existing orders continue.'
-              : 'Its code stops working.'
-          }
-          confirmButton={{ label: REVOKE_LABEL, variant: 'destructive', onPress: handleConfirm }}
-          dismissLabel="Keep invite"
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
     </Screen>
   );
 }

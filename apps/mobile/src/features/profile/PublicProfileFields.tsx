@@ -22,9 +22,7 @@ export function PublicProfileFields({ form }: Pick<ShopDetailsController, 'form'
         label="Shop name"
         lengthLimit={MAX_SHOP_NAME_LENGTH}
         autoCapitalize="words"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('about')}
+        onNext={() => form.setFocus('about')}
       />
       <FormTextField
         control={control}
@@ -33,9 +31,7 @@ export function PublicProfileFields({ form }: Pick<ShopDetailsController, 'form'
         placeholder="What you sell, in one line"
         lengthLimit={MAX_SHOP_ABOUT_LENGTH}
         multiline
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('username')}
+        onNext={() => form.setFocus('username')}
       />
       <FormTextField
         control={control}

@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles, radii, spacing } from '../../ui/theme.ts';
-import { useHomeSummaryQuery } from '../home/queries.ts';
 import { useProfileQuery } from './queries.ts';
 import { ShopAvatar } from './ShopAvatar.tsx';
+import { useCanCustomersOrder } from './useCanCustomersOrder.ts';
 
 /** The shop's picture and name, and whether it takes orders. */
 export function ShopIdentity({ nameVariant }: { nameVariant: 'title' | 'button' }): ReactElement {
   const styles = useStyles();
   const profile = useProfileQuery().data;
-  const readiness = useHomeSummaryQuery().data?.readiness;
+  const canCustomersOrder = useCanCustomersOrder();
   const closedLabel = profile?.isOpen ? 'Not open yet' : 'Closed';
   return (
     <View style={styles.identity}>
@@ -19,11 +19,11 @@ export function ShopIdentity({ nameVariant }: { nameVariant: 'title' | 'button' 
         <Text role="heading" variant={nameVariant} numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {profile?.name || 'Your shop'}
         </Text>
-        {profile && readiness && (
+        {profile && canCustomersOrder !== undefined && (
           <View style={styles.status}>
-            <View style={[styles.dot, readiness.isAcceptingOrders && styles.openDot]} />
+            <View style={[styles.dot, canCustomersOrder && styles.openDot]} />
             <Text variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.2}>
-              {readiness.isAcceptingOrders ? 'Open for orders' : closedLabel}
+              {canCustomersOrder ? 'Open for orders' : closedLabel}
             </Text>
           </View>
         )}

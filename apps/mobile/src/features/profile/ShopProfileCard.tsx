@@ -29,6 +29,7 @@ export function ShopProfileCard({ profile }: { profile: ShopProfile }): ReactEle
   );
   // While the request is pending, the switch already shows the requested position.
   const isOpen = setShopOpen.isPending ? !profile.isOpen : profile.isOpen;
+  const routeName = profile.name === '' ? 'ShopDetails' : 'ShopProfile';
   return (
     <Card>
       <ListRow
@@ -36,8 +37,8 @@ export function ShopProfileCard({ profile }: { profile: ShopProfile }): ReactEle
         title={profile.name || 'Name your shop'}
         subtitle={`${profile.messengerProfile.username ?? 'No username'} · ${ACCESS_MODE_TEXTS[profile.access].shortLabel}`}
         hasChevron
-        isSelected={selectedRoute?.name === 'ShopProfile'}
-        onPress={() => openDetail({ name: 'ShopProfile' })}
+        isSelected={selectedRoute?.name === routeName}
+        onPress={() => openDetail({ name: routeName })}
       />
       <SwitchRow
         title="Open for orders"

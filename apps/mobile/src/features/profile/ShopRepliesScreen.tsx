@@ -15,7 +15,7 @@ import { Card } from '../../ui/Card.tsx';
 import { Footnote } from '../../ui/Section.tsx';
 import { useProfileQuery } from './queries.ts';
 
-const TITLE = 'Replies';
+const TITLE = 'Automatic replies';
 
 const LANGUAGE_CHOICES = LANGUAGES.map((value) => ({ value, label: NATIVE_LANGUAGE_NAMES[value] }));
 

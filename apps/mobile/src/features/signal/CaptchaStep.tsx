@@ -9,11 +9,11 @@ import { FormTextField } from '../../forms/fields.tsx';
 import { usePlatformServices } from '../../platform/usePlatformServices.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
+import { StepLayout } from '../../ui/StepLayout.tsx';
 import { StepList } from '../../ui/StepList.tsx';
 import { useAsyncAction } from '../../ui/useAsyncAction.ts';
+import { useOpenUrl } from '../../ui/useOpenUrl.ts';
 import { OutcomeError } from './OutcomeError.tsx';
-import { StepLayout } from './StepLayout.tsx';
-import { useOpenUrl } from './useOpenUrl.ts';
 
 // Signal accepts a captcha only for the purpose of the page that issued it.
 const CAPTCHA_URL_BY_PURPOSE = {

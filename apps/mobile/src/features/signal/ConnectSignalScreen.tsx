@@ -11,11 +11,12 @@ import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { useAsyncAction } from '../../ui/useAsyncAction.ts';
+import { useOpenUrl } from '../../ui/useOpenUrl.ts';
+import { useCanCustomersOrder } from '../profile/useCanCustomersOrder.ts';
 import { describeMessengerStatus } from '../server/messengerStatus.ts';
 import { useServerStatusQuery } from '../server/queries.ts';
 import { CaptchaStep } from './CaptchaStep.tsx';
 import { PhoneNumberStep } from './PhoneNumberStep.tsx';
-import { useOpenUrl } from './useOpenUrl.ts';
 import { useRegistration } from './useRegistration.ts';
 import { VerificationStep } from './VerificationStep.tsx';
 
@@ -23,6 +24,17 @@ const INSTALLATION_GUIDE_URL = 'https://github.com/AsamK/signal-cli#installation
 
 function ConnectedState(): ReactElement {
   const navigation = useNavigation();
+  if (!useCanCustomersOrder()) {
+    return (
+      <EmptyState
+        icon={Check}
+        title="Signal is connected"
+        message="Customers can order by chat as soon as your shop is open."
+      >
+        <Button label="Continue" onPress={() => navigation.goBack()} />
+      </EmptyState>
+    );
+  }
   return (
     <EmptyState
       icon={Check}

@@ -9,8 +9,8 @@ import { getButtonState } from '../../connection/useMutation.ts';
 import { FormTextField } from '../../forms/fields.tsx';
 import { Card } from '../../ui/Card.tsx';
 import { Notice } from '../../ui/Notice.tsx';
+import { StepLayout } from '../../ui/StepLayout.tsx';
 import { OutcomeError } from './OutcomeError.tsx';
-import { StepLayout } from './StepLayout.tsx';
 import type { Registration } from './useRegistration.ts';
 
 export function PhoneNumberStep({ registration }: { registration: Registration }): ReactElement {

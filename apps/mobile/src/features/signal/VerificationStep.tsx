@@ -6,9 +6,9 @@ import { z } from 'zod';
 import { getButtonState } from '../../connection/useMutation.ts';
 import { FormTextField } from '../../forms/fields.tsx';
 import { Card } from '../../ui/Card.tsx';
+import { StepLayout } from '../../ui/StepLayout.tsx';
 import { CodeOptions } from './CodeOptions.tsx';
 import { OutcomeError } from './OutcomeError.tsx';
-import { StepLayout } from './StepLayout.tsx';
 import type { Registration } from './useRegistration.ts';
 
 export function VerificationStep({ registration }: { registration: Registration }): ReactElement {
@@ -37,6 +37,7 @@ export function VerificationStep({ registration }: { registration: Registration 
           control={form.control}
           name="code"
           label="Verification code"
+          autoFocus
           inputMode="numeric"
           autoComplete="one-time-code"
           enterKeyHint="done"

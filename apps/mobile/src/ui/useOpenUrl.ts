@@ -1,5 +1,5 @@
-import { usePlatformServices } from '../../platform/usePlatformServices.ts';
-import { useShowToast } from '../../ui/toast/useShowToast.ts';
+import { usePlatformServices } from '../platform/usePlatformServices.ts';
+import { useShowToast } from './toast/useShowToast.ts';
 
 export function useOpenUrl(): (url: string) => void {
   const { system } = usePlatformServices();

@@ -1,9 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button, type ButtonProps } from '../../ui/Button.tsx';
-import { ScreenFooter, ScrollContent } from '../../ui/Screen.tsx';
-import { Text } from '../../ui/Text.tsx';
-import { spacing } from '../../ui/theme.ts';
+import { Button, type ButtonProps } from './Button.tsx';
+import { ScreenFooter, ScrollContent } from './Screen.tsx';
+import { StepIntroduction } from './StepIntroduction.tsx';
 
 interface StepLayoutProps {
   title: string;
@@ -25,12 +23,7 @@ export function StepLayout({
   return (
     <>
       <ScrollContent>
-        <View style={styles.introduction}>
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
-          <Text color="textSecondary">{message}</Text>
-        </View>
+        <StepIntroduction title={title} message={message} />
         {children}
       </ScrollContent>
       <ScreenFooter>
@@ -40,7 +33,3 @@ export function StepLayout({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  introduction: { gap: spacing.xs, padding: spacing.xs },
-});

@@ -1,0 +1,114 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { fillField, openTab, pressButton, pressSheetButton } from '../../test/owner.ts';
+import { renderApp, TABLET_WINDOW } from '../../test/renderApp.tsx';
+import { startOpenShop } from '../../test/startTestShop.ts';
+
+// Narrower than the split layout, as a small tablet is in portrait.
+const PORTRAIT_WINDOW = { ...TABLET_WINDOW, width: 744, height: 1133 };
+
+async function renderProductsOnTablet() {
+  const shop = await startOpenShop();
+  await shop.client.createProduct({ name: 'Balm', priceMinor: 500 });
+  await renderApp(shop, { window: TABLET_WINDOW });
+  await openTab('Products');
+  return shop;
+}
+
+async function editProductOnTablet() {
+  const shop = await renderProductsOnTablet();
+  await pressButton(/Test Oil/);
+  await fillField('Description', 'Cold-pressed');
+  return shop;
+}
+
+async function saveProduct(expectedToast = 'Product saved') {
+  await pressButton('Save');
+  await screen.findByText(expectedToast);
+}
+
+function resizeWindow(window) {
+  return act(() => Dimensions.set({ window, screen: window }));
+}
+
+test.each([
+  ['another row', () => pressButton(/Balm/)],
+  ['the add button', () => pressButton('Add product')],
+  ['the selected tab', () => openTab('Products')],
+  ['Cancel', () => pressButton('Cancel')],
+])('asks before %s discards an edited form', async (_controlName, leaveEditor) => {
+  await editProductOnTablet();
+
+  await leaveEditor();
+  await pressSheetButton('Keep editing');
+
+  expect(screen.getByLabelText('Description')).toHaveDisplayValue('Cold-pressed');
+});
+
+test('opens the other row once the edits are discarded', async () => {
+  await editProductOnTablet();
+
+  await pressButton(/Balm/);
+  await pressSheetButton('Discard changes');
+
+  expect(await screen.findByDisplayValue('Balm')).toBeOnTheScreen();
+});
+
+test('keeps an edited form through a rotation out of the split layout and back', async () => {
+  await editProductOnTablet();
+
+  await resizeWindow(PORTRAIT_WINDOW);
+  await resizeWindow(TABLET_WINDOW);
+
+  expect(screen.getByLabelText('Description')).toHaveDisplayValue('Cold-pressed');
+});
+
+test('keeps an edited form while another tab is open', async () => {
+  await editProductOnTablet();
+
+  await openTab('Orders');
+  await openTab('Products');
+
+  expect(await screen.findByLabelText('Description')).toHaveDisplayValue('Cold-pressed');
+});
+
+test('saves a second edit from the editor that stays in the pane', async () => {
+  const { client, product } = await editProductOnTablet();
+  await saveProduct();
+
+  await fillField('Description', '');
+  await pressButton('Save');
+
+  await waitFor(async () => expect((await client.getProduct(product.id)).description).toBe(''));
+});
+
+test('leaves a saved editor without a prompt', async () => {
+  await editProductOnTablet();
+  await fillField('Price (USD)', '13');
+  await saveProduct();
+
+  await pressButton(/Balm/);
+
+  expect(await screen.findByDisplayValue('Balm')).toBeOnTheScreen();
+});
+
+test('selects a new product once it is saved', async () => {
+  await renderProductsOnTablet();
+  await pressButton('Add product');
+  await fillField('Name', 'Soap');
+  await fillField('Price (USD)', '4');
+
+  await saveProduct('Product added');
+
+  expect(await screen.findByRole('button', { name: /Soap/, selected: true })).toBeOnTheScreen();
+});
+
+test('returns to Home when its selected tab is pressed', async () => {
+  await renderApp(await startOpenShop(), { window: TABLET_WINDOW });
+  await pressButton('Share your shop');
+  await screen.findByText('Get your QR code');
+
+  await openTab('Home');
+
+  expect(await screen.findByText('Recent orders')).toBeOnTheScreen();
+});
