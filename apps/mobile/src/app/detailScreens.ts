@@ -3,6 +3,7 @@ import { AgentActivityScreen } from '../features/agents/AgentActivityScreen.tsx'
 import { AgentsScreen } from '../features/agents/AgentsScreen.tsx';
 import { ProposedImportScreen } from '../features/agents/ProposedImportScreen.tsx';
 import { OrderAlertsScreen } from '../features/alerts/OrderAlertsScreen.tsx';
+import { BackupsScreen } from '../features/backups/BackupsScreen.tsx';
 import { CatalogueShareScreen } from '../features/catalogue/CatalogueShareScreen.tsx';
 import { ConversationScreen } from '../features/chats/ConversationScreen.tsx';
 import { CheckEditorScreen } from '../features/checks/CheckEditorScreen.tsx';
@@ -12,6 +13,7 @@ import { CustomerOrdersScreen } from '../features/customers/CustomerOrdersScreen
 import { CustomersScreen } from '../features/customers/CustomersScreen.tsx';
 import { DeliveryOptionEditorScreen } from '../features/delivery/DeliveryOptionEditorScreen.tsx';
 import { DeliveryOptionsScreen } from '../features/delivery/DeliveryOptionsScreen.tsx';
+import { DevicesScreen } from '../features/devices/DevicesScreen.tsx';
 import { DocumentEditorScreen } from '../features/documents/DocumentEditorScreen.tsx';
 import { DocumentScannerScreen } from '../features/documents/DocumentScannerScreen.tsx';
 import { DocumentsScreen } from '../features/documents/DocumentsScreen.tsx';
@@ -33,6 +35,9 @@ import { ShopDetailsScreen } from '../features/profile/ShopDetailsScreen.tsx';
 import { ShopProfileScreen } from '../features/profile/ShopProfileScreen.tsx';
 import { ShopQrCodeScreen } from '../features/profile/ShopQrCodeScreen.tsx';
 import { ShopRepliesScreen } from '../features/profile/ShopRepliesScreen.tsx';
+import { RestoreReviewScreen } from '../features/restore/RestoreReviewScreen.tsx';
+import { UnmatchedPaymentsScreen } from '../features/restore/UnmatchedPaymentsScreen.tsx';
+import { ServerAddressScreen } from '../features/server-address/ServerAddressScreen.tsx';
 import { ShopServerScreen } from '../features/server/ShopServerScreen.tsx';
 import { UndeliveredMessagesScreen } from '../features/server/UndeliveredMessagesScreen.tsx';
 import { SettingsScreen } from '../features/settings/SettingsScreen.tsx';
@@ -88,4 +93,9 @@ export const DETAIL_SCREENS: { [Name in keyof DetailParamList]: DetailScreenDefi
   ProposedImport: { component: ProposedImportScreen },
   ShopServer: { component: ShopServerScreen },
   Settings: { component: SettingsScreen },
+  Backups: { component: BackupsScreen },
+  Devices: { component: DevicesScreen },
+  ServerAddress: { component: ServerAddressScreen },
+  RestoreReview: { component: RestoreReviewScreen },
+  UnmatchedPayments: { component: UnmatchedPaymentsScreen },
 };

@@ -1,12 +1,15 @@
 import type { PairingPayload } from '@shop/core/api/pairing';
-import { proxy, ref } from 'valtio';
+import { proxy, ref, subscribe } from 'valtio';
+import { subscribeKey } from 'valtio/utils';
 import type { PlatformServices } from '../platform/PlatformServices.ts';
 import type { AppConfig } from './AppConfig.ts';
 import { createShopSession, type ShopSession } from './createShopSession.ts';
 import {
   deleteServerLink,
+  getActiveEndpoint,
   loadServerLink,
   requestServerLink,
+  saveLinkSettings,
   saveServerLink,
   type ServerLink,
 } from './serverLink.ts';
@@ -22,6 +25,15 @@ interface SessionState {
   isWalletOnly: boolean;
 }
 
+async function refreshLocalEndpoint({ client, connection, link }: ShopSession): Promise<void> {
+  if (connection.status !== 'online') return;
+  // After a failure the stored name stays in use, and the next reconnection asks again.
+  const serverName = await client.getServerName().catch(() => null);
+  if (serverName?.localHostName) {
+    link.localEndpoint = { host: serverName.localHostName, port: getActiveEndpoint(link).port };
+  }
+}
+
 /** Starts and ends the session as the device is paired, unpaired or revoked. */
 export class SessionManager {
   readonly state = proxy<SessionState>({
@@ -32,6 +44,8 @@ export class SessionManager {
   });
   readonly config: AppConfig;
   private readonly services: PlatformServices;
+  /** Called before the stored link is replaced or deleted, which a late failover must not undo. */
+  private stopSavingLink: (() => void) | undefined;
 
   constructor(services: PlatformServices, config: AppConfig) {
     this.services = services;
@@ -55,6 +69,7 @@ export class SessionManager {
 
   async pairDevice(payload: PairingPayload): Promise<void> {
     const link = await requestServerLink(this.services, payload, this.config.requestTimeoutMs);
+    this.stopSavingLink?.();
     await saveServerLink(this.services, link);
     await this.services.settingsStore.removeItem(WALLET_ONLY_KEY);
     this.revokeCurrentToken();
@@ -85,9 +100,19 @@ export class SessionManager {
     this.state.session = ref(session);
     this.state.wasRevoked = false;
     this.state.isWalletOnly = false;
+    this.trackEndpoints(session);
+  }
+
+  /** Keeps the computer's name current, and stores each change of the link's endpoints. */
+  private trackEndpoints(session: ShopSession): void {
+    const { link } = session;
+    this.stopSavingLink = subscribe(link, () => void saveLinkSettings(this.services, link));
+    subscribeKey(session.connection, 'status', () => void refreshLocalEndpoint(session));
+    void refreshLocalEndpoint(session);
   }
 
   private async endSession(): Promise<void> {
+    this.stopSavingLink?.();
     this.state.session = null;
     await deleteServerLink(this.services);
     await this.services.fileStore.clearCache();

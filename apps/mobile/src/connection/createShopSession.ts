@@ -1,6 +1,8 @@
 import { createShopClient, TransportError, type ShopClient, type Transport } from '@shop/client';
 import { DateTime } from 'luxon';
 import { proxy } from 'valtio';
+import type { Endpoint } from './endpoints.ts';
+import { FailoverTransport } from './FailoverTransport.ts';
 import type { ServerLink } from './serverLink.ts';
 import { SessionCache } from './SessionCache.ts';
 
@@ -12,10 +14,16 @@ export interface ConnectionState {
 
 /** The app's connection to one paired server. */
 export interface ShopSession {
+  /** A valtio proxy: its endpoints change during the session. */
   link: ServerLink;
   client: ShopClient;
   connection: ConnectionState;
   cache: SessionCache;
+  /** Looks for the pinned server at every endpoint, and ends a mismatch when it answers. */
+  verifyServer: () => Promise<void>;
+  /** Rejects, and changes nothing, unless the pinned server answers at `endpoint`. */
+  setCustomEndpoint: (endpoint: Endpoint) => Promise<void>;
+  removeCustomEndpoint: () => void;
 }
 
 interface SessionOptions {
@@ -34,7 +42,7 @@ function monitorTransport(
   let answeredRequestId = 0;
 
   function setStatus(status: ConnectionState['status']): void {
-    // Only the owner's "Try again" or a new pairing ends a mismatch.
+    // Only an action of the owner ends a mismatch.
     if (connection.status !== 'pin_mismatch') connection.status = status;
   }
 
@@ -63,12 +71,34 @@ function monitorTransport(
 }
 
 export function createShopSession(options: SessionOptions): ShopSession {
-  const { link, timeoutMs } = options;
+  const { timeoutMs } = options;
+  const link = proxy({ ...options.link });
   const connection = proxy<ConnectionState>({ status: 'online', lastResponseAt: null });
-  const client = createShopClient(monitorTransport(options, connection), {
+  const transport = new FailoverTransport(options.transport, link, timeoutMs);
+  const client = createShopClient(monitorTransport({ ...options, transport }, connection), {
     ...link,
     token: link.deviceToken,
     timeoutMs,
   });
-  return { link, client, connection, cache: new SessionCache(client) };
+  return {
+    link,
+    client,
+    connection,
+    cache: new SessionCache(client),
+    async verifyServer() {
+      // A mismatch blocks `client`, so this request bypasses it and carries no token.
+      await createShopClient(transport, { ...link, timeoutMs }).getHealth();
+      connection.status = 'online';
+    },
+    async setCustomEndpoint(endpoint) {
+      await transport.probeEndpoint(endpoint);
+      link.customEndpoint = endpoint;
+      link.activeEndpoint = endpoint;
+      connection.status = 'online';
+    },
+    removeCustomEndpoint() {
+      delete link.customEndpoint;
+      delete link.activeEndpoint;
+    },
+  };
 }

@@ -58,6 +58,11 @@ export type DetailParamList = {
   ProposedImport: { approvalId: string; currency: string };
   ShopServer: undefined;
   Settings: undefined;
+  Backups: undefined;
+  Devices: undefined;
+  ServerAddress: undefined;
+  RestoreReview: undefined;
+  UnmatchedPayments: undefined;
 };
 
 export type TabParamList = {

@@ -11,6 +11,7 @@ import { Skeleton, SkeletonBlock, SkeletonRows } from '../../ui/Skeleton.tsx';
 import { spacing } from '../../ui/theme.ts';
 import { ShopIdentity } from '../profile/ShopIdentity.tsx';
 import { ShopQrButton } from '../profile/ShopQrButton.tsx';
+import { RestorePauseNotice } from '../restore/RestorePauseNotice.tsx';
 import { ServerProblemNotice } from '../server/ServerProblemNotice.tsx';
 import { WalletButton } from '../wallet/WalletButton.tsx';
 import { PendingActions } from './PendingActions.tsx';
@@ -51,17 +52,23 @@ function HomeHeader(): ReactElement {
 
 function HomeContent({ summary }: { summary: HomeSummary }): ReactElement {
   const { isSplit } = useWindowLayout();
-  const { totals, readiness, pendingActionCounts, recentOrders } = summary;
+  const { totals, readiness, pendingActionCounts, recentOrders, isRecoveryKeyStored } = summary;
   const hasActivity =
     recentOrders.length > 0 || Object.values(pendingActionCounts).some((count) => count > 0);
   return (
     <ScrollContent onRefresh={useRefreshQueries()}>
+      {summary.isPausedAfterRestore && <RestorePauseNotice />}
       <ServerProblemNotice />
       <View style={isSplit ? styles.columns : styles.stack}>
         <View style={[styles.stack, isSplit && styles.column]}>
           <TotalsCard totals={totals} />
           <SetupChecklist readiness={readiness} />
-          {hasActivity && <PendingActions counts={pendingActionCounts} />}
+          {(hasActivity || !isRecoveryKeyStored) && (
+            <PendingActions
+              counts={pendingActionCounts}
+              isRecoveryKeyStored={isRecoveryKeyStored}
+            />
+          )}
         </View>
         <View style={isSplit && styles.column}>
           <RecentOrders orders={recentOrders} />

@@ -3,6 +3,7 @@ import type { PendingActionCounts } from '@shop/core/api/home';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Bot from 'lucide-react-native/icons/bot';
 import Check from 'lucide-react-native/icons/check';
+import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Package from 'lucide-react-native/icons/package';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -15,6 +16,7 @@ import { IconTile } from '../../ui/IconTile.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { spacing } from '../../ui/theme.ts';
+import { RecoveryKeyReminder } from '../backups/RecoveryKeyReminder.tsx';
 import { PendingActionTile, type PendingAction } from './PendingActionTile.tsx';
 
 function usePendingActions(counts: PendingActionCounts): PendingAction[] {
@@ -28,6 +30,21 @@ function usePendingActions(counts: PendingActionCounts): PendingAction[] {
       icon: TriangleAlert,
       tone: 'critical',
       onPress: () => openDetail({ name: 'PaymentExceptions' }),
+    },
+    {
+      count: counts.unmatchedPayments,
+      label: 'Unmatched payment',
+      pluralLabel: 'Unmatched payments',
+      icon: Banknote,
+      tone: 'critical',
+      onPress: () => openDetail({ name: 'UnmatchedPayments' }),
+    },
+    {
+      count: counts.failedBackups,
+      label: 'Failed backup',
+      icon: DatabaseBackup,
+      tone: 'critical',
+      onPress: () => openDetail({ name: 'Backups' }),
     },
     {
       count: counts.ordersToFulfil,
@@ -71,11 +88,16 @@ function usePendingActions(counts: PendingActionCounts): PendingAction[] {
   ];
 }
 
-export function PendingActions({ counts }: { counts: PendingActionCounts }): ReactElement {
+interface PendingActionsProps {
+  counts: PendingActionCounts;
+  isRecoveryKeyStored: boolean;
+}
+
+export function PendingActions({ counts, isRecoveryKeyStored }: PendingActionsProps): ReactElement {
   const actions = usePendingActions(counts).filter((action) => action.count > 0);
   return (
     <Section title="Needs you">
-      {actions.length === 0 && (
+      {actions.length === 0 && isRecoveryKeyStored && (
         <Card>
           <ListRow
             leading={<IconTile icon={Check} tone="success" />}
@@ -88,6 +110,11 @@ export function PendingActions({ counts }: { counts: PendingActionCounts }): Rea
         {actions.map((action) => (
           <PendingActionTile key={action.label} {...action} />
         ))}
+        {!isRecoveryKeyStored && (
+          <View style={styles.fullWidth}>
+            <RecoveryKeyReminder />
+          </View>
+        )}
       </View>
     </Section>
   );
@@ -95,4 +122,5 @@ export function PendingActions({ counts }: { counts: PendingActionCounts }): Rea
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  fullWidth: { width: '100%' },
 });

@@ -1,29 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { createShopClient } from '@shop/client';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
 import { describeError } from '../../connection/describeError.ts';
 import { useSession } from '../../connection/sessionContext.ts';
-import { usePlatformServices } from '../../platform/usePlatformServices.ts';
 import { Button, ButtonRow } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Screen, ScreenFooter } from '../../ui/Screen.tsx';
 import { useShowToast } from '../../ui/toast/useShowToast.ts';
 import { useAsyncAction } from '../../ui/useAsyncAction.ts';
+import { EnterAddressButton } from '../server-address/EnterAddressButton.tsx';
 
 export function CertificateMismatchScreen(): ReactElement {
   const navigation = useNavigation();
-  const { link, connection } = useSession();
-  const { transport } = usePlatformServices();
   const showToast = useShowToast();
-
-  // The session's own client is blocked, so this check uses one without the token.
-  async function verifyCertificate(): Promise<void> {
-    await createShopClient(transport, link).getHealth();
-    connection.status = 'online';
-  }
-  const verification = useAsyncAction(verifyCertificate, (error) =>
+  const verification = useAsyncAction(useSession().verifyServer, (error) =>
     showToast('error', describeError(error)),
   );
 
@@ -37,6 +28,7 @@ export function CertificateMismatchScreen(): ReactElement {
       />
       <ScreenFooter isPlain>
         <Button label="Pair again" icon={ScanLine} onPress={() => navigation.navigate('Pairing')} />
+        <EnterAddressButton label="Enter another address" variant="secondary" />
         <ButtonRow>
           <Button
             label="Try again"

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Server from 'lucide-react-native/icons/server';
-import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactElement } from 'react';
 import { OfflineBanner } from '../../connection/OfflineBanner.tsx';
 import { useSession } from '../../connection/sessionContext.ts';
@@ -14,7 +13,10 @@ import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { AgentsSection } from '../agents/AgentsSection.tsx';
 import { OrderAlertsSection } from '../alerts/OrderAlertsSection.tsx';
+import { BackupsSection } from '../backups/BackupsSection.tsx';
 import { ChatHistorySection } from '../chats/ChatHistorySection.tsx';
+import { DevicesRow } from '../devices/DevicesRow.tsx';
+import { ServerAddressRow } from '../server-address/ServerAddressRow.tsx';
 import { ServerStatusBadge } from '../server/ServerStatusBadge.tsx';
 import { OnDeviceAiSection } from './OnDeviceAiSection.tsx';
 import { UnpairButton } from './UnpairButton.tsx';
@@ -37,11 +39,8 @@ export function SettingsScreen(): ReactElement {
               hasChevron
               onPress={() => navigation.navigate('ShopServer')}
             />
-            <ListRow
-              leading={<IconTile icon={Wifi} />}
-              title="Address"
-              value={`${link.host}:${link.port}`}
-            />
+            <ServerAddressRow />
+            <DevicesRow />
             <ListRow
               leading={<IconTile icon={ScanLine} />}
               title="Pair again"
@@ -52,6 +51,7 @@ export function SettingsScreen(): ReactElement {
           </Card>
         </Section>
         <AgentsSection />
+        <BackupsSection />
         <OnDeviceAiSection />
         <ChatHistorySection />
         <UnpairButton />

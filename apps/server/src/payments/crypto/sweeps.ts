@@ -3,6 +3,7 @@ import type { EvmAddress } from '@shop/core/chains/chains';
 import type { CryptoPair } from '@shop/core/chains/tokens';
 import { eq, sql } from 'drizzle-orm';
 import { cachePreparedQuery, runInTransaction } from '../../db/Database.ts';
+import { skippedAddresses } from '../../db/schema/backup.ts';
 import {
   cryptoInvoices,
   sweepAuthorizations,
@@ -43,11 +44,18 @@ function findAddressBalance(
   return invoice && findInvoiceBalance(context, invoice.orderId, pair);
 }
 
+function isSkippedAddress({ database }: ShopContext, address: EvmAddress): boolean {
+  const isMatch = eq(skippedAddresses.address, address);
+  return database.select().from(skippedAddresses).where(isMatch).get() !== undefined;
+}
+
 function registerAuthorization(
   context: ShopContext,
   pair: CryptoPair,
   authorization: RegisterSweepInput['authorizations'][number],
 ): void {
+  // An address that a restore has skipped has no invoice whose balance a sweep could change.
+  if (isSkippedAddress(context, authorization.address)) return;
   // One nonce in two spellings would count as two sweeps.
   const nonce: AuthorizationNonce = `0x${authorization.nonce.slice(2).toLowerCase()}`;
   const amountUnits = BigInt(authorization.amountUnits);

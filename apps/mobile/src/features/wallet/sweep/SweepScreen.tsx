@@ -39,7 +39,9 @@ function SweepReview({ shopClient }: { shopClient: ShopClient }): ReactElement {
               {items.map(({ balance }) => (
                 <LabelledValue
                   key={balance.address}
-                  label={`Order #${balance.orderNumber}`}
+                  label={
+                    balance.orderNumber ? `Order #${balance.orderNumber}` : 'Unmatched payment'
+                  }
                   value={`${formatExactAmount(balance.amountUnits, 'USDC')} USDC`}
                 />
               ))}

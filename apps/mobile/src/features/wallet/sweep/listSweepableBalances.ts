@@ -1,5 +1,6 @@
 import type { ShopClient } from '@shop/client';
 import { erc20Abi, type Address } from 'viem';
+import { listUnmatchedBalances } from '../../restore/listUnmatchedBalances.ts';
 import { USDC_CONTRACT } from '../chain/assets.ts';
 import type { Wallet } from '../state/Wallet.ts';
 
@@ -7,7 +8,8 @@ import type { Wallet } from '../state/Wallet.ts';
 const MAX_SWEEP_ADDRESS_COUNT = 50;
 
 export interface InvoiceBalance {
-  orderNumber: string;
+  /** Null for an unmatched payment. */
+  orderNumber: string | null;
   address: Address;
   derivationIndex: number;
   amountUnits: bigint;
@@ -25,12 +27,16 @@ export async function listSweepableBalances(
   wallet: Wallet,
   shopClient: ShopClient,
 ): Promise<SweepableBalances> {
-  const { items, nextCursor } = await shopClient.listFundedAddresses({
+  const page = await shopClient.listFundedAddresses({
     chain: USDC_CONTRACT.chain,
     token: USDC_CONTRACT.token,
     extendedPublicKey: wallet.state.record.receivingKey,
     limit: MAX_SWEEP_ADDRESS_COUNT,
   });
+  const items = [
+    ...page.items,
+    ...(await listUnmatchedBalances(shopClient, wallet.state.record.receivingKey)),
+  ];
   const chainBalances = await wallet.client.multicall({
     allowFailure: false,
     batchSize: 0,
@@ -48,7 +54,8 @@ export async function listSweepableBalances(
   const balances = items
     .map((item) => ({ ...item, amountUnits: BigInt(item.sweepableUnits) }))
     // The server still lists a swept address until its next read of the chain.
-    .filter(({ amountUnits }, index) => amountUnits <= (chainBalances[index] ?? 0n));
+    .filter(({ amountUnits }, index) => amountUnits <= (chainBalances[index] ?? 0n))
+    .slice(0, MAX_SWEEP_ADDRESS_COUNT);
   const totalUnits = balances.reduce((sum, { amountUnits }) => sum + amountUnits, 0n);
-  return { balances, totalUnits, hasMore: nextCursor !== null };
+  return { balances, totalUnits, hasMore: page.nextCursor !== null };
 }

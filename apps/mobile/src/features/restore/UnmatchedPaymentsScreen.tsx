@@ -1,0 +1,48 @@
+import type { UnmatchedPayment } from '@shop/core/api/backup';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { OfflineBanner } from '../../connection/OfflineBanner.tsx';
+import { QueryContent } from '../../connection/QueryContent.tsx';
+import { useRefreshQueries } from '../../connection/sessionContext.ts';
+import { EmptyState } from '../../ui/EmptyState.tsx';
+import { Screen, ScrollContent } from '../../ui/Screen.tsx';
+import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
+import { Footnote } from '../../ui/Section.tsx';
+import { useRestoreReviewQuery } from './queries.ts';
+import { UnmatchedPaymentCard } from './UnmatchedPaymentCard.tsx';
+
+function PaymentList({ payments }: { payments: UnmatchedPayment[] }): ReactElement {
+  const refreshQueries = useRefreshQueries();
+  if (payments.length === 0) {
+    return (
+      <EmptyState
+        icon={Check}
+        title="Nothing left to handle"
+        message="Money that arrives without an order will show under Needs you."
+      />
+    );
+  }
+  return (
+    <ScrollContent onRefresh={refreshQueries}>
+      <Footnote>
+        This money has no order in your shop. Its orders were probably placed after the backup that
+        you restored.
+      </Footnote>
+      {payments.map((payment) => (
+        <UnmatchedPaymentCard key={payment.id} payment={payment} />
+      ))}
+    </ScrollContent>
+  );
+}
+
+export function UnmatchedPaymentsScreen(): ReactElement {
+  return (
+    <Screen width="form">
+      <ScreenHeader title="Unmatched payments" />
+      <OfflineBanner />
+      <QueryContent query={useRestoreReviewQuery()}>
+        {({ unmatchedPayments }) => <PaymentList payments={unmatchedPayments} />}
+      </QueryContent>
+    </Screen>
+  );
+}

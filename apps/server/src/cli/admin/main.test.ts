@@ -1,0 +1,163 @@
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { readdirSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { createTemporaryDirectory } from '../../../test/createTemporaryDirectory.ts';
+import { createTestServer } from '../../../test/createTestServer.ts';
+import { createOpenShop, createPaidOrder } from '../../../test/shop.ts';
+
+vi.setConfig({ testTimeout: 120_000 });
+
+const RUNNER_PATH = fileURLToPath(new URL('../../../run.js', import.meta.url));
+
+function createEnvironment(directory: string, overrides = {}) {
+  return {
+    ...process.env,
+    SHOP_DATA_DIRECTORY: path.join(directory, 'data'),
+    SHOP_KEY_FILE: path.join(directory, 'database.key'),
+    SHOP_HOST: '127.0.0.1',
+    SHOP_PORT: '0',
+    SHOP_SIGNAL_CLI: path.join(directory, 'signal-cli'),
+    SHOP_MODEL_URL: '',
+    SHOP_MODEL_NAME: '',
+    ...overrides,
+  };
+}
+
+function runEntry(
+  directory: string,
+  entryArguments: string[],
+  { input = '', overrides = {} } = {},
+) {
+  return new Promise((resolve) => {
+    const env = createEnvironment(directory, overrides);
+    const child = execFile(
+      process.execPath,
+      [RUNNER_PATH, ...entryArguments],
+      { env },
+      (_error, stdout, stderr) => resolve({ exitCode: child.exitCode, stdout, stderr }),
+    );
+    onTestFinished(() => void child.kill());
+    child.stdin.end(input);
+  });
+}
+
+function runAdmin(directory: string, commandArguments: string[], options?) {
+  return runEntry(directory, ['src/cli/admin/main.ts', ...commandArguments], options);
+}
+
+async function startServerProcess(directory: string) {
+  const child = spawn(process.execPath, [RUNNER_PATH, 'src/main.ts'], {
+    env: createEnvironment(directory),
+  });
+  const exit = once(child, 'exit');
+  const killProcess = async () => {
+    child.kill('SIGKILL');
+    await exit;
+  };
+  onTestFinished(killProcess);
+  const [output] = await once(child.stdout, 'data');
+  return { output: String(output), killProcess };
+}
+
+test('restores a running shop elsewhere from the output of backup and show-recovery-key', async () => {
+  const shop = await createOpenShop();
+  const order = await createPaidOrder(shop);
+  const backupDirectory = createTemporaryDirectory();
+  await runAdmin(shop.directory, ['backup', '--directory', backupDirectory]);
+  const { stdout: recoveryKey } = await runAdmin(shop.directory, ['show-recovery-key']);
+  const fileName = readdirSync(backupDirectory).find((name) => name.endsWith('.backup'));
+  const directory = createTemporaryDirectory();
+
+  await runAdmin(directory, ['restore', path.join(backupDirectory, fileName)], {
+    input: recoveryKey,
+  });
+
+  const { createClient } = await createTestServer({ directory });
+  expect(await createClient(shop.deviceToken).getOrder(order.id)).toMatchObject({ state: 'paid' });
+});
+
+test('backup refuses a directory that does not exist', async () => {
+  const { directory } = await createTestServer();
+
+  const result = await runAdmin(directory, ['backup', '--directory', `${directory}/missing`]);
+
+  expect(result).toMatchObject({
+    exitCode: 1,
+    stderr: expect.stringContaining('Plug in its drive'),
+  });
+});
+
+test('restore-key reopens a shop whose key file is lost', async () => {
+  const { directory, keyFile } = await createTestServer();
+  const { stdout: recoveryKey } = await runAdmin(directory, ['show-recovery-key']);
+  rmSync(keyFile);
+
+  await runAdmin(directory, ['restore-key'], { input: recoveryKey });
+
+  expect((await runAdmin(directory, ['show-recovery-key'])).stdout).toBe(recoveryKey);
+});
+
+test('refuses a second server in the same data directory', async () => {
+  const directory = createTemporaryDirectory();
+  await startServerProcess(directory);
+
+  expect(await runEntry(directory, ['src/main.ts'])).toMatchObject({
+    exitCode: 1,
+    stderr: expect.stringContaining('already running'),
+  });
+});
+
+test('starts a server after the previous one got SIGKILL', async () => {
+  const directory = createTemporaryDirectory();
+  await (await startServerProcess(directory)).killProcess();
+
+  expect((await startServerProcess(directory)).output).toContain('Shop server: https://');
+});
+
+test('diagnose reports every subject of a running server', async () => {
+  const directory = createTemporaryDirectory();
+  await startServerProcess(directory);
+  await runAdmin(directory, ['backup']);
+
+  const { stdout, exitCode } = await runAdmin(directory, ['diagnose']);
+
+  expect(exitCode).toBe(1);
+  expect(stdout.match(/^\w[^:]+/gm)).toEqual([
+    'ok       Key',
+    'ok       Database',
+    'ok       Certificate',
+    'ok       Last backup',
+    'PROBLEM  Recovery key',
+    'ok       Port',
+    'PROBLEM  signal-cli',
+    'ok       Model',
+  ]);
+});
+
+test('diagnose gives the remedy for a missing key', async () => {
+  const { directory, keyFile } = await createTestServer();
+  rmSync(keyFile);
+
+  expect((await runAdmin(directory, ['diagnose'])).stdout).toContain('admin -- restore-key');
+});
+
+test('diagnose reports a port that another program uses', async () => {
+  const { address } = await createTestServer();
+  const overrides = { SHOP_PORT: String(address.port) };
+
+  const { stdout } = await runAdmin(createTemporaryDirectory(), ['diagnose'], { overrides });
+
+  expect(stdout).toContain(`Another program uses port ${address.port}`);
+});
+
+test.skipIf(process.platform === 'win32')('diagnose reports an outdated signal-cli', async () => {
+  const directory = createTemporaryDirectory();
+  writeFileSync(path.join(directory, 'signal-cli'), '#!/bin/sh\necho signal-cli 0.9.2\n', {
+    mode: 0o700,
+  });
+
+  expect((await runAdmin(directory, ['diagnose'])).stdout).toContain('Version 0.9.2 is too old');
+});
