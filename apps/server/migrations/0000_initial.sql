@@ -225,6 +225,10 @@ CREATE TABLE `product_checks` (
 );
 --> statement-breakpoint
 CREATE INDEX `product_checks_check` ON `product_checks` (`check_id`);--> statement-breakpoint
+CREATE TABLE `compaction_request` (
+	`id` integer PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `chain_statuses` (
 	`chain` text PRIMARY KEY NOT NULL,
 	`is_reachable` integer NOT NULL,

@@ -2,6 +2,7 @@ import type { ServerAddress } from '@shop/core/api/pairing';
 import { startRestoreScanWorker } from './backup/restore/startRestoreScanWorker.ts';
 import { startBackupWorker } from './backup/startBackupWorker.ts';
 import type { ShopServer } from './createServer.ts';
+import { runRequestedCompaction } from './db/compaction.ts';
 import { startPairingPromptWorker } from './pairing/pairingPrompt.ts';
 import { writeListenAddress } from './runtime/listenAddressFile.ts';
 import type { Config } from './runtime/loadConfig.ts';
@@ -31,6 +32,7 @@ export async function serveShop(server: ShopServer, config: Config): Promise<Run
     async stop() {
       await server.close();
       await Promise.all(workers.map((worker) => worker.stop()));
+      runRequestedCompaction(server.context);
       server.context.database.$client.close();
     },
   };

@@ -7,7 +7,12 @@ import type { ExportedOrder } from './listExportedOrders.ts';
 type CellFormatter = (item: ExportedOrder) => string;
 
 function getPaidMinor({ order, settledMinor }: ExportedOrder): number {
-  return order.paidAt === null ? 0 : (settledMinor ?? order.totalMinor);
+  return order.paidAt === null || order.isTestPayment ? 0 : (settledMinor ?? order.totalMinor);
+}
+
+/** After a full refund, `refundedMinor` also covers an accepted shortfall that was never paid. */
+function getRefundedMinor(item: ExportedOrder): number {
+  return Math.min(item.order.refundedMinor, getPaidMinor(item));
 }
 
 function createMoneyColumn(getAmountMinor: (item: ExportedOrder) => number): CellFormatter {
@@ -50,8 +55,8 @@ export function createOrderColumns(timeZone: string): CsvColumns<ExportedOrder> 
     Delivery: createMoneyColumn(({ order }) => order.deliveryPriceMinor),
     Total: createMoneyColumn(({ order }) => order.totalMinor),
     Paid: createMoneyColumn(getPaidMinor),
-    Refunded: createMoneyColumn(({ order }) => order.refundedMinor),
-    Net: createMoneyColumn((item) => getPaidMinor(item) - item.order.refundedMinor),
+    Refunded: createMoneyColumn(getRefundedMinor),
+    Net: createMoneyColumn((item) => getPaidMinor(item) - getRefundedMinor(item)),
     Refunds: formatRefunds,
   };
 }

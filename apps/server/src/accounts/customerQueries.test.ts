@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
-import { sendCustomerMessage, TOM } from '../../test/chat.ts';
+import { FAKE_TEST_KEY } from '../../dev/stripe/FakeStripeApi.ts';
+import { TOM } from '../../test/chat.ts';
 import { collectPages, startConversation } from '../../test/conversations.ts';
+import { createCardShop, createPaidCardOrder } from '../../test/payments.ts';
 import { createManualOrder, createOpenShop, createPaidOrder } from '../../test/shop.ts';
 
 test.each([
@@ -31,13 +33,9 @@ test('totals paid orders net of refunds', async () => {
   expect(customer).toMatchObject({ orderCount: 2, totalSpentMinor: 1250 });
 });
 
-test('ignores a customer until they are unblocked', async () => {
-  const shop = await createOpenShop();
-  const customerId = await startConversation(shop, 'hi');
+test('excludes a test-mode card payment from totalSpentMinor', async () => {
+  const shop = await createCardShop(FAKE_TEST_KEY);
+  const order = await createPaidCardOrder(shop);
 
-  await shop.client.updateCustomer(customerId, { isBlocked: true });
-  expect(await sendCustomerMessage(shop, 'menu')).toBe('');
-
-  await shop.client.updateCustomer(customerId, { isBlocked: false });
-  expect(await sendCustomerMessage(shop, 'menu')).toContain('Test Oil');
+  expect((await shop.client.getCustomer(order.customerId)).totalSpentMinor).toBe(0);
 });

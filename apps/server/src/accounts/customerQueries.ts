@@ -6,10 +6,11 @@ import type {
   CustomerSummary,
 } from '@shop/core/api/customers';
 import { splitWords } from '@shop/core/text/normalizeText';
-import { count, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, count, eq, isNotNull, sql } from 'drizzle-orm';
 import { buildNameCondition } from '../customers/buildNameCondition.ts';
 import { getCustomer } from '../customers/customers.ts';
 import { listCustomerRows } from '../customers/listCustomerRows.ts';
+import { mapPage } from '../db/createPage.ts';
 import { cachePreparedQuery } from '../db/Database.ts';
 import { customers, type CustomerRow } from '../db/schema/customers.ts';
 import { orders } from '../db/schema/orders.ts';
@@ -19,12 +20,13 @@ import { formatTimestamp } from '../runtime/formatTimestamp.ts';
 import { hasUnsettledOrder } from './hasUnsettledOrder.ts';
 
 const netMinor = sql`${orders.totalMinor} - ${orders.refundedMinor}`;
+const isPaidWithMoney = and(isNotNull(orders.paidAt), eq(orders.isTestPayment, false));
 
 const getOrderTotalsQuery = cachePreparedQuery((database) =>
   database
     .select({
       orderCount: count(),
-      spentMinor: sql<number | null>`sum(${netMinor}) filter (where ${isNotNull(orders.paidAt)})`,
+      spentMinor: sql<number | null>`sum(${netMinor}) filter (where ${isPaidWithMoney})`,
     })
     .from(orders)
     .where(eq(orders.customerId, sql.placeholder('customerId')))
@@ -48,8 +50,8 @@ export function listCustomers(
   { query, ...pageQuery }: CustomerListQuery,
 ): Page<CustomerSummary> {
   const condition = query?.trim() ? buildNameCondition(splitWords(query)) : undefined;
-  const { items, nextCursor } = listCustomerRows(context, condition, pageQuery);
-  return { items: items.map((row) => serializeCustomerSummary(context, row)), nextCursor };
+  const page = listCustomerRows(context, condition, pageQuery);
+  return mapPage(page, (row) => serializeCustomerSummary(context, row));
 }
 
 export function countCustomers({ database }: ShopContext): CustomerCount {

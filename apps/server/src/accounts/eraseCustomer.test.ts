@@ -1,6 +1,6 @@
 import { readFileSync, statSync } from 'node:fs';
 import { pick } from 'es-toolkit/object';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { listSentTexts, MARTA, TOM } from '../../test/chat.ts';
 import { createShopWithApproval } from '../../test/checks.ts';
 import { listTranscript, startConversation } from '../../test/conversations.ts';
@@ -10,6 +10,7 @@ import {
   createPaidOrder,
   getLatestOrder,
 } from '../../test/shop.ts';
+import { runRequestedCompaction } from '../db/compaction.ts';
 import { getDatabasePath } from '../db/openDatabase.ts';
 import { recordPayment } from '../payments/ledger/recordPayment.ts';
 import { eraseCustomer } from './eraseCustomer.ts';
@@ -55,6 +56,7 @@ test('leaves no personal data in any database page', async () => {
   expect(listStoredTexts()).toEqual(personalTexts);
 
   await shop.client.eraseCustomer(order.customerId);
+  runRequestedCompaction(shop.context);
 
   expect(listStoredTexts()).toEqual([]);
 });
@@ -64,6 +66,7 @@ test('leaves no check submission in any database page', async () => {
   const order = await shop.client.cancelOrder((await getLatestOrder(shop)).id);
 
   await shop.client.eraseCustomer(order.customerId);
+  runRequestedCompaction(shop.context);
 
   expect(shop.context.database.$client.serialize().includes('A12345')).toBe(false);
 });
@@ -77,10 +80,24 @@ test('empties the write-ahead log', async () => {
   expect(statSync(`${getDatabasePath(shop.dataDirectory)}-wal`).size).toBe(0);
 });
 
+test('leaves the rewrite of the file to runRequestedCompaction, which does it once', async () => {
+  const shop = await createOpenShop();
+  const customerId = await startConversation(shop, 'hi');
+  const executeSql = vi.spyOn(shop.context.database.$client, 'exec');
+
+  eraseCustomer(shop.context, customerId);
+  expect(executeSql).not.toHaveBeenCalled();
+
+  runRequestedCompaction(shop.context);
+  runRequestedCompaction(shop.context);
+  expect(executeSql.mock.calls).toEqual([['VACUUM']]);
+});
+
 test('keeps the rewritten file encrypted', async () => {
   const shop = await createOpenShop();
 
   await shop.client.eraseCustomer(await startConversation(shop, 'hi'));
+  runRequestedCompaction(shop.context);
 
   expect(readFileSync(getDatabasePath(shop.dataDirectory)).includes('Test Oil')).toBe(false);
 });

@@ -2,6 +2,7 @@ import type { Customer } from '@shop/core/api/customers';
 import { eq, inArray, sql } from 'drizzle-orm';
 import { eraseCustomerCheckData } from '../checks/eraseCustomerCheckData.ts';
 import { getCustomer, updateCustomer } from '../customers/customers.ts';
+import { requestCompaction } from '../db/compaction.ts';
 import { runInTransaction } from '../db/Database.ts';
 import { invites, neutralReplies } from '../db/schema/access.ts';
 import { conversations } from '../db/schema/chat.ts';
@@ -47,15 +48,6 @@ function anonymizeCustomer(context: ShopContext, customerId: string): void {
   });
 }
 
-/**
- * Removes the copies of deleted data that `secure_delete` does not overwrite: those left in a page
- * by an earlier B-tree rebalance, and those in the write-ahead log.
- */
-function rewriteDatabaseFile({ database }: ShopContext): void {
-  database.$client.exec('VACUUM');
-  database.$client.pragma('wal_checkpoint(TRUNCATE)');
-}
-
 /** Erases a customer's personal data. Their orders keep lines, totals, payments and refunds. */
 export function eraseCustomer(context: ShopContext, customerId: string): Customer {
   runInTransaction(context.database, () => {
@@ -69,7 +61,9 @@ export function eraseCustomer(context: ShopContext, customerId: string): Custome
     eraseCustomerCheckData(context, customerId);
     anonymizeOrders(context, customerId);
     anonymizeCustomer(context, customerId);
+    requestCompaction(context);
   });
-  rewriteDatabaseFile(context);
+  // The write-ahead log still holds the earlier versions of the overwritten pages.
+  context.database.$client.pragma('wal_checkpoint(TRUNCATE)');
   return getCustomerDetail(context, customerId);
 }

@@ -2,7 +2,16 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
+import { FAKE_TEST_KEY } from '../../dev/stripe/FakeStripeApi.ts';
 import { sendCustomerMessage, TOM } from '../../test/chat.ts';
+import {
+  createCardShop,
+  createCryptoOrder,
+  createCryptoShop,
+  createPaidCardOrder,
+  listOpenExceptions,
+  payWithTokens,
+} from '../../test/payments.ts';
 import {
   createManualOrder,
   createOpenShop,
@@ -45,6 +54,28 @@ test('exports an unpaid order with a net of zero', async () => {
 
   expect(await exportOrders(shop)).toMatchObject([
     { Status: 'Awaiting payment', Total: '17.50', Net: '0.00' },
+  ]);
+});
+
+test('exports a test-mode card payment with a net of zero', async () => {
+  const shop = await createCardShop(FAKE_TEST_KEY);
+  await createPaidCardOrder(shop);
+
+  expect(await exportOrders(shop)).toMatchObject([
+    { 'Test payment': 'yes', Paid: '0.00', Net: '0.00' },
+  ]);
+});
+
+test('exports the full refund of an accepted shortfall with a net of zero', async () => {
+  const shop = await createCryptoShop();
+  const order = await createCryptoOrder(shop);
+  await payWithTokens(shop, order, '17.00');
+  const [exception] = await listOpenExceptions(shop);
+  await shop.client.acceptPaymentException(exception.id, {});
+  await shop.client.refundOrder(order.id, { amountMinor: 1700 });
+
+  expect(await exportOrders(shop)).toMatchObject([
+    { Paid: '17.00', Refunded: '17.00', Net: '0.00' },
   ]);
 });
 

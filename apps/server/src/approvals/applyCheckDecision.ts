@@ -5,6 +5,7 @@ import { getCheckRow } from '../checks/checkQueries.ts';
 import { listOrdersRequiringCheck } from '../checks/orderChecks.ts';
 import { getCustomer } from '../customers/customers.ts';
 import { getCustomerLanguage } from '../customers/getCustomerLanguage.ts';
+import { predatesIdentityChange } from '../customers/predatesIdentityChange.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
 import { enqueueMessage } from '../messaging/outbox.ts';
 import { cancelOrder } from '../orders/cancelOrder.ts';
@@ -26,8 +27,12 @@ export function applyCheckDecision(
     return;
   }
 
-  recordCheckPass(context, customerId, getCheckRow(context, checkId), Date.parse(createdAt));
-  enqueueMessage(context, customer.messengerHandle, { text: messages.approved[payload.type] });
+  const answeredAt = Date.parse(createdAt);
+  recordCheckPass(context, customerId, getCheckRow(context, checkId), answeredAt);
+  enqueueMessage(context, customer.messengerHandle, {
+    text: messages.approved[payload.type],
+    isWithheld: predatesIdentityChange(customer, answeredAt),
+  });
   for (const order of orders) restartExpiryPeriod(context, order.id);
   advanceChecks(context, customerId);
 }

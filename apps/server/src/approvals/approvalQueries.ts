@@ -2,6 +2,7 @@ import type { Approval, ApprovalKind, ApprovalListQuery } from '@shop/core/api/a
 import type { Page } from '@shop/core/api/common';
 import { and, count, desc, eq, lt, ne, type SQL } from 'drizzle-orm';
 import { getCustomer } from '../customers/customers.ts';
+import { createPage, mapPage } from '../db/createPage.ts';
 import { approvals, type ApprovalRow } from '../db/schema/approvals.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
 import { getOrderRow } from '../orders/orderRows.ts';
@@ -76,11 +77,8 @@ export function listApprovals(
     .limit(limit + 1)
     .all();
 
-  const pageRows = rows.slice(0, limit);
-  return {
-    items: pageRows.map((row) => serializeApproval(context, row)),
-    nextCursor: rows.length > limit ? String(pageRows.at(-1)?.sequenceNumber) : null,
-  };
+  const page = createPage(rows, limit, (row) => row.sequenceNumber);
+  return mapPage(page, (row) => serializeApproval(context, row));
 }
 
 export function countPendingApprovals({ database }: ShopContext, kind: ApprovalKind): number {

@@ -1,11 +1,12 @@
 import { expect, test } from 'vitest';
-import { listSentTexts, sendCustomerMessage, TOM } from '../../test/chat.ts';
+import { listSentTexts, MARTA, sendCustomerMessage, TOM } from '../../test/chat.ts';
 import {
   createShopWithApproval,
   getLatestOrderState,
   LICENCE_CHECK,
   placeTestOrder,
 } from '../../test/checks.ts';
+import { recordIdentityChange } from '../customers/recordIdentityChange.ts';
 
 const APPROVAL = { state: 'approved' };
 const DECLINE = { state: 'declined', reason: 'The licence has expired.' };
@@ -114,4 +115,14 @@ test('pages approvals newest first', async () => {
 
   expect(firstPage.items).toMatchObject([{ customerName: 'Tom Okafor' }]);
   expect(secondPage).toMatchObject({ items: [{ customerName: 'Marta Díaz' }], nextCursor: null });
+});
+
+test('withholds the notice of an approval after a change of safety number', async () => {
+  const shop = await createShopWithApproval();
+  const earlierTexts = await listSentTexts(shop);
+  recordIdentityChange(shop.context, MARTA.senderId);
+
+  await shop.client.decideApproval(shop.approval.id, { state: 'approved' });
+
+  expect(await listSentTexts(shop)).toEqual(earlierTexts);
 });

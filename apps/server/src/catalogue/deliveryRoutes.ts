@@ -5,6 +5,7 @@ import {
   updateDeliveryOptionSchema,
 } from '@shop/core/api/delivery';
 import type { ShopContext } from '../db/ShopContext.ts';
+import { createUnchangedFieldFilter } from '../runtime/createUnchangedFieldFilter.ts';
 import type { HttpApp } from '../runtime/HttpApp.ts';
 import {
   createDeliveryOption,
@@ -37,7 +38,10 @@ export function registerDeliveryRoutes(app: HttpApp, context: ShopContext): void
 
   app.post(
     '/delivery/:id',
-    { schema: { params, body: updateDeliveryOptionSchema, response } },
+    {
+      preValidation: createUnchangedFieldFilter((id) => getDeliveryOption(context, id)),
+      schema: { params, body: updateDeliveryOptionSchema, response },
+    },
     (request) => updateDeliveryOption(context, request.params.id, request.body),
   );
 

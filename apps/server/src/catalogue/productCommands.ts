@@ -5,7 +5,7 @@ import { eq } from 'drizzle-orm';
 import { runInTransaction } from '../db/Database.ts';
 import { products } from '../db/schema/catalogue.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
-import { replaceFileReference } from '../files/storedFiles.ts';
+import { replacePhotoReference } from '../files/storedFiles.ts';
 import { getProfile } from '../profile/profile.ts';
 import { assertCurrentVersion, DomainError } from '../runtime/errors.ts';
 import { checksOfProduct, documentsOfProduct } from './productLinks.ts';
@@ -39,7 +39,7 @@ export function createProduct(context: ShopContext, input: CreateProductInput): 
     if (findProductRow(context, id)) return getProduct(context, id);
     if (currency !== undefined) assertShopCurrency(context, currency);
 
-    replaceFileReference(context, null, fields.photoId ?? null);
+    replacePhotoReference(context, null, fields.photoId ?? null);
     context.database
       .insert(products)
       .values({
@@ -65,7 +65,7 @@ export function updateProduct(
     assertCurrentVersion('product', product.version, version);
 
     if (changes.photoId !== undefined) {
-      replaceFileReference(context, product.photoId, changes.photoId);
+      replacePhotoReference(context, product.photoId, changes.photoId);
     }
     context.database
       .update(products)
@@ -84,7 +84,7 @@ export function updateProduct(
 
 export function deleteProduct(context: ShopContext, productId: string): void {
   runInTransaction(context.database, () => {
-    replaceFileReference(context, getProduct(context, productId).photoId, null);
+    replacePhotoReference(context, getProduct(context, productId).photoId, null);
     context.database.delete(products).where(eq(products.id, productId)).run();
   });
 }

@@ -3,9 +3,9 @@ import type { CheckPass } from '@shop/core/api/checks';
 import type { Page } from '@shop/core/api/common';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { getCustomer } from '../customers/customers.ts';
+import { predatesIdentityChange } from '../customers/predatesIdentityChange.ts';
 import { cachePreparedQuery } from '../db/Database.ts';
 import { checkPasses, type CheckPassRow, type CheckRow } from '../db/schema/checks.ts';
-import type { CustomerRow } from '../db/schema/customers.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
 import { getProfile } from '../profile/profile.ts';
 import { requireRecord } from '../runtime/errors.ts';
@@ -20,15 +20,10 @@ const getCustomerPassesQuery = cachePreparedQuery((database) =>
     .prepare(),
 );
 
-/** After a safety number change, an earlier answer may have come from another person. */
-function isPassWithheld(pass: CheckPassRow, { identityChangedAt }: CustomerRow): boolean {
-  return identityChangedAt !== null && pass.answeredAt <= identityChangedAt;
-}
-
 function serializePass(context: ShopContext, pass: CheckPassRow): CheckPass {
   return {
     ...pass,
-    isWithheld: isPassWithheld(pass, getCustomer(context, pass.customerId)),
+    isWithheld: predatesIdentityChange(getCustomer(context, pass.customerId), pass.answeredAt),
     answeredAt: formatTimestamp(pass.answeredAt, getProfile(context).timeZone),
   };
 }
@@ -44,7 +39,7 @@ export function listPassedCheckIds(context: ShopContext, customerId: string): st
   const customer = getCustomer(context, customerId);
   return getCustomerPassesQuery(context.database)
     .all({ customerId })
-    .filter((pass) => pass.state === 'valid' && !isPassWithheld(pass, customer))
+    .filter((pass) => pass.state === 'valid' && !predatesIdentityChange(customer, pass.answeredAt))
     .map((pass) => pass.checkId);
 }
 

@@ -8,6 +8,7 @@ import {
 } from '@shop/core/api/documents';
 import type { ShopContext } from '../db/ShopContext.ts';
 import { findFile, storeFile } from '../files/storedFiles.ts';
+import { createUnchangedFieldFilter } from '../runtime/createUnchangedFieldFilter.ts';
 import { requireRecord } from '../runtime/errors.ts';
 import { fileBodySchema, type HttpApp } from '../runtime/HttpApp.ts';
 import { createDocument, deleteDocument, updateDocument } from './documentCommands.ts';
@@ -46,7 +47,10 @@ export function registerDocumentRoutes(app: HttpApp, context: ShopContext): void
 
   app.post(
     '/documents/:id',
-    { schema: { params, body: updateDocumentSchema, response } },
+    {
+      preValidation: createUnchangedFieldFilter((id) => getDocument(context, id)),
+      schema: { params, body: updateDocumentSchema, response },
+    },
     (request) => updateDocument(context, request.params.id, request.body),
   );
 

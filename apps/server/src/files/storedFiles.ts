@@ -77,7 +77,7 @@ export function releaseFile({ database, clock }: ShopContext, fileId: string): v
 }
 
 /** Moves a record's reference from one photo to another. */
-export function replaceFileReference(
+export function replacePhotoReference(
   context: ShopContext,
   previousPhotoId: string | null,
   nextPhotoId: string | null,

@@ -2,6 +2,7 @@ import type { Page } from '@shop/core/api/common';
 import type { Conversation, ConversationListQuery } from '@shop/core/api/conversations';
 import { and, eq, exists, inArray, not, or, type SQL } from 'drizzle-orm';
 import { listCustomerRows } from '../customers/listCustomerRows.ts';
+import { mapPage } from '../db/createPage.ts';
 import type { Database } from '../db/Database.ts';
 import { customers, type CustomerRow } from '../db/schema/customers.ts';
 import { incomingMessages, outgoingMessages } from '../db/schema/messaging.ts';
@@ -57,6 +58,6 @@ export function listConversations(
   context: ShopContext,
   listQuery: ConversationListQuery,
 ): Page<Conversation> {
-  const { items, nextCursor } = listCustomersBySection(context, listQuery);
-  return { items: items.map((customer) => serializeConversation(context, customer)), nextCursor };
+  const page = listCustomersBySection(context, listQuery);
+  return mapPage(page, (customer) => serializeConversation(context, customer));
 }

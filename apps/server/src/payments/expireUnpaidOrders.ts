@@ -1,11 +1,8 @@
 import { isAwaitingManualPayment } from '@shop/core/orders/isAwaitingManualPayment';
 import { isAwaitingApproval } from '../checks/orderChecks.ts';
-import { getCustomer } from '../customers/customers.ts';
 import { isPausedAfterRestore } from '../db/isPausedAfterRestore.ts';
 import type { OrderRow } from '../db/schema/orders.ts';
-import { hasPendingMessages } from '../messaging/hasPendingMessages.ts';
 import type { MessagingContext } from '../messaging/Messenger.ts';
-import { hasUnsentMessage } from '../messaging/undeliveredMessages.ts';
 import { cancelOrder } from '../orders/cancelOrder.ts';
 import { isOrderOverdue } from '../orders/isOrderOverdue.ts';
 import { listUnpaidOrders } from '../orders/orderRows.ts';
@@ -13,7 +10,12 @@ import { findReminderSentAt, sendOrderReminder } from '../orders/reminders.ts';
 import { restartExpiryPeriod } from '../orders/restartExpiryPeriod.ts';
 import { getProfile } from '../profile/profile.ts';
 import { HOUR_MS } from '../runtime/Clock.ts';
-import { hasRecentPaymentReads, hasUnsettledPayment } from './expiryConditions.ts';
+import {
+  hasRecentPaymentReads,
+  hasUnsettledPayment,
+  isBlockedByCardOutage,
+  isChatStalled,
+} from './expiryConditions.ts';
 import { getPaymentSettings } from './paymentSettings.ts';
 
 // The reminder precedes expiry by this fraction of the expiry period: 4 of the default 24 hours.
@@ -33,9 +35,7 @@ function remindOrExpire(context: MessagingContext, order: OrderRow): void {
   const reminderLeadMs = Math.round(expiryPeriodMs * REMINDER_LEAD_FRACTION);
   const expiresAt = order.stateChangedAt + expiryPeriodMs;
   if (nowMs < expiresAt - reminderLeadMs) return;
-  const { messengerHandle } = getCustomer(context, order.customerId);
-  if (hasPendingMessages(context, messengerHandle)) return;
-  if (hasUnsentMessage(context, messengerHandle)) return;
+  if (isChatStalled(context, order.customerId) || isBlockedByCardOutage(context, order)) return;
   if (hasUnsettledPayment(context, order.id) || !hasRecentPaymentReads(context, order.id)) return;
 
   if (order.remindedAt === null) {

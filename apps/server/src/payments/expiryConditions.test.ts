@@ -10,7 +10,9 @@ import {
   payWithTokens,
   scanAllChains,
   transferTokens,
+  updateTestPaymentSettings,
 } from '../../test/payments.ts';
+import { createConfirmedOrder, createOpenShop } from '../../test/shop.ts';
 import { HOUR_MS } from '../runtime/Clock.ts';
 import { pollCardAccounts } from './card/pollCardAccounts.ts';
 import { expireUnpaidOrders } from './expireUnpaidOrders.ts';
@@ -84,4 +86,23 @@ test('raises crypto that arrives after expiry in pendingActionCounts', async () 
 
   expect(await listOpenExceptions(shop)).toMatchObject([{ kind: 'late', amountMinor: 1750 }]);
   expect((await shop.client.getHomeSummary()).pendingActionCounts.paymentExceptions).toBe(1);
+});
+
+test('does not expire an order whose only payment method is hidden by a Stripe outage', async () => {
+  const { shop, order } = await createRemindedOrder(createCardShop, createConfirmedOrder);
+  await updateTestPaymentSettings(shop, { manualEnabled: false });
+  shop.stripeApi.failureMode = 'outage';
+
+  await runWorkersAfterHours(shop, 5);
+
+  expect(await getOrderState(shop, order)).toBe('confirmed');
+});
+
+test('does not expire an order while the assistant is paused for its customer', async () => {
+  const { shop, order } = await createRemindedOrder(createOpenShop, createConfirmedOrder);
+  await shop.client.updateConversation(order.customerId, { isAssistantPaused: true });
+
+  await runWorkersAfterHours(shop, 5);
+
+  expect(await getOrderState(shop, order)).toBe('confirmed');
 });

@@ -1,4 +1,5 @@
 import { paymentSettingsSchema, updatePaymentSettingsSchema } from '@shop/core/api/payments';
+import { createUnchangedFieldFilter } from '../runtime/createUnchangedFieldFilter.ts';
 import type { HttpApp } from '../runtime/HttpApp.ts';
 import { registerCardRoutes } from './card/routes.ts';
 import { registerCryptoRoutes } from './crypto/routes.ts';
@@ -11,8 +12,13 @@ export function registerPaymentRoutes(app: HttpApp, context: PaymentContext): vo
 
   app.get('/payments', { schema: { response } }, () => getPaymentSettings(context));
 
-  app.post('/payments', { schema: { body: updatePaymentSettingsSchema, response } }, (request) =>
-    updatePaymentSettings(context, request.body),
+  app.post(
+    '/payments',
+    {
+      preValidation: createUnchangedFieldFilter(() => getPaymentSettings(context)),
+      schema: { body: updatePaymentSettingsSchema, response },
+    },
+    (request) => updatePaymentSettings(context, request.body),
   );
 
   registerCardRoutes(app, context);

@@ -3,7 +3,7 @@ import { IANAZone, SystemZone } from 'luxon';
 import { cachePreparedQuery } from '../db/Database.ts';
 import { shopProfile, type ProfileRow } from '../db/schema/profile.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
-import { replaceFileReference } from '../files/storedFiles.ts';
+import { replacePhotoReference } from '../files/storedFiles.ts';
 import { assertCurrentVersion, DomainError } from '../runtime/errors.ts';
 
 const getProfileQuery = cachePreparedQuery((database) =>
@@ -32,7 +32,7 @@ export function saveProfile(
     });
   }
   if (changes.photoId !== undefined)
-    replaceFileReference(context, profile.photoId, changes.photoId);
+    replacePhotoReference(context, profile.photoId, changes.photoId);
   context.database
     .update(shopProfile)
     .set({ ...changes, version: version + 1 })

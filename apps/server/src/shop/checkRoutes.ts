@@ -8,6 +8,7 @@ import { createPageSchema, idParamsSchema } from '@shop/core/api/common';
 import { listCheckPasses } from '../checks/checkPasses.ts';
 import { getCheck, listChecks } from '../checks/checkQueries.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
+import { createUnchangedFieldFilter } from '../runtime/createUnchangedFieldFilter.ts';
 import type { HttpApp } from '../runtime/HttpApp.ts';
 import { createCheck, deleteCheck, revokeCheckPass, updateCheck } from './checkCommands.ts';
 
@@ -27,8 +28,13 @@ export function registerCheckRoutes(app: HttpApp, context: ShopContext): void {
     getCheck(context, request.params.id),
   );
 
-  app.post('/checks/:id', { schema: { params, body: updateCheckSchema, response } }, (request) =>
-    updateCheck(context, request.params.id, request.body),
+  app.post(
+    '/checks/:id',
+    {
+      preValidation: createUnchangedFieldFilter((id) => getCheck(context, id)),
+      schema: { params, body: updateCheckSchema, response },
+    },
+    (request) => updateCheck(context, request.params.id, request.body),
   );
 
   app.delete('/checks/:id', { schema: { params } }, (request, reply) => {

@@ -3,6 +3,7 @@ import { createProductSchema, productSchema, updateProductSchema } from '@shop/c
 import { createProduct, deleteProduct } from '../catalogue/productCommands.ts';
 import { getProduct, listProducts } from '../catalogue/productQueries.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
+import { createUnchangedFieldFilter } from '../runtime/createUnchangedFieldFilter.ts';
 import type { HttpApp } from '../runtime/HttpApp.ts';
 import { updateShopProduct } from './updateShopProduct.ts';
 
@@ -24,7 +25,10 @@ export function registerProductRoutes(app: HttpApp, context: ShopContext): void 
 
   app.post(
     '/products/:id',
-    { schema: { params, body: updateProductSchema, response } },
+    {
+      preValidation: createUnchangedFieldFilter((id) => getProduct(context, id)),
+      schema: { params, body: updateProductSchema, response },
+    },
     (request) => updateShopProduct(context, request.params.id, request.body),
   );
 

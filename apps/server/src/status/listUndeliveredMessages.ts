@@ -1,6 +1,7 @@
 import type { Page } from '@shop/core/api/common';
 import type { UndeliveredMessage, UndeliveredMessagesQuery } from '@shop/core/api/messenger';
 import { and, eq, gt } from 'drizzle-orm';
+import { createPage } from '../db/createPage.ts';
 import { customers } from '../db/schema/customers.ts';
 import { outgoingMessages } from '../db/schema/messaging.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
@@ -22,7 +23,7 @@ export function listUndeliveredMessages(
     .orderBy(outgoingMessages.id)
     .limit(limit + 1)
     .all();
-  const items = rows.slice(0, limit).map(({ message, recipientName }) => ({
+  const items = rows.map(({ message, recipientName }) => ({
     id: String(message.id),
     recipientName: recipientName ?? '',
     text: message.text,
@@ -30,5 +31,5 @@ export function listUndeliveredMessages(
     failureCode: message.failureCode ?? 'unavailable',
     isSuspended: message.isSuspended,
   }));
-  return { items, nextCursor: rows.length > limit ? (items.at(-1)?.id ?? null) : null };
+  return createPage(items, limit, (item) => item.id);
 }

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { agentChangeSchema } from './agentChanges.ts';
-import { createTextSchema, idSchema, pageLimitSchema, timestampSchema } from './common.ts';
+import {
+  createTextSchema,
+  idSchema,
+  integerCursorSchema,
+  pageLimitSchema,
+  timestampSchema,
+} from './common.ts';
 
 export const MAX_DECLINE_REASON_LENGTH = 500;
 
@@ -9,7 +15,6 @@ export type ApprovalKind = (typeof APPROVAL_KINDS)[number];
 
 /** An `obsolete` approval was closed without a decision, because its subject changed. */
 export const APPROVAL_STATES = ['pending', 'approved', 'declined', 'obsolete'] as const;
-export type ApprovalState = (typeof APPROVAL_STATES)[number];
 
 const submissionShape = {
   /** The message of the check that the customer answered. */
@@ -32,7 +37,7 @@ const idLinkSubmissionSchema = z.object({
   /** Untrusted and not always https. Null when the customer finished without a result link. */
   link: z.string().nullable(),
 });
-export type IdLinkSubmission = z.infer<typeof idLinkSubmissionSchema>;
+type IdLinkSubmission = z.infer<typeof idLinkSubmissionSchema>;
 
 export type CheckSubmission = LicenceSubmission | IdLinkSubmission;
 
@@ -98,10 +103,7 @@ export const approvalListQuerySchema = z.strictObject({
   /** `closed` matches every state but `pending`. An empty value matches every state. */
   state: z.enum([...APPROVAL_STATES, 'closed', '']).optional(),
   customerId: idSchema.optional(),
-  cursor: z
-    .string()
-    .regex(/^\d{1,15}$/)
-    .optional(),
+  cursor: integerCursorSchema,
   limit: pageLimitSchema,
 });
 export type ApprovalListInput = z.input<typeof approvalListQuerySchema>;
@@ -115,7 +117,7 @@ export const declineReasonSchema = createTextSchema(MAX_DECLINE_REASON_LENGTH).m
 export const approvalDecisionSchema = z.discriminatedUnion('state', [
   z.strictObject({
     state: z.literal('approved'),
-    reason: createTextSchema(MAX_DECLINE_REASON_LENGTH).optional(),
+    reason: createTextSchema(MAX_DECLINE_REASON_LENGTH).nullish(),
   }),
   z.strictObject({ state: z.literal('declined'), reason: declineReasonSchema }),
 ]);

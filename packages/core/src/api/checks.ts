@@ -13,7 +13,7 @@ export type CheckType = (typeof CHECK_TYPES)[number];
 export const CHECK_SCOPES = ['shop', 'products'] as const;
 export type CheckScope = (typeof CHECK_SCOPES)[number];
 
-export const providerUrlSchema = createTextSchema(MAX_PROVIDER_URL_LENGTH).refine(
+const providerUrlSchema = createTextSchema(MAX_PROVIDER_URL_LENGTH).refine(
   (link) => getHttpsHost(link) !== null,
   'Enter a link that starts with https://.',
 );

@@ -23,6 +23,16 @@ export function createTextSchema(maxLength: number): z.ZodString {
     .regex(PRINTABLE_TEXT_PATTERN, 'Remove the invisible characters, or type the text again.');
 }
 
+/** Like `createTextSchema`, for a name in a list. Pasted line breaks and tabs become spaces. */
+export function createLineSchema(maxLength: number): z.ZodString {
+  return createTextSchema(maxLength).overwrite((text) =>
+    text
+      .replace(/\u200b/g, '')
+      .replace(/[\t\n\r]+/g, ' ')
+      .trim(),
+  );
+}
+
 export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;
@@ -35,3 +45,9 @@ export function createPageSchema<Item>(
 }
 
 export const pageLimitSchema = z.coerce.number<number>().int().min(1).max(200).default(50);
+
+/** The cursor of a list that is ordered by one integer. An empty value selects the first page. */
+export const integerCursorSchema = z
+  .string()
+  .regex(/^\d{0,15}$/)
+  .optional();

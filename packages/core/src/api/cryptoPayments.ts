@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { CHAIN_NAMES, type EvmAddress } from '../chains/chains.ts';
 import { findTokenContract, TOKEN_SYMBOLS } from '../chains/tokens.ts';
-import { pageLimitSchema } from './common.ts';
+import { integerCursorSchema, pageLimitSchema } from './common.ts';
 
 export const MAX_SWEEP_AUTHORIZATION_COUNT = 200;
 
@@ -43,7 +43,7 @@ export const receivingKeySchema = z.object({
 });
 export type ReceivingKey = z.infer<typeof receivingKeySchema>;
 
-export const CRYPTO_INVOICE_STATUSES = ['waiting', 'seen', 'confirmed'] as const;
+const CRYPTO_INVOICE_STATUSES = ['waiting', 'seen', 'confirmed'] as const;
 
 export const cryptoInvoiceSchema = z.object({
   ...pairShape,
@@ -81,10 +81,7 @@ export const fundedAddressListQuerySchema = z.strictObject({
   chain: chainNameSchema.optional(),
   token: z.enum(TOKEN_SYMBOLS).optional(),
   extendedPublicKey: extendedPublicKeySchema.optional(),
-  cursor: z
-    .string()
-    .regex(/^\d{1,15}$/)
-    .optional(),
+  cursor: integerCursorSchema,
   limit: pageLimitSchema,
 });
 export type FundedAddressListInput = z.input<typeof fundedAddressListQuerySchema>;

@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema, priceMinorSchema, versionSchema } from './common.ts';
+import { createLineSchema, idSchema, priceMinorSchema, versionSchema } from './common.ts';
 
 export const MAX_DELIVERY_NAME_LENGTH = 80;
 
 export const deliveryOptionFieldsSchema = z.strictObject({
-  name: createTextSchema(MAX_DELIVERY_NAME_LENGTH).min(1, 'Add a name.'),
+  name: createLineSchema(MAX_DELIVERY_NAME_LENGTH).min(1, 'Add a name.'),
   priceMinor: priceMinorSchema,
   /** A pickup needs no address. */
   isPickup: z.boolean(),

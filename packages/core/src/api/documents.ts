@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema, versionSchema } from './common.ts';
+import { createLineSchema, idSchema, versionSchema } from './common.ts';
 import { linkedIdsSchema } from './products.ts';
 
 export const MAX_DOCUMENT_SIZE_BYTES = 20 * 1024 * 1024;
@@ -19,7 +19,7 @@ export const documentFileSchema = z.object({ id: idSchema });
 export type DocumentFile = z.infer<typeof documentFileSchema>;
 
 export const documentFieldsSchema = z.strictObject({
-  label: createTextSchema(MAX_DOCUMENT_LABEL_LENGTH).min(1, 'Add a label.'),
+  label: createLineSchema(MAX_DOCUMENT_LABEL_LENGTH).min(1, 'Add a label.'),
   productIds: linkedIdsSchema,
 });
 export type DocumentFields = z.infer<typeof documentFieldsSchema>;

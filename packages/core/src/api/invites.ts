@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema } from './common.ts';
+import { createLineSchema, idSchema } from './common.ts';
 
 export const MAX_INVITE_LABEL_LENGTH = 60;
 
 /** A repeated request with the same `id` returns the existing invite, so a retry is safe. */
 export const createInviteSchema = z.strictObject({
   id: idSchema.optional(),
-  label: createTextSchema(MAX_INVITE_LABEL_LENGTH).min(1, 'Say who this invite is for.'),
+  label: createLineSchema(MAX_INVITE_LABEL_LENGTH).min(1, 'Say who this invite is for.'),
 });
 export type CreateInviteInput = z.infer<typeof createInviteSchema>;
 

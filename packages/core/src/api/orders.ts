@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { ORDER_STATES, ORDER_TRANSITION_NAMES } from '../orders/transitions.ts';
-import { createTextSchema, idSchema, pageLimitSchema, timestampSchema } from './common.ts';
+import {
+  createTextSchema,
+  idSchema,
+  integerCursorSchema,
+  pageLimitSchema,
+  timestampSchema,
+} from './common.ts';
 import { PAYMENT_METHODS } from './payments.ts';
 
 export const MAX_TRACKING_TEXT_LENGTH = 500;
@@ -101,10 +107,7 @@ export const orderListQuerySchema = z.strictObject({
   state: z.enum([...ORDER_STATES, '']).optional(),
   paymentMethod: z.enum(PAYMENT_METHODS).optional(),
   customerId: idSchema.optional(),
-  cursor: z
-    .string()
-    .regex(/^\d{1,15}$/)
-    .optional(),
+  cursor: integerCursorSchema,
   limit: pageLimitSchema,
 });
 export type OrderListInput = z.input<typeof orderListQuerySchema>;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  createLineSchema,
   createTextSchema,
   idSchema,
   priceMinorSchema,
@@ -17,12 +18,12 @@ const MAX_LINKED_ID_COUNT = 10_000;
 export const linkedIdsSchema = z.array(idSchema).max(MAX_LINKED_ID_COUNT);
 
 export const productFieldsSchema = z.strictObject({
-  name: createTextSchema(MAX_PRODUCT_NAME_LENGTH).min(1, 'Add a name.'),
+  name: createLineSchema(MAX_PRODUCT_NAME_LENGTH).min(1, 'Add a name.'),
   description: createTextSchema(MAX_PRODUCT_DESCRIPTION_LENGTH),
   priceMinor: priceMinorSchema,
   /** Null when stock is not tracked. */
   stock: z.int().min(0).max(MAX_STOCK, 'That is more stock than the shop can track.').nullable(),
-  category: createTextSchema(MAX_CATEGORY_LENGTH).min(1).nullable(),
+  category: createLineSchema(MAX_CATEGORY_LENGTH).min(1).nullable(),
   photoId: idSchema.nullable(),
   isHidden: z.boolean(),
   checkIds: linkedIdsSchema,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LANGUAGES } from '../messages/languages.ts';
 import { isCurrencyCode } from '../money/currencies.ts';
-import { createTextSchema, idSchema, versionSchema } from './common.ts';
+import { createLineSchema, createTextSchema, idSchema, versionSchema } from './common.ts';
 import { inviteSchema } from './invites.ts';
 
 export const MAX_SHOP_NAME_LENGTH = 60;
@@ -18,7 +18,7 @@ const USERNAME_MESSAGE =
 const ORDER_EXPIRY_MESSAGE = 'Enter a whole number of hours from 1 to 720.';
 
 export const profileFieldsSchema = z.strictObject({
-  name: createTextSchema(MAX_SHOP_NAME_LENGTH).min(1, 'Add your shop’s name.'),
+  name: createLineSchema(MAX_SHOP_NAME_LENGTH).min(1, 'Add your shop’s name.'),
   photoId: idSchema.nullable(),
   about: createTextSchema(MAX_SHOP_ABOUT_LENGTH),
   /** The requested Signal username. Signal appends a number when it has none. Empty for none. */

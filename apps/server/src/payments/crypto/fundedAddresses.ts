@@ -1,6 +1,7 @@
 import type { Page } from '@shop/core/api/common';
 import type { FundedAddress, FundedAddressListQuery } from '@shop/core/api/cryptoPayments';
 import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import { createPage } from '../../db/createPage.ts';
 import {
   cryptoInvoices,
   invoiceBalances,
@@ -46,7 +47,7 @@ export function listFundedAddresses(
     .limit(limit + 1)
     .all();
 
-  const items = rows.slice(0, limit).map(({ balance, invoice, key, orderNumber }) => ({
+  const items = rows.map(({ balance, invoice, key, orderNumber }) => ({
     id: String(balance.id),
     orderId: invoice.orderId,
     orderNumber: String(orderNumber),
@@ -60,5 +61,5 @@ export function listFundedAddresses(
     creditedUnits: String(balance.creditedUnits),
     sweepableUnits: String(getSweepableUnits(balance)),
   }));
-  return { items, nextCursor: rows.length > limit ? (items.at(-1)?.id ?? null) : null };
+  return createPage(items, limit, (item) => item.id);
 }

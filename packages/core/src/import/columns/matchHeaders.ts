@@ -10,7 +10,7 @@ import {
 const MAX_HEADER_LENGTH = 80;
 
 /** Reduces `unitPrice (EUR)` to `unit price`. A header that is only a currency stands for `price`. */
-export function normalizeHeader(header: string): string {
+function normalizeHeader(header: string): string {
   if (header.length > MAX_HEADER_LENGTH) return '';
   if (isCurrencyMarker(header)) return 'price';
   return normalizeText(
