@@ -17,6 +17,21 @@ export const scenes: Scene[] = [
     showState: (app) => app.waitForText('Get ready to open'),
   },
   {
+    name: 'home-name-shop',
+    startShop: startTestShop,
+    async showState(app) {
+      await app.pressButton(/Name your shop/);
+      await app.waitForText('Signal username');
+    },
+  },
+  {
+    name: 'home-recent-order',
+    async showState(app) {
+      await app.pressFirstRow(/#\d+.*Paid/);
+      await app.waitForText('Timeline');
+    },
+  },
+  {
     name: 'home-just-opened',
     startShop: startOpenShop,
     showState: (app) => app.waitForText('Tell your customers'),

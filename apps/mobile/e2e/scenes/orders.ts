@@ -54,6 +54,13 @@ export const scenes: Scene[] = [
       await app.waitForText('Shop server not reachable');
     },
   },
+  {
+    name: 'orders-filtered',
+    async showState(app) {
+      await app.pressButton(/Payments? due/);
+      await app.waitForText(/Payments due \d/);
+    },
+  },
   { name: 'order-paid', showState: (app) => openOrder(app, /Paid/) },
   { name: 'order-awaiting-payment', showState: openManualOrder },
   {

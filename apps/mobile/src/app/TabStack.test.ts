@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { fillField, openTab, pressButton, pressSheetButton } from '../../test/owner.ts';
+import { createPaidOrder } from '../../test/customer.ts';
+import { fillField, openOrder, openTab, pressButton, pressSheetButton } from '../../test/owner.ts';
 import { renderApp, TABLET_WINDOW } from '../../test/renderApp.tsx';
 import { startOpenShop } from '../../test/startTestShop.ts';
 
@@ -61,6 +62,22 @@ test('keeps an edited form through a rotation out of the split layout and back',
   await resizeWindow(TABLET_WINDOW);
 
   expect(screen.getByLabelText('Description')).toHaveDisplayValue('Cold-pressed');
+});
+
+test.each([
+  ['Mark fulfilled', 'Tracking (optional)'],
+  ['Export orders', 'First day'],
+])('keeps the text in the sheet of %s through a rotation', async (buttonName, fieldLabel) => {
+  const shop = await startOpenShop();
+  const order = await createPaidOrder(shop);
+  await renderApp(shop, { window: TABLET_WINDOW });
+  await openOrder(order);
+  await pressButton(buttonName);
+  await fillField(fieldLabel, '2020');
+
+  await resizeWindow(PORTRAIT_WINDOW);
+
+  expect(screen.getByLabelText(fieldLabel)).toHaveDisplayValue('2020');
 });
 
 test('keeps an edited form while another tab is open', async () => {

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsLargeText, useIsShortWindow } from './layout.ts';
 import { Text } from './Text.tsx';
 import { radii, spacing, useColors, type Tone } from './theme.ts';
 
@@ -22,20 +23,22 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const colors = useColors();
+  const isCompact = useIsShortWindow();
+  const columnStyle = [styles.column, useIsLargeText() && styles.wideColumn];
   const fill = { backgroundColor: colors[`${tone}Fill`] };
   return (
     <ScrollView
-      contentContainerStyle={styles.container}
+      contentContainerStyle={[styles.container, isCompact && styles.compactContainer]}
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
     >
-      <View style={styles.illustration}>
+      <View style={!isCompact && styles.illustration}>
         <View style={[StyleSheet.absoluteFill, styles.outerCircle, fill]} />
-        <View style={[styles.innerCircle, fill]}>
-          <Icon size={44} strokeWidth={1.7} color={colors[tone]} />
+        <View style={[styles.innerCircle, isCompact && styles.compactCircle, fill]}>
+          <Icon size={isCompact ? 32 : 44} strokeWidth={1.7} color={colors[tone]} />
         </View>
       </View>
-      <View style={styles.column}>
+      <View style={columnStyle}>
         <Text role="heading" variant="title" align="center">
           {title}
         </Text>
@@ -43,7 +46,7 @@ export function EmptyState({
           {message}
         </Text>
       </View>
-      {children && <View style={styles.column}>{children}</View>}
+      {children && <View style={columnStyle}>{children}</View>}
     </ScrollView>
   );
 }
@@ -56,8 +59,11 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     padding: spacing.xl,
   },
+  compactContainer: { gap: spacing.lg, paddingVertical: spacing.md },
   illustration: { padding: 22 },
   outerCircle: { borderRadius: radii.full, opacity: 0.5 },
   innerCircle: { padding: 30, borderRadius: radii.full },
+  compactCircle: { padding: spacing.lg },
+  wideColumn: { maxWidth: 480 },
   column: { width: '100%', maxWidth: 320, gap: spacing.sm },
 });

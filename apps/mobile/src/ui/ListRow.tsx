@@ -15,7 +15,7 @@ import {
 interface ListRowProps {
   title: string;
   titleColor?: ColorName;
-  /** Truncates the title; by default it wraps in full. */
+  /** Truncates the title, at twice this count for large text; by default it wraps in full. */
   titleLineCount?: number;
   subtitle?: string;
   subtitleColor?: ColorName;
@@ -25,6 +25,8 @@ interface ListRowProps {
   value?: string;
   /** Moves under the title when the row is too narrow for both. */
   trailing?: ReactNode;
+  /** Puts `value` and `trailing` under the title, as large text always does. */
+  isStacked?: boolean;
   /** A control or mark of fixed size, which always stays at the end of the row. */
   accessory?: ReactNode;
   hasChevron?: boolean;
@@ -50,13 +52,18 @@ function RowContent(props: ListRowProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const isLargeText = useIsLargeText();
+  const isStacked = isLargeText || props.isStacked === true;
   return (
     <>
       {leading && <View style={styles.leading}>{leading}</View>}
       <View style={styles.body}>
-        <View style={isLargeText ? styles.stackedContent : styles.inlineContent}>
-          <View style={!isLargeText && styles.inlineTexts}>
-            <Text variant="bodyMedium" color={titleColor} numberOfLines={titleLineCount}>
+        <View style={isStacked ? styles.stackedContent : styles.inlineContent}>
+          <View style={isStacked ? styles.stackedTexts : styles.inlineTexts}>
+            <Text
+              variant="bodyMedium"
+              color={titleColor}
+              numberOfLines={titleLineCount && titleLineCount * (isLargeText ? 2 : 1)}
+            >
               {title}
             </Text>
             {subtitle ? (
@@ -70,7 +77,7 @@ function RowContent(props: ListRowProps): ReactElement {
               variant="secondary"
               color="textSecondary"
               numberOfLines={2}
-              style={!isLargeText && styles.inlineValue}
+              style={!isStacked && styles.inlineValue}
             >
               {value}
             </Text>
@@ -140,6 +147,7 @@ const useStyles = createThemedStyles((colors) => ({
     rowGap: spacing.xs,
   },
   stackedContent: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+  stackedTexts: { alignSelf: 'stretch' },
   inlineTexts: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
   inlineValue: { maxWidth: '55%', textAlign: 'right' },
 }));

@@ -68,14 +68,7 @@ export function MultiSelectSheet({
   const matches = filterByWords(sortedOptions, searchText, (option) => option.label);
   const hiddenCount = matches.length - MAX_VISIBLE_OPTION_COUNT;
   return (
-    <Sheet
-      {...sheetProps}
-      footer={
-        <View style={styles.footer}>
-          <Button label="Done" onPress={sheetProps.onClose} />
-        </View>
-      }
-    >
+    <Sheet {...sheetProps} footer={<Button label="Done" onPress={sheetProps.onClose} />}>
       {children}
       {options.length >= MIN_SEARCHABLE_OPTION_COUNT && (
         <SearchField placeholder="Search" value={searchText} onChange={setSearchText} />
@@ -109,5 +102,4 @@ const styles = StyleSheet.create({
   },
   pressed: { opacity: PRESSED_OPACITY },
   texts: { flex: 1 },
-  footer: { paddingTop: spacing.sm },
 });

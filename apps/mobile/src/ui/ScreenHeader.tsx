@@ -25,13 +25,7 @@ interface LargeHeaderProps {
 export function LargeHeader({ title, children }: LargeHeaderProps): ReactElement {
   return (
     <View style={[useContentColumnStyle(), styles.header]}>
-      <Text
-        role="heading"
-        variant="largeTitle"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
-        style={styles.largeTitle}
-      >
+      <Text role="heading" variant="largeTitle" numberOfLines={1} style={styles.largeTitle}>
         {title}
       </Text>
       {children}
@@ -72,7 +66,7 @@ function PhoneHeader({ title, dismissal, children }: ScreenHeaderProps): ReactEl
         variant="heading"
         align="center"
         numberOfLines={2}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_TEXT_BUTTON_FONT_SCALE}
         style={styles.title}
       >
         {title}
@@ -93,13 +87,7 @@ function TabletHeader({ title, dismissal, children }: ScreenHeaderProps): ReactE
           <DismissButton />
         </View>
       )}
-      <Text
-        role="heading"
-        variant="title"
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.3}
-        style={styles.largeTitle}
-      >
+      <Text role="heading" variant="title" numberOfLines={2} style={styles.largeTitle}>
         {title}
       </Text>
       {isEditor && <DismissButton dismissal="cancel" />}

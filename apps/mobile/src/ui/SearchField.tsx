@@ -3,7 +3,6 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { IconButton } from './IconButton.tsx';
-import { MAX_FONT_SCALE } from './Text.tsx';
 import {
   createThemedStyles,
   MIN_TOUCH_SIZE,
@@ -36,7 +35,7 @@ export function SearchField({ placeholder, value, onChange }: SearchFieldProps):
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={1.6}
         style={styles.input}
       />
       {value !== '' && (

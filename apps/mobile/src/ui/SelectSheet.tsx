@@ -1,4 +1,5 @@
 import { filterByWords } from '@shop/core/text/filterByWords';
+import { partition } from 'es-toolkit/array';
 import { useState, type ReactElement } from 'react';
 import { Card } from './Card.tsx';
 import { ChoiceRow } from './ChoiceRow.tsx';
@@ -23,7 +24,12 @@ export function SelectSheet<Value extends string>({
   onClose,
 }: SelectSheetProps<Value>): ReactElement {
   const [searchText, setSearchText] = useState('');
-  const matches = filterByWords(choices, searchText, (choice) => choice.label);
+  const isSearchable = choices.length > MAX_VISIBLE_CHOICE_COUNT;
+  // A long list is cut off, so its selected choice comes first.
+  const sortedChoices = isSearchable
+    ? partition(choices, (choice) => choice.value === value).flat()
+    : choices;
+  const matches = filterByWords(sortedChoices, searchText, (choice) => choice.label);
   const hiddenCount = matches.length - MAX_VISIBLE_CHOICE_COUNT;
 
   function handleSelect(selectedValue: Value): void {
@@ -33,7 +39,7 @@ export function SelectSheet<Value extends string>({
 
   return (
     <Sheet title={title} onClose={onClose}>
-      {choices.length > MAX_VISIBLE_CHOICE_COUNT && (
+      {isSearchable && (
         <SearchField placeholder="Search" value={searchText} onChange={setSearchText} />
       )}
       <Card>

@@ -11,7 +11,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IsOnSurfaceContext } from './Card.tsx';
-import { MAX_CONTENT_WIDTH } from './layout.ts';
+import { MAX_CONTENT_WIDTH, useWindowLayoutLock } from './layout.ts';
 import { Text } from './Text.tsx';
 import { createThemedStyles, radii, spacing } from './theme.ts';
 import { ToastHost } from './toast/ToastHost.tsx';
@@ -33,6 +33,7 @@ export function Sheet({ title, message, onClose, children, footer }: SheetProps)
   const { top, bottom } = useSafeAreaInsets();
   const progress = useEntranceProgress();
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [240, 0] });
+  useWindowLayoutLock();
 
   // `KeyboardAvoidingView` ignores a keyboard that opened before it was mounted.
   useLayoutEffect(() => {
@@ -112,7 +113,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.full,
     backgroundColor: colors.separator,
   },
-  content: { gap: spacing.lg, padding: spacing.lg },
+  content: { gap: spacing.lg, padding: spacing.lg, paddingBottom: spacing.sm },
   heading: { gap: spacing.xs },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 }));

@@ -19,7 +19,7 @@ const ACTIVE_STATUS = {
 const PAUSED_STATUS = {
   icon: BotOff,
   color: 'attention',
-  message: 'The assistant is paused, so they can’t order.',
+  message: 'Assistant paused: they can’t order',
   actionLabel: 'Resume',
 } as const;
 

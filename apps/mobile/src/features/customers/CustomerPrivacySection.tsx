@@ -84,17 +84,19 @@ function EraseCustomerRow({ customer }: CustomerProps): ReactElement {
 
 export function CustomerPrivacySection({ customer }: CustomerProps): ReactElement {
   return (
-    <Section title="Privacy">
-      <Card>
-        <BlockCustomerRow customer={customer} />
-        <EraseCustomerRow customer={customer} />
-      </Card>
+    <>
+      <Section title="Privacy">
+        <Card>
+          <BlockCustomerRow customer={customer} />
+          <EraseCustomerRow customer={customer} />
+        </Card>
+      </Section>
       {customer.hasUnsettledOrder && (
         <Footnote>
           To erase their data, first fulfil or cancel their open orders and settle any payment
           problem or refund.
         </Footnote>
       )}
-    </Section>
+    </>
   );
 }

@@ -12,7 +12,7 @@ import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
 import { useDebouncedValue } from '../../ui/useDebouncedValue.ts';
 import { CustomerRow } from './CustomerRow.tsx';
-import { useCustomerListQuery } from './queries.ts';
+import { useCustomerCountQuery, useCustomerListQuery } from './queries.ts';
 
 const NO_CUSTOMERS = (
   <EmptyState
@@ -41,13 +41,16 @@ export function CustomersScreen(): ReactElement {
         onShowAll={() => setSearchText('')}
       />
     );
+  const hasNoCustomers = useCustomerCountQuery().data?.customerCount === 0;
   return (
     <Screen>
       <ScreenHeader title="Customers" />
       <OfflineBanner />
-      <ContentColumn>
-        <SearchField placeholder="Search customers" value={searchText} onChange={setSearchText} />
-      </ContentColumn>
+      {!hasNoCustomers && (
+        <ContentColumn>
+          <SearchField placeholder="Search customers" value={searchText} onChange={setSearchText} />
+        </ContentColumn>
+      )}
       <QueryContent query={listQuery}>
         {({ items }) =>
           items.length === 0 ? (

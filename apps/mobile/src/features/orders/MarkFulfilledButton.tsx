@@ -23,9 +23,7 @@ export function MarkFulfilledButton({ order }: { order: Order }): ReactElement {
           message={`${getCustomerFirstName(order)} is told that it’s ${order.isPickup ? 'ready for pickup' : 'on its way'}.`}
           field={{
             label: order.isPickup ? 'Pickup note (optional)' : 'Tracking (optional)',
-            placeholder: order.isPickup
-              ? 'When and where to collect it'
-              : 'Carrier and number, or a link',
+            placeholder: order.isPickup ? 'When and where' : 'Number or link',
             lengthLimit: MAX_TRACKING_TEXT_LENGTH,
             autoCorrect: order.isPickup,
             enterKeyHint: 'done',

@@ -50,9 +50,7 @@ function OrderContent({ order }: { order: Order }): ReactElement {
     <ScrollContent onRefresh={useRefreshQueries()}>
       <View testID="order-headline" style={styles.headline}>
         <View style={styles.totalRow}>
-          <Text variant="largeTitle" maxFontSizeMultiplier={1.3}>
-            {formatMoney(order.totalMinor, order.currency)}
-          </Text>
+          <Text variant="largeTitle">{formatMoney(order.totalMinor, order.currency)}</Text>
           <OrderStateBadge order={order} />
         </View>
         <Text variant="secondary" color="textSecondary">

@@ -55,7 +55,8 @@ export function OrderProgress({ order }: { order: Order }): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   steps: { flexDirection: 'row', gap: 6 },
-  step: { flex: 1 },
+  // The steps are equally wide until a label needs more room.
+  step: { flexGrow: 1, flexShrink: 1, minWidth: '27%' },
   bar: {
     height: 5,
     marginBottom: spacing.sm,

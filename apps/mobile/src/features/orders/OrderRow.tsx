@@ -2,17 +2,14 @@ import type { OrderSummary } from '@shop/core/api/orders';
 import { formatMoney } from '@shop/core/money/formatMoney';
 import { isEqual } from 'es-toolkit/predicate';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatTime, formatTimeOrDate } from '../../format/dates.ts';
-import { useIsLargeText } from '../../ui/layout.ts';
+import { useIsLargeText, useIsNarrowWindow } from '../../ui/layout.ts';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Monogram } from '../../ui/Monogram.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { getCustomerName } from './orderLabels.ts';
 import { OrderStateBadge } from './OrderStateBadge.tsx';
-
-// On a narrower phone the name needs the monogram's space.
-const MIN_WIDTH_WITH_MONOGRAM = 360;
 
 interface OrderRowProps {
   order: OrderSummary;
@@ -28,7 +25,7 @@ export const OrderRow = memo(function OrderRow({
   isSelected,
   onPress,
 }: OrderRowProps): ReactElement {
-  const hasMonogram = useWindowDimensions().width >= MIN_WIDTH_WITH_MONOGRAM;
+  const hasMonogram = !useIsNarrowWindow();
   const time = hasDate ? formatTimeOrDate(order.createdAt) : formatTime(order.createdAt);
   return (
     <ListRow

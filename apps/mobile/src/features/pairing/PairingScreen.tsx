@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSnapshot } from 'valtio';
 import { useSessionManager } from '../../connection/sessionContext.ts';
 import { Button, ButtonRow } from '../../ui/Button.tsx';
+import { useIsShortWindow } from '../../ui/layout.ts';
 import { Notice } from '../../ui/Notice.tsx';
 import { Screen, ScreenFooter, ScrollContent } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
@@ -28,13 +29,16 @@ export function PairingScreen(): ReactElement {
   const { wasRevoked } = useSnapshot(sessionManager.state);
   const isFirstScreen = useNavigationState((state) => state.routes[0]?.name === 'Pairing');
   const enableWalletOnly = useWalletAction(() => sessionManager.enableWalletOnly());
+  const hasIllustration = !useIsShortWindow();
   return (
     <Screen width="form">
       {!isFirstScreen && <ScreenHeader title="Pairing" />}
       <ScrollContent>
-        <View style={styles.illustration}>
-          <PairingIllustration />
-        </View>
+        {hasIllustration && (
+          <View style={styles.illustration}>
+            <PairingIllustration />
+          </View>
+        )}
         {wasRevoked && (
           <Notice
             tone="attention"

@@ -27,7 +27,8 @@ export function CategoryField({
     <View>
       <TextField
         label="Category"
-        placeholder="Optional. Groups your menu in the chat."
+        placeholder="Optional"
+        hint="Groups your menu in the chat."
         ref={field.ref}
         value={field.value}
         onChangeText={field.onChange}

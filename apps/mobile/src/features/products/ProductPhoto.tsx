@@ -1,6 +1,8 @@
+import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactElement } from 'react';
 import { Image } from 'react-native';
 import { usePhotoUri } from '../../connection/usePhotoUri.ts';
+import { IconTile } from '../../ui/IconTile.tsx';
 import { Monogram } from '../../ui/Monogram.tsx';
 import { TONES } from '../../ui/theme.ts';
 
@@ -14,6 +16,7 @@ export function ProductPhoto({ name, photoId, size }: ProductPhotoProps): ReactE
   const uri = usePhotoUri(photoId);
   const borderRadius = size / 4;
   if (uri === null) {
+    if (name.trim() === '') return <IconTile icon={ImageIcon} size={size} />;
     const tone = TONES[(name.codePointAt(0) ?? 0) % TONES.length];
     return <Monogram name={name} size={size} tone={tone} borderRadius={borderRadius} />;
   }

@@ -4,6 +4,7 @@ import { formatMoney } from '@shop/core/money/formatMoney';
 import { isEqual } from 'es-toolkit/predicate';
 import { memo, type ReactElement } from 'react';
 import { Badge } from '../../ui/Badge.tsx';
+import { useIsNarrowWindow } from '../../ui/layout.ts';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { getCheckTitle } from '../checks/checkTypes.ts';
 import { ProductPhoto } from './ProductPhoto.tsx';
@@ -43,6 +44,7 @@ export const ProductRow = memo(function ProductRow({
       titleLineCount={2}
       subtitle={details.filter(Boolean).join(' · ')}
       trailing={<Badge {...getStockBadge(product)} />}
+      isStacked={useIsNarrowWindow()}
       isSelected={isSelected}
       onPress={() => onPress(product.id)}
     />

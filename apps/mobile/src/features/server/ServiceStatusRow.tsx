@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Badge, type BadgeProps } from '../../ui/Badge.tsx';
 import { SEPARATOR_WIDTH } from '../../ui/Card.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
+import { useIsLargeText } from '../../ui/layout.ts';
 import { Text } from '../../ui/Text.tsx';
 import { TextButton } from '../../ui/TextButton.tsx';
 import { createThemedStyles, spacing, type Tone } from '../../ui/theme.ts';
@@ -28,7 +29,7 @@ export function ServiceStatusRow(props: ServiceStatusRowProps): ReactElement {
     <View style={[styles.row, action && styles.rowWithAction]}>
       <View style={styles.header}>
         <IconTile icon={icon} tone={iconTone} />
-        <View style={styles.titles}>
+        <View style={[styles.titles, useIsLargeText() && styles.wideTitles]}>
           <Text variant="bodyMedium">{title}</Text>
           {detail ? (
             <Text variant="caption" color="textSecondary">
@@ -62,5 +63,7 @@ const useStyles = createThemedStyles((colors) => ({
     marginBottom: spacing.sm,
   },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
+  // Leaves no room for the badge, which then moves to the next line.
+  wideTitles: { flexBasis: '75%' },
   action: { alignItems: 'flex-start', marginLeft: -spacing.xs },
 }));

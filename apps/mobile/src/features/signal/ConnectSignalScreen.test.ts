@@ -55,3 +55,12 @@ test('requests a voice call after a second captcha', async () => {
 
   expect(await screen.findByText(/^Signal calls/)).toBeOnTheScreen();
 });
+
+test('asks before leaving once a code has been sent', async () => {
+  await requestCode('+15550100123');
+  await screen.findByLabelText('Verification code');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Stop connecting Signal?')).toBeOnTheScreen();
+});

@@ -4,12 +4,20 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { getButtonState } from '../../connection/useMutation.ts';
+import { DiscardGuard } from '../../forms/DiscardGuard.tsx';
 import { FormTextField } from '../../forms/fields.tsx';
 import { Card } from '../../ui/Card.tsx';
 import { StepLayout } from '../../ui/StepLayout.tsx';
 import { CodeOptions } from './CodeOptions.tsx';
 import { OutcomeError } from './OutcomeError.tsx';
 import type { Registration } from './useRegistration.ts';
+
+const LEAVE_PROMPT = {
+  title: 'Stop connecting Signal?',
+  message: 'Next time, you’ll need a new captcha and a new code.',
+  confirmLabel: 'Stop connecting',
+  dismissLabel: 'Enter the code',
+};
 
 export function VerificationStep({ registration }: { registration: Registration }): ReactElement {
   const { verification, outcome, isPinRequired } = registration;
@@ -59,6 +67,7 @@ export function VerificationStep({ registration }: { registration: Registration 
         <OutcomeError outcome={outcome} />
       </Card>
       {!isPinRequired && <CodeOptions registration={registration} />}
+      <DiscardGuard isActive prompt={LEAVE_PROMPT} />
     </StepLayout>
   );
 }
