@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import type { AgentToken, CreateAgentTokenInput, NewAgentToken } from '@shop/core/api/agents';
 import { eq, sql } from 'drizzle-orm';
 import { cachePreparedQuery, runInTransaction } from '../db/Database.ts';
@@ -8,7 +8,7 @@ import { getProfile } from '../profile/profile.ts';
 import { MINUTE_MS } from '../runtime/Clock.ts';
 import { DomainError, requireRecord } from '../runtime/errors.ts';
 import { formatOptionalTimestamp, formatTimestamp } from '../runtime/formatTimestamp.ts';
-import { generateSecret, hashSecret } from '../runtime/secrets.ts';
+import { hashSecret } from '../runtime/secrets.ts';
 import { listPendingProposals, markProposalObsolete } from './proposalRows.ts';
 
 const getTokenByHashQuery = cachePreparedQuery((database) =>
@@ -33,7 +33,8 @@ export function createAgentToken(
   context: ShopContext,
   { name }: CreateAgentTokenInput,
 ): NewAgentToken {
-  const token = `agent_${generateSecret(24)}`;
+  // Hexadecimal has no look-alike characters, for an owner who types the token from their phone.
+  const token = `agent_${randomBytes(16).toString('hex')}`;
   const row = context.database
     .insert(agentTokens)
     .values({

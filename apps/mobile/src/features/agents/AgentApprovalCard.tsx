@@ -53,7 +53,11 @@ export function AgentApprovalCard({ approval, onDecline }: AgentApprovalCardProp
   const { id, state, createdAt, payload: change } = approval;
   const warning = state === 'pending' && findChangeWarning(change);
   return (
-    <ChangeCard change={change} timeText={formatTimeOrDate(createdAt)}>
+    <ChangeCard
+      change={change}
+      timeText={formatTimeOrDate(createdAt)}
+      isDiscarded={state === 'declined' || state === 'obsolete'}
+    >
       {change.importCounts && (
         <ImportSummary {...change.importCounts} approvalId={id} currency={change.currency} />
       )}

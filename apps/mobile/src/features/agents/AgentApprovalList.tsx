@@ -5,7 +5,7 @@ import { useDetailNavigation } from '../../navigation/useDetailNavigation.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
-import { Section } from '../../ui/Section.tsx';
+import { SectionHeader } from '../../ui/Section.tsx';
 import { ApprovalList } from '../approvals/ApprovalList.tsx';
 import { DeclineSheet } from '../approvals/DeclineSheet.tsx';
 import { AgentActivityRow } from './AgentActivityRow.tsx';
@@ -41,11 +41,12 @@ export function AgentApprovalList(): ReactElement {
           </EmptyState>
         }
         footer={
-          <Section title="Other edits">
+          <>
+            <SectionHeader title="Other edits" />
             <Card>
               <AgentActivityRow onPress={openActivity} />
             </Card>
-          </Section>
+          </>
         }
       />
       {approvalToDecline && (

@@ -5,11 +5,12 @@ import type { ReactElement } from 'react';
 import { Card } from '../../ui/Card.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
-import { Section } from '../../ui/Section.tsx';
+import { SectionHeader } from '../../ui/Section.tsx';
 
 export function AgentPermissions(): ReactElement {
   return (
-    <Section title="What a token allows">
+    <>
+      <SectionHeader title="What a token allows" />
       <Card>
         <ListRow
           leading={<IconTile icon={Pencil} tone="success" />}
@@ -27,6 +28,6 @@ export function AgentPermissions(): ReactElement {
           subtitle="Chats, licences, IDs, your notes and payment keys"
         />
       </Card>
-    </Section>
+    </>
   );
 }

@@ -40,7 +40,7 @@ export function AgentsSection(): ReactElement {
         <SwitchRow
           leading={<IconTile icon={MapPin} />}
           title="Share delivery details"
-          subtitle="Agents see names and addresses"
+          subtitle="Lets agents see names and addresses"
           value={settings?.agentSeesDelivery ?? false}
           isDisabled={!settings || update.isDisabled || update.isPending}
           onChange={update.run}

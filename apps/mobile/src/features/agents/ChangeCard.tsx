@@ -13,12 +13,18 @@ import { FieldDiff } from './FieldDiff.tsx';
 interface ChangeCardProps {
   change: AgentChange;
   timeText: string;
+  isDiscarded?: boolean;
   /** Shown below the fields. */
   children?: ReactNode;
 }
 
 /** The content of the card of one proposal or logged edit. */
-export function ChangeCard({ change, timeText, children }: ChangeCardProps): ReactElement {
+export function ChangeCard({
+  change,
+  timeText,
+  isDiscarded = false,
+  children,
+}: ChangeCardProps): ReactElement {
   const isDeletion = change.action === 'delete';
   return (
     <>
@@ -32,7 +38,7 @@ export function ChangeCard({ change, timeText, children }: ChangeCardProps): Rea
       />
       <View style={styles.body}>
         {describeFields(change.changes, change.action, change).map((description) => (
-          <FieldDiff key={description.label} {...description} />
+          <FieldDiff key={description.label} {...description} isDiscarded={isDiscarded} />
         ))}
         {children}
       </View>

@@ -17,6 +17,8 @@ interface FieldDefinition {
   format?: ValueFormatter;
   /** Stands for null, an empty text and an empty list. */
   blankText?: string;
+  /** Replaces `format` for the value before a change. */
+  formatPrevious?: ValueFormatter;
 }
 
 function createChoiceFormatter(labelByValue: Record<string, string>): ValueFormatter {
@@ -44,7 +46,12 @@ const FIELD_DEFINITIONS: Record<string, FieldDefinition> = {
   },
   stock: { label: 'Stock', blankText: 'Not tracked' },
   category: { label: 'Category' },
-  photoId: { label: 'Photo', format: () => 'A photo', blankText: 'No photo' },
+  photoId: {
+    label: 'Photo',
+    format: () => 'New photo',
+    formatPrevious: () => 'Old photo',
+    blankText: 'No photo',
+  },
   isHidden: {
     label: 'In the catalogue',
     format: createChoiceFormatter({ true: 'Hidden', false: 'Shown' }),
@@ -107,9 +114,13 @@ export function getFieldLabel(field: string): string {
   return FIELD_DEFINITIONS[field]?.label ?? field;
 }
 
-export function formatFieldValue(field: string, value: unknown, context: ValueContext): string {
-  const { format = String, blankText = 'None' } = FIELD_DEFINITIONS[field] ?? {};
-  if (isBlank(value)) return blankText;
+export function formatFieldValue(
+  field: string,
+  value: unknown,
+  context: ValueContext,
+  format = FIELD_DEFINITIONS[field]?.format ?? String,
+): string {
+  if (isBlank(value)) return FIELD_DEFINITIONS[field]?.blankText ?? 'None';
   return [value]
     .flat()
     .map((item) => format(item, context))
@@ -135,7 +146,15 @@ export function describeFields(
     )
     .map(({ field, previousValue, proposedValue }) => ({
       label: getFieldLabel(field),
-      previousText: action === 'create' ? null : formatFieldValue(field, previousValue, context),
+      previousText:
+        action === 'create'
+          ? null
+          : formatFieldValue(
+              field,
+              previousValue,
+              context,
+              FIELD_DEFINITIONS[field]?.formatPrevious,
+            ),
       proposedText: action === 'delete' ? null : formatFieldValue(field, proposedValue, context),
     }));
 }

@@ -27,7 +27,7 @@ const transport = createPinnedTransport();
 export function createAgentClient(): HttpClient {
   const token = process.env.SHOP_AGENT_TOKEN?.trim() ?? '';
   // A device token would act as the owner.
-  if (!/^agent_[\w-]+$/.test(token)) throw new StartupError(TOKEN_MESSAGE);
+  if (!/^agent_[0-9a-f]{32}$/.test(token)) throw new StartupError(TOKEN_MESSAGE);
   const address = readListenAddress(loadConfig(process.env).dataDirectory);
   const host = LOOPBACK_BY_WILDCARD[address.host] ?? address.host;
   return new HttpClient(transport, { ...address, host, token, timeoutMs: REQUEST_TIMEOUT_MS });

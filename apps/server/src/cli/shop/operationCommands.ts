@@ -1,8 +1,8 @@
 import { Option, type Command } from 'commander';
 import { kebabCase } from 'es-toolkit/string';
 import type { z } from 'zod';
-import type { Operation } from './Operation.ts';
 import { getOptionFormat } from './getOptionFormat.ts';
+import type { Operation } from './Operation.ts';
 import { formatJson } from './terminalText.ts';
 
 /** An operation has at most one of these, which is its command's argument. */

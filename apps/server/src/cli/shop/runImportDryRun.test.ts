@@ -1,17 +1,15 @@
 import { spawnSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { expect, test } from 'vitest';
+import { SHOP_CLI_ARGUMENTS } from '../../../test/agents.ts';
 import { createTemporaryDirectory } from '../../../test/createTemporaryDirectory.ts';
-
-const MAIN_PATH = fileURLToPath(new URL('./main.ts', import.meta.url));
 
 function runDryRun(content: string | null, currency = 'USD') {
   const filePath = path.join(createTemporaryDirectory(), 'prices.csv');
   if (content !== null) writeFileSync(filePath, content);
   const commandArguments = ['import', filePath, '--dry-run', '--currency', currency];
-  return spawnSync(process.execPath, ['--import', 'tsx', MAIN_PATH, ...commandArguments], {
+  return spawnSync(process.execPath, [...SHOP_CLI_ARGUMENTS, ...commandArguments], {
     encoding: 'utf8',
   });
 }

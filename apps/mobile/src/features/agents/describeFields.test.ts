@@ -1,0 +1,33 @@
+import { describeFields } from './describeFields.ts';
+
+const CONTEXT = { currency: 'JPY', nameById: { id1: 'Are you 18?' } };
+
+test.each([
+  ['priceMinor', 1200, 0, ['Price', '¥1,200', '¥0']],
+  ['checkIds', ['id1'], [], ['Checks', 'Are you 18?', 'None']],
+  ['photoId', 'id2', 'id3', ['Photo', 'Old photo', 'New photo']],
+  ['access', 'invite', 'open', ['Who can order', 'Invited people only', 'Anyone with the link']],
+  [
+    'cryptoPairs',
+    [],
+    [{ chain: 'base', token: 'USDC' }],
+    ['Coins and networks', 'None', 'USDC on Base'],
+  ],
+])(
+  'describes a change of %s in the owner’s words',
+  (field, previousValue, proposedValue, expectedTexts) => {
+    const [description] = describeFields(
+      [{ field, previousValue, proposedValue }],
+      'update',
+      CONTEXT,
+    );
+
+    expect(Object.values(description)).toEqual(expectedTexts);
+  },
+);
+
+test('leaves out the blank fields of a new record', () => {
+  const changes = [{ field: 'description', previousValue: null, proposedValue: '' }];
+
+  expect(describeFields(changes, 'create', CONTEXT)).toEqual([]);
+});
