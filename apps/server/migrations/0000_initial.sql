@@ -90,6 +90,7 @@ CREATE TABLE `restores` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`backup_created_at` integer NOT NULL,
 	`restored_at` integer NOT NULL,
+	`address_skip_count` integer NOT NULL,
 	`is_reviewed` integer DEFAULT false NOT NULL,
 	`scan_state` text DEFAULT 'pending' NOT NULL,
 	`scanned_at` integer DEFAULT 0 NOT NULL

@@ -11,6 +11,7 @@ import { incomingMessages, outgoingMessages } from '../db/schema/messaging.ts';
 import { orders } from '../db/schema/orders.ts';
 import { refunds } from '../db/schema/refunds.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
+import { truncateLogUnlessBusy } from '../db/truncateLogUnlessBusy.ts';
 import { DomainError } from '../runtime/errors.ts';
 import { getCustomerDetail } from './customerQueries.ts';
 import { hasUnsettledOrder } from './hasUnsettledOrder.ts';
@@ -64,6 +65,6 @@ export function eraseCustomer(context: ShopContext, customerId: string): Custome
     requestCompaction(context);
   });
   // The write-ahead log still holds the earlier versions of the overwritten pages.
-  context.database.$client.pragma('wal_checkpoint(TRUNCATE)');
+  truncateLogUnlessBusy(context.database);
   return getCustomerDetail(context, customerId);
 }

@@ -3,6 +3,7 @@ import { createReadStream, createWriteStream } from 'node:fs';
 import { open, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { hasErrorCode } from '../runtime/errors.ts';
 import { BackupError } from './BackupError.ts';
 
 async function hashFile(filePath: string): Promise<string> {
@@ -11,11 +12,17 @@ async function hashFile(filePath: string): Promise<string> {
   return hash.digest('hex');
 }
 
-/** Makes a rename survive a power cut. Windows cannot flush a directory. */
+/** Makes a rename survive a power cut. Windows and some network drives cannot flush a directory. */
 async function flushDirectory(directory: string): Promise<void> {
   if (process.platform === 'win32') return;
   const handle = await open(directory);
-  await handle.sync().finally(() => handle.close());
+  try {
+    await handle.sync();
+  } catch (error) {
+    if (!hasErrorCode(error, 'EINVAL') && !hasErrorCode(error, 'ENOTSUP')) throw error;
+  } finally {
+    await handle.close();
+  }
 }
 
 /** Unlike `copyFile`, it does not copy the mode, which is read-only on some backup media. */

@@ -1,3 +1,4 @@
+import { stat, statfs } from 'node:fs/promises';
 import type { Database } from '../db/Database.ts';
 import { getDatabaseKey } from '../db/openDatabase.ts';
 import type { AccountFile } from './accountFiles.ts';
@@ -10,6 +11,19 @@ export interface SnapshotExtras {
   accountFiles: AccountFile[];
 }
 
+/** A copy that fills the disk would also fail the shop's own writes. */
+async function assertSpaceForCopy(databasePath: string): Promise<void> {
+  const { bavail, bsize } = await statfs(databasePath);
+  const freeBytes = bavail * bsize;
+  const { size: sizeBytes } = await stat(databasePath);
+  if (freeBytes < sizeBytes) {
+    throw new BackupError(
+      'disk_full',
+      `No space for a snapshot: freeBytes=${freeBytes}, sizeBytes=${sizeBytes}`,
+    );
+  }
+}
+
 /**
  * Writes and verifies the content of a backup file: a consistent copy of the database, encrypted
  * with the same key, with two more tables for the extras.
@@ -19,6 +33,7 @@ export async function writeSnapshot(
   snapshotPath: string,
   { createdAt, accountFiles }: SnapshotExtras,
 ): Promise<void> {
+  await assertSpaceForCopy(database.$client.name);
   const key = getDatabaseKey(database);
   await runSqlInThread(database.$client.name, key, [
     { sql: 'vacuum into ?', parameters: [snapshotPath] },

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles, radii, spacing } from '../../ui/theme.ts';
+import { useHomeSummaryQuery } from '../home/queries.ts';
 import { useProfileQuery } from './queries.ts';
 import { ShopAvatar } from './ShopAvatar.tsx';
 import { useCanCustomersOrder } from './useCanCustomersOrder.ts';
@@ -11,7 +12,8 @@ export function ShopIdentity({ nameVariant }: { nameVariant: 'title' | 'button' 
   const styles = useStyles();
   const profile = useProfileQuery().data;
   const canCustomersOrder = useCanCustomersOrder();
-  const closedLabel = profile?.isOpen ? 'Not open yet' : 'Closed';
+  const blockedLabel = useHomeSummaryQuery().data?.isPausedAfterRestore ? 'Paused' : 'Not open yet';
+  const closedLabel = profile?.isOpen ? blockedLabel : 'Closed';
   return (
     <View style={styles.identity}>
       <ShopAvatar size={44} />

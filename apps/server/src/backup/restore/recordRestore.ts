@@ -1,15 +1,12 @@
-import { eq, sql } from 'drizzle-orm';
-import { range } from 'es-toolkit/math';
-import { runInTransaction } from '../../db/Database.ts';
-import { restores, skippedAddresses } from '../../db/schema/backup.ts';
-import { receivingKeys, type ReceivingKeyRow } from '../../db/schema/cryptoPayments.ts';
+import { sql } from 'drizzle-orm';
+import { restores } from '../../db/schema/backup.ts';
 import { orderSequence } from '../../db/schema/orders.ts';
 import { pairingCodes } from '../../db/schema/pairing.ts';
 import type { ShopContext } from '../../db/ShopContext.ts';
-import { deriveAddress } from '../../payments/crypto/deriveAddress.ts';
 import { DAY_MS } from '../../runtime/Clock.ts';
 import { isBackupDirectoryAvailable } from '../backupDirectory.ts';
 import { getBackupState, INITIAL_BACKUP_STATE, updateBackupState } from '../backupState.ts';
+import { skipAddresses } from './skippedAddresses.ts';
 
 interface Margin {
   minCount: number;
@@ -36,25 +33,6 @@ function skipOrderNumbers({ database }: ShopContext, skipCount: number): void {
     .run();
 }
 
-async function skipAddresses(
-  { database }: ShopContext,
-  restoreId: number,
-  key: ReceivingKeyRow,
-  skipCount: number,
-): Promise<void> {
-  const nextIndex = key.nextIndex + skipCount;
-  const rows = await Promise.all(
-    range(key.nextIndex, nextIndex).map(async (derivationIndex) => {
-      const { address } = await deriveAddress(key.extendedPublicKey, derivationIndex);
-      return { address, restoreId, receivingKeyId: key.id, derivationIndex };
-    }),
-  );
-  runInTransaction(database, () => {
-    for (const row of rows) database.insert(skippedAddresses).values(row).run();
-    database.update(receivingKeys).set({ nextIndex }).where(eq(receivingKeys.id, key.id)).run();
-  });
-}
-
 /** Makes a backup due, in the default directory unless this computer has the chosen one. */
 async function resetBackupState(context: ShopContext): Promise<void> {
   const { directory } = getBackupState(context);
@@ -74,16 +52,15 @@ export async function recordRestore(context: ShopContext, backupCreatedAt: numbe
   const { database, clock } = context;
   const restoredAt = clock.getTime();
   const backupAgeMs = restoredAt - backupCreatedAt;
+  const addressSkipCount = calculateSkipCount(ADDRESS_MARGIN, backupAgeMs);
   const restore = database
     .insert(restores)
-    .values({ backupCreatedAt, restoredAt })
+    .values({ backupCreatedAt, restoredAt, addressSkipCount })
     .returning()
     .get();
 
   skipOrderNumbers(context, calculateSkipCount(ORDER_NUMBER_MARGIN, backupAgeMs));
-  for (const key of database.select().from(receivingKeys).all()) {
-    await skipAddresses(context, restore.id, key, calculateSkipCount(ADDRESS_MARGIN, backupAgeMs));
-  }
+  await skipAddresses(context, restore);
   // A single-use code may have been used since.
   database.delete(pairingCodes).run();
   await resetBackupState(context);

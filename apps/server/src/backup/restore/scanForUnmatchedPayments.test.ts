@@ -1,13 +1,17 @@
 import { expect, test, vi } from 'vitest';
 import { createTestBackup, startRestoredServer } from '../../../test/backups.ts';
 import {
+  ACCOUNT_1_KEY,
+  BASE_USDC,
   BSC_USDT,
   createCardOrder,
   createCardShop,
   createCryptoOrder,
   createCryptoShop,
   transferTokens,
+  updateTestPaymentSettings,
 } from '../../../test/payments.ts';
+import { createOpenShop } from '../../../test/shop.ts';
 import { getInvoice } from '../../payments/crypto/invoices.ts';
 import { DAY_MS, HOUR_MS } from '../../runtime/Clock.ts';
 import { runDueRestoreScans } from './startRestoreScanWorker.ts';
@@ -25,6 +29,15 @@ async function restoreWithLostOrder(oldShop, createOrder) {
   return { ...shop, chainReader, stripe: oldShop.stripe, lostOrder };
 }
 
+async function enableCryptoAndCreateOrder(shop) {
+  await shop.client.setReceivingKey({ extendedPublicKey: ACCOUNT_1_KEY });
+  await updateTestPaymentSettings(shop, {
+    cryptoEnabled: true,
+    cryptoPairs: [BASE_USDC, BSC_USDT],
+  });
+  return createCryptoOrder(shop);
+}
+
 async function scanAfterDelay({ client, context, clock }, delayMs = 0) {
   clock.advanceTime(delayMs);
   await runDueRestoreScans(context);
@@ -38,6 +51,25 @@ test('issues no address that the backup may have missed', async () => {
   const order = await createCryptoOrder(shop);
 
   expect(getInvoice(shop.context, order.id).derivationIndex).toBeGreaterThanOrEqual(1_000);
+});
+
+test('skips the addresses of a key that was set after the backup', async () => {
+  const shop = await restoreWithLostOrder(await createOpenShop(), enableCryptoAndCreateOrder);
+  await shop.client.completeRestoreReview();
+
+  const order = await enableCryptoAndCreateOrder(shop);
+
+  expect(getInvoice(shop.context, order.id).derivationIndex).toBeGreaterThanOrEqual(1_000);
+});
+
+test('scans a key that the backup lacks once it is set again', async () => {
+  const shop = await restoreWithLostOrder(await createOpenShop(), enableCryptoAndCreateOrder);
+  const { address } = shop.lostOrder;
+  transferTokens(shop, address, '17.50');
+
+  await shop.client.setReceivingKey({ extendedPublicKey: ACCOUNT_1_KEY });
+
+  expect((await scanAfterDelay(shop)).unmatchedPayments).toMatchObject([{ address }]);
 });
 
 test('raises tokens on a skipped address once their chain is reachable', async () => {

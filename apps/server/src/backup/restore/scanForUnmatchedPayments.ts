@@ -2,7 +2,7 @@ import type { ChainName, EvmAddress } from '@shop/core/chains/chains';
 import { convertUnitsToCents } from '@shop/core/payments/tokenCents';
 import { eq } from 'drizzle-orm';
 import { chunk } from 'es-toolkit/array';
-import { restores, skippedAddresses, type RestoreRow } from '../../db/schema/backup.ts';
+import { restores, type RestoreRow } from '../../db/schema/backup.ts';
 import {
   isActiveAccount,
   listCardAccounts,
@@ -15,6 +15,7 @@ import { readChain } from '../../payments/crypto/chainStatuses.ts';
 import { listWatchedTokens } from '../../payments/crypto/watchedTokens.ts';
 import type { PaymentContext } from '../../payments/PaymentContext.ts';
 import { HOUR_MS } from '../../runtime/Clock.ts';
+import { listSkippedAddresses, recordAddressesOfNewKeys } from './skippedAddresses.ts';
 import { raiseUnmatchedPayment } from './unmatchedPayments.ts';
 
 const ADDRESSES_PER_READ = 100;
@@ -85,13 +86,8 @@ export async function scanForUnmatchedPayments(
 ): Promise<void> {
   const { database, clock, chainReader } = context;
   const scannedAt = clock.getTime();
-  const addresses = database
-    .select({ address: skippedAddresses.address })
-    .from(skippedAddresses)
-    .where(eq(skippedAddresses.restoreId, restore.id))
-    .orderBy(skippedAddresses.derivationIndex)
-    .all()
-    .map(({ address }) => address);
+  await recordAddressesOfNewKeys(context, restore);
+  const addresses = listSkippedAddresses(context, restore);
   const accounts = listCardAccounts(context).filter(isActiveAccount);
 
   const outcomes = await Promise.all([

@@ -1,4 +1,4 @@
-import { createInterface } from 'node:readline/promises';
+import { createInterface } from 'node:readline';
 import { text as readText } from 'node:stream/consumers';
 import { createKeyStore } from '../../adapters/key-store/createKeyStore.ts';
 import { parseRecoveryKey } from '../../backup/recoveryKey.ts';
@@ -21,12 +21,21 @@ Next:
 4. Finish the review on the app's Home screen. The shop is paused until then.
 5. Check where backups go, under Shop > Settings > Backups.`;
 
+async function promptForLine(prompt: string): Promise<string> {
+  const terminal = createInterface({ input: process.stdin, output: process.stderr, prompt });
+  terminal.prompt();
+  try {
+    for await (const line of terminal) return line;
+    throw new StartupError('Cancelled. Nothing was changed.');
+  } finally {
+    terminal.close();
+  }
+}
+
 /** Reads stdin, because an argument would show in the process list and the shell's history. */
 async function readRecoveryKey(): Promise<string> {
-  if (!process.stdin.isTTY) return parseRecoveryKey(await readText(process.stdin));
-  const terminal = createInterface({ input: process.stdin, output: process.stderr });
-  const answer = await terminal.question('Recovery key: ').finally(() => terminal.close());
-  return parseRecoveryKey(answer);
+  const { stdin } = process;
+  return parseRecoveryKey(await (stdin.isTTY ? promptForLine('Recovery key: ') : readText(stdin)));
 }
 
 export async function runRestoreCommand(

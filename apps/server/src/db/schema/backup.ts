@@ -20,6 +20,8 @@ export const restores = sqliteTable('restores', {
   id: integer().primaryKey(),
   backupCreatedAt: integer().notNull(),
   restoredAt: integer().notNull(),
+  /** How many address indexes each receiving key skips. */
+  addressSkipCount: integer().notNull(),
   isReviewed: integer({ mode: 'boolean' }).notNull().default(false),
   /** The outcome and start time of the latest scan for unmatched payments. */
   scanState: text({ enum: PAYMENT_SCAN_STATES }).notNull().default('pending'),

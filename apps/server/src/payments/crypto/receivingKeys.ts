@@ -5,6 +5,7 @@ import { receivingKeys, type ReceivingKeyRow } from '../../db/schema/cryptoPayme
 import type { ShopContext } from '../../db/ShopContext.ts';
 import { savePaymentSettings, serializeReceivingKey } from '../paymentSettings.ts';
 import { deriveAddress } from './deriveAddress.ts';
+import { getFirstAddressIndex } from './getFirstAddressIndex.ts';
 
 export async function previewReceivingKey(extendedPublicKey: string): Promise<ReceivingKey> {
   const { address: firstAddress, parentPath } = await deriveAddress(extendedPublicKey, 0);
@@ -19,7 +20,12 @@ export function saveReceivingKey(
   return runInTransaction(context.database, () => {
     const key = context.database
       .insert(receivingKeys)
-      .values({ extendedPublicKey, firstAddress, parentPath })
+      .values({
+        extendedPublicKey,
+        firstAddress,
+        parentPath,
+        nextIndex: getFirstAddressIndex(context),
+      })
       .onConflictDoUpdate({
         target: receivingKeys.firstAddress,
         set: { extendedPublicKey, parentPath },
