@@ -561,7 +561,7 @@ CREATE TABLE `refunds` (
 	`currency` text NOT NULL,
 	`token_amount` text,
 	`reason` text DEFAULT '' NOT NULL,
-	`should_restock` integer DEFAULT false NOT NULL,
+	`restock_items` text DEFAULT '[]' NOT NULL,
 	`state` text NOT NULL,
 	`created_at` integer NOT NULL,
 	FOREIGN KEY (`order_id`) REFERENCES `orders`(`id`) ON UPDATE no action ON DELETE no action,

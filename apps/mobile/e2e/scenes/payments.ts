@@ -171,6 +171,15 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'payments-refund-restock',
+    async showState(app, shop) {
+      await openOrder(app, shop, (order) => order.paymentMethod === 'card');
+      await app.pressButton(/^Refund/);
+      await app.page.getByRole('switch', { name: 'Put items back in stock' }).click();
+      await app.scrollToText('I already refunded it in Stripe');
+    },
+  },
+  {
     name: 'payments-services-down',
     async preparePage(app, shop) {
       const status = await shop.client.getServerStatus();

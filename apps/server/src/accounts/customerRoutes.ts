@@ -19,19 +19,19 @@ export function registerCustomerRoutes(app: HttpApp, context: ShopContext): void
     response: { 200: createPageSchema(customerSummarySchema) },
   };
 
-  app.get('/customers', { schema: listSchema }, ({ query }) => listCustomers(context, query));
+  app.get('/customers', { schema: listSchema }, (request) => listCustomers(context, request.query));
 
   app.get('/customers/count', { schema: { response: { 200: customerCountSchema } } }, () =>
     countCustomers(context),
   );
 
-  app.get('/customers/:id', { schema }, ({ params }) => getCustomerDetail(context, params.id));
+  app.get('/customers/:id', { schema }, (request) => getCustomerDetail(context, request.params.id));
 
-  app.post(
-    '/customers/:id',
-    { schema: { ...schema, body: updateCustomerSchema } },
-    ({ params, body }) => setCustomerBlocked(context, params.id, body.isBlocked),
+  app.post('/customers/:id', { schema: { ...schema, body: updateCustomerSchema } }, (request) =>
+    setCustomerBlocked(context, request.params.id, request.body.isBlocked),
   );
 
-  app.post('/customers/:id/erase', { schema }, ({ params }) => eraseCustomer(context, params.id));
+  app.post('/customers/:id/erase', { schema }, (request) =>
+    eraseCustomer(context, request.params.id),
+  );
 }

@@ -9,8 +9,8 @@ import { generateOrdersCsv } from './generateOrdersCsv.ts';
 const CSV_CONTENT_TYPE = 'text/csv; charset=utf-8';
 
 export function registerExportRoutes(app: HttpApp, context: ShopContext): void {
-  app.get('/exports/orders', { schema: { querystring: dateRangeSchema } }, ({ query }, reply) =>
-    reply.type(CSV_CONTENT_TYPE).send(Readable.from(generateOrdersCsv(context, query))),
+  app.get('/exports/orders', { schema: { querystring: dateRangeSchema } }, (request, reply) =>
+    reply.type(CSV_CONTENT_TYPE).send(Readable.from(generateOrdersCsv(context, request.query))),
   );
 
   app.get('/exports/products', (_request, reply) =>

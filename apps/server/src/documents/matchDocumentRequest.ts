@@ -1,6 +1,6 @@
 import type { ShopDocument } from '@shop/core/api/documents';
 import type { DocumentTopic } from '@shop/core/messages/documents/DocumentMessages';
-import { difference, isSubset, partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
 import { parseDocumentText, splitTerms, type DocumentText } from './parseDocumentText.ts';
 
@@ -31,9 +31,17 @@ type DocumentMatch<Document> =
   /** `documents` are the nearest alternatives. */
   | { kind: 'missing'; documents: Document[] };
 
-type Candidate<Document> = DocumentText & { document: Document };
+interface Candidate<Document> {
+  document: Document;
+  label: DocumentText;
+}
 
 const parseLabel = memoize(parseDocumentText);
+const splitNameTerms = memoize(splitTerms);
+
+function hasTerms(label: DocumentText, terms: string[]): boolean {
+  return terms.every((term) => label.subjectTerms.includes(term));
+}
 
 function hasTopic(label: DocumentText, topic: DocumentTopic): boolean {
   if (topic === 'certificate') return CERTIFICATE_TOPICS.includes(label.topic);
@@ -41,27 +49,29 @@ function hasTopic(label: DocumentText, topic: DocumentTopic): boolean {
 }
 
 /** A document without linked products is in scope when its label holds one of `termGroups`. */
-function isInScope(
-  { document, subjectTerms: labelTerms }: Candidate<MatchableDocument>,
+function filterByScope<Document extends MatchableDocument>(
+  documents: Document[],
   products: NamedProduct[],
   termGroups: string[][],
-): boolean {
-  if (products.length === 0) return true;
-  if (document.productIds.length > 0) {
-    return products.some((product) => document.productIds.includes(product.id));
-  }
-  return termGroups.some((terms) => terms.length > 0 && isSubset(labelTerms, terms));
+): Document[] {
+  if (products.length === 0) return documents;
+  const requestedIds = new Set(products.map((product) => product.id));
+  return documents.filter(({ label, productIds }) =>
+    productIds.length > 0
+      ? productIds.some((productId) => requestedIds.has(productId))
+      : termGroups.some((terms) => terms.length > 0 && hasTerms(parseLabel(label), terms)),
+  );
 }
 
 /** True when the document is right whichever product was meant, and no term suggests another. */
 function isCertainMatch(
-  { document, subjectTerms: labelTerms }: Candidate<MatchableDocument>,
+  { document, label }: Candidate<MatchableDocument>,
   { products, subjectTerms }: DocumentRequest<MatchableDocument>,
   otherTerms: string[],
 ): boolean {
-  if (document.productIds.length === 0) return isSubset(labelTerms, subjectTerms);
+  if (document.productIds.length === 0) return hasTerms(label, subjectTerms);
   const coversProducts = products.every((product) => document.productIds.includes(product.id));
-  return coversProducts && isSubset(labelTerms, otherTerms);
+  return coversProducts && hasTerms(label, otherTerms);
 }
 
 function listCandidateDocuments<Document>(candidates: Candidate<Document>[]): Document[] {
@@ -73,18 +83,20 @@ export function matchDocumentRequest<Document extends MatchableDocument>(
   request: DocumentRequest<Document>,
 ): DocumentMatch<Document> | null {
   const { topic, subjectTerms, products, loadDocuments } = request;
-  const nameTerms = products.flatMap((product) => splitTerms(product.name));
-  const [productTerms, otherTerms] = partition(subjectTerms, (term) => nameTerms.includes(term));
+  const [productTerms, otherTerms] = partition(subjectTerms, (term) =>
+    products.some((product) => splitNameTerms(product.name).includes(term)),
+  );
   const otherWordCount = otherTerms.filter((term) => /\D/.test(term)).length;
   if (topic === null && otherWordCount < MIN_LABEL_WORD_COUNT) return null;
 
-  const candidates = loadDocuments()
-    .map((document) => ({ ...parseLabel(document.label), document }))
-    .filter((candidate) => isInScope(candidate, products, [productTerms, otherTerms]));
-  const labelTerms = candidates.flatMap((label) => label.subjectTerms);
-  const unknownTermCount = difference(otherTerms, labelTerms).length;
-  const topicMatches = candidates.filter((label) => hasTopic(label, topic ?? 'any'));
-  const labelMatches = topicMatches.filter((label) => isSubset(label.subjectTerms, otherTerms));
+  const candidates = filterByScope(loadDocuments(), products, [productTerms, otherTerms]).map(
+    (document) => ({ document, label: parseLabel(document.label) }),
+  );
+  const unknownTermCount = otherTerms.filter(
+    (term) => !candidates.some(({ label }) => hasTerms(label, [term])),
+  ).length;
+  const topicMatches = candidates.filter(({ label }) => hasTopic(label, topic ?? 'any'));
+  const labelMatches = topicMatches.filter(({ label }) => hasTerms(label, otherTerms));
   const isTopicRequested =
     request.isTopicCertain || (topic !== null && unknownTermCount <= MAX_UNKNOWN_TERM_COUNT);
   if (!isTopicRequested && labelMatches.length === 0) return null;

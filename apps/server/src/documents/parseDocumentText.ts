@@ -5,7 +5,7 @@ import {
 import { getDocumentMessages } from '@shop/core/messages/documents/getDocumentMessages';
 import { LANGUAGES } from '@shop/core/messages/languages';
 import { splitWords } from '@shop/core/text/normalizeText';
-import { sortBy } from 'es-toolkit/array';
+import { groupBy, sortBy, uniq } from 'es-toolkit/array';
 
 /** Also splits at apostrophes and after digits, so `l’huile 30ml` gives four terms. */
 export function splitTerms(text: string): string[] {
@@ -27,7 +27,11 @@ const TOPIC_PHRASES = DOCUMENT_TOPICS.flatMap((topic) => {
   const phrases = VOCABULARIES.flatMap(({ topicPhrases }) => topicPhrases[topic].split(','));
   const entries = phrases.map((phrase) => ({ topic, phrase: joinTerms(phrase) }));
   return sortBy(entries, [({ phrase }) => -phrase.length]);
-});
+}).map((entry, rank) => ({ ...entry, rank }));
+
+const TOPIC_PHRASES_BY_FIRST_TERM = new Map(
+  Object.entries(groupBy(TOPIC_PHRASES, ({ phrase }) => splitTerms(phrase)[0] ?? '')),
+);
 
 const AMBIGUOUS_PHRASES = new Set(
   VOCABULARIES.flatMap(({ ambiguousPhrases }) => ambiguousPhrases.split(',').map(joinTerms)),
@@ -46,7 +50,10 @@ export interface DocumentText {
 /** Reads a customer's request or a document's label. */
 export function parseDocumentText(text: string): DocumentText {
   const paddedText = joinTerms(text);
-  const matches = TOPIC_PHRASES.filter(({ phrase }) => paddedText.includes(phrase));
+  const matches = uniq(paddedText.split(' '))
+    .flatMap((term) => TOPIC_PHRASES_BY_FIRST_TERM.get(term) ?? [])
+    .filter(({ phrase }) => paddedText.includes(phrase))
+    .sort((first, second) => first.rank - second.rank);
   const subject = matches.reduce((rest, { phrase }) => rest.replaceAll(phrase, ' '), paddedText);
   return {
     topic: matches[0]?.topic ?? null,

@@ -23,28 +23,26 @@ function registerConversationRoutes(app: HttpApp, context: ShopContext): void {
     response: { 200: createPageSchema(conversationSchema) },
   };
 
-  app.get('/conversations', { schema: listSchema }, ({ query }) =>
-    listConversations(context, query),
+  app.get('/conversations', { schema: listSchema }, (request) =>
+    listConversations(context, request.query),
   );
 
-  app.get('/conversations/:id', { schema }, ({ params }) =>
-    getConversationDetail(context, params.id),
+  app.get('/conversations/:id', { schema }, (request) =>
+    getConversationDetail(context, request.params.id),
   );
 
   app.post(
     '/conversations/:id',
     { schema: { ...schema, body: updateConversationSchema } },
-    ({ params, body }) => updateConversation(context, params.id, body),
+    (request) => updateConversation(context, request.params.id, request.body),
   );
 
-  app.post(
-    '/conversations/:id/messages',
-    { schema: { ...schema, body: replySchema } },
-    ({ params, body }) => sendOwnerReply(context, params.id, body),
+  app.post('/conversations/:id/messages', { schema: { ...schema, body: replySchema } }, (request) =>
+    sendOwnerReply(context, request.params.id, request.body),
   );
 
-  app.post('/conversations/:id/confirm-identity', { schema }, ({ params }) =>
-    confirmIdentity(context, params.id),
+  app.post('/conversations/:id/confirm-identity', { schema }, (request) =>
+    confirmIdentity(context, request.params.id),
   );
 }
 
@@ -55,8 +53,8 @@ function registerTranscriptRoute(app: HttpApp, context: ShopContext): void {
     response: { 200: createPageSchema(transcriptMessageSchema) },
   };
 
-  app.get('/conversations/:id/messages', { schema }, ({ params, query }) =>
-    listMessages(context, params.id, query),
+  app.get('/conversations/:id/messages', { schema }, (request) =>
+    listMessages(context, request.params.id, request.query),
   );
 }
 
@@ -65,8 +63,8 @@ function registerSettingsRoutes(app: HttpApp, context: ShopContext): void {
 
   app.get('/inbox-settings', { schema: { response } }, () => getInboxSettings(context));
 
-  app.post('/inbox-settings', { schema: { body: inboxSettingsSchema, response } }, ({ body }) =>
-    updateInboxSettings(context, body),
+  app.post('/inbox-settings', { schema: { body: inboxSettingsSchema, response } }, (request) =>
+    updateInboxSettings(context, request.body),
   );
 }
 

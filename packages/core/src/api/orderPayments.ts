@@ -50,6 +50,10 @@ export const paymentExceptionSchema = receivedMoneySchema.extend({
 });
 export type PaymentException = z.infer<typeof paymentExceptionSchema>;
 
+const restockItemsSchema = z.array(
+  z.strictObject({ productId: idSchema, qty: z.int().positive() }),
+);
+
 export const REFUND_STATES = ['pending', 'succeeded', 'failed'] as const;
 
 export const refundSchema = receivedMoneySchema.extend({
@@ -57,7 +61,7 @@ export const refundSchema = receivedMoneySchema.extend({
   reason: z.string(),
   /** False when the owner has returned the money themselves. */
   isCardRefund: z.boolean(),
-  shouldRestock: z.boolean(),
+  restockItems: restockItemsSchema,
   /** Only a card refund can be `pending` or `failed`. */
   state: z.enum(REFUND_STATES),
   createdAt: timestampSchema,
@@ -72,8 +76,8 @@ export const orderPaymentsSchema = z.object({
   exceptions: z.array(paymentExceptionSchema),
   refunds: z.array(refundSchema),
   refundableMinor: z.number(),
-  /** False once a refund has returned the order's items to stock. */
-  canRestock: z.boolean(),
+  /** The units that the order has taken from stock and that no refund has put back. */
+  restockableItems: restockItemsSchema,
 });
 export type OrderPayments = z.infer<typeof orderPaymentsSchema>;
 
@@ -95,6 +99,7 @@ export const refundOrderSchema = refundExceptionSchema.extend({
   amountMinor: z.int().positive('Enter an amount above zero.'),
   /** The customer receives it. */
   reason: createTextSchema(MAX_REFUND_REASON_LENGTH).optional(),
-  shouldRestock: z.boolean().optional(),
+  /** The units to put back in stock, out of `restockableItems`. */
+  restockItems: restockItemsSchema.optional(),
 });
 export type RefundOrderInput = z.infer<typeof refundOrderSchema>;

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { createPaidOrder, getLastChatText } from '../../../test/customer.ts';
-import { fillField, openOrder, pressButton, pressSheetButton } from '../../../test/owner.ts';
+import {
+  fillField,
+  openOrder,
+  pressButton,
+  pressSheetButton,
+  setSwitch,
+} from '../../../test/owner.ts';
 import {
   createFundedCryptoOrder,
   createPaidCardOrder,
@@ -25,6 +31,17 @@ test('refunds part of a card payment', async () => {
 
   expect(await screen.findByText('$5.00 refunded')).toBeOnTheScreen();
   expect(await getLastChatText(shop)).toContain('refunded $5.00 for order #1001 to your card');
+});
+
+test('restocks the chosen units with a refund', async () => {
+  const shop = await startOpenShop();
+  await openRefundSheet(shop, await createPaidOrder(shop, { request: '3 test oil' }));
+
+  await setSwitch('Put items back in stock', true);
+  await pressButton('Put back fewer Test Oil');
+  await pressSheetButton('Record refund');
+
+  expect(await screen.findByText(/2 back in stock/)).toBeOnTheScreen();
 });
 
 test('blocks a refund above the paid amount', async () => {

@@ -1,4 +1,5 @@
 import { REFUND_STATES, type TokenAmount } from '@shop/core/api/orderPayments';
+import type { CartItem } from '@shop/core/orders/OrderQuote';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { orders } from './orders.ts';
 import { paymentExceptions, payments } from './payments.ts';
@@ -20,7 +21,7 @@ export const refunds = sqliteTable(
     currency: text().notNull(),
     tokenAmount: text({ mode: 'json' }).$type<TokenAmount>(),
     reason: text().notNull().default(''),
-    shouldRestock: integer({ mode: 'boolean' }).notNull().default(false),
+    restockItems: text({ mode: 'json' }).$type<CartItem[]>().notNull().default([]),
     state: text({ enum: REFUND_STATES }).notNull(),
     createdAt: integer().notNull(),
   },

@@ -76,16 +76,25 @@ test('applies a repeated id once', async () => {
   expect((await shop.client.getOrder(shop.order.id)).refundedMinor).toBe(500);
 });
 
-test('restocks an order once', async () => {
-  const shop = await createShopWithPaidOrder();
+test('restocks only the given units of a partly refunded order', async () => {
+  const shop = await createOpenShop();
+  const order = await createPaidOrder(shop, { request: '3 test oil' });
+  const restockItems = [{ productId: shop.product.id, qty: 1 }];
 
-  await shop.refundOrder({ amountMinor: 500, shouldRestock: true });
-  await shop.refundOrder({ amountMinor: 500, shouldRestock: true });
+  await shop.client.refundOrder(order.id, { amountMinor: 1250, restockItems });
 
-  expect(await getStock(shop)).toBe(10);
+  expect(await getStock(shop)).toBe(8);
 });
 
-test('leaves stock unchanged without shouldRestock', async () => {
+test('rejects restockItems that an earlier refund has restocked', async () => {
+  const shop = await createShopWithPaidOrder();
+  const input = { amountMinor: 500, restockItems: [{ productId: shop.product.id, qty: 1 }] };
+  await shop.refundOrder(input);
+
+  await expect(shop.refundOrder(input)).rejects.toMatchObject({ code: 'validation_failed' });
+});
+
+test('leaves stock unchanged without restockItems', async () => {
   const shop = await createShopWithPaidOrder();
 
   await shop.refundOrder({ amountMinor: 1750 });
@@ -97,7 +106,10 @@ test('leaves untracked stock untracked', async () => {
   const shop = await createShopWithPaidOrder();
   await updateTestProduct(shop, { stock: null });
 
-  await shop.refundOrder({ amountMinor: 1750, shouldRestock: true });
+  await shop.refundOrder({
+    amountMinor: 1750,
+    restockItems: [{ productId: shop.product.id, qty: 1 }],
+  });
 
   expect(await getStock(shop)).toBeNull();
 });

@@ -12,6 +12,7 @@ import { listOpenExceptionRows, resolveException } from '../ledger/paymentExcept
 import { findSettlement, getPaymentRow } from '../ledger/paymentRows.ts';
 import { completeRefund } from './finishRefund.ts';
 import { findRefundRow, getRefundLimits, listRefundRows } from './refundRows.ts';
+import { assertRestockable, limitRestockItems } from './restockItems.ts';
 import { getRefundingAccount } from './submitCardRefund.ts';
 
 type RefundValues = Omit<typeof refunds.$inferInsert, 'cardPaymentId' | 'state' | 'createdAt'>;
@@ -72,16 +73,12 @@ function insertOrderRefund(
   { isRecordOnly, ...values }: RefundOrderInput & Pick<RefundValues, 'id' | 'exceptionId'>,
 ): void {
   const order = getOrderRow(context, orderId);
-  const { refundableMinor, canRestock } = getRefundLimits(context, order);
+  const { refundableMinor, restockableItems } = getRefundLimits(context, order);
   assertRefundable(order, values.amountMinor, refundableMinor);
+  assertRestockable(values.restockItems ?? [], restockableItems);
   insertRefund(
     context,
-    {
-      ...values,
-      orderId,
-      currency: order.currency,
-      shouldRestock: canRestock && values.shouldRestock,
-    },
+    { ...values, orderId, currency: order.currency },
     isRecordOnly ? undefined : findSettlement(context, orderId)?.paymentId,
   );
 }
@@ -120,6 +117,20 @@ export function createOrderRefund(
   return id;
 }
 
+/** Copies a refused refund, without the items that a later refund has put back in stock. */
+function getRetryValues(
+  context: ShopContext,
+  orderId: string,
+  amountMinor: number,
+): RefundOrderInput {
+  const { reason, restockItems = [] } =
+    listRefundRows(context, orderId).findLast(
+      (refund) => refund.state === 'failed' && refund.amountMinor === amountMinor,
+    ) ?? {};
+  const { restockableItems } = getRefundLimits(context, getOrderRow(context, orderId));
+  return { amountMinor, reason, restockItems: limitRestockItems(restockItems, restockableItems) };
+}
+
 /** Stores a refund of all the money of an open exception and returns its id. */
 export function createExceptionRefund(
   context: ShopContext,
@@ -131,12 +142,8 @@ export function createExceptionRefund(
     const exception = resolveException(context, exceptionId, 'refunded');
     const { orderId, amountMinor, currency, tokenAmount } = exception;
     if (exception.kind === 'refund_refused') {
-      const { reason, shouldRestock } =
-        listRefundRows(context, orderId).findLast(
-          (refund) => refund.state === 'failed' && refund.amountMinor === amountMinor,
-        ) ?? {};
-      const values = { id, exceptionId, amountMinor, reason, shouldRestock, isRecordOnly };
-      return insertOrderRefund(context, orderId, values);
+      const values = getRetryValues(context, orderId, amountMinor);
+      return insertOrderRefund(context, orderId, { ...values, id, exceptionId, isRecordOnly });
     }
     insertRefund(
       context,

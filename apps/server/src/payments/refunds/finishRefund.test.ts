@@ -8,7 +8,10 @@ async function createShopWithRefusedRefund() {
   const shop = await createCardShop();
   const order = await createPaidCardOrder(shop);
   shop.stripeApi.failureMode = 'outage';
-  await shop.client.refundOrder(order.id, { amountMinor: 1750, shouldRestock: true });
+  await shop.client.refundOrder(order.id, {
+    amountMinor: 1750,
+    restockItems: [{ productId: shop.product.id, qty: 1 }],
+  });
   const { payment_intent } = shop.stripe.state.sessions.at(-1);
   shop.stripe.createRefund({
     account: FAKE_LIVE_ACCOUNT,

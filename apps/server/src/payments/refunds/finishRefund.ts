@@ -7,7 +7,7 @@ import { runInTransaction } from '../../db/Database.ts';
 import { orders, type OrderRow } from '../../db/schema/orders.ts';
 import { refunds, type RefundRow } from '../../db/schema/refunds.ts';
 import type { ShopContext } from '../../db/ShopContext.ts';
-import { getOrderRow, listOrderLines } from '../../orders/orderRows.ts';
+import { getOrderRow } from '../../orders/orderRows.ts';
 import { recordOrderEvent } from '../../orders/recordOrderEvent.ts';
 import { insertException, setExceptionState } from '../ledger/paymentExceptions.ts';
 import { getSettledMinor } from './refundRows.ts';
@@ -35,10 +35,7 @@ function applyRefundToOrder(context: ShopContext, order: OrderRow, refund: Refun
     })
     .where(eq(orders.number, order.number))
     .run();
-  if (!refund.shouldRestock) return;
-  for (const { productId, qty, shortageQty } of listOrderLines(context, order.number)) {
-    incrementStock(context, { productId, qty: qty - shortageQty });
-  }
+  for (const item of refund.restockItems) incrementStock(context, item);
 }
 
 /** Applies a pending refund to the totals and the stock, and tells the customer. */

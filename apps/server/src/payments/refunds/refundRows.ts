@@ -1,4 +1,4 @@
-import type { Refund } from '@shop/core/api/orderPayments';
+import type { OrderPayments, Refund } from '@shop/core/api/orderPayments';
 import { eq } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit/math';
 import { cachePreparedQuery } from '../../db/Database.ts';
@@ -8,6 +8,7 @@ import type { ShopContext } from '../../db/ShopContext.ts';
 import { getProfile } from '../../profile/profile.ts';
 import { formatTimestamp } from '../../runtime/formatTimestamp.ts';
 import { findSettlement } from '../ledger/paymentRows.ts';
+import { listRestockableItems } from './restockItems.ts';
 
 const getPendingRefundsQuery = cachePreparedQuery((database) =>
   database.select().from(refunds).where(eq(refunds.state, 'pending')).prepare(),
@@ -40,14 +41,14 @@ export function getSettledMinor(context: ShopContext, order: OrderRow): number {
 export function getRefundLimits(
   context: ShopContext,
   order: OrderRow,
-): { refundableMinor: number; canRestock: boolean } {
+): Pick<OrderPayments, 'refundableMinor' | 'restockableItems'> {
   const orderRefunds = listRefundRows(context, order.id).filter(
     (refund) => refund.isOrderRefund && refund.state !== 'failed',
   );
   return {
     refundableMinor:
       getSettledMinor(context, order) - sumBy(orderRefunds, (refund) => refund.amountMinor),
-    canRestock: !orderRefunds.some((refund) => refund.shouldRestock),
+    restockableItems: listRestockableItems(context, order, orderRefunds),
   };
 }
 

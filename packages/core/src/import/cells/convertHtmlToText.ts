@@ -1,8 +1,10 @@
 import { Parser } from 'htmlparser2';
 
-const HIDDEN_TAG_PATTERN = /^(?:script|style|title)$/;
-const PARAGRAPH_TAG_PATTERN = /^(?:p|h[1-6]|ul|ol|dl|table|blockquote|hr)$/;
-const LINE_TAG_PATTERN = /^(?:br|div|li|dt|dd|tr|section)$/;
+const HIDDEN_TAGS = new Set(['script', 'style', 'title']);
+const PARAGRAPH_TAGS = new Set('p h1 h2 h3 h4 h5 h6 ul ol dl table blockquote hr'.split(' '));
+const LINE_TAGS = new Set(['br', 'div', 'li', 'dt', 'dd', 'tr', 'section']);
+// Unlike `\s+`, this does not replace every single space with itself.
+const IRREGULAR_SPACE_PATTERN = /\s{2,}|[^\S ]/g;
 
 /** Keeps the text, paragraphs and list items of a description. Link addresses and images are dropped. */
 export function convertHtmlToText(html: string): string {
@@ -12,9 +14,9 @@ export function convertHtmlToText(html: string): string {
   let isHidden = false;
 
   function breakLine(tag: string): void {
-    const isParagraph = PARAGRAPH_TAG_PATTERN.test(tag);
-    if (!isParagraph && !LINE_TAG_PATTERN.test(tag)) return;
-    const text = line.replace(/\s+/g, ' ').trim();
+    const isParagraph = PARAGRAPH_TAGS.has(tag);
+    if (!isParagraph && !LINE_TAGS.has(tag)) return;
+    const text = line.replace(IRREGULAR_SPACE_PATTERN, ' ').trim();
     line = '';
     if (text !== '') {
       lines.push(linePrefix + text);
@@ -26,7 +28,7 @@ export function convertHtmlToText(html: string): string {
   new Parser({
     onopentagname(tag) {
       breakLine(tag);
-      isHidden = HIDDEN_TAG_PATTERN.test(tag);
+      isHidden = HIDDEN_TAGS.has(tag);
       if (tag === 'li') linePrefix = '• ';
       if (tag === 'td' || tag === 'th') line += ' ';
     },

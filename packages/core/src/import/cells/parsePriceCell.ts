@@ -10,6 +10,7 @@ import { listMarkedCurrencies } from './currencyMarkers.ts';
 import { quoteCell } from './quoteCell.ts';
 
 const MAX_PRICE_TEXT_LENGTH = 40;
+const BARE_AMOUNT_PATTERN = /^\d+(?:[.,]\d+)?$/;
 // An optional sign and currency, the amount, the dash of `12,-`, and another optional currency.
 const PRICE_PATTERN =
   /^'?([-−]?)\s*([^\d\s.,−-]*)\s*([-−]?[.,]?\d(?:[\d.,'’\s]*\d)?)(?:[.,][-–—]{0,2})?\s*([^\d\s]*)(?:\s+(?:each|ea\.?))?$/;
@@ -30,6 +31,7 @@ export interface PriceFormat {
 /** Splits `€ 12,50` into its amount and currency. Returns null for text that is not a price. */
 export function splitPriceText(text: string): PriceText | null {
   if (text.length > MAX_PRICE_TEXT_LENGTH) return null;
+  if (BARE_AMOUNT_PATTERN.test(text)) return { amountText: text, currencyMarker: '' };
   // `12€50` is a French spelling, and the point in `Rs.50` is not a decimal mark.
   const match = PRICE_PATTERN.exec(
     text

@@ -7,22 +7,23 @@ import {
 } from '@shop/core/api/orderPayments';
 import type { Order } from '@shop/core/api/orders';
 import { formatDecimal, formatMoney } from '@shop/core/money/formatMoney';
+import type { CartItem } from '@shop/core/orders/OrderQuote';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { getButtonState, useMutation } from '../../../connection/useMutation.ts';
 import { createPriceInputSchema } from '../../../forms/createPriceInputSchema.ts';
-import { FormSwitchRow, FormTextField } from '../../../forms/fields.tsx';
+import { FormTextField } from '../../../forms/fields.tsx';
 import { useRecordId } from '../../../forms/useRecordId.ts';
 import { Card } from '../../../ui/Card.tsx';
 import { ConfirmSheet } from '../../../ui/ConfirmSheet.tsx';
 import { RecordOnlyRow } from './RecordOnlyRow.tsx';
 import { describeRefundAction, describeRefundOutcome } from './refundLabels.ts';
+import { RestockRows } from './RestockRows.tsx';
 
 interface RefundValues {
   amountMinor: string;
   reason: string;
-  shouldRestock: boolean;
 }
 
 function createFormSchema(
@@ -39,7 +40,6 @@ function createFormSchema(
       .pipe(createPriceInputSchema(currency))
       .pipe(amountMinor.max(refundableMinor, limitMessage)),
     reason: reason.unwrap(),
-    shouldRestock: z.boolean(),
   });
 }
 
@@ -50,20 +50,26 @@ interface RefundOrderSheetProps {
 }
 
 export function RefundOrderSheet({ order, details, onClose }: RefundOrderSheetProps): ReactElement {
-  const { refundableMinor, canRestock } = details;
+  const { refundableMinor, restockableItems } = details;
   const id = useRecordId(null);
   const [isRecordOnly, setIsRecordOnly] = useState(false);
+  const [restockItems, setRestockItems] = useState<CartItem[]>([]);
+  const canRestock = restockableItems.length > 0;
   const { control, handleSubmit } = useForm<RefundValues, unknown, RefundOrderInput>({
     resolver: zodResolver(createFormSchema(refundableMinor, order.currency)),
     defaultValues: {
       amountMinor: formatDecimal(refundableMinor, order.currency),
       reason: '',
-      shouldRestock: false,
     },
   });
   const refund = useMutation({
     sendRequest: (client, input: RefundOrderInput) =>
-      client.refundOrder(order.id, { ...input, id, isRecordOnly }),
+      client.refundOrder(order.id, {
+        ...input,
+        id,
+        isRecordOnly,
+        restockItems: restockItems.filter((item) => item.qty > 0),
+      }),
     successMessage: describeRefundOutcome,
     onSuccess: onClose,
   });
@@ -98,10 +104,11 @@ export function RefundOrderSheet({ order, details, onClose }: RefundOrderSheetPr
       />
       <Card>
         {canRestock && (
-          <FormSwitchRow
-            control={control}
-            name="shouldRestock"
-            title="Put all items back in stock"
+          <RestockRows
+            lines={order.lines}
+            restockableItems={restockableItems}
+            value={restockItems}
+            onChange={setRestockItems}
           />
         )}
         {order.paymentMethod === 'card' && (

@@ -1,6 +1,7 @@
 import type { Refund } from '@shop/core/api/orderPayments';
 import { formatReceivedMoney } from '@shop/core/payments/tokenCents';
 import { compact } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { formatDayAndTime } from '../../../format/dates.ts';
@@ -24,9 +25,10 @@ function describeRefund(refund: Refund): { title: string; subtitle: string; tone
         tone: 'critical',
       };
     case 'succeeded': {
+      const restockedQty = sumBy(refund.restockItems, (item) => item.qty);
       const facts = [
         formatDayAndTime(refund.createdAt),
-        refund.shouldRestock && 'Back in stock',
+        restockedQty > 0 && `${restockedQty} back in stock`,
         refund.reason,
       ];
       return { title: `${amount} refunded`, subtitle: compact(facts).join(' · '), tone: 'neutral' };
