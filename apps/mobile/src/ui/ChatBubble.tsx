@@ -1,10 +1,10 @@
 import type { StyledText } from '@shop/core/messages/markup';
 import type { ReactElement, ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, View } from 'react-native';
+import { StyleSheet, Text as NativeText, View } from 'react-native';
 import { Text } from './Text.tsx';
 import { radii, spacing, useColors } from './theme.ts';
 
-export const CHAT_BUBBLE_COLORS = {
+const CHAT_BUBBLE_COLORS = {
   accent: { fill: 'accent', text: 'onAccent' },
   tinted: { fill: 'successFill', text: 'text' },
   surface: { fill: 'surface', text: 'text' },

@@ -90,7 +90,11 @@ function TabletHeader({ title, dismissal, children }: ScreenHeaderProps): ReactE
       <Text role="heading" variant="title" numberOfLines={2} style={styles.largeTitle}>
         {title}
       </Text>
-      {isEditor && <DismissButton dismissal="cancel" />}
+      {isEditor && (
+        <View style={styles.tabletCancelButton}>
+          <DismissButton dismissal="cancel" />
+        </View>
+      )}
       {children}
     </View>
   );
@@ -113,6 +117,7 @@ const styles = StyleSheet.create({
   textMargins: { paddingHorizontal: spacing.lg },
   largeTitle: { flex: 1, paddingLeft: spacing.xs },
   title: { flexShrink: 1 },
+  tabletCancelButton: { marginHorizontal: spacing.sm },
   tabletBackButton: { marginHorizontal: -spacing.md },
   side: { flexGrow: 1, flexDirection: 'row' },
   trailingSide: { justifyContent: 'flex-end' },

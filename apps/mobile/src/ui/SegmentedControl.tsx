@@ -8,7 +8,7 @@ const COLORS_BY_VARIANT = {
   surface: {
     track: 'surfaceMuted',
     text: 'textSecondary',
-    selectedFill: 'surface',
+    selectedFill: 'surfaceRaised',
     selectedText: 'text',
   },
   hero: {

@@ -24,12 +24,14 @@ function subscribeToLocks(onChange: () => void): () => void {
 
 export function useWindowLayout(): WindowLayout {
   const { width } = useWindowDimensions();
-  return getWindowLayout(useSyncExternalStore(subscribeToLocks, () => lockedWidths[0] ?? width));
+  const lockedWidth = useSyncExternalStore(subscribeToLocks, () => lockedWidths[0] ?? width);
+  const { isSplit } = getWindowLayout(lockedWidth);
+  return { isSplit, hasSidebar: isSplit && getWindowLayout(width).hasSidebar };
 }
 
 /**
- * Keeps the current layout until the caller unmounts. A rotation that changes the layout remounts
- * lists and header buttons, which would close a sheet of theirs and lose its typed text.
+ * Keeps `isSplit` unchanged until the caller unmounts. A rotation that changes it remounts lists
+ * and header buttons, which would close a sheet of theirs and lose its typed text.
  */
 export function useWindowLayoutLock(): void {
   useEffect(() => {

@@ -1,5 +1,5 @@
 import type { HomeSummary } from '@shop/core/api/home';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OfflineBanner } from '../../connection/OfflineBanner.tsx';
 import { QueryContent } from '../../connection/QueryContent.tsx';
@@ -20,11 +20,29 @@ import { RecentOrders } from './RecentOrders.tsx';
 import { SetupChecklist } from './SetupChecklist.tsx';
 import { TotalsCard } from './TotalsCard.tsx';
 
+/** Two columns on a tablet, and one on a phone. */
+function HomeColumns({
+  children,
+  orders,
+}: {
+  children: ReactNode;
+  orders: ReactElement;
+}): ReactElement {
+  const { isSplit } = useWindowLayout();
+  return (
+    <View style={isSplit ? styles.columns : styles.stack}>
+      <View style={[styles.stack, isSplit && styles.column]}>{children}</View>
+      <View style={isSplit && styles.column}>{orders}</View>
+    </View>
+  );
+}
+
 const HOME_SKELETON = (
   <Skeleton>
-    <SkeletonBlock height={252} />
-    <SkeletonBlock width={110} height={16} />
-    <SkeletonRows rowCount={5} />
+    <HomeColumns orders={<SkeletonRows rowCount={5} />}>
+      <SkeletonBlock height={252} />
+      <SkeletonBlock width={110} height={16} />
+    </HomeColumns>
   </Skeleton>
 );
 
@@ -51,7 +69,6 @@ function HomeHeader(): ReactElement {
 }
 
 function HomeContent({ summary }: { summary: HomeSummary }): ReactElement {
-  const { isSplit } = useWindowLayout();
   const { totals, readiness, pendingActionCounts, recentOrders, isRecoveryKeyStored } = summary;
   const hasActivity =
     recentOrders.length > 0 || Object.values(pendingActionCounts).some((count) => count > 0);
@@ -59,21 +76,13 @@ function HomeContent({ summary }: { summary: HomeSummary }): ReactElement {
     <ScrollContent onRefresh={useRefreshQueries()}>
       {summary.isPausedAfterRestore && <RestorePauseNotice />}
       <ServerProblemNotice />
-      <View style={isSplit ? styles.columns : styles.stack}>
-        <View style={[styles.stack, isSplit && styles.column]}>
-          <TotalsCard totals={totals} />
-          <SetupChecklist readiness={readiness} />
-          {(hasActivity || !isRecoveryKeyStored) && (
-            <PendingActions
-              counts={pendingActionCounts}
-              isRecoveryKeyStored={isRecoveryKeyStored}
-            />
-          )}
-        </View>
-        <View style={isSplit && styles.column}>
-          <RecentOrders orders={recentOrders} />
-        </View>
-      </View>
+      <HomeColumns orders={<RecentOrders orders={recentOrders} />}>
+        <TotalsCard totals={totals} />
+        <SetupChecklist readiness={readiness} />
+        {(hasActivity || !isRecoveryKeyStored) && (
+          <PendingActions counts={pendingActionCounts} isRecoveryKeyStored={isRecoveryKeyStored} />
+        )}
+      </HomeColumns>
     </ScrollContent>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatTimeOrDate } from '../../format/dates.ts';
 import { Card } from '../../ui/Card.tsx';
+import { useIsLargeText, useIsNarrowWindow } from '../../ui/layout.ts';
 import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles, radii, spacing } from '../../ui/theme.ts';
 
@@ -16,6 +17,8 @@ function getPaidLabel({ paidAt, paymentMethod }: Order): string {
 
 export function OrderProgress({ order }: { order: Order }): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
+  const stepStyle = useIsLargeText() || isNarrow ? styles.fittedStep : styles.equalStep;
   const steps = [
     { label: 'Confirmed', completedAt: order.confirmedAt },
     { label: getPaidLabel(order), completedAt: order.paidAt },
@@ -26,7 +29,7 @@ export function OrderProgress({ order }: { order: Order }): ReactElement {
     <Card isPadded>
       <View style={styles.steps}>
         {steps.map(({ label, completedAt }, index) => (
-          <View key={label} accessible style={styles.step}>
+          <View key={label} accessible style={stepStyle}>
             <View style={[styles.bar, completedAt !== null && styles.completedBar]} />
             <Text
               variant="secondaryStrong"
@@ -55,8 +58,8 @@ export function OrderProgress({ order }: { order: Order }): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   steps: { flexDirection: 'row', gap: 6 },
-  // The steps are equally wide until a label needs more room.
-  step: { flexGrow: 1, flexShrink: 1, minWidth: '27%' },
+  equalStep: { flex: 1 },
+  fittedStep: { flexGrow: 1, flexShrink: 1, minWidth: '25%' },
   bar: {
     height: 5,
     marginBottom: spacing.sm,

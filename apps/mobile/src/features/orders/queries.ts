@@ -20,7 +20,7 @@ export function useOrderQuery(orderId: string): QueryState<Order> {
 }
 
 /** A write that returns the order, which then replaces the cached one. */
-export function useOrderMutation<Input = void>(
+function useOrderMutation<Input = void>(
   orderId: string,
   successMessage: string,
   sendRequest: (client: ShopClient, input: Input) => Promise<Order>,

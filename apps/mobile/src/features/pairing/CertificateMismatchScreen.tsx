@@ -24,7 +24,7 @@ export function CertificateMismatchScreen(): ReactElement {
         icon={ShieldAlert}
         tone="critical"
         title="We can’t verify this server"
-        message="Its certificate has changed, so nothing was sent. If you reinstalled the shop server, pair again. If not, check which Wi-Fi you’re on."
+        message="Its certificate has changed, so nothing was sent. If you reinstalled the shop server, pair again. If not, check which network you’re on."
       />
       <ScreenFooter isPlain>
         <Button label="Pair again" icon={ScanLine} onPress={() => navigation.navigate('Pairing')} />
