@@ -39,3 +39,10 @@ test('excludes a test-mode card payment from totalSpentMinor', async () => {
 
   expect((await shop.client.getCustomer(order.customerId)).totalSpentMinor).toBe(0);
 });
+
+test('returns the Signal UUID as messengerHandle', async () => {
+  const shop = await createOpenShop();
+  const customerId = await startConversation(shop, 'hi', TOM);
+
+  expect((await shop.client.getCustomer(customerId)).messengerHandle).toBe(TOM.senderId);
+});

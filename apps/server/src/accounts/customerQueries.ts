@@ -66,6 +66,7 @@ export function getCustomerDetail(context: ShopContext, customerId: string): Cus
   const customer = getCustomer(context, customerId);
   return {
     ...serializeCustomerSummary(context, customer),
+    messengerHandle: customer.messengerHandle,
     savedAddress: customer.savedAddress,
     isErased: customer.isErased,
     hasUnsettledOrder: hasUnsettledOrder(context, customerId),

@@ -3,7 +3,7 @@ import { createTextSchema, idSchema, pageLimitSchema, timestampSchema } from './
 import { SEND_FAILURE_CODES } from './messenger.ts';
 import { MESSAGE_STATUSES } from './orders.ts';
 
-export const MAX_REPLY_LENGTH = 2000;
+const MAX_REPLY_LENGTH = 2000;
 const MIN_RETENTION_DAYS = 7;
 const MAX_RETENTION_DAYS = 3650;
 

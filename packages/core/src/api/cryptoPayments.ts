@@ -3,7 +3,7 @@ import { CHAIN_NAMES, type EvmAddress } from '../chains/chains.ts';
 import { findTokenContract, TOKEN_SYMBOLS } from '../chains/tokens.ts';
 import { integerCursorSchema, pageLimitSchema } from './common.ts';
 
-export const MAX_SWEEP_AUTHORIZATION_COUNT = 200;
+const MAX_SWEEP_AUTHORIZATION_COUNT = 200;
 
 export const chainNameSchema = z.enum(CHAIN_NAMES);
 

@@ -7,13 +7,15 @@ export const customerSummarySchema = z.object({
   displayName: z.string(),
   isBlocked: z.boolean(),
   orderCount: z.number(),
-  /** The sum of paid orders, net of refunds. */
+  /** The sum of paid orders, net of refunds and without test payments. */
   totalSpentMinor: z.number(),
   currency: z.string(),
 });
 export type CustomerSummary = z.infer<typeof customerSummarySchema>;
 
 export const customerSchema = customerSummarySchema.extend({
+  /** The customer's Signal UUID. */
+  messengerHandle: z.string(),
   savedAddress: addressSchema.nullable(),
   isErased: z.boolean(),
   /** True while an order, a payment exception or a refund is open, which prevents erasure. */
