@@ -7,6 +7,7 @@ import { createNodePdfRenderer } from '../dev/host/createNodePdfRenderer.ts';
 import { NodeFileStore } from '../dev/host/NodeFileStore.ts';
 import { nodeTextRecognizer } from '../dev/host/nodeTextRecognizer.ts';
 import { addCleanup } from './cleanups.ts';
+import { writeJpegFile } from './writeJpegFile.ts';
 
 function createFakeCamera() {
   const capturePhoto = jest.fn();
@@ -34,6 +35,7 @@ export function createTestPlatformServices() {
     phraseKeychain: keychain,
     fileStore,
     filePicker: { pickFile: jest.fn(async () => null), pickPhoto: jest.fn(async () => null) },
+    imageResizer: { resizeImage: jest.fn(() => writeJpegFile(fileStore)) },
     shareSheet: { shareText: jest.fn(async () => {}), shareFiles: jest.fn(async () => {}) },
     camera: createFakeCamera(),
     clipboard: { readText: jest.fn(async () => ''), writeText: jest.fn() },

@@ -1,4 +1,4 @@
-import { cleanup, screen } from '@testing-library/react-native';
+import { cleanup, screen, waitFor } from '@testing-library/react-native';
 import { createTestClient, http, walletActions } from 'viem';
 import { createBaseClient } from '../src/features/wallet/chain/baseClient.ts';
 import { readLatestAccountState } from '../src/features/wallet/chain/readAccountState.ts';
@@ -17,6 +17,15 @@ import {
   TEST_PHRASE,
   TEST_RECEIVING_KEY,
 } from './walletFixtures.ts';
+
+export const UNAUTHORIZED_RESPONSE = { status: 401, body: '{"code":"unauthorized","message":""}' };
+
+/** Waits until the app has removed the shop's screens from beneath the open wallet. */
+export function waitForShopTabsToUnmount() {
+  return waitFor(() =>
+    expect(screen.queryAllByText('Orders', { includeHiddenElements: true }).length).toBe(0),
+  );
+}
 
 /** A device that already holds the test wallet. */
 export async function createServicesWithWallet() {
@@ -100,6 +109,6 @@ export async function createWallet() {
   const words = await readShownWords();
   await pressButton('I’ve written them down');
   await answerPhraseQuestions((word, index) => word === words[index]);
-  await screen.findByText('USDC on Base');
+  await screen.findAllByText('Your wallet is ready');
   return words;
 }

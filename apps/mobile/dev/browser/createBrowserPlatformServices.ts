@@ -5,6 +5,7 @@ import { FakeLanguageModel } from '../fakes/FakeLanguageModel.ts';
 import { bridgeFileStore, bridgeTransport } from './bridgeClient.ts';
 import { bridgePdfRenderer, bridgeTextRecognizer } from './bridgeRecognition.ts';
 import { browserFilePicker, browserShareSheet } from './browserFiles.ts';
+import { browserImageResizer } from './browserImageResizer.ts';
 import { createBrowserCamera } from './createBrowserCamera.tsx';
 
 const localStore: KeyValueStore = {
@@ -23,6 +24,7 @@ export function createBrowserPlatformServices(searchParameters: URLSearchParams)
     phraseKeychain: keychain,
     fileStore: bridgeFileStore,
     filePicker: browserFilePicker,
+    imageResizer: browserImageResizer,
     shareSheet: browserShareSheet,
     camera: createBrowserCamera(searchParameters.has('camera-denied') ? 'denied' : 'granted'),
     clipboard: {

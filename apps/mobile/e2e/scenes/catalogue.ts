@@ -16,6 +16,20 @@ export const scenes: Scene[] = [
   { name: 'catalogue-pdf', showState: showFirstPage },
   { name: 'catalogue-long-content', startShop: startLongContentShop, showState: showFirstPage },
   {
+    name: 'catalogue-adding-photos',
+    async showState(app) {
+      let deletionCount = 0;
+      // Each thumbnail's file is deleted once it has been read. The fifth deletion never ends.
+      await app.page.route('**/bridge/files/*.jpg', (route) =>
+        route.request().method() === 'DELETE' && ++deletionCount === 5
+          ? undefined
+          : route.fallback(),
+      );
+      await openCatalogue(app);
+      await app.waitForText('Adding photo 5 of');
+    },
+  },
+  {
     name: 'catalogue-text',
     async showState(app) {
       await openCatalogue(app);
@@ -27,7 +41,7 @@ export const scenes: Scene[] = [
     name: 'catalogue-missing-characters',
     async startShop() {
       const shop = await startOpenShop();
-      await shop.client.createProduct({ name: 'Mydło 石鹸', priceMinor: 450 });
+      await shop.client.createProduct({ name: 'Mydło Ж', priceMinor: 450 });
       return shop;
     },
     showState: showFirstPage,

@@ -51,8 +51,16 @@ export const scenes: Scene[] = [
     name: 'check-editor-preview-declined',
     async showState(app) {
       await openCheckEditor(app, /verify your ID/);
-      await app.pressControl('tab', 'If they don’t');
+      await app.pressControl('tab', 'Fails');
       await app.scrollToText('What your customer sees');
+    },
+  },
+  {
+    name: 'check-editor-preview-unclear',
+    async showState(app) {
+      await openCheckEditor(app, /Licence ·/);
+      await app.pressControl('tab', 'Unclear');
+      await app.scrollToText('Unclear');
     },
   },
   {

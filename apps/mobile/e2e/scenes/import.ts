@@ -92,6 +92,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'import-conflict',
+    isTransient: true,
     async showState(app) {
       await chooseCsv(app);
       await app.interceptRequests(/POST/, {

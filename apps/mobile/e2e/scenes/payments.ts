@@ -8,6 +8,7 @@ import {
   startCryptoShop,
 } from '../../test/payments.ts';
 import { startTestShop } from '../../test/startTestShop.ts';
+import { TEST_PHRASE } from '../../test/walletFixtures.ts';
 import type { Scene } from '../Scene.ts';
 
 async function openPayments(app, rowName?: RegExp) {
@@ -59,9 +60,9 @@ export const scenes: Scene[] = [
     startShop: startTestShop,
     async showState(app) {
       await openPayments(app);
-      await app.pressControl('switch', 'Card');
+      await app.pressControl('switch', 'Manual payment');
       await app.pressButton('Save');
-      await app.waitForText('Connect your Stripe account first.');
+      await app.waitForText('Add instructions');
     },
   },
   {
@@ -103,6 +104,19 @@ export const scenes: Scene[] = [
       await app.fillField('Extended public key', RECEIVING_KEY);
       await app.pressButton('Check key');
       await app.waitForText('Is this your address?');
+    },
+  },
+  {
+    name: 'payments-receiving-key-from-wallet',
+    startShop: startTestShop,
+    async showState(app) {
+      await openPayments(app);
+      await app.pressControl('switch', 'Crypto');
+      await app.pressButton('Use this wallet');
+      await app.pressButton('Restore a wallet');
+      await app.fillField('Recovery phrase', TEST_PHRASE);
+      await app.pressButton('Restore wallet');
+      await app.waitForText('Receive in this wallet?');
     },
   },
   {

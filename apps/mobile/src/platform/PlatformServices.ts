@@ -1,6 +1,6 @@
 import type { Transport } from '@shop/client';
 import type { Camera } from './Camera.ts';
-import type { FilePicker, FileStore, ShareSheet } from './files.ts';
+import type { FilePicker, FileStore, ImageResizer, ShareSheet } from './files.ts';
 import type { OnDeviceLanguageModel, PdfRenderer, TextRecognizer } from './onDeviceAi.ts';
 import type { KeyValueStore, PhraseKeychain, TokenKeychain } from './storage.ts';
 import type { Clipboard, DeviceInfo, Haptics, SystemServices } from './system.ts';
@@ -13,6 +13,7 @@ export interface PlatformServices {
   phraseKeychain: PhraseKeychain;
   fileStore: FileStore;
   filePicker: FilePicker;
+  imageResizer: ImageResizer;
   shareSheet: ShareSheet;
   camera: Camera;
   clipboard: Clipboard;

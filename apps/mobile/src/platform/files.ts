@@ -12,6 +12,11 @@ export interface FileStore {
   clearCache(): Promise<void>;
 }
 
+export interface ImageResizer {
+  /** Writes an upright JPEG with neither side above `maxSizePixels`, and returns its cache path. */
+  resizeImage(imagePath: string, maxSizePixels: number): Promise<string>;
+}
+
 /** A copy, in the cache, of a file that the owner chose. */
 export interface PickedFile {
   path: string;

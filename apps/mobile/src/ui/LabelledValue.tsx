@@ -31,6 +31,7 @@ export function LabelledValue({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
-  label: { flex: 1 },
+  // A value that does not fit beside its label moves below it.
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  label: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,5 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { PDFDocument } from 'pdf-lib';
+import { PNG } from 'pngjs';
+import {
+  createPickedFile,
+  createTestPlatformServices,
+} from '../../../test/createTestPlatformServices.tsx';
 import { openTab, pressButton } from '../../../test/owner.ts';
 import { renderApp } from '../../../test/renderApp.tsx';
 import { startOpenShop } from '../../../test/startTestShop.ts';
@@ -42,6 +47,19 @@ test('shares a page image on which the products, prices and delivery options are
 
   const words = (await services.textRecognizer.recognizeText(path)).map(({ text }) => text);
   expect(words).toEqual(expect.arrayContaining(['Rose', 'water', '$9.50', 'Post', '$5.00']));
+});
+
+test('embeds a PNG photo as a JPEG thumbnail', async () => {
+  const shop = await startOpenShop();
+  const png = PNG.sync.write(new PNG({ width: 2, height: 2 }));
+  const pngFile = await createPickedFile(createTestPlatformServices(), 'photo.png', png);
+  const photo = await shop.client.uploadPhoto(pngFile.path);
+  await shop.client.createProduct({ name: 'Rose water', priceMinor: 950, photoId: photo.id });
+  const services = await openCatalogue(shop);
+
+  const { path } = await shareFiles(services, 'Share PDF');
+
+  expect(Buffer.from(await services.fileStore.readBytes(path)).includes('/DCTDecode')).toBe(true);
 });
 
 test('tells the owner which characters the pages cannot show', async () => {

@@ -3,7 +3,9 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactElement } from 'react';
 import { OfflineBanner } from '../../connection/OfflineBanner.tsx';
 import { QueryContent } from '../../connection/QueryContent.tsx';
+import type { DetailScreenProps } from '../../navigation/routes.ts';
 import { usePlatformServices } from '../../platform/usePlatformServices.ts';
+import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import type { Choice } from '../../ui/FilterChips.tsx';
 import { ContentColumn, Screen } from '../../ui/Screen.tsx';
@@ -11,7 +13,7 @@ import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 import { PagesPreview } from './PagesPreview.tsx';
 import { TextPreview } from './TextPreview.tsx';
-import { useCataloguePdf } from './useCataloguePdf.ts';
+import { useCatalogueFile } from './useCatalogueFile.ts';
 import { useCatalogueQuery } from './useCatalogueQuery.ts';
 
 type ShareFormat = 'pdf' | 'images' | 'text';
@@ -25,7 +27,7 @@ const FORMATS: Choice<ShareFormat>[] = [
 function CataloguePreview({ catalogue }: { catalogue: Catalogue }): ReactElement {
   const { pdfRenderer } = usePlatformServices();
   const [format, setFormat] = useState<ShareFormat>('pdf');
-  const pdf = useCataloguePdf(catalogue);
+  const fileTask = useCatalogueFile(catalogue);
   const choices = FORMATS.filter(({ value }) => value !== 'images' || pdfRenderer !== null);
   return (
     <>
@@ -35,13 +37,15 @@ function CataloguePreview({ catalogue }: { catalogue: Catalogue }): ReactElement
       {format === 'text' ? (
         <TextPreview catalogue={catalogue} />
       ) : (
-        <PagesPreview pdf={pdf} format={format} />
+        <PagesPreview fileTask={fileTask} format={format} />
       )}
     </>
   );
 }
 
-export function CatalogueShareScreen(): ReactElement {
+export function CatalogueShareScreen({
+  navigation,
+}: DetailScreenProps<'CatalogueShare'>): ReactElement {
   return (
     <Screen>
       <ScreenHeader title="Share catalogue" />
@@ -54,7 +58,9 @@ export function CatalogueShareScreen(): ReactElement {
               tone="neutral"
               title="Nothing to share yet"
               message="Hidden products are left out. Show at least one to customers first."
-            />
+            >
+              <Button label="Back to products" onPress={() => navigation.goBack()} />
+            </EmptyState>
           ) : (
             <CataloguePreview catalogue={catalogue} />
           )

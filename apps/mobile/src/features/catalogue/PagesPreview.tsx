@@ -1,5 +1,6 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import FileX from 'lucide-react-native/icons/file-x';
+import Images from 'lucide-react-native/icons/images';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { formatCount } from '../../format/numbers.ts';
@@ -8,11 +9,13 @@ import { usePlatformServices } from '../../platform/usePlatformServices.ts';
 import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Notice } from '../../ui/Notice.tsx';
+import { ProgressBar } from '../../ui/ProgressBar.tsx';
 import { ContentColumn, ScreenFooter } from '../../ui/Screen.tsx';
 import { Skeleton, SkeletonBlock, SkeletonRows } from '../../ui/Skeleton.tsx';
+import type { Task } from '../../ui/useTask.ts';
 import { DocumentPages } from '../documents/DocumentPages.tsx';
 import { useShareAction } from '../profile/useShareAction.ts';
-import type { CataloguePdfFile, CataloguePdfState } from './useCataloguePdf.ts';
+import type { CatalogueFile } from './writeCatalogueFile.ts';
 
 const IMAGE_WIDTH_PIXELS = 1600;
 // Messengers accept about this many images in one message.
@@ -23,7 +26,7 @@ type PageFormat = 'pdf' | 'images';
 
 async function renderPageImages(
   pdfRenderer: PdfRenderer,
-  { path, pageCount }: CataloguePdfFile,
+  { path, pageCount }: CatalogueFile,
 ): Promise<string[]> {
   const imagePaths: string[] = [];
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
@@ -32,24 +35,18 @@ async function renderPageImages(
   return imagePaths;
 }
 
-function listWarnings({ missingCharacters, omittedPhotoCount }: CataloguePdfFile): string[] {
+function listWarnings({ missingCharacters, omittedPhotoCount }: CatalogueFile): string[] {
   const characters = missingCharacters.slice(0, MAX_LISTED_CHARACTER_COUNT).join(' ');
   const remainder = missingCharacters.length > MAX_LISTED_CHARACTER_COUNT ? ' and others' : '';
   return [
     characters !== '' &&
-      `The pages can’t show ${characters}${remainder}, and use a similar letter or “?” instead. Text keeps every character.`,
+      `The pages can’t show ${characters}${remainder}, so they use a similar letter or “?”. Share as text to keep them.`,
     omittedPhotoCount > 0 &&
       `${formatCount(omittedPhotoCount, 'photo')} didn’t load or would make the file too large to send.`,
   ].filter((warning) => warning !== false);
 }
 
-function BuiltPages({
-  file,
-  format,
-}: {
-  file: CataloguePdfFile;
-  format: PageFormat;
-}): ReactElement {
+function BuiltPages({ file, format }: { file: CatalogueFile; format: PageFormat }): ReactElement {
   const { pdfRenderer, shareSheet } = usePlatformServices();
   const share = useShareAction(async () =>
     format === 'images' && pdfRenderer
@@ -89,15 +86,14 @@ function BuiltPages({
   );
 }
 
-export function PagesPreview({
-  pdf,
-  format,
-}: {
-  pdf: CataloguePdfState;
+interface PagesPreviewProps {
+  fileTask: Task<CatalogueFile>;
   format: PageFormat;
-}): ReactElement {
-  if (pdf.data) return <BuiltPages file={pdf.data} format={format} />;
-  if (pdf.error) {
+}
+
+export function PagesPreview({ fileTask, format }: PagesPreviewProps): ReactElement {
+  if (fileTask.status === 'succeeded') return <BuiltPages file={fileTask.result} format={format} />;
+  if (fileTask.status === 'failed') {
     return (
       <EmptyState
         icon={FileX}
@@ -105,7 +101,19 @@ export function PagesPreview({
         title="We couldn’t make the pages"
         message="Check that this device has free storage, or share the catalogue as text."
       >
-        <Button label="Try again" onPress={pdf.retryBuild} />
+        <Button label="Try again" onPress={fileTask.restart} />
+      </EmptyState>
+    );
+  }
+  if (fileTask.progress) {
+    const { index, count } = fileTask.progress;
+    return (
+      <EmptyState
+        icon={Images}
+        title="Making your pages"
+        message={`Adding photo ${index + 1} of ${count}`}
+      >
+        <ProgressBar label="Photos added" percent={((index + 1) / count) * 100} />
       </EmptyState>
     );
   }

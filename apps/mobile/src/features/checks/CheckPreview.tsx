@@ -2,20 +2,48 @@ import type { ShopProfile } from '@shop/core/api/profile';
 import { parseMarkup } from '@shop/core/messages/markup';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { Card, CardBlock } from '../../ui/Card.tsx';
 import { ChatBubble } from '../../ui/ChatBubble.tsx';
 import type { Choice } from '../../ui/FilterChips.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { spacing } from '../../ui/theme.ts';
 import { ShopAvatar } from '../profile/ShopAvatar.tsx';
-import { buildPreviewMessages, type PreviewOutcome } from './buildPreviewMessages.ts';
+import {
+  buildCheckPreview,
+  type PreviewExchange,
+  type PreviewOutcome,
+} from './buildCheckPreview.ts';
 import type { CheckFormControl } from './useCheckForm.ts';
 
 const OUTCOME_CHOICES: Choice<PreviewOutcome>[] = [
-  { value: 'passed', label: 'If they pass' },
-  { value: 'failed', label: 'If they don’t' },
+  { value: 'passed', label: 'Passes' },
+  { value: 'failed', label: 'Fails' },
+  { value: 'unclear', label: 'Unclear' },
 ];
+
+function ShopBubble({ markup }: { markup: string }): ReactElement {
+  return <ChatBubble side="start" variant="muted" {...parseMarkup(markup)} />;
+}
+
+function Exchange({ caption, answer, replies }: PreviewExchange): ReactElement {
+  return (
+    <>
+      {caption !== undefined && (
+        <Text variant="captionStrong" color="textSecondary" align="center" style={styles.caption}>
+          {caption}
+        </Text>
+      )}
+      <ChatBubble side="end" variant="accent" {...parseMarkup(answer)} />
+      {replies.map((markup, index) => (
+        <ShopBubble key={index} markup={markup} />
+      ))}
+    </>
+  );
+}
 
 interface CheckPreviewProps {
   control: CheckFormControl;
@@ -29,6 +57,7 @@ export function CheckPreview({ control, profile }: CheckPreviewProps): ReactElem
   });
   const [outcome, setOutcome] = useState<PreviewOutcome>('passed');
   const wording = { type, message: message.trim(), providerUrl: providerUrl.trim() };
+  const preview = buildCheckPreview(wording, profile);
   return (
     <Section title="What your customer sees">
       <Card>
@@ -38,19 +67,15 @@ export function CheckPreview({ control, profile }: CheckPreviewProps): ReactElem
           titleLineCount={1}
         />
         <CardBlock>
-          {buildPreviewMessages(wording, outcome, profile).map(({ sender, markup }, index) => (
-            <ChatBubble
-              key={index}
-              side={sender === 'shop' ? 'start' : 'end'}
-              variant={sender === 'shop' ? 'muted' : 'accent'}
-              {...parseMarkup(markup)}
-            />
-          ))}
-        </CardBlock>
-        <CardBlock>
           <SegmentedControl choices={OUTCOME_CHOICES} value={outcome} onChange={setOutcome} />
+          <ShopBubble markup={preview.question} />
+          {preview[outcome].map((exchange) => (
+            <Exchange key={exchange.answer} {...exchange} />
+          ))}
         </CardBlock>
       </Card>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ caption: { paddingTop: spacing.md } });

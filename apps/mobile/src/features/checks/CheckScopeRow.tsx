@@ -1,13 +1,12 @@
 import type { CheckScope } from '@shop/core/api/checks';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { CardBlock } from '../../ui/Card.tsx';
+import { RowError } from '../../forms/fields.tsx';
 import type { Choice } from '../../ui/FilterChips.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { MultiSelectSheet } from '../../ui/MultiSelectSheet.tsx';
 import { Footnote } from '../../ui/Section.tsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
-import { FieldError } from '../../ui/TextField.tsx';
 import { useProductOptions } from '../products/useProductOptions.ts';
 import { describeCheckScope } from './describeCheckScope.ts';
 import type { CheckFormControl } from './useCheckForm.ts';
@@ -40,11 +39,7 @@ export function CheckScopeRow({ control }: { control: CheckFormControl }): React
         hasChevron
         onPress={() => setIsOpen(true)}
       />
-      {fieldState.error?.message !== undefined && (
-        <CardBlock>
-          <FieldError message={fieldState.error.message} />
-        </CardBlock>
-      )}
+      <RowError message={fieldState.error?.message} />
       {isOpen && (
         <MultiSelectSheet
           title="Applies to"

@@ -38,9 +38,10 @@ function CheckList({ checks, onOpen }: CheckListProps): ReactElement {
           <ListRow
             key={check.id}
             leading={<IconTile icon={icon} tone={check.enabled ? 'review' : 'neutral'} />}
-            title={check.message}
+            title={`${label} · ${describeCheckScope(check, productOptions)}`}
             titleLineCount={2}
-            subtitle={`${label} · ${describeCheckScope(check, productOptions)}`}
+            subtitle={check.message}
+            subtitleLineCount={2}
             trailing={
               check.enabled ? (
                 <Badge label="On" tone="success" />
@@ -48,7 +49,6 @@ function CheckList({ checks, onOpen }: CheckListProps): ReactElement {
                 <Badge label="Off" tone="neutral" />
               )
             }
-            hasChevron
             onPress={() => onOpen(check.id)}
           />
         );
@@ -98,7 +98,7 @@ export function ChecksScreen({ navigation }: DetailScreenProps<'Checks'>): React
                 checks={items}
                 onOpen={(checkId) => navigation.navigate('CheckEditor', { checkId })}
               />
-              <Footnote>A customer who has passed a check isn’t asked again.</Footnote>
+              <Footnote>A customer who has passed isn’t asked again.</Footnote>
               {hasAssistant && (
                 <Card>
                   <ListRow

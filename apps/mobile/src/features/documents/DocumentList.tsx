@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ShopDocument } from '@shop/core/api/documents';
 import { filterByWords } from '@shop/core/text/filterByWords';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useRefreshQueries } from '../../connection/sessionContext.ts';
 import { describeSelection } from '../../forms/MultiSelectRow.tsx';
 import { CardList } from '../../ui/CardList.tsx';
-import { EmptyState } from '../../ui/EmptyState.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
+import { NoMatches } from '../../ui/NoMatches.tsx';
 import { ContentColumn } from '../../ui/Screen.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
 import { useProductOptions } from '../products/useProductOptions.ts';
@@ -51,11 +50,10 @@ export function DocumentList({ documents }: { documents: ShopDocument[] }): Reac
         <SearchField placeholder="Search documents" value={searchText} onChange={setSearchText} />
       </ContentColumn>
       {matches.length === 0 ? (
-        <EmptyState
-          icon={SearchX}
-          tone="neutral"
-          title="No matching documents"
+        <NoMatches
+          pluralName="documents"
           message="Try another word from the label."
+          onShowAll={() => setSearchText('')}
         />
       ) : (
         <CardList items={matches} renderRow={renderRow} onRefresh={refreshQueries} />

@@ -44,7 +44,7 @@ export function DocumentScannerScreen({
 
   return (
     <Screen width="form">
-      <ScreenHeader title="Scan" dismissal="cancel" />
+      <ScreenHeader title="Scan pages" dismissal="cancel" />
       <OfflineBanner />
       <UploadStatusBanner status={upload.status} />
       <CameraGate>

@@ -1,6 +1,5 @@
 import { MAX_DOCUMENT_SIZE_BYTES } from '@shop/core/api/documents';
-import { screen, waitFor } from '@testing-library/react-native';
-import { createJpegHeader } from '../../../test/createJpegHeader.ts';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createPickedFile } from '../../../test/createTestPlatformServices.tsx';
 import {
   fillField,
@@ -11,6 +10,7 @@ import {
 } from '../../../test/owner.ts';
 import { renderApp } from '../../../test/renderApp.tsx';
 import { startOpenShop } from '../../../test/startTestShop.ts';
+import { writeJpegFile } from '../../../test/writeJpegFile.ts';
 
 const DAMAGED_PDF = Buffer.from('%PDF-1.4\n%%EOF\n');
 
@@ -50,6 +50,20 @@ test('adds a file with its label and product', async () => {
   ]);
 });
 
+test('moves the progress bar as the transport reports progress', async () => {
+  const { services } = await openDocuments();
+  await screen.findByText('No documents yet');
+  const { sendRequest } = services.transport;
+  sendRequest.mockReturnValue(new Promise(() => {}));
+  await pickFile(services, 'report.pdf', DAMAGED_PDF);
+  const progressBar = await screen.findByRole('progressbar', { name: 'Upload', value: { now: 0 } });
+  const [upload] = sendRequest.mock.calls.find(([request]) => request.onUploadProgress);
+
+  await act(() => upload.onUploadProgress(0.4));
+
+  expect(progressBar).toHaveAccessibilityValue({ now: 40 });
+});
+
 test.each([
   ['another type', Buffer.from('name,price'), /isn’t a PDF, PNG or JPEG/],
   ['over 20 MB', Buffer.alloc(MAX_DOCUMENT_SIZE_BYTES + 1), /20\.1 MB, and the limit is 20 MB/],
@@ -63,10 +77,7 @@ test.each([
 
 test('joins scanned pages into one PDF that can be viewed', async () => {
   const { services } = await openDocuments();
-  services.camera.capturePhoto.mockImplementation(
-    async () =>
-      (await createPickedFile(services, `${crypto.randomUUID()}.jpg`, createJpegHeader())).path,
-  );
+  services.camera.capturePhoto.mockImplementation(() => writeJpegFile(services.fileStore));
 
   await pressButton('Scan');
   await pressButton('Take photo');

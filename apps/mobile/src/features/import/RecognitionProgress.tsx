@@ -1,44 +1,30 @@
 import ScanText from 'lucide-react-native/icons/scan-text';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
-import { createThemedStyles, radii, spacing } from '../../ui/theme.ts';
-import type { PageProgress } from './readPriceList.ts';
+import { ProgressBar } from '../../ui/ProgressBar.tsx';
+import { spacing } from '../../ui/theme.ts';
+import type { TaskProgress } from '../../ui/useTask.ts';
 
 export function RecognitionProgress({
-  pageIndex,
-  pageCount,
+  index,
+  count,
   onCancel,
-}: PageProgress & { onCancel: () => void }): ReactElement {
-  const styles = useStyles();
+}: TaskProgress & { onCancel: () => void }): ReactElement {
   return (
     <EmptyState
       icon={ScanText}
-      title={`Reading page ${pageIndex + 1} of ${pageCount}`}
+      title={`Reading page ${index + 1} of ${count}`}
       message="The text is read on this device. You check every row before it’s saved."
     >
-      <View
-        accessible
-        role="progressbar"
-        aria-label="Pages read"
-        aria-valuemin={0}
-        aria-valuemax={pageCount}
-        aria-valuenow={pageIndex}
-        style={styles.track}
-      >
-        <View style={[styles.fill, { width: `${((pageIndex + 0.5) / pageCount) * 100}%` }]} />
+      <View style={styles.controls}>
+        {/* The current page counts as half read, so the bar is never empty. */}
+        <ProgressBar label="Pages read" percent={((index + 0.5) / count) * 100} />
+        <Button label="Stop reading" variant="secondary" onPress={onCancel} />
       </View>
-      <Button label="Stop reading" variant="secondary" onPress={onCancel} />
     </EmptyState>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  track: {
-    marginBottom: spacing.lg,
-    borderRadius: radii.full,
-    backgroundColor: colors.surfaceMuted,
-  },
-  fill: { height: spacing.sm, borderRadius: radii.full, backgroundColor: colors.accent },
-}));
+const styles = StyleSheet.create({ controls: { gap: spacing.xl } });

@@ -77,9 +77,7 @@ export function RowEditorSheet({
         name="name"
         label="Name"
         lengthLimit={MAX_PRODUCT_NAME_LENGTH}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('priceMinor')}
+        onNext={() => setFocus('priceMinor')}
       />
       <ProductMatchField
         products={products}
@@ -91,6 +89,7 @@ export function RowEditorSheet({
         control={control}
         name="priceMinor"
         label={`Price (${currency})`}
+        autoFocus={row.errors[0]?.field === 'priceMinor'}
         placeholder={blankMeaning}
         inputMode="decimal"
         enterKeyHint="done"

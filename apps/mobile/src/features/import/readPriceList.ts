@@ -6,23 +6,13 @@ import { assertImportSize, PriceListError } from '@shop/core/import/PriceListErr
 import type { Table } from '@shop/core/import/Table';
 import type { PickedFile } from '../../platform/files.ts';
 import type { PlatformServices } from '../../platform/PlatformServices.ts';
+import type { TaskOptions } from '../../ui/useTask.ts';
 
 // About 240 dots per inch on an A4 page, at which small print is still recognized.
 const PAGE_WIDTH_PIXELS = 2000;
 
 export type PriceListInput =
   { kind: 'table' | 'pdf'; file: PickedFile } | { kind: 'images'; paths: string[] };
-
-export interface PageProgress {
-  pageIndex: number;
-  pageCount: number;
-}
-
-interface ReadOptions {
-  /** Stops the reading before the next page. */
-  signal: AbortSignal;
-  onProgress: (progress: PageProgress) => void;
-}
 
 function requireService<Service>(service: Service | null, name: keyof PlatformServices): Service {
   if (service === null) throw new Error(`Platform service is unavailable: name=${name}`);
@@ -31,12 +21,12 @@ function requireService<Service>(service: Service | null, name: keyof PlatformSe
 
 async function recognizePages(
   pageTasks: (() => Promise<TextBox[]>)[],
-  { signal, onProgress }: ReadOptions,
+  { signal, onProgress }: TaskOptions,
 ): Promise<Table> {
   const pages: TextBox[][] = [];
   for (const [pageIndex, recognizePage] of pageTasks.entries()) {
     if (signal.aborted) throw new Error(`Text recognition was cancelled: pageIndex=${pageIndex}`);
-    onProgress({ pageIndex, pageCount: pageTasks.length });
+    onProgress({ index: pageIndex, count: pageTasks.length });
     pages.push(await recognizePage());
   }
   return readRecognizedPages(pages);
@@ -45,7 +35,7 @@ async function recognizePages(
 async function readPdf(
   services: PlatformServices,
   pdfPath: string,
-  options: ReadOptions,
+  options: TaskOptions,
 ): Promise<Table> {
   const pdfRenderer = requireService(services.pdfRenderer, 'pdfRenderer');
   const textRecognizer = requireService(services.textRecognizer, 'textRecognizer');
@@ -73,7 +63,7 @@ async function readPdf(
 export async function readPriceList(
   services: PlatformServices,
   input: PriceListInput,
-  options: ReadOptions,
+  options: TaskOptions,
 ): Promise<Table> {
   if (input.kind === 'images') {
     const textRecognizer = requireService(services.textRecognizer, 'textRecognizer');

@@ -55,10 +55,7 @@ test('reports progress for each page of a PDF', async () => {
 
   await readPdf(await createPdf(['Balm 4.00', 'Soap 5.00']), { onProgress });
 
-  expect(onProgress.mock.calls).toEqual([
-    [{ pageIndex: 0, pageCount: 2 }],
-    [{ pageIndex: 1, pageCount: 2 }],
-  ]);
+  expect(onProgress.mock.calls).toEqual([[{ index: 0, count: 2 }], [{ index: 1, count: 2 }]]);
 });
 
 test('reads no further page after it is cancelled', async () => {

@@ -10,7 +10,7 @@ import {
 } from '../../../test/owner.ts';
 import { RECEIVING_KEY, startCardShop } from '../../../test/payments.ts';
 import { renderApp } from '../../../test/renderApp.tsx';
-import { startOpenShop } from '../../../test/startTestShop.ts';
+import { startOpenShop, startTestShop } from '../../../test/startTestShop.ts';
 
 async function openPayments(shop, options?) {
   await renderApp(shop, options);
@@ -19,18 +19,28 @@ async function openPayments(shop, options?) {
 }
 
 async function submitSecretKey(secretKey) {
-  await pressButton(/^Stripe account/);
   await fillField('Secret key', secretKey);
   await pressButton('Test and connect');
 }
 
-test('offers card to customers after connecting a key and enabling it', async () => {
+test('turns manual payment on when its first instructions are typed', async () => {
+  const shop = await startTestShop();
+  await openPayments(shop);
+
+  await fillField('Instructions', 'Pay in cash.');
+  await pressButton('Save');
+  await screen.findByText('Payment settings saved');
+
+  expect((await shop.client.getPaymentSettings()).manualEnabled).toBe(true);
+});
+
+test('offers card to customers after its switch has asked for a key', async () => {
   const shop = await startOpenShop();
   await openPayments(shop);
 
   await setSwitch('Card', true);
   await submitSecretKey('sk_live_demo');
-  await screen.findByText('Stripe is connected');
+  await screen.findByRole('switch', { name: 'Card', checked: true });
   await pressButton('Save');
   await screen.findByText('Payment settings saved');
 
@@ -41,6 +51,7 @@ test('offers card to customers after connecting a key and enabling it', async ()
 test('shows a rejected key beside its field', async () => {
   await openPayments(await startOpenShop());
 
+  await pressButton(/^Stripe account/);
   await submitSecretKey('sk_live_unknown');
 
   expect(await screen.findByText(/Stripe didn’t accept the key/)).toBeOnTheScreen();
@@ -52,7 +63,7 @@ test('disables card when Stripe is disconnected', async () => {
 
   await pressButton(/^Stripe account/);
   await pressButton('Disconnect Stripe');
-  await pressSheetButton('Disconnect');
+  await pressSheetButton('Disconnect Stripe');
   await screen.findByText('Stripe is disconnected');
 
   expect(await shop.client.getPaymentSettings()).toMatchObject({

@@ -18,6 +18,7 @@ import { Card } from '../../ui/Card.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { Screen, ScreenFooter, ScrollContent } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
+import { StepList } from '../../ui/StepList.tsx';
 import { useProductListQuery } from '../products/queries.ts';
 import { useProfileQuery } from '../profile/queries.ts';
 import { CheckDraftCard } from './CheckDraftCard.tsx';
@@ -30,6 +31,12 @@ const FAILURE_MESSAGES: Record<DraftFailure, string> = {
   model_failed: 'The assistant couldn’t draft that. Try again with shorter sentences.',
   no_checks: 'The assistant found no rule about age, terms, a licence or ID. Try other words.',
 };
+
+const STEPS = [
+  { title: 'Describe your rules', subtitle: 'About age, terms, a licence or ID.' },
+  { title: 'Review each draft', subtitle: 'Edit it, then accept or reject it.' },
+  { title: 'Save', subtitle: 'Nothing changes until you do.' },
+];
 
 const rulesFormSchema = z.object({
   rules: createTextSchema(MAX_RULES_LENGTH).min(1, 'Describe a rule first.'),
@@ -60,7 +67,7 @@ function SetupAssistant(shop: Omit<DraftRequest, 'rules'>): ReactElement {
             name="rules"
             label="Your rules"
             placeholder="For example: Customers must be 21 to buy tinctures. Everyone accepts our terms."
-            hint="Drafted on this device. Nothing changes until you save."
+            hint="What you write here stays on this device."
             lengthLimit={MAX_RULES_LENGTH}
             multiline
           />
@@ -73,6 +80,7 @@ function SetupAssistant(shop: Omit<DraftRequest, 'rules'>): ReactElement {
           />
         </Card>
         {failure && <Notice tone="attention" message={FAILURE_MESSAGES[failure]} />}
+        {!hasDrafts && <StepList steps={STEPS} />}
         {drafts.map((draft) => (
           <CheckDraftCard
             key={draft.id}

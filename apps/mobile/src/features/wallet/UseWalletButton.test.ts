@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { mnemonicToAccount } from 'viem/accounts';
+import { WITH_CHAIN } from '../../../test/chain.ts';
+import { createConfirmedOrder, sendCustomerMessages } from '../../../test/customer.ts';
 import { openTab, pressButton, pressSheetButton } from '../../../test/owner.ts';
 import { renderApp } from '../../../test/renderApp.tsx';
-import { startTestShop } from '../../../test/startTestShop.ts';
+import { startOpenShop, startTestShop } from '../../../test/startTestShop.ts';
 import { createServicesWithWallet, createWallet } from '../../../test/wallet.ts';
 import { TEST_ADDRESS, TEST_RECEIVING_KEY } from '../../../test/walletFixtures.ts';
 
@@ -27,14 +30,29 @@ test('gives the server only the extended public key of account 1', async () => {
   );
 });
 
-test('sets up a wallet first when the device has none', async () => {
-  await renderApp(await startTestShop());
+test('invoices an address of a wallet that is created from Payments', async () => {
+  const shop = await startOpenShop(WITH_CHAIN);
+  await renderApp(shop);
 
   await pressUseWallet();
-  await pressButton('Set up wallet');
-  await createWallet();
-  await pressButton('Back');
-  await pressButton('Use this wallet');
+  const words = await createWallet();
+  await pressSheetButton('Use this key');
+  await screen.findByRole('switch', { name: 'Crypto', checked: true });
+  await pressButton('Save');
+  await screen.findByText('Payment settings saved');
 
-  expect(await screen.findByRole('button', { name: 'Use this key' })).toBeOnTheScreen();
+  await createConfirmedOrder(shop);
+  expect(await sendCustomerMessages(shop, ['2', '1'])).toContain(
+    mnemonicToAccount(words.join(' '), { accountIndex: 1 }).address,
+  );
+});
+
+test('can be pressed again after the owner leaves the wallet setup', async () => {
+  await renderApp(await startTestShop());
+  await pressUseWallet();
+  await screen.findByText('Your own wallet');
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: 'Use this wallet', busy: false })).toBeEnabled();
 });

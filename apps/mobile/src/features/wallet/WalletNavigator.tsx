@@ -17,13 +17,21 @@ import { CancelTransactionScreen } from './transactions/CancelTransactionScreen.
 
 const Stack = createNativeStackNavigator<WalletParamList>();
 
-export function WalletNavigator(): ReactElement {
+interface WalletNavigatorProps {
+  /** Called once the device has an open wallet. */
+  onWalletReady?: () => void;
+}
+
+export function WalletNavigator({ onWalletReady }: WalletNavigatorProps): ReactElement {
   const manager = useWalletManager();
   const presence = useWalletPresence();
   const wallet = presence.status === 'ready' ? presence.wallet : null;
   useEffect(() => {
     void manager.loadWallet();
   }, [manager]);
+  useEffect(() => {
+    if (wallet) onWalletReady?.();
+  }, [wallet, onWalletReady]);
 
   return (
     <WalletContext value={wallet}>

@@ -1,11 +1,14 @@
 import { TransportError } from '@shop/client';
-import { cleanup, screen, waitFor } from '@testing-library/react-native';
+import { cleanup, screen } from '@testing-library/react-native';
 import { openTab, pressButton, scanQrCode } from '../../../test/owner.ts';
 import { renderApp } from '../../../test/renderApp.tsx';
 import { startTestShop } from '../../../test/startTestShop.ts';
-import { createServicesWithWallet, readShownWords } from '../../../test/wallet.ts';
-
-const UNAUTHORIZED_RESPONSE = { status: 401, body: '{"code":"unauthorized","message":""}' };
+import {
+  createServicesWithWallet,
+  readShownWords,
+  UNAUTHORIZED_RESPONSE,
+  waitForShopTabsToUnmount,
+} from '../../../test/wallet.ts';
 
 function rejectCertificate() {
   return Promise.reject(new TransportError('pin_mismatch', 'Certificate mismatch'));
@@ -65,9 +68,7 @@ test.each([
   const words = await readShownWords();
 
   transport.sendRequest.mockImplementation(sendRequest);
-  await waitFor(() =>
-    expect(screen.queryAllByRole('tab', { includeHiddenElements: true }).length).toBe(0),
-  );
+  await waitForShopTabsToUnmount();
 
   expect(await readShownWords()).toEqual(words);
   await pressButton('Back');

@@ -1,4 +1,6 @@
-import { lazy, Suspense, type ReactElement } from 'react';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { lazy, Suspense, useCallback, type ReactElement } from 'react';
+import type { RootStackParamList } from '../../navigation/routes.ts';
 import { ToastHost } from '../../ui/toast/ToastHost.tsx';
 import { WalletSkeleton } from './WalletSkeleton.tsx';
 
@@ -7,10 +9,15 @@ const WalletNavigator = lazy(async () => ({
   default: (await import('./WalletNavigator.tsx')).WalletNavigator,
 }));
 
-export function WalletScreen(): ReactElement {
+/** As a modal it only sets a wallet up, and then returns to the editor that needs one. */
+export function WalletScreen({
+  navigation,
+  route,
+}: NativeStackScreenProps<RootStackParamList, 'Wallet'>): ReactElement {
+  const closeScreen = useCallback(() => navigation.pop(), [navigation]);
   return (
     <Suspense fallback={<WalletSkeleton />}>
-      <WalletNavigator />
+      <WalletNavigator onWalletReady={route.params?.isModal && closeScreen} />
       <ToastHost />
     </Suspense>
   );

@@ -1,12 +1,11 @@
-import NativeImageResizer from '@shop/native/NativeImageResizer';
 import { withTimeout } from 'es-toolkit';
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Camera as CameraKitView, CameraType, type CameraApi } from 'react-native-camera-kit';
 import { check, PERMISSIONS, request, type PermissionStatus } from 'react-native-permissions';
-import { v4 as createUuid } from 'uuid';
 import type { Camera, CameraPermission, CaptureViewProps, QrScannerViewProps } from '../Camera.ts';
 import { fileStore, moveFileToCache } from './fileStore.ts';
+import { imageResizer } from './imageResizer.ts';
 
 const CAPTURE_TIMEOUT_MS = 10_000;
 const SCAN_INTERVAL_MS = 250;
@@ -37,17 +36,6 @@ function QrScannerView({ onScan }: QrScannerViewProps): ReactElement {
   );
 }
 
-/** Replaces the file at `originalPath` with a smaller one, and returns the new path. */
-async function resizePhoto(originalPath: string): Promise<string> {
-  const jpegPath = fileStore.getCachePath(`${createUuid()}.jpg`);
-  try {
-    await NativeImageResizer.resizeImage(originalPath, MAX_PHOTO_SIZE_PIXELS, jpegPath);
-    return jpegPath;
-  } finally {
-    await fileStore.deleteFile(originalPath);
-  }
-}
-
 function CaptureView({ ref }: CaptureViewProps): ReactElement {
   const cameraRef = useRef<CameraApi>(null);
   useImperativeHandle(ref, () => ({
@@ -56,7 +44,10 @@ function CaptureView({ ref }: CaptureViewProps): ReactElement {
       if (!cameraApi) throw new Error('capturePhoto was called while CaptureView is unmounted');
       // `capture` never settles when the camera is not ready.
       const photo = await withTimeout(() => cameraApi.capture(), CAPTURE_TIMEOUT_MS);
-      return resizePhoto(await moveFileToCache(photo.uri));
+      const originalPath = await moveFileToCache(photo.uri);
+      return imageResizer
+        .resizeImage(originalPath, MAX_PHOTO_SIZE_PIXELS)
+        .finally(() => fileStore.deleteFile(originalPath));
     },
   }));
   return (

@@ -8,6 +8,7 @@ import { createAppleLanguageModel, type AppleLlmModule } from './createAppleLang
 import { createNativeTransport } from './createNativeTransport.ts';
 import { filePicker } from './filePicker.ts';
 import { fileStore } from './fileStore.ts';
+import { imageResizer } from './imageResizer.ts';
 import { NativePhraseKeychain, tokenKeychain } from './keychains.ts';
 import { pdfRenderer } from './pdfRenderer.ts';
 import { shareSheet } from './shareSheet.ts';
@@ -23,6 +24,7 @@ export function createNativePlatformServices(): PlatformServices {
     phraseKeychain: new NativePhraseKeychain(),
     fileStore,
     filePicker,
+    imageResizer,
     shareSheet,
     camera,
     clipboard,

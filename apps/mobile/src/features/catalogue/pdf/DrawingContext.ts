@@ -1,6 +1,6 @@
 import type { Catalogue } from '@shop/core/catalogue/buildCatalogue';
 import type { CatalogueMessages } from '@shop/core/messages/catalogue/getCatalogueMessages';
-import type { EmbeddedPhoto } from './embedPhotos.ts';
+import type { PDFImage } from 'pdf-lib';
 import type { PageFlow } from './PageFlow.ts';
 import type { Typesetter } from './Typesetter.ts';
 
@@ -9,6 +9,6 @@ export interface DrawingContext {
   messages: CatalogueMessages;
   flow: PageFlow;
   typesetter: Typesetter;
-  getPhoto: (photoId: string | null) => EmbeddedPhoto | undefined;
+  getPhoto: (photoId: string | null) => PDFImage | undefined;
   formatPrice: (priceMinor: number) => string;
 }

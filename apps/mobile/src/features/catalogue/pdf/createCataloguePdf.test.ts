@@ -1,13 +1,12 @@
 import { LANGUAGES } from '@shop/core/messages/languages';
 import { PDFDocument } from 'pdf-lib';
-import { PNG } from 'pngjs';
 import { createCataloguePdf } from './createCataloguePdf.ts';
 import { TEXT_STYLES } from './pdfStyles.ts';
 import { Typesetter } from './Typesetter.ts';
 
 const ITEM = { name: 'Oil', description: '', priceMinor: 123_450, photoId: null, isSoldOut: true };
 
-function createPdf(items, overrides = {}, loadPhoto = jest.fn()) {
+function createPdf(items, overrides = {}) {
   const catalogue = {
     title: 'Test Shop',
     about: '',
@@ -20,7 +19,7 @@ function createPdf(items, overrides = {}, loadPhoto = jest.fn()) {
     deliveryOptions: [{ name: 'Pickup', priceMinor: 0 }],
     ...overrides,
   };
-  return createCataloguePdf(catalogue, loadPhoto);
+  return createCataloguePdf(catalogue, new Map());
 }
 
 async function wrapText(text, maxWidth?, maxLineCount?) {
@@ -52,15 +51,6 @@ test('needs no rupee sign for prices in INR', async () => {
 
 test('continues a long catalogue on further pages', async () => {
   expect((await createPdf(Array(60).fill({}))).pageCount).toBe(3);
-});
-
-test('counts a damaged photo as omitted and keeps the others', async () => {
-  const loadPhoto = async (photoId) =>
-    photoId === 'valid' ? PNG.sync.write(new PNG({ width: 2, height: 2 })) : new Uint8Array([1]);
-
-  const pdf = await createPdf([{ photoId: 'damaged' }, { photoId: 'valid' }], {}, loadPhoto);
-
-  expect(pdf.omittedPhotoCount).toBe(1);
 });
 
 test('prints a base letter or a question mark for a missing character', async () => {

@@ -1,13 +1,12 @@
 import type { Catalogue } from '@shop/core/catalogue/buildCatalogue';
 import { getCatalogueMessages } from '@shop/core/messages/catalogue/getCatalogueMessages';
 import { formatMoney } from '@shop/core/money/formatMoney';
-import { uniq } from 'es-toolkit/array';
-import { PDFDocument, type PDFPage } from 'pdf-lib';
+import { PDFDocument, type PDFImage, type PDFPage } from 'pdf-lib';
+import { embedJpeg } from '../../documents/embedJpeg.ts';
 import { drawDelivery } from './drawDelivery.ts';
 import type { DrawingContext } from './DrawingContext.ts';
 import { drawMasthead } from './drawMasthead.ts';
 import { drawSection } from './drawSection.ts';
-import { embedPhotos, type PhotoLoader } from './embedPhotos.ts';
 import { PageFlow } from './PageFlow.ts';
 import { CONTENT_BOTTOM, CONTENT_WIDTH, MARGIN, TEXT_STYLES } from './pdfStyles.ts';
 import { drawRule } from './shapes.ts';
@@ -18,8 +17,6 @@ export interface CataloguePdf {
   pageCount: number;
   /** Characters that the fonts lack. Each is printed as its base letter or as `?`. */
   missingCharacters: string[];
-  /** Photos that could not be loaded or would have made the file too large. */
-  omittedPhotoCount: number;
 }
 
 /** Writes the currency's code in place of a symbol that the fonts lack, such as `₹`. */
@@ -50,15 +47,14 @@ function drawFooters({ catalogue, messages, typesetter }: DrawingContext, pages:
 
 export async function createCataloguePdf(
   catalogue: Catalogue,
-  loadPhoto: PhotoLoader,
+  jpegByPhotoId: ReadonlyMap<string, Uint8Array>,
 ): Promise<CataloguePdf> {
   const pdf = await PDFDocument.create({ updateMetadata: false });
   pdf.setTitle(catalogue.title);
   pdf.setLanguage(catalogue.language);
 
-  const items = catalogue.sections.flatMap((section) => section.items);
-  const photoIds = uniq([catalogue, ...items].flatMap(({ photoId }) => photoId ?? []));
-  const photoById = await embedPhotos(pdf, photoIds, loadPhoto);
+  const photoById = new Map<string, PDFImage>();
+  for (const [photoId, jpeg] of jpegByPhotoId) photoById.set(photoId, await embedJpeg(pdf, jpeg));
   const typesetter = new Typesetter(pdf);
   const context: DrawingContext = {
     catalogue,
@@ -78,6 +74,5 @@ export async function createCataloguePdf(
     bytes: await pdf.save(),
     pageCount: pdf.getPageCount(),
     missingCharacters: [...typesetter.missingCharacters],
-    omittedPhotoCount: photoIds.length - photoById.size,
   };
 }

@@ -1,7 +1,6 @@
 import { sumBy } from 'es-toolkit/math';
-import type { PDFPage } from 'pdf-lib';
+import type { PDFImage, PDFPage } from 'pdf-lib';
 import type { DrawingContext } from './DrawingContext.ts';
-import type { EmbeddedPhoto } from './embedPhotos.ts';
 import { COLORS, MARGIN, PAGE_WIDTH, TEXT_STYLES } from './pdfStyles.ts';
 import { drawBox, drawPhoto, drawQrCode, type Frame } from './shapes.ts';
 
@@ -13,7 +12,7 @@ const QR_SIZE = 88;
 const QR_PADDING = 13;
 const QR_CARD_WIDTH = QR_SIZE + 2 * QR_PADDING;
 
-function drawShopPhoto(page: PDFPage, photo: EmbeddedPhoto): void {
+function drawShopPhoto(page: PDFPage, photo: PDFImage): void {
   const createCircle = (size: number): Frame => ({
     left: MARGIN + (PHOTO_SIZE - size) / 2,
     top: (HEIGHT - size) / 2,

@@ -9,15 +9,14 @@ import {
   popGraphicsState,
   pushGraphicsState,
   rectangle,
-  rotateDegrees,
   setFillingColor,
   translate,
+  type PDFImage,
   type PDFOperator,
   type PDFPage,
   type RGB,
 } from 'pdf-lib';
 import { encode } from 'uqr';
-import type { EmbeddedPhoto } from './embedPhotos.ts';
 import { COLORS, PAGE_HEIGHT } from './pdfStyles.ts';
 
 // A quarter circle's Bézier control points are this fraction of the radius away from the corner.
@@ -68,11 +67,7 @@ export function drawRule(page: PDFPage, left: number, right: number, top: number
 }
 
 /** Fills a square frame with the centre of a photo. */
-export function drawPhoto(
-  page: PDFPage,
-  { image, clockwiseDegrees }: EmbeddedPhoto,
-  frame: Frame,
-): void {
+export function drawPhoto(page: PDFPage, image: PDFImage, frame: Frame): void {
   const { width, height } = image.scale(frame.width / Math.min(image.width, image.height));
   page.pushOperators(
     pushGraphicsState(),
@@ -80,7 +75,6 @@ export function drawPhoto(
     clip(),
     endPath(),
     translate(frame.left + frame.width / 2, PAGE_HEIGHT - frame.top - frame.height / 2),
-    rotateDegrees(-clockwiseDegrees),
   );
   page.drawImage(image, { x: -width / 2, y: -height / 2, width, height });
   page.pushOperators(popGraphicsState());

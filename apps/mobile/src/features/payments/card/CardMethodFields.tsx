@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { CardConnection } from '@shop/core/api/payments';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import type { ReactElement } from 'react';
-import { FormSwitchRow } from '../../../forms/fields.tsx';
 import { Card } from '../../../ui/Card.tsx';
 import { IconTile } from '../../../ui/IconTile.tsx';
 import { ListRow } from '../../../ui/ListRow.tsx';
+import { MethodSwitchRow } from '../MethodSwitchRow.tsx';
 import type { PaymentsControl } from '../usePaymentsForm.ts';
 import { CardStatusBadge } from './CardStatusRow.tsx';
 
@@ -16,11 +16,14 @@ interface CardMethodFieldsProps {
 
 export function CardMethodFields({ control, connection }: CardMethodFieldsProps): ReactElement {
   const navigation = useNavigation();
+  const openAccount = (): void => navigation.navigate('CardAccount');
   return (
     <Card>
-      <FormSwitchRow
+      <MethodSwitchRow
         control={control}
         name="cardEnabled"
+        hasKey={connection !== null}
+        onAddKey={openAccount}
         leading={<IconTile icon={CreditCard} tone="info" />}
         title="Card"
         subtitle="A payment link for each order, on your own Stripe account."
@@ -30,7 +33,7 @@ export function CardMethodFields({ control, connection }: CardMethodFieldsProps)
         value={connection ? undefined : 'Connect'}
         trailing={connection && <CardStatusBadge connection={connection} />}
         hasChevron
-        onPress={() => navigation.navigate('CardAccount')}
+        onPress={openAccount}
       />
     </Card>
   );

@@ -6,7 +6,7 @@ import { CardBlock } from '../../../ui/Card.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { useCopyText } from '../../../ui/useCopyText.ts';
-import { FullAddress } from '../../wallet/addresses.tsx';
+import { FullAddress } from '../../wallet/FullAddress.tsx';
 
 interface AddressBlockProps {
   title: string;

@@ -3,10 +3,11 @@ import type { ReceivingKey } from '@shop/core/api/cryptoPayments';
 import Coins from 'lucide-react-native/icons/coins';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { FormSwitchRow, FormTextField } from '../../../forms/fields.tsx';
+import { FormTextField } from '../../../forms/fields.tsx';
 import { Card, CardBlock } from '../../../ui/Card.tsx';
 import { IconTile } from '../../../ui/IconTile.tsx';
 import { ListRow } from '../../../ui/ListRow.tsx';
+import { MethodSwitchRow } from '../MethodSwitchRow.tsx';
 import type { PaymentsControl } from '../usePaymentsForm.ts';
 import { CryptoPairChecklist } from './CryptoPairChecklist.tsx';
 
@@ -22,13 +23,16 @@ export function CryptoMethodFields({
   currency,
 }: CryptoMethodFieldsProps): ReactElement {
   const navigation = useNavigation();
+  const openReceivingKey = (): void => navigation.navigate('ReceivingKey');
   const isEnabled = useWatch({ control, name: 'cryptoEnabled' });
   return (
     <>
       <Card>
-        <FormSwitchRow
+        <MethodSwitchRow
           control={control}
           name="cryptoEnabled"
+          hasKey={receivingKey !== null}
+          onAddKey={openReceivingKey}
           leading={<IconTile icon={Coins} tone="review" />}
           title="Crypto"
           subtitle="USDC or USDT, to a fresh address of yours for each order."
@@ -37,7 +41,7 @@ export function CryptoMethodFields({
           title="Receiving key"
           value={receivingKey ? `xpub…${receivingKey.extendedPublicKey.slice(-6)}` : 'Add'}
           hasChevron
-          onPress={() => navigation.navigate('ReceivingKey')}
+          onPress={openReceivingKey}
         />
         {receivingKey && (
           <ListRow
@@ -53,7 +57,8 @@ export function CryptoMethodFields({
               name="usdRate"
               label={`US dollars for 1 ${currency}`}
               hint="These coins follow the dollar. Keep your rate up to date: each order keeps the one it started with."
-              keyboardType="decimal-pad"
+              inputMode="decimal"
+              enterKeyHint="done"
             />
           </CardBlock>
         )}

@@ -1,20 +1,21 @@
 import { TOKEN_CONTRACTS, type CryptoPair } from '@shop/core/chains/tokens';
 import { isSameAsset } from '@shop/core/payments/isSameAsset';
+import { partition } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { RowError } from '../../../forms/fields.tsx';
 import { Card, CardBlock } from '../../../ui/Card.tsx';
 import { Section } from '../../../ui/Section.tsx';
 import { SwitchRow } from '../../../ui/SwitchRow.tsx';
-import { FieldError } from '../../../ui/TextField.tsx';
-import { OtherChainsNotice } from '../../wallet/OtherChainsNotice.tsx';
+import { Text } from '../../../ui/Text.tsx';
 import { formatAsset } from '../paymentLabels.ts';
 import type { PaymentsControl } from '../usePaymentsForm.ts';
 
 const ALL_PAIRS: CryptoPair[] = TOKEN_CONTRACTS.map(({ chain, token }) => ({ chain, token }));
+const [BASE_PAIRS, OTHER_PAIRS] = partition(ALL_PAIRS, ({ chain }) => chain === 'base');
 
 export function CryptoPairChecklist({ control }: { control: PaymentsControl }): ReactElement {
   const { field, fieldState } = useController({ control, name: 'cryptoPairs' });
-  const errorMessage = fieldState.error?.message;
   const isEnabled = (pair: CryptoPair): boolean =>
     field.value.some((enabledPair) => isSameAsset(enabledPair, pair));
 
@@ -22,26 +23,38 @@ export function CryptoPairChecklist({ control }: { control: PaymentsControl }): 
     field.onChange(ALL_PAIRS.filter((pair) => (pair === changedPair ? value : isEnabled(pair))));
   }
 
+  function renderPair(pair: CryptoPair): ReactElement {
+    return (
+      <SwitchRow
+        key={formatAsset(pair)}
+        title={formatAsset(pair)}
+        value={isEnabled(pair)}
+        onChange={(value) => setPairEnabled(pair, value)}
+      />
+    );
+  }
+
   return (
     <>
-      <Section title="Coins and networks">
+      <Section title="Recommended network">
         <Card>
-          {ALL_PAIRS.map((pair) => (
-            <SwitchRow
-              key={formatAsset(pair)}
-              title={formatAsset(pair)}
-              value={isEnabled(pair)}
-              onChange={(value) => setPairEnabled(pair, value)}
-            />
-          ))}
-          {errorMessage !== undefined && (
-            <CardBlock>
-              <FieldError message={errorMessage} />
-            </CardBlock>
-          )}
+          {BASE_PAIRS.map(renderPair)}
+          <RowError message={fieldState.error?.message} />
         </Card>
       </Section>
-      {field.value.some((pair) => pair.chain !== 'base') && <OtherChainsNotice />}
+      <Section title="Other networks">
+        <Card>
+          <CardBlock>
+            <Text variant="secondaryStrong">This app can’t collect from these.</Text>
+            <Text variant="secondary" color="textSecondary">
+              Each payment stays at its order’s address. To move it, send that address a little of
+              the network’s own coin for the fee. Then open it in another wallet app, with your
+              recovery phrase and its path from Funded addresses.
+            </Text>
+          </CardBlock>
+          {OTHER_PAIRS.map(renderPair)}
+        </Card>
+      </Section>
     </>
   );
 }

@@ -10,6 +10,7 @@ import { Button } from '../../../ui/Button.tsx';
 import { Card } from '../../../ui/Card.tsx';
 import { CardList } from '../../../ui/CardList.tsx';
 import { EmptyState } from '../../../ui/EmptyState.tsx';
+import { IconTile } from '../../../ui/IconTile.tsx';
 import { ListRow } from '../../../ui/ListRow.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
 import { ScreenHeader } from '../../../ui/ScreenHeader.tsx';
@@ -63,6 +64,7 @@ export function FundedAddressesScreen(): ReactElement {
   const renderRow = useCallback(
     (item: FundedAddress) => (
       <ListRow
+        leading={<IconTile icon={Coins} tone="review" />}
         title={formatBalance(item)}
         subtitle={`#${item.orderNumber} · ${item.derivationPath}`}
         hasChevron

@@ -9,8 +9,9 @@ import { Button, ButtonRow } from '../../../ui/Button.tsx';
 import { Card, CardBlock } from '../../../ui/Card.tsx';
 import { IconTile } from '../../../ui/IconTile.tsx';
 import { ListRow } from '../../../ui/ListRow.tsx';
+import { AcceptExceptionSheet } from './AcceptExceptionSheet.tsx';
 import { describeException, EXCEPTION_TITLES } from './exceptionLabels.ts';
-import { AcceptExceptionSheet, RefundExceptionSheet } from './exceptionSheets.tsx';
+import { RefundExceptionSheet } from './RefundExceptionSheet.tsx';
 
 interface PaymentExceptionCardProps {
   order: Order;

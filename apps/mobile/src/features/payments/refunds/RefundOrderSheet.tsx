@@ -51,6 +51,7 @@ interface RefundOrderSheetProps {
 
 export function RefundOrderSheet({ order, details, onClose }: RefundOrderSheetProps): ReactElement {
   const { refundableMinor, restockableItems } = details;
+  const isCardOrder = order.paymentMethod === 'card';
   const id = useRecordId(null);
   const [isRecordOnly, setIsRecordOnly] = useState(false);
   const [restockItems, setRestockItems] = useState<CartItem[]>([]);
@@ -93,28 +94,29 @@ export function RefundOrderSheet({ order, details, onClose }: RefundOrderSheetPr
         control={control}
         name="amountMinor"
         label={`Amount (${order.currency})`}
-        keyboardType="decimal-pad"
+        inputMode="decimal"
+        enterKeyHint="done"
       />
       <FormTextField
         control={control}
         name="reason"
         label="Reason, sent to the customer (optional)"
         lengthLimit={MAX_REFUND_REASON_LENGTH}
-        returnKeyType="done"
+        enterKeyHint="done"
       />
-      <Card>
-        {canRestock && (
-          <RestockRows
-            lines={order.lines}
-            restockableItems={restockableItems}
-            value={restockItems}
-            onChange={setRestockItems}
-          />
-        )}
-        {order.paymentMethod === 'card' && (
-          <RecordOnlyRow value={isRecordOnly} onChange={setIsRecordOnly} />
-        )}
-      </Card>
+      {(canRestock || isCardOrder) && (
+        <Card>
+          {canRestock && (
+            <RestockRows
+              lines={order.lines}
+              restockableItems={restockableItems}
+              value={restockItems}
+              onChange={setRestockItems}
+            />
+          )}
+          {isCardOrder && <RecordOnlyRow value={isRecordOnly} onChange={setIsRecordOnly} />}
+        </Card>
+      )}
     </ConfirmSheet>
   );
 }

@@ -6,9 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { formatTimeOrDate } from '../../../format/dates.ts';
 import { Badge } from '../../../ui/Badge.tsx';
 import { IconTile } from '../../../ui/IconTile.tsx';
+import { useIsLargeText, useIsNarrowWindow } from '../../../ui/layout.ts';
 import { ListRow } from '../../../ui/ListRow.tsx';
 import { Text } from '../../../ui/Text.tsx';
-import { formatShortAddress } from '../addresses.tsx';
+import { formatShortAddress } from '../formatShortAddress.ts';
 import { formatRoundedAmount } from '../chain/assets.ts';
 import { formatLocalTimestamp } from '../formatLocalTimestamp.ts';
 import { BADGE_BY_STATUS, getActivityTitle, getCounterpartyLabel } from './activityLabels.ts';
@@ -31,13 +32,18 @@ export function ActivityRow({
 }): ReactElement {
   const { kind, status, asset, amountUnits, timestampMs } = item;
   const isCredited = kind !== 'send' && status === 'confirmed';
+  // In a narrow window, the icon would make the address wrap.
+  const hasIcon = !useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
   return (
     <ListRow
       title={getActivityTitle(item)}
       subtitle={getSubtitle(item)}
-      leading={<IconTile icon={ICON_BY_KIND[kind]} tone={isCredited ? 'success' : 'neutral'} />}
+      leading={
+        hasIcon && <IconTile icon={ICON_BY_KIND[kind]} tone={isCredited ? 'success' : 'neutral'} />
+      }
       trailing={
-        <View style={styles.trailing}>
+        <View style={isLargeText ? styles.stackedTrailing : styles.trailing}>
           <Text variant="secondaryStrong" color={isCredited ? 'success' : 'text'} isTabular>
             {`${kind === 'send' ? '−' : '+'}${formatRoundedAmount(amountUnits, asset)} ${asset}`}
           </Text>
@@ -57,4 +63,5 @@ export function ActivityRow({
 
 const styles = StyleSheet.create({
   trailing: { marginLeft: 'auto', alignItems: 'flex-end', gap: 2 },
+  stackedTrailing: { alignItems: 'flex-start', gap: 2 },
 });

@@ -9,7 +9,7 @@ import { LabelledValue } from '../../../ui/LabelledValue.tsx';
 import { Sheet } from '../../../ui/Sheet.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { spacing } from '../../../ui/theme.ts';
-import { FullAddress } from '../addresses.tsx';
+import { FullAddress } from '../FullAddress.tsx';
 import { formatExactAmount, formatFee } from '../chain/assets.ts';
 import { formatLocalTimestamp } from '../formatLocalTimestamp.ts';
 import { useWalletNavigation } from '../routes.ts';

@@ -17,7 +17,7 @@ import {
   useColors,
 } from '../../../ui/theme.ts';
 import { useCopyText } from '../../../ui/useCopyText.ts';
-import { formatShortAddress } from '../addresses.tsx';
+import { formatShortAddress } from '../formatShortAddress.ts';
 import { useWalletNavigation } from '../routes.ts';
 import { useWallet, useWalletState } from '../state/walletContext.ts';
 import { formatBalance } from './formatBalance.ts';

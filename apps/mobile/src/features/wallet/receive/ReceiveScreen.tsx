@@ -11,7 +11,7 @@ import { Screen, ScreenFooter, ScrollContent } from '../../../ui/Screen.tsx';
 import { ScreenHeader } from '../../../ui/ScreenHeader.tsx';
 import { radii, spacing } from '../../../ui/theme.ts';
 import { useCopyText } from '../../../ui/useCopyText.ts';
-import { FullAddress } from '../addresses.tsx';
+import { FullAddress } from '../FullAddress.tsx';
 import { useWallet } from '../state/walletContext.ts';
 import { useWalletAction } from '../useWalletAction.ts';
 

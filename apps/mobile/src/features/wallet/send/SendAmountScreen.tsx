@@ -9,7 +9,7 @@ import { Text } from '../../../ui/Text.tsx';
 import { TextButton } from '../../../ui/TextButton.tsx';
 import { FieldError } from '../../../ui/TextField.tsx';
 import { spacing } from '../../../ui/theme.ts';
-import { formatShortAddress } from '../addresses.tsx';
+import { formatShortAddress } from '../formatShortAddress.ts';
 import { ASSETS } from '../chain/assets.ts';
 import { formatBalance } from '../overview/formatBalance.ts';
 import type { WalletScreenProps } from '../routes.ts';

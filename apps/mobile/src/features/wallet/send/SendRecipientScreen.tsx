@@ -25,6 +25,12 @@ export function SendRecipientScreen({
     clearError();
   }
 
+  async function handlePaste(): Promise<void> {
+    const pastedText = await clipboard.readText();
+    setText(pastedText);
+    submitText(pastedText);
+  }
+
   return (
     <Screen width="form">
       <ScreenHeader title="Send" />
@@ -48,7 +54,7 @@ export function SendRecipientScreen({
               label="Paste"
               icon={ClipboardPaste}
               variant="secondary"
-              onPress={() => void clipboard.readText().then(handleChangeText)}
+              onPress={() => void handlePaste()}
             />
             <Button
               label="Scan"

@@ -1,11 +1,11 @@
 import { useCallback, type ReactElement } from 'react';
 import { Card, CardBlock } from '../../../ui/Card.tsx';
 import { Text } from '../../../ui/Text.tsx';
-import { FullAddress } from '../addresses.tsx';
+import { FullAddress } from '../FullAddress.tsx';
 import type { WalletScreenProps } from '../routes.ts';
 import { useWallet } from '../state/walletContext.ts';
 import { ReviewAmount } from '../transactions/ReviewAmount.tsx';
-import { submitTransaction } from '../transactions/submitTransaction.ts';
+import { enqueueTransaction } from '../transactions/enqueueTransaction.ts';
 import { TransactionReview } from '../transactions/TransactionReview.tsx';
 import { quoteTransfer } from './quoteTransfer.ts';
 
@@ -26,9 +26,9 @@ export function SendReviewScreen({ route }: WalletScreenProps<'SendReview'>): Re
       title="Review"
       confirmLabel={`Send ${asset}`}
       successMessage={`Your ${asset} is on its way`}
-      footnote="Check the whole address. A transfer can’t be undone."
+      footnote="Check the whole address. You can’t undo this."
       createQuote={createQuote}
-      submitQuote={(quote, keys) => submitTransaction(wallet, quote, keys)}
+      enqueueQuote={(quote, keys) => enqueueTransaction(wallet, quote, keys)}
     >
       {({ summary }) => (
         <>

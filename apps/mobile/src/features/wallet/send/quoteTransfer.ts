@@ -1,11 +1,8 @@
 import { encodeFunctionData, erc20Abi, type Address, type Hex } from 'viem';
 import { USDC_CONTRACT, type Asset } from '../chain/assets.ts';
 import type { Wallet } from '../state/Wallet.ts';
-import {
-  quoteTransaction,
-  readSpendableState,
-  type TransferQuote,
-} from '../transactions/TransactionQuote.ts';
+import { readSpendableState } from '../transactions/readSpendableState.ts';
+import { quoteTransaction, type TransferQuote } from '../transactions/TransactionQuote.ts';
 import { WalletError } from '../WalletError.ts';
 
 const PLAIN_TRANSFER_GAS = 21_000n;

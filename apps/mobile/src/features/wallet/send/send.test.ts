@@ -8,6 +8,8 @@ import {
   openFundedWallet,
   readAccount,
   reviewTransfer,
+  UNAUTHORIZED_RESPONSE,
+  waitForShopTabsToUnmount,
 } from '../../../../test/wallet.ts';
 import { RECIPIENT_ADDRESS, TEST_ADDRESS, TEST_PHRASE } from '../../../../test/walletFixtures.ts';
 import { USDC_CONTRACT } from '../chain/assets.ts';
@@ -72,6 +74,16 @@ test('pays a scanned EIP-681 request', async () => {
   expect((await readRecipientBalances(shop)).USDC).toBe(12_500_000n);
 });
 
+test('asks for the amount as soon as an address is pasted', async () => {
+  const { services } = await openFundedWallet({ funds: {} });
+  services.clipboard.readText.mockResolvedValue(RECIPIENT_ADDRESS);
+  await pressButton('Send');
+
+  await pressButton('Paste');
+
+  expect(await screen.findByLabelText('Amount in USDC')).toBeOnTheScreen();
+});
+
 test('blocks an amount above the balance', async () => {
   await openFundedWallet();
   await reviewTransfer('1', 'USDC');
@@ -122,12 +134,28 @@ test('sends once on a double tap', async () => {
   expect((await readRecipientBalances(shop)).USDC).toBe(25_000_000n);
 });
 
-test('sends once when the broadcast times out after the node accepted it', async () => {
-  const { shop, rpcProxy } = await openFundedWallet({ config: { requestTimeoutMs: 5_000 } });
+test('leaves the review before the broadcast is answered', async () => {
+  const { rpcProxy } = await openFundedWallet({ config: { requestTimeoutMs: 600_000 } });
   setBroadcastAction(rpcProxy, 'drop_response');
 
   await reviewTransfer('25', 'USDC');
   await pressButton('Send USDC');
+
+  expect(await screen.findByText('−25.00 USDC')).toBeOnTheScreen();
+});
+
+test('sends once when a broadcast that the node accepted times out and is repeated', async () => {
+  const { shop, rpcProxy } = await openFundedWallet({ config: { requestTimeoutMs: 5_000 } });
+  const actionByMethod = {
+    eth_sendRawTransaction: 'drop_response',
+    eth_getTransactionReceipt: { result: null },
+  };
+  rpcProxy.getAction = (method) => actionByMethod[method] ?? 'forward';
+
+  await reviewTransfer('25', 'USDC');
+  await pressButton('Send USDC');
+  await screen.findAllByText(/Base hasn’t accepted it yet/);
+  rpcProxy.getAction = () => 'forward';
 
   await screen.findByText('Sent');
   expect((await readRecipientBalances(shop)).USDC).toBe(25_000_000n);
@@ -200,6 +228,19 @@ test('sends while the shop server is unreachable', async () => {
   services.transport.sendRequest.mockRejectedValue(new TransportError('unreachable', 'Refused'));
 
   await reviewTransfer('25', 'USDC');
+  await pressButton('Send USDC');
+
+  await screen.findByText('Sent');
+  expect((await readRecipientBalances(shop)).USDC).toBe(25_000_000n);
+});
+
+test('sends a reviewed transfer after a 401 response has unpaired the device', async () => {
+  const { shop, services } = await openFundedWallet();
+  await reviewTransfer('25', 'USDC');
+  await screen.findByText('You’re sending');
+
+  services.transport.sendRequest.mockResolvedValue(UNAUTHORIZED_RESPONSE);
+  await waitForShopTabsToUnmount();
   await pressButton('Send USDC');
 
   await screen.findByText('Sent');

@@ -4,7 +4,7 @@ import { Screen, ScrollContent } from '../../../ui/Screen.tsx';
 import { ScreenHeader } from '../../../ui/ScreenHeader.tsx';
 import { Footnote } from '../../../ui/Section.tsx';
 import { Text } from '../../../ui/Text.tsx';
-import { FullAddress } from '../addresses.tsx';
+import { FullAddress } from '../FullAddress.tsx';
 import { useWallet } from '../state/walletContext.ts';
 import { RemoveWalletButton } from './RemoveWalletButton.tsx';
 import { RpcUrlRow } from './RpcUrlRow.tsx';

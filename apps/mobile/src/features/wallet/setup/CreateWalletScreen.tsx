@@ -5,17 +5,19 @@ import { Button } from '../../../ui/Button.tsx';
 import { Notice } from '../../../ui/Notice.tsx';
 import { Screen, ScrollContent } from '../../../ui/Screen.tsx';
 import { ScreenHeader } from '../../../ui/ScreenHeader.tsx';
+import { StepIntroduction } from '../../../ui/StepIntroduction.tsx';
 import { generatePhraseWords } from '../keys/phrases.ts';
 import { PhraseConfirmation } from './PhraseConfirmation.tsx';
 import { PhraseGrid } from './PhraseGrid.tsx';
-import { StepIntroduction } from './StepIntroduction.tsx';
-import { usePhraseScreen } from './usePhraseScreen.ts';
+import { useSavePhrase } from './useSavePhrase.ts';
+import { useScreenCaptureBlock } from './useScreenCaptureBlock.ts';
 
 /** Both steps share one screen, so the words stay in its state and out of navigation params. */
 export function CreateWalletScreen(): ReactElement {
   const [words] = useState(generatePhraseWords);
   const [isConfirming, setIsConfirming] = useState(false);
-  const savePhrase = usePhraseScreen('Your wallet is ready');
+  useScreenCaptureBlock();
+  const savePhrase = useSavePhrase('Your wallet is ready');
   usePreventRemove(isConfirming, () => setIsConfirming(false));
 
   return (

@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../../ui/Button.tsx';
 import { Card, CardBlock } from '../../../ui/Card.tsx';
 import { ScreenFooter, ScrollContent } from '../../../ui/Screen.tsx';
+import { StepIntroduction } from '../../../ui/StepIntroduction.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { FieldError } from '../../../ui/TextField.tsx';
-import { StepIntroduction } from './StepIntroduction.tsx';
 import { WordChoices } from './WordChoices.tsx';
 
 const QUESTION_COUNT = 3;

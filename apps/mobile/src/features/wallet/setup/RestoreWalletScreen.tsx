@@ -17,7 +17,8 @@ import {
   splitPhraseWords,
   suggestWords,
 } from '../keys/phrases.ts';
-import { usePhraseScreen } from './usePhraseScreen.ts';
+import { useSavePhrase } from './useSavePhrase.ts';
+import { useScreenCaptureBlock } from './useScreenCaptureBlock.ts';
 import { WordChoices } from './WordChoices.tsx';
 
 /** Keeps the words out of the keyboard's dictionary and of autofill. */
@@ -32,7 +33,8 @@ const SECRET_INPUT_PROPS = {
 
 export function RestoreWalletScreen(): ReactElement {
   const { clipboard } = usePlatformServices();
-  const savePhrase = usePhraseScreen('Your wallet is restored');
+  useScreenCaptureBlock();
+  const savePhrase = useSavePhrase('Your wallet is restored');
   const [text, setText] = useState('');
   const [submitError, setSubmitError] = useState<string>();
   const wordCount = splitPhraseWords(text).length;
@@ -72,6 +74,8 @@ export function RestoreWalletScreen(): ReactElement {
               wordCount === 0 ? 'Your 12 or 24 words, in order' : formatCount(wordCount, 'word')
             }
             error={submitError ?? describeTypingError(text)}
+            // With text in the field, the menu would offer Copy, Share and Look Up.
+            contextMenuHidden={text !== ''}
             multiline
             autoFocus
           />

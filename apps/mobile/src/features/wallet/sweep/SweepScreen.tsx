@@ -26,7 +26,7 @@ function SweepReview({ shopClient }: { shopClient: ShopClient }): ReactElement {
       successMessage="Collecting your takings"
       footnote="Each order was paid to its own address. One transaction moves them all to your balance."
       createQuote={createQuote}
-      submitQuote={(quote, keys) => sweepInvoiceBalances(wallet, shopClient, quote, keys)}
+      enqueueQuote={(quote, keys) => sweepInvoiceBalances(wallet, shopClient, quote, keys)}
     >
       {({ summary, items, hasMore }) => (
         <>

@@ -5,13 +5,9 @@ import { keccak256, toHex, zeroHash } from 'viem';
 import { USDC_CONTRACT } from '../chain/assets.ts';
 import type { WalletKeys } from '../keys/deriveWalletKeys.ts';
 import type { Wallet } from '../state/Wallet.ts';
-import type { BroadcastResult } from '../transactions/pendingTransactions.ts';
-import { submitTransaction } from '../transactions/submitTransaction.ts';
-import {
-  quoteTransaction,
-  readSpendableState,
-  type TransferQuote,
-} from '../transactions/TransactionQuote.ts';
+import { enqueueTransaction } from '../transactions/enqueueTransaction.ts';
+import { readSpendableState } from '../transactions/readSpendableState.ts';
+import { quoteTransaction, type TransferQuote } from '../transactions/TransactionQuote.ts';
 import { WalletError } from '../WalletError.ts';
 import { encodeAuthorizations, signAuthorization, type Authorization } from './authorizations.ts';
 import { listSweepableBalances, type InvoiceBalance } from './listSweepableBalances.ts';
@@ -67,13 +63,13 @@ export async function quoteSweep(wallet: Wallet, shopClient: ShopClient): Promis
   };
 }
 
-/** Moves the quoted balances to the spending address, which pays the fee for all of them. */
+/** Enqueues the transfer of the quoted balances to the spending address, which pays the one fee. */
 export async function sweepInvoiceBalances(
   wallet: Wallet,
   shopClient: ShopClient,
   quote: SweepQuote,
   keys: WalletKeys,
-): Promise<BroadcastResult> {
+): Promise<void> {
   const authorizations = await Promise.all(
     quote.items.map(({ balance, authorization }) => {
       const account = keys.deriveInvoiceAccount(balance.derivationIndex);
@@ -93,5 +89,5 @@ export async function sweepInvoiceBalances(
     })),
   });
   const transaction = { ...quote.transaction, data: encodeAuthorizations(authorizations) };
-  return submitTransaction(wallet, { ...quote, transaction }, keys);
+  return enqueueTransaction(wallet, { ...quote, transaction }, keys);
 }

@@ -1,9 +1,20 @@
 import { useCallback, type ReactElement } from 'react';
 import { Notice } from '../../../ui/Notice.tsx';
-import { useWallet } from '../state/walletContext.ts';
+import { useWallet, useWalletState } from '../state/walletContext.ts';
 import { quoteCancellation } from './quoteCancellation.ts';
-import { submitTransaction } from './submitTransaction.ts';
+import { enqueueTransaction } from './enqueueTransaction.ts';
+import { ReviewAmount } from './ReviewAmount.tsx';
 import { TransactionReview } from './TransactionReview.tsx';
+
+function CancelledAmount({ nonce }: { nonce: number }): ReactElement | null {
+  const { transactions } = useWalletState().record;
+  const transfer = transactions.find(
+    (transaction) => transaction.nonce === nonce && transaction.summary,
+  );
+  return transfer?.summary ? (
+    <ReviewAmount label="You’re cancelling" summary={transfer.summary} />
+  ) : null;
+}
 
 export function CancelTransactionScreen(): ReactElement {
   const wallet = useWallet();
@@ -15,14 +26,17 @@ export function CancelTransactionScreen(): ReactElement {
       successMessage="Cancellation sent"
       footnote="You pay this fee only if the cancellation works."
       createQuote={createQuote}
-      submitQuote={(quote, keys) => submitTransaction(wallet, quote, keys)}
+      enqueueQuote={(quote, keys) => enqueueTransaction(wallet, quote, keys)}
     >
-      {() => (
-        <Notice
-          tone="attention"
-          title="It may be too late"
-          message="We’ll ask Base to replace your pending transfer with an empty one. Activity then shows which of the two went through."
-        />
+      {({ transaction }) => (
+        <>
+          <CancelledAmount nonce={transaction.nonce} />
+          <Notice
+            tone="attention"
+            title="It may be too late"
+            message="We’ll ask Base to replace your pending transfer with an empty one. Activity then shows which of the two went through."
+          />
+        </>
       )}
     </TransactionReview>
   );

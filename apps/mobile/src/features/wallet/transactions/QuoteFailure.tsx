@@ -3,17 +3,28 @@ import type { ReactElement } from 'react';
 import { Button } from '../../../ui/Button.tsx';
 import { EmptyState } from '../../../ui/EmptyState.tsx';
 import { useWalletNavigation } from '../routes.ts';
-import { describeWalletError, isWalletError } from '../WalletError.ts';
+import { describeWalletError, WalletError, type WalletErrorCode } from '../WalletError.ts';
 
-export function QuoteFailure({
-  error,
-  onRetry,
-}: {
+interface QuoteFailureProps {
   error: unknown;
   onRetry: () => void;
-}): ReactElement {
+}
+
+export function QuoteFailure({ error, onRetry }: QuoteFailureProps): ReactElement {
   const navigation = useWalletNavigation();
-  const needsEth = isWalletError(error, 'insufficient_fee_balance');
+  const changeAmount = { label: 'Change the amount', onPress: () => navigation.goBack() };
+  const openOverview = { label: 'See activity', onPress: () => navigation.popTo('WalletOverview') };
+  const actionByCode: Partial<Record<WalletErrorCode, typeof changeAmount>> = {
+    insufficient_fee_balance: {
+      label: 'Receive ETH',
+      onPress: () => navigation.navigate('Receive'),
+    },
+    insufficient_eth: changeAmount,
+    insufficient_usdc: changeAmount,
+    transaction_pending: openOverview,
+    nonce_used: openOverview,
+  };
+  const action = error instanceof WalletError ? actionByCode[error.code] : undefined;
   return (
     <EmptyState
       icon={CircleAlert}
@@ -21,8 +32,8 @@ export function QuoteFailure({
       title="This can’t go ahead yet"
       message={describeWalletError(error)}
     >
-      {needsEth && <Button label="Receive ETH" onPress={() => navigation.navigate('Receive')} />}
-      <Button label="Try again" variant={needsEth ? 'secondary' : 'primary'} onPress={onRetry} />
+      {action && <Button {...action} />}
+      <Button label="Try again" variant={action ? 'secondary' : 'primary'} onPress={onRetry} />
     </EmptyState>
   );
 }

@@ -7,11 +7,9 @@ import {
   type FeeValuesEIP1559,
   type Hex,
 } from 'viem';
-import { readLatestAccountState } from '../chain/readAccountState.ts';
 import type { Wallet } from '../state/Wallet.ts';
-import type { AccountState, TransferSummary } from '../state/WalletRecord.ts';
+import type { TransferSummary } from '../state/WalletRecord.ts';
 import { WalletError } from '../WalletError.ts';
-import { hasPendingTransaction, pollPendingTransactions } from './pendingTransactions.ts';
 
 const QUOTE_LIFETIME_MS = 120_000;
 
@@ -47,17 +45,6 @@ export interface TransactionQuote {
 
 export interface TransferQuote extends TransactionQuote {
   summary: TransferSummary;
-}
-
-/** Returns the balances and nonce for a new transaction, of which only one may be pending. */
-export async function readSpendableState(wallet: Wallet): Promise<AccountState> {
-  await pollPendingTransactions(wallet);
-  const state = await readLatestAccountState(wallet.client, wallet.address);
-  const { transactions, history } = wallet.state.record;
-  if (hasPendingTransaction(transactions)) throw new WalletError('transaction_pending');
-  // An endpoint that lags reports a nonce that is already used.
-  const lastSignedNonce = transactions[0]?.nonce ?? -1;
-  return { ...state, nonce: Math.max(state.nonce, history.latestState.nonce, lastSignedNonce + 1) };
 }
 
 /** Prices the three parts of a fee on Base: execution, L1 data and the operator fee. */

@@ -1,5 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { Button } from '../../../ui/Button.tsx';
 import { Card, CardBlock } from '../../../ui/Card.tsx';
 import { LabelledValue } from '../../../ui/LabelledValue.tsx';
@@ -8,28 +8,18 @@ import { ScreenHeader } from '../../../ui/ScreenHeader.tsx';
 import { Footnote } from '../../../ui/Section.tsx';
 import { Skeleton, SkeletonBlock, SkeletonRows } from '../../../ui/Skeleton.tsx';
 import { FieldError } from '../../../ui/TextField.tsx';
-import { useShowToast } from '../../../ui/toast/useShowToast.ts';
-import { useAsyncAction } from '../../../ui/useAsyncAction.ts';
+import { useTask } from '../../../ui/useTask.ts';
 import { formatFee } from '../chain/assets.ts';
-import type { WalletKeys } from '../keys/deriveWalletKeys.ts';
-import { useWalletNavigation } from '../routes.ts';
-import { refreshWallet } from '../state/refreshWallet.ts';
-import { useWallet, useWalletManager } from '../state/walletContext.ts';
-import { describeWalletError, WalletError } from '../WalletError.ts';
-import type { BroadcastResult } from './pendingTransactions.ts';
+import { rethrowRpcError } from '../chain/baseClient.ts';
 import { QuoteFailure } from './QuoteFailure.tsx';
 import type { TransactionQuote } from './TransactionQuote.ts';
-import { useQuote } from './useQuote.ts';
+import { useConfirmQuote, type ConfirmationOptions } from './useConfirmQuote.ts';
 
-interface TransactionReviewProps<Quote> {
+interface TransactionReviewProps<Quote> extends ConfirmationOptions<Quote> {
   title: string;
-  /** Also the title of the authentication prompt. */
-  confirmLabel: string;
-  successMessage: string;
   footnote: string;
   /** Keep its identity stable, or the quote is fetched again. */
   createQuote: () => Promise<Quote>;
-  submitQuote: (quote: Quote, keys: WalletKeys) => Promise<BroadcastResult>;
   children: (quote: Quote) => ReactNode;
 }
 
@@ -52,60 +42,37 @@ function FeeCard({ quote }: { quote: TransactionQuote }): ReactElement {
   );
 }
 
-/** The screen that quotes a transaction, shows its fee, and submits it after authentication. */
-export function TransactionReview<Quote extends TransactionQuote>(
-  props: TransactionReviewProps<Quote>,
-): ReactElement {
-  const { title, confirmLabel, successMessage, footnote, createQuote, submitQuote, children } =
-    props;
-  const navigation = useWalletNavigation();
-  const manager = useWalletManager();
-  const wallet = useWallet();
-  const showToast = useShowToast();
-  const [state, reloadQuote] = useQuote(createQuote);
-  const [errorMessage, setErrorMessage] = useState<string>();
-
-  async function confirmQuote(quote: Quote): Promise<void> {
-    setErrorMessage(undefined);
-    if (Date.now() > quote.expiresAtMs) {
-      reloadQuote();
-      throw new WalletError('quote_outdated');
-    }
-    const keys = await manager.unlockKeys(confirmLabel);
-    if (!keys) return;
-
-    if ((await submitQuote(quote, keys)) === 'accepted') showToast('success', successMessage);
-    else
-      showToast(
-        'error',
-        'Base hasn’t accepted it yet. We’ll keep trying, and it can’t be sent twice.',
-      );
-    void refreshWallet(wallet);
-    navigation.popTo('WalletOverview');
-  }
-  const confirmation = useAsyncAction(confirmQuote, (error) =>
-    setErrorMessage(describeWalletError(error)),
-  );
-
+/** The screen that quotes a transaction, shows its fee, and sends it after authentication. */
+export function TransactionReview<Quote extends TransactionQuote>({
+  title,
+  footnote,
+  createQuote,
+  children,
+  ...options
+}: TransactionReviewProps<Quote>): ReactElement {
+  const quoteTask = useTask(useCallback(() => createQuote().catch(rethrowRpcError), [createQuote]));
+  const { errorMessage, run, isPending } = useConfirmQuote(options, quoteTask.restart);
   return (
     <Screen width="form">
       <ScreenHeader title={title} />
-      {state.status === 'loading' && REVIEW_SKELETON}
-      {state.status === 'failed' && <QuoteFailure error={state.error} onRetry={reloadQuote} />}
-      {state.status === 'ready' && (
+      {quoteTask.status === 'running' && REVIEW_SKELETON}
+      {quoteTask.status === 'failed' && (
+        <QuoteFailure error={quoteTask.error} onRetry={quoteTask.restart} />
+      )}
+      {quoteTask.status === 'succeeded' && (
         <>
           <ScrollContent>
-            {children(state.quote)}
-            <FeeCard quote={state.quote} />
+            {children(quoteTask.result)}
+            <FeeCard quote={quoteTask.result} />
             <Footnote>{footnote}</Footnote>
           </ScrollContent>
           <ScreenFooter>
             {errorMessage !== undefined && <FieldError message={errorMessage} />}
             <Button
-              label={confirmLabel}
+              label={options.confirmLabel}
               icon={Lock}
-              onPress={() => confirmation.run(state.quote)}
-              isBusy={confirmation.isPending}
+              onPress={() => run(quoteTask.result)}
+              isBusy={isPending}
             />
           </ScreenFooter>
         </>

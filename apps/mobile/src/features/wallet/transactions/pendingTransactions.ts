@@ -1,14 +1,7 @@
-import {
-  TransactionReceiptNotFoundError,
-  type Hash,
-  type Hex,
-  type TransactionReceipt,
-} from 'viem';
+import { TransactionReceiptNotFoundError, type Hash, type TransactionReceipt } from 'viem';
 import { z } from 'zod';
 import type { Wallet } from '../state/Wallet.ts';
 import type { SignedTransaction } from '../state/WalletRecord.ts';
-
-export type BroadcastResult = 'accepted' | 'unknown';
 
 export interface MinedTransaction {
   hash: Hash;
@@ -47,18 +40,19 @@ export function applyMinedTransaction(
 }
 
 /**
- * No broadcast error proves that a transaction failed: one endpoint can accept it and time out, and
- * the next can then refuse it as a duplicate. It stays pending until the chain shows its nonce used.
+ * Returns whether an endpoint accepted the pending transaction. No error proves that it failed: one
+ * endpoint can accept it and time out, and the next can then refuse it as a duplicate. It stays
+ * pending until the chain shows its nonce used.
  */
-export async function broadcastTransaction(
-  { client }: Wallet,
-  serializedTransaction: Hex,
-): Promise<BroadcastResult> {
+export async function broadcastPendingTransaction({ client, state }: Wallet): Promise<boolean> {
+  // Only the newest one: an older pending transaction is one that the owner has cancelled.
+  const outcome = state.record.transactions[0]?.outcome;
+  if (outcome?.status !== 'pending') return false;
   try {
-    await client.sendRawTransaction({ serializedTransaction });
-    return 'accepted';
+    await client.sendRawTransaction({ serializedTransaction: outcome.serializedTransaction });
+    return true;
   } catch {
-    return 'unknown';
+    return false;
   }
 }
 
@@ -83,9 +77,5 @@ export async function pollPendingTransactions(wallet: Wallet): Promise<void> {
       transactions: applyMinedTransaction(transactions, parseReceipt(receipt, nonce)),
     }));
   }
-
-  // Only the newest one: an older pending transaction is one that the owner has cancelled.
-  const outcome = wallet.state.record.transactions[0]?.outcome;
-  if (outcome?.status === 'pending')
-    await broadcastTransaction(wallet, outcome.serializedTransaction);
+  await broadcastPendingTransaction(wallet);
 }

@@ -1,12 +1,8 @@
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import type { Address } from 'viem';
+import { useIsLargeText } from '../../ui/layout.ts';
 import { Text } from '../../ui/Text.tsx';
-
-/** `0x9858…da94` */
-export function formatShortAddress(address: Address): string {
-  return `${address.slice(0, 6)}…${address.slice(-4)}`;
-}
 
 /** Every character of an address, on two lines in groups of four, for comparing by eye. */
 export function FullAddress({
@@ -17,9 +13,12 @@ export function FullAddress({
   align?: 'center';
 }): ReactElement {
   const groups = address.match(/(0x)?.{4}/g) ?? [];
+  const lines = [groups.slice(0, 5).join(' '), groups.slice(5).join(' ')];
+  // Large text needs more than two lines, so it wraps by itself.
+  const separator = useIsLargeText() ? ' ' : '\n';
   return (
     <Text aria-label={address} align={align} style={styles.address}>
-      {`${groups.slice(0, 5).join(' ')}\n${groups.slice(5).join(' ')}`}
+      {lines.join(separator)}
     </Text>
   );
 }

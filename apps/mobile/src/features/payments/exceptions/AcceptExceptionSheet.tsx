@@ -2,15 +2,12 @@ import type { PaymentException } from '@shop/core/api/orderPayments';
 import type { Order } from '@shop/core/api/orders';
 import { formatMoney } from '@shop/core/money/formatMoney';
 import { formatReceivedMoney } from '@shop/core/payments/tokenCents';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { getButtonState, useMutation } from '../../../connection/useMutation.ts';
-import { Card } from '../../../ui/Card.tsx';
 import { ConfirmSheet } from '../../../ui/ConfirmSheet.tsx';
 import { getCustomerFirstName } from '../../orders/orderLabels.ts';
-import { RecordOnlyRow } from '../refunds/RecordOnlyRow.tsx';
-import { describeRefundAction, describeRefundOutcome } from '../refunds/refundLabels.ts';
 
-interface ExceptionSheetProps {
+interface AcceptExceptionSheetProps {
   order: Order;
   exception: PaymentException;
   onClose: () => void;
@@ -20,7 +17,7 @@ export function AcceptExceptionSheet({
   order,
   exception,
   onClose,
-}: ExceptionSheetProps): ReactElement {
+}: AcceptExceptionSheetProps): ReactElement {
   const isPaid = order.paidAt !== null;
   const amount = formatReceivedMoney(exception);
   const acceptance = useMutation({
@@ -45,40 +42,5 @@ export function AcceptExceptionSheet({
       dismissLabel="Not now"
       onClose={onClose}
     />
-  );
-}
-
-export function RefundExceptionSheet({
-  order,
-  exception,
-  onClose,
-}: ExceptionSheetProps): ReactElement {
-  const [isRecordOnly, setIsRecordOnly] = useState(false);
-  const method = exception.tokenAmount ? 'crypto' : 'card';
-  const { label, message } = describeRefundAction(order, method, isRecordOnly);
-  const refund = useMutation({
-    sendRequest: (client) => client.refundPaymentException(exception.id, { isRecordOnly }),
-    successMessage: describeRefundOutcome,
-    onSuccess: onClose,
-  });
-  return (
-    <ConfirmSheet
-      title={`Refund ${formatReceivedMoney(exception)}?`}
-      message={message}
-      confirmButton={{
-        label,
-        variant: 'destructive',
-        onPress: refund.run,
-        ...getButtonState(refund),
-      }}
-      dismissLabel="Not now"
-      onClose={onClose}
-    >
-      {method === 'card' && (
-        <Card>
-          <RecordOnlyRow value={isRecordOnly} onChange={setIsRecordOnly} />
-        </Card>
-      )}
-    </ConfirmSheet>
   );
 }

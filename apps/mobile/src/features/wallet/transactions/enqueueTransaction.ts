@@ -3,7 +3,6 @@ import type { WalletKeys } from '../keys/deriveWalletKeys.ts';
 import type { Wallet } from '../state/Wallet.ts';
 import type { SignedTransaction } from '../state/WalletRecord.ts';
 import { WalletError } from '../WalletError.ts';
-import { broadcastTransaction, type BroadcastResult } from './pendingTransactions.ts';
 import type { TransactionQuote } from './TransactionQuote.ts';
 
 /** A transfer needs an unused nonce. A cancellation may share one with a pending transaction. */
@@ -14,14 +13,14 @@ function isNonceAvailable(transactions: SignedTransaction[], quote: TransactionQ
 }
 
 /**
- * Signs `quote`, and stores the signed bytes before it broadcasts them, so that a timeout or a
- * crash leads to the same transaction being broadcast again. If it rejects, nothing was sent.
+ * Signs `quote` and stores it as the pending transaction. Only stored bytes are ever broadcast, so
+ * a timeout or a crash leads to the same transaction being broadcast again.
  */
-export async function submitTransaction(
+export async function enqueueTransaction(
   wallet: Wallet,
   quote: TransactionQuote,
   { spendingAccount }: WalletKeys,
-): Promise<BroadcastResult> {
+): Promise<void> {
   if (spendingAccount.address !== wallet.address) throw new WalletError('address_mismatch');
   const serializedTransaction = await spendingAccount.signTransaction(quote.transaction);
   const transaction: SignedTransaction = {
@@ -36,5 +35,4 @@ export async function submitTransaction(
     if (!isNonceAvailable(transactions, quote)) throw new WalletError('nonce_used');
     return { transactions: [transaction, ...transactions] };
   });
-  return broadcastTransaction(wallet, serializedTransaction);
 }
