@@ -3,16 +3,16 @@ import { createAgentsResource, type AgentsResource } from './resources/agents.ts
 import { createApprovalsResource, type ApprovalsResource } from './resources/approvals.ts';
 import { createBackupResource, type BackupResource } from './resources/backup.ts';
 import { createCatalogueResource, type CatalogueResource } from './resources/catalogue.ts';
-import { createImportResource, type ImportResource } from './resources/import.ts';
 import { createChecksResource, type ChecksResource } from './resources/checks.ts';
-import { createDocumentsResource, type DocumentsResource } from './resources/documents.ts';
-import { createMessengerResource, type MessengerResource } from './resources/messenger.ts';
 import {
   createConversationsResource,
   type ConversationsResource,
 } from './resources/conversations.ts';
 import { createCustomersResource, type CustomersResource } from './resources/customers.ts';
+import { createDocumentsResource, type DocumentsResource } from './resources/documents.ts';
 import { createExportsResource, type ExportsResource } from './resources/exports.ts';
+import { createImportResource, type ImportResource } from './resources/import.ts';
+import { createMessengerResource, type MessengerResource } from './resources/messenger.ts';
 import { createOrdersResource, type OrdersResource } from './resources/orders.ts';
 import { createPairingResource, type PairingResource } from './resources/pairing.ts';
 import { createPaymentsResource, type PaymentsResource } from './resources/payments.ts';

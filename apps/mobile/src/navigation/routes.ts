@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Invite } from '@shop/core/api/invites';
 import type { ShopDocument } from '@shop/core/api/documents';
+import type { Invite } from '@shop/core/api/invites';
 import type { UploadedFile } from '../features/documents/UploadedFile.ts';
 import type { InboxSegmentName } from '../features/inbox/InboxSegmentName.ts';
 import type { PickedFile } from '../platform/files.ts';

@@ -1,9 +1,9 @@
 import { registerInviteRoutes } from '../access/routes.ts';
-import { registerAgentRoutes } from '../agents/routes.ts';
-import { registerApprovalRoutes } from '../approvals/routes.ts';
-import { registerAlertRoutes } from '../alerts/routes.ts';
 import { registerCustomerRoutes } from '../accounts/customerRoutes.ts';
 import { registerExportRoutes } from '../accounts/exportRoutes.ts';
+import { registerAgentRoutes } from '../agents/routes.ts';
+import { registerAlertRoutes } from '../alerts/routes.ts';
+import { registerApprovalRoutes } from '../approvals/routes.ts';
 import { registerBackupRoutes } from '../backup/routes.ts';
 import { registerDeliveryRoutes } from '../catalogue/deliveryRoutes.ts';
 import { registerDocumentRoutes } from '../documents/routes.ts';

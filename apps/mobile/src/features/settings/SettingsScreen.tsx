@@ -16,8 +16,8 @@ import { OrderAlertsSection } from '../alerts/OrderAlertsSection.tsx';
 import { BackupsSection } from '../backups/BackupsSection.tsx';
 import { ChatHistorySection } from '../chats/ChatHistorySection.tsx';
 import { DevicesRow } from '../devices/DevicesRow.tsx';
-import { ServerAddressRow } from '../server-address/ServerAddressRow.tsx';
 import { ServerStatusBadge } from '../server/ServerStatusBadge.tsx';
+import { ServerAddressRow } from '../server-address/ServerAddressRow.tsx';
 import { OnDeviceAiSection } from './OnDeviceAiSection.tsx';
 import { UnpairButton } from './UnpairButton.tsx';
 
