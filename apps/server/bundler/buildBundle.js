@@ -40,6 +40,9 @@ export async function buildBundle(entryPath) {
     entryPoints: [entryPath],
     bundle: true,
     splitting: true,
+    // V8 keeps the source text in memory. Identifiers stay, for readable stack traces.
+    minifyWhitespace: true,
+    lineLimit: 200,
     platform: 'node',
     format: 'esm',
     target: `node${process.versions.node}`,

@@ -307,6 +307,7 @@ CREATE TABLE `customers` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `customers_messengerHandle_unique` ON `customers` (`messenger_handle`);--> statement-breakpoint
+CREATE INDEX `customers_search` ON `customers` (`id`,`search_text`);--> statement-breakpoint
 CREATE INDEX `customers_last_message` ON `customers` (`last_message_at`,`id`);--> statement-breakpoint
 CREATE INDEX `customers_identity_changed` ON `customers` (`identity_changed_at`) WHERE identity_changed_at is not null;--> statement-breakpoint
 CREATE TABLE `documents` (
@@ -361,6 +362,7 @@ CREATE TABLE `incoming_messages` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `incoming_messages_sender` ON `incoming_messages` (`sender_id`,`sender_timestamp`);--> statement-breakpoint
+CREATE INDEX `incoming_messages_transcript` ON `incoming_messages` (`sender_id`);--> statement-breakpoint
 CREATE INDEX `incoming_messages_unhandled` ON `incoming_messages` (`sender_id`) WHERE handled_at is null;--> statement-breakpoint
 CREATE TABLE `outgoing_messages` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
@@ -445,8 +447,8 @@ CREATE TABLE `orders` (
 CREATE UNIQUE INDEX `orders_id_unique` ON `orders` (`id`);--> statement-breakpoint
 CREATE INDEX `orders_state` ON `orders` (`state`);--> statement-breakpoint
 CREATE INDEX `orders_fully_refunded` ON `orders` (`state`) WHERE is_fully_refunded;--> statement-breakpoint
-CREATE INDEX `orders_customer` ON `orders` (`customer_id`);--> statement-breakpoint
-CREATE INDEX `orders_paid_totals` ON `orders` (`paid_at`,`total_minor`,`refunded_minor`) WHERE paid_at is not null;--> statement-breakpoint
+CREATE INDEX `orders_customer` ON `orders` (`customer_id`,`number`,`state`,`paid_at`,`total_minor`,`refunded_minor`,`is_test_payment`);--> statement-breakpoint
+CREATE INDEX `orders_paid_totals` ON `orders` (`paid_at`,`total_minor`,`refunded_minor`) WHERE paid_at is not null and not is_test_payment;--> statement-breakpoint
 CREATE TABLE `certificates` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`certificate_pem` text NOT NULL,

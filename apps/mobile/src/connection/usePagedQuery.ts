@@ -16,6 +16,9 @@ export interface PagedQueryState<Item> extends QueryState<Page<Item>> {
   loadNextPage: (() => void) | undefined;
 }
 
+// A poll supersedes a request for the next page that is in progress, so it must load that page too.
+const requestedPageCounts = new WeakMap<LoadedPages<unknown>, number>();
+
 /** Appends pages to `loadedPages` until there are `pageCount` of them or the list ends. */
 async function fetchPages<Item>(
   fetchPage: (cursor: string | undefined) => Promise<Page<Item>>,
@@ -42,7 +45,10 @@ export function usePagedQuery<Item>(
   const query: Query<LoadedPages<Item>> = {
     key,
     fetchData: (client, loadedPages) =>
-      fetchPages((cursor) => fetchPage(client, cursor), loadedPages?.pageCount ?? 1),
+      fetchPages(
+        (cursor) => fetchPage(client, cursor),
+        loadedPages ? (requestedPageCounts.get(loadedPages) ?? loadedPages.pageCount) : 1,
+      ),
   };
   const { data, error } = useQuery(query);
   const [previousData, setPreviousData] = useState(data);
@@ -50,6 +56,7 @@ export function usePagedQuery<Item>(
 
   function loadNextPage(): void {
     const pageCount = (data?.pageCount ?? 0) + 1;
+    if (data) requestedPageCounts.set(data, pageCount);
     void cache
       .getEntry(query)
       .refresh((client, loadedPages) =>

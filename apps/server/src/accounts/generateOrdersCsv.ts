@@ -1,24 +1,14 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { DateRange } from '@shop/core/api/exports';
 import { formatCsvHeader, formatCsvRecords } from '@shop/core/export/formatCsv';
-import { max } from 'drizzle-orm';
 import { DateTime } from 'luxon';
-import { orders } from '../db/schema/orders.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
+import { getLatestOrderNumber } from '../orders/orderRows.ts';
 import { getProfile } from '../profile/profile.ts';
 import { createOrderColumns } from './createOrderColumns.ts';
 import { listExportedOrders } from './listExportedOrders.ts';
 
 const BATCH_SIZE = 200;
-
-function getLatestOrderNumber({ database }: ShopContext): number {
-  return (
-    database
-      .select({ number: max(orders.number) })
-      .from(orders)
-      .get()?.number ?? 0
-  );
-}
 
 /** Yields the CSV in batches of order numbers, between which the server handles other work. */
 export async function* generateOrdersCsv(

@@ -11,7 +11,7 @@ import { migrateDatabase } from './migrateDatabase.ts';
 export const DATABASE_FILE_NAME = 'shop.db';
 /** An empty file that records that its directory has held a shop. */
 const MARKER_FILE_NAME = 'shop.created';
-const CACHE_SIZE_KIB = 64 * 1024;
+const CACHE_SIZE_KIB = 16 * 1024;
 
 // Not a property of the database, so that no log or serialized context can contain a key.
 const keyByDatabase = new WeakMap<Database, string>();

@@ -33,6 +33,14 @@ const getNextUnsentQuery = cachePreparedQuery((database) =>
     .prepare(),
 );
 
+const getQueuedRecipientsQuery = cachePreparedQuery((database) =>
+  database
+    .selectDistinct({ recipientId: outgoingMessages.recipientId })
+    .from(outgoingMessages)
+    .where(isQueued)
+    .prepare(),
+);
+
 const getLastPromptQuery = cachePreparedQuery((database) =>
   database
     .select({ prompt: outgoingMessages.prompt })
@@ -80,10 +88,7 @@ export function findLastPromptSentBefore(
 }
 
 export function listRecipientsWithUnsentMessages({ database }: ShopContext): string[] {
-  return database
-    .selectDistinct({ recipientId: outgoingMessages.recipientId })
-    .from(outgoingMessages)
-    .where(isQueued)
+  return getQueuedRecipientsQuery(database)
     .all()
     .map((row) => row.recipientId);
 }

@@ -1,11 +1,12 @@
 import type { DailyTotal, PaidTotals, PeriodTotal } from '@shop/core/api/home';
-import { and, gte, lt, sql } from 'drizzle-orm';
+import { and, gte, lt, not, sql } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit/math';
 import { DateTime } from 'luxon';
 import { cachePreparedQuery } from '../db/Database.ts';
 import { orders } from '../db/schema/orders.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
 import { getProfile } from '../profile/profile.ts';
+import { getZone } from '../runtime/getZone.ts';
 
 const LONGEST_PERIOD_DAYS = 30;
 
@@ -17,6 +18,7 @@ const getPaidSumQuery = cachePreparedQuery((database) =>
       and(
         gte(orders.paidAt, sql.placeholder('startMs')),
         lt(orders.paidAt, sql.placeholder('endMs')),
+        not(orders.isTestPayment),
       ),
     )
     .prepare(),
@@ -29,9 +31,10 @@ function listDailyTotals(
   dayCount: number,
 ): DailyTotal[] {
   const dailyTotals: DailyTotal[] = [];
-  let endMs = DateTime.fromMillis(clock.getTime(), { zone: timeZone }).endOf('day').toMillis() + 1;
+  const zone = getZone(timeZone);
+  let endMs = DateTime.fromMillis(clock.getTime(), { zone }).endOf('day').toMillis() + 1;
   while (dailyTotals.length < dayCount) {
-    const dayStart = DateTime.fromMillis(endMs - 1, { zone: timeZone }).startOf('day');
+    const dayStart = DateTime.fromMillis(endMs - 1, { zone }).startOf('day');
     const startMs = dayStart.toMillis();
     const totalMinor = getPaidSumQuery(database).get({ startMs, endMs })?.totalMinor ?? 0;
     dailyTotals.unshift({ date: dayStart.toFormat('yyyy-MM-dd', { locale: 'en' }), totalMinor });
@@ -47,7 +50,7 @@ function sumPeriod(dailyTotals: DailyTotal[], dayCount: number): PeriodTotal {
   };
 }
 
-/** A refund lowers the total of the day on which its order was paid. */
+/** A refund lowers the total of the day on which its order was paid. Test payments are omitted. */
 export function getPaidTotals(context: ShopContext): PaidTotals {
   const { currency, timeZone } = getProfile(context);
   const dailyTotals = listDailyTotals(context, timeZone, 2 * LONGEST_PERIOD_DAYS);

@@ -1,5 +1,5 @@
 import { UNPAID_ORDER_STATES } from '@shop/core/orders/transitions';
-import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, max, sql } from 'drizzle-orm';
 import { cachePreparedQuery } from '../db/Database.ts';
 import { orderLines, orders, type OrderLineRow, type OrderRow } from '../db/schema/orders.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
@@ -24,6 +24,22 @@ const getOrderLinesQuery = cachePreparedQuery((database) =>
     .prepare(),
 );
 
+const getCustomerUnpaidOrdersQuery = cachePreparedQuery((database) =>
+  database
+    .select()
+    .from(orders)
+    .where(and(eq(orders.customerId, sql.placeholder('customerId')), isUnpaid))
+    .orderBy(orders.number)
+    .prepare(),
+);
+
+const getLatestNumberQuery = cachePreparedQuery((database) =>
+  database
+    .select({ number: max(orders.number) })
+    .from(orders)
+    .prepare(),
+);
+
 export function getOrderRow({ database }: ShopContext, orderId: string): OrderRow {
   return requireRecord(getOrderQuery(database).get({ orderId }), 'Order', orderId);
 }
@@ -32,8 +48,13 @@ export function listOrderLines({ database }: ShopContext, orderNumber: number): 
   return getOrderLinesQuery(database).all({ orderNumber });
 }
 
-export function hasAnyOrder({ database }: ShopContext): boolean {
-  return database.select({ number: orders.number }).from(orders).get() !== undefined;
+/** Returns 0 when there is no order. */
+export function getLatestOrderNumber({ database }: ShopContext): number {
+  return getLatestNumberQuery(database).get()?.number ?? 0;
+}
+
+export function hasAnyOrder(context: ShopContext): boolean {
+  return getLatestOrderNumber(context) > 0;
 }
 
 export function listUnpaidOrders({ database }: ShopContext): OrderRow[] {
@@ -45,12 +66,7 @@ export function listCustomerUnpaidOrders(
   { database }: ShopContext,
   customerId: string,
 ): OrderRow[] {
-  return database
-    .select()
-    .from(orders)
-    .where(and(eq(orders.customerId, customerId), isUnpaid))
-    .orderBy(orders.number)
-    .all();
+  return getCustomerUnpaidOrdersQuery(database).all({ customerId });
 }
 
 /** Returns the customer's latest orders, newest first. */

@@ -3,11 +3,26 @@ import type { Language } from '@shop/core/messages/languages';
 import { ORDER_MESSAGES } from '@shop/core/messages/orders/translations';
 import type { OrderMessages, OrderReference } from '@shop/core/messages/orders/OrderMessages';
 import { formatMoney } from '@shop/core/money/formatMoney';
+import { sql } from 'drizzle-orm';
 import { getCustomer, recordMessageTime } from '../customers/customers.ts';
 import { getCustomerLanguage } from '../customers/getCustomerLanguage.ts';
+import { cachePreparedQuery } from '../db/Database.ts';
 import { orderEvents, type OrderRow } from '../db/schema/orders.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
 import { enqueueMessage, type MessageContent } from '../messaging/outbox.ts';
+
+const getEventInsert = cachePreparedQuery((database) =>
+  database
+    .insert(orderEvents)
+    .values({
+      orderNumber: sql.placeholder('orderNumber'),
+      type: sql.placeholder('type'),
+      paymentMethod: sql.placeholder('paymentMethod'),
+      noticeId: sql.placeholder('noticeId'),
+      createdAt: sql.placeholder('createdAt'),
+    })
+    .prepare(),
+);
 
 /** Writes a message about an order in its customer's language. */
 export type NoticeBuilder = (
@@ -50,14 +65,11 @@ export function recordOrderEvent(
   type: OrderEventType,
   buildNotice: NoticeBuilder,
 ): void {
-  context.database
-    .insert(orderEvents)
-    .values({
-      orderNumber: order.number,
-      type,
-      paymentMethod: order.paymentMethod,
-      noticeId: sendOrderNotice(context, order, buildNotice),
-      createdAt: context.clock.getTime(),
-    })
-    .run();
+  getEventInsert(context.database).run({
+    orderNumber: order.number,
+    type,
+    paymentMethod: order.paymentMethod,
+    noticeId: sendOrderNotice(context, order, buildNotice),
+    createdAt: context.clock.getTime(),
+  });
 }

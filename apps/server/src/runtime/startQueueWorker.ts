@@ -20,11 +20,18 @@ export function startQueueWorker({
 }: QueueWorkerOptions): Worker {
   const drainByQueueKey = new Map<string, Promise<void>>();
   let isStopped = false;
+  let lastIteration = Promise.resolve();
+
+  /** Gives each caller its own iteration of the event loop, so requests are served between items. */
+  function waitForOwnIteration(): Promise<void> {
+    lastIteration = lastIteration.then(() => yieldToEventLoop());
+    return lastIteration;
+  }
 
   async function drainQueue(queueKey: string): Promise<void> {
     try {
       do {
-        await yieldToEventLoop();
+        await waitForOwnIteration();
       } while (!isStopped && (await processNextItem(queueKey)));
     } catch (error) {
       options.logger.error({ err: error, worker: options.name }, 'Queue item failed');

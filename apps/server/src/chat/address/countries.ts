@@ -1,7 +1,16 @@
-import { LANGUAGES } from '@shop/core/messages/languages';
+import type { Language } from '@shop/core/messages/languages';
 import { normalizeText } from '@shop/core/text/normalizeText';
 import { once } from 'es-toolkit/function';
-import countries from 'i18n-iso-countries';
+import type { LocaleData } from 'i18n-iso-countries';
+import de from 'i18n-iso-countries/langs/de.json' with { type: 'json' };
+import en from 'i18n-iso-countries/langs/en.json' with { type: 'json' };
+import es from 'i18n-iso-countries/langs/es.json' with { type: 'json' };
+import fr from 'i18n-iso-countries/langs/fr.json' with { type: 'json' };
+import it from 'i18n-iso-countries/langs/it.json' with { type: 'json' };
+import pt from 'i18n-iso-countries/langs/pt.json' with { type: 'json' };
+
+// The package's entry point would load all of its 78 locales.
+const LOCALE_BY_LANGUAGE: Record<Language, LocaleData> = { de, en, es, fr, it, 'pt-BR': pt };
 
 const INFORMAL_NAMES = [
   'England',
@@ -35,8 +44,8 @@ function createLookupKey(name: string): string {
 }
 
 const getCountryKeys = once(() => {
-  const names = LANGUAGES.flatMap((language) =>
-    Object.values(countries.getNames(language.slice(0, 2), { select: 'all' })).flat(),
+  const names = Object.values(LOCALE_BY_LANGUAGE).flatMap(({ countries }) =>
+    Object.values(countries).flat(),
   );
   return new Set(
     [...names, ...INFORMAL_NAMES]

@@ -25,6 +25,7 @@ export const customers = sqliteTable(
     createdAt: integer().notNull(),
   },
   (table) => [
+    index('customers_search').on(table.id, table.searchText),
     index('customers_last_message').on(table.lastMessageAt, table.id),
     index('customers_identity_changed')
       .on(table.identityChangedAt)

@@ -18,6 +18,7 @@ export const incomingMessages = sqliteTable(
   },
   (table) => [
     uniqueIndex('incoming_messages_sender').on(table.senderId, table.senderTimestamp),
+    index('incoming_messages_transcript').on(table.senderId),
     index('incoming_messages_unhandled')
       .on(table.senderId)
       .where(sql`handled_at is null`),

@@ -44,10 +44,19 @@ export const orders = sqliteTable(
     index('orders_fully_refunded')
       .on(table.state)
       .where(sql`is_fully_refunded`),
-    index('orders_customer').on(table.customerId),
+    // It covers the search by name and each customer's totals.
+    index('orders_customer').on(
+      table.customerId,
+      table.number,
+      table.state,
+      table.paidAt,
+      table.totalMinor,
+      table.refundedMinor,
+      table.isTestPayment,
+    ),
     index('orders_paid_totals')
       .on(table.paidAt, table.totalMinor, table.refundedMinor)
-      .where(sql`paid_at is not null`),
+      .where(sql`paid_at is not null and not is_test_payment`),
   ],
 );
 export type OrderRow = typeof orders.$inferSelect;
