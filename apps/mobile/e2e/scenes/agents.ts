@@ -1,9 +1,9 @@
 import { startShopWithAgent, updateAsAgent } from '../../test/agent.ts';
 import { startTestShop } from '../../test/startTestShop.ts';
+import { TEST_RECEIVING_KEY } from '../../test/walletFixtures.ts';
 import type { Scene } from '../Scene.ts';
 
-const EXTENDED_PUBLIC_KEY =
-  'xpub6DCoCpSuQZB2k9PnGSMK9tinTK8kx3hcv7F4BWwhs5N2wnwGiLg17r9J7j2JcYP9gkip3sC87J1F99YxeBHGuFMg6ejA8qQEKSuzzaKvqBR';
+const ICON_DIRECTORY = 'ios/PrivateShop/Images.xcassets/AppIcon.appiconset';
 
 async function startShopWithPaymentProposals() {
   const shop = await startShopWithAgent();
@@ -12,7 +12,7 @@ async function startShopWithPaymentProposals() {
     { manualText: 'Bank transfer to Test Shop\nAccount 87654321' },
     '/payments',
   );
-  await shop.agent.post('/payments/receiving-key', { extendedPublicKey: EXTENDED_PUBLIC_KEY });
+  await shop.agent.post('/payments/receiving-key', { extendedPublicKey: TEST_RECEIVING_KEY });
   return shop;
 }
 
@@ -35,6 +35,15 @@ async function startShopWithCatalogueProposals() {
     ],
     updates: [{ productId: product.id, version, priceMinor: 1400, stock: 30 }],
   });
+  return shop;
+}
+
+async function startShopWithPhotoEdits() {
+  const shop = await startShopWithAgent();
+  for (const iconName of ['light', 'dark']) {
+    const photo = await shop.agent.uploadFile('/photos', `${ICON_DIRECTORY}/${iconName}.png`);
+    await updateAsAgent(shop, { photoId: photo.id });
+  }
   return shop;
 }
 
@@ -112,6 +121,14 @@ export const scenes: Scene[] = [
   },
   { name: 'agent-settings', showState: openSettings },
   { name: 'agent-activity', showState: createSettingsSteps([/^Agent activity/], 'Jojoba oil') },
+  {
+    name: 'agent-activity-photo',
+    startShop: startShopWithPhotoEdits,
+    async showState(app) {
+      await createSettingsSteps([/^Agent activity/], 'Old photo')(app);
+      await app.page.getByTestId('changed-photo').nth(2).waitFor({ state: 'attached' });
+    },
+  },
   {
     name: 'agent-activity-empty',
     startShop: startTestShop,

@@ -34,7 +34,7 @@ export function AgentsScreen(): ReactElement {
         subtitle={
           token.lastUsedAt ? `Last used: ${formatDayAndTime(token.lastUsedAt)}` : 'Not used yet'
         }
-        trailing={
+        accessory={
           <IconButton
             icon={Trash}
             label={`Revoke ${token.name}`}

@@ -1,9 +1,11 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../ui/layout.ts';
 import { Text } from '../../ui/Text.tsx';
-import { createThemedStyles, radii, spacing, useColors } from '../../ui/theme.ts';
+import { spacing, useColors } from '../../ui/theme.ts';
 import type { FieldDescription } from './describeFields.ts';
+import { FieldValue } from './FieldValue.tsx';
 
 // Longer values are stacked, each at the card's full width.
 const MAX_INLINE_TEXT_LENGTH = 11;
@@ -18,13 +20,16 @@ export function FieldDiff({
   label,
   previousText,
   proposedText,
+  previousPhotoId,
+  proposedPhotoId,
   isDiscarded,
 }: FieldDiffProps): ReactElement {
-  const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const colors = useColors();
   const texts = [previousText, proposedText].filter((text) => text !== null);
   const hasBothValues = texts.length === 2;
-  const isInline = hasBothValues && texts.every((text) => text.length <= MAX_INLINE_TEXT_LENGTH);
+  const isInline =
+    hasBothValues && !isLargeText && texts.every((text) => text.length <= MAX_INLINE_TEXT_LENGTH);
   const hasCaptions = hasBothValues && !isInline;
   const proposedTone = isDiscarded ? 'neutral' : 'success';
   return (
@@ -38,41 +43,37 @@ export function FieldDiff({
       </Text>
       <View style={isInline ? styles.row : styles.stack}>
         {previousText !== null && (
-          <View style={[styles.value, styles.neutral, isInline && styles.column]}>
-            {hasCaptions && (
-              <Text variant="captionStrong" color="neutral">
-                Before
-              </Text>
-            )}
+          <FieldValue
+            tone="neutral"
+            caption={hasCaptions ? 'Before' : undefined}
+            photoId={previousPhotoId}
+            isInline={isInline}
+          >
             <Text color="neutral" style={isInline && !isDiscarded && styles.struckText}>
               {previousText}
             </Text>
-          </View>
+          </FieldValue>
         )}
         {isInline && <ArrowRight size={18} color={colors.text} />}
         {proposedText !== null && (
-          <View style={[styles.value, styles[proposedTone], isInline && styles.column]}>
-            {hasCaptions && (
-              <Text variant="captionStrong" color={proposedTone}>
-                After
-              </Text>
-            )}
+          <FieldValue
+            tone={proposedTone}
+            caption={hasCaptions ? 'After' : undefined}
+            photoId={proposedPhotoId}
+            isInline={isInline}
+          >
             <Text variant={isInline ? 'button' : 'body'} color={proposedTone}>
               {proposedText}
             </Text>
-          </View>
+          </FieldValue>
         )}
       </View>
     </View>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   stack: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  column: { flex: 1 },
-  value: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderRadius: radii.tile },
-  neutral: { backgroundColor: colors.neutralFill },
-  success: { backgroundColor: colors.successFill },
   struckText: { textDecorationLine: 'line-through' },
-}));
+});

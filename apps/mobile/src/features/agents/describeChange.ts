@@ -4,7 +4,8 @@ import type {
   ChangeSubject,
   ProposalConflict,
 } from '@shop/core/api/agentChanges';
-import { formatFieldValue, getFieldLabel, type ValueContext } from './describeFields.ts';
+import { formatFieldValue, getFieldLabel } from './describeFields.ts';
+import type { ValueContext } from './fieldDefinitions.ts';
 
 /** A change without an entry is titled with its record's name. */
 const TITLES: Record<ChangeSubject, Partial<Record<ChangeAction, string>>> = {

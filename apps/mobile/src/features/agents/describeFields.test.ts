@@ -16,15 +16,23 @@ test.each([
 ])(
   'describes a change of %s in the owner’s words',
   (field, previousValue, proposedValue, expectedTexts) => {
-    const [description] = describeFields(
+    const [{ label, previousText, proposedText }] = describeFields(
       [{ field, previousValue, proposedValue }],
       'update',
       CONTEXT,
     );
 
-    expect(Object.values(description)).toEqual(expectedTexts);
+    expect([label, previousText, proposedText]).toEqual(expectedTexts);
   },
 );
+
+test('returns the photo id of each side that has a photo', () => {
+  const changes = [{ field: 'photoId', previousValue: null, proposedValue: 'id2' }];
+
+  expect(describeFields(changes, 'update', CONTEXT)).toMatchObject([
+    { previousPhotoId: undefined, proposedPhotoId: 'id2' },
+  ]);
+});
 
 test('leaves out the blank fields of a new record', () => {
   const changes = [{ field: 'description', previousValue: null, proposedValue: '' }];

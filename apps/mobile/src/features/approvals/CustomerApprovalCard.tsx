@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatTimeOrDate } from '../../format/dates.ts';
 import { useDetailNavigation } from '../../navigation/useDetailNavigation.ts';
 import { Badge } from '../../ui/Badge.tsx';
+import { useIsNarrowWindow } from '../../ui/layout.ts';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Monogram } from '../../ui/Monogram.tsx';
 import { Text } from '../../ui/Text.tsx';
@@ -27,11 +28,12 @@ export function CustomerApprovalCard({
 }: CustomerApprovalCardProps): ReactElement {
   const { order, payload, createdAt, state } = approval;
   const { openDetail } = useDetailNavigation();
+  const hasMonogram = !useIsNarrowWindow();
   const customerName = getCustomerName(approval);
   return (
     <>
       <ListRow
-        leading={<Monogram name={customerName} />}
+        leading={hasMonogram && <Monogram name={customerName} />}
         title={customerName}
         titleLineCount={2}
         subtitle={`#${order.number} · ${formatMoney(order.totalMinor, order.currency)} · ${formatTimeOrDate(createdAt)}`}

@@ -16,7 +16,7 @@ const SAMPLE_SUBMISSIONS = {
   id_link: 'https://id.example.com/r/82',
 };
 // No check accepts it, in any language.
-const SAMPLE_UNCLEAR_ANSWER = '…';
+const SAMPLE_UNCLEAR_ANSWER = ':)';
 
 export type PreviewOutcome = 'passed' | 'failed' | 'unclear';
 

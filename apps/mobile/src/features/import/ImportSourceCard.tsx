@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { formatCount } from '../../format/numbers.ts';
 import { Card } from '../../ui/Card.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
+import { useIsNarrowWindow } from '../../ui/layout.ts';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { TextButton } from '../../ui/TextButton.tsx';
 import { ColumnsSheet } from './ColumnsSheet.tsx';
@@ -24,12 +25,15 @@ export function ImportSourceCard({
   review,
 }: ImportSourceCardProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const hasIcon = !useIsNarrowWindow();
   const { rows, skippedRows, mapping } = review.priceList;
   const detail = skippedRows.length > 0 ? `${skippedRows.length} skipped` : 'nothing saved yet';
   return (
     <Card>
       <ListRow
-        leading={<IconTile icon={isRecognized ? ScanText : FileSpreadsheet} tone="success" />}
+        leading={
+          hasIcon && <IconTile icon={isRecognized ? ScanText : FileSpreadsheet} tone="success" />
+        }
         title={name}
         titleLineCount={1}
         subtitle={`${formatCount(rows.length, 'row')} · ${detail}`}
