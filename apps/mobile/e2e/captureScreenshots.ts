@@ -4,7 +4,7 @@ import { groupBy, limitAsync } from 'es-toolkit';
 import { runCleanups } from '../test/cleanups.ts';
 import type { AppPage } from './AppPage.ts';
 import { MAX_CONCURRENT_BATCH_COUNT } from './concurrency.ts';
-import { DEVICES, emulateDevice, getDevice, type Device } from './devices.ts';
+import { DEVICES, emulateColorScheme, emulateDevice, getDevice, type Device } from './devices.ts';
 import { loadScenes, type Scene } from './Scene.ts';
 import { createSceneBatches } from './sceneBatches.ts';
 import { startSceneRunner, type SceneRun } from './startSceneRunner.ts';
@@ -26,7 +26,7 @@ async function capturePictures(app: AppPage, scene: Scene, devices: Device[]) {
   for (const device of devices) {
     await emulateDevice(app.page, device);
     for (const colorScheme of options.theme) {
-      await app.page.emulateMedia({ colorScheme });
+      await emulateColorScheme(app.page, colorScheme);
       await app.waitUntilSettled();
       await app.page.screenshot({
         path: path.join(OUTPUT_DIRECTORY, `${device.name}-${colorScheme}`, `${scene.name}.png`),

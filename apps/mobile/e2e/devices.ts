@@ -1,3 +1,4 @@
+import { retry } from 'es-toolkit/function';
 import type { Page } from 'playwright-core';
 
 export interface Device {
@@ -32,4 +33,28 @@ export async function emulateDevice(page: Page, { width, height, fontScale = 1 }
   url.searchParams.set('font-scale', String(fontScale));
   await page.evaluate((href) => history.replaceState(null, '', href), url.href);
   await page.setViewportSize({ width, height });
+}
+
+/** Runs in the page. */
+function hasColorScheme(colorScheme: string) {
+  const { backgroundColor } = getComputedStyle(document.querySelector('[data-testid="app"]'));
+  const redLevel = Number(/\d+/.exec(backgroundColor));
+  return (redLevel < 128 ? 'dark' : 'light') === colorScheme;
+}
+
+/** Resolves once the app shows `colorScheme`. If the page misses the change, it is repeated. */
+export function emulateColorScheme(page: Page, colorScheme: 'light' | 'dark') {
+  return retry(
+    async () => {
+      await page.emulateMedia({ colorScheme });
+      try {
+        await page.waitForFunction(hasColorScheme, colorScheme, { timeout: 5_000 });
+      } catch (error) {
+        await page.emulateMedia({ colorScheme: colorScheme === 'dark' ? 'light' : 'dark' });
+        await page.evaluate(() => new Promise(requestAnimationFrame));
+        throw error;
+      }
+    },
+    { retries: 2 },
+  );
 }

@@ -70,6 +70,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'product-editor-conflict',
+    isTransient: true,
     startShop: () => startOpenShop(),
     async showState(app, { client, product }) {
       await openEditor(app, 'Test Oil');

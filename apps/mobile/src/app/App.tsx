@@ -30,7 +30,7 @@ export function App({ platformServices, config }: AppProps): ReactElement {
       <PlatformServicesContext value={platformServices}>
         <SessionManagerContext value={sessionManager}>
           <ToastStoreContext value={toastStore}>
-            <View style={styles.root}>
+            <View testID="app" style={styles.root}>
               <RootNavigator />
               <ToastHost />
             </View>

@@ -30,7 +30,9 @@ export function CustomerSummaryCard({ customer }: { customer: Customer }): React
         <View style={styles.identity}>
           <Monogram name={name} size={52} tone={customer.isErased ? 'neutral' : 'success'} />
           <View style={styles.texts}>
-            <Text variant="heading">{name}</Text>
+            <Text variant="heading" maxFontSizeMultiplier={1.6}>
+              {name}
+            </Text>
             <Text variant="secondary" color="textSecondary">
               {`First message: ${formatDay(customer.createdAt)}`}
             </Text>
@@ -53,6 +55,11 @@ export function CustomerSummaryCard({ customer }: { customer: Customer }): React
 const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
-  statistics: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  statistics: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xxl,
+    rowGap: spacing.md,
+  },
   statistic: { flexGrow: 1 },
 });

@@ -52,6 +52,7 @@ export function DeviceList({ devices }: { devices: Device[] }): ReactElement {
               ) : (
                 <TextButton
                   label="Remove"
+                  variant="secondaryStrong"
                   color="critical"
                   isDisabled={isOffline}
                   onPress={() => setSelectedDevice(device)}

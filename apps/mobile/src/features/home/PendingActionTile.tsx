@@ -40,7 +40,7 @@ export function PendingActionTile({
       <IconTile icon={icon} tone={tone} />
       <View style={styles.texts}>
         <Text variant="title">{count.toLocaleString('en')}</Text>
-        <Text variant="secondary" color="textSecondary">
+        <Text variant="secondary" color="textSecondary" style={styles.caption}>
           {caption}
         </Text>
       </View>
@@ -56,11 +56,12 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: 10,
     padding: spacing.md,
-    paddingRight: 2,
+    paddingRight: spacing.xs,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
   fullWidth: { flexBasis: '100%' },
   pressed: { backgroundColor: colors.surfaceMuted },
+  caption: { letterSpacing: -0.3 },
   texts: { flex: 1 },
 }));

@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Store from 'lucide-react-native/icons/store';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { combineQueries } from '../../connection/combineQueries.ts';
 import { OfflineBanner } from '../../connection/OfflineBanner.tsx';
 import { QueryContent } from '../../connection/QueryContent.tsx';
 import { useRefreshQueries } from '../../connection/sessionContext.ts';
-import { getButtonState } from '../../connection/useMutation.ts';
 import { formatShortDate, formatTime } from '../../format/dates.ts';
+import { ConfirmedActionButton } from '../../forms/ConfirmedActionButton.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
-import { ConfirmSheet } from '../../ui/ConfirmSheet.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { Screen, ScreenFooter, ScrollContent } from '../../ui/Screen.tsx';
@@ -24,28 +23,18 @@ import { PaymentScanRow } from './PaymentScanRow.tsx';
 import { useCompleteRestoreReview, useRestoreReviewQuery } from './queries.ts';
 
 function ResumeFooter(): ReactElement {
-  const [isConfirming, setIsConfirming] = useState(false);
-  const completion = useCompleteRestoreReview();
   return (
     <ScreenFooter>
-      <Button
+      <ConfirmedActionButton
         label="Resume shop"
-        isDisabled={completion.isDisabled}
-        onPress={() => setIsConfirming(true)}
+        confirmation={{
+          title: 'Resume your shop?',
+          message:
+            'It sends waiting messages and takes orders again. Make sure that it no longer runs on another computer.',
+          dismissLabel: 'Keep paused',
+        }}
+        mutation={useCompleteRestoreReview()}
       />
-      {isConfirming && (
-        <ConfirmSheet
-          title="Resume your shop?"
-          message="It sends waiting messages and takes orders again. Make sure that it no longer runs on another computer."
-          confirmButton={{
-            label: 'Resume shop',
-            onPress: completion.run,
-            ...getButtonState(completion),
-          }}
-          dismissLabel="Keep paused"
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
     </ScreenFooter>
   );
 }

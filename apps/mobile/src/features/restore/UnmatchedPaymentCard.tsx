@@ -5,19 +5,15 @@ import { formatTokenCents } from '@shop/core/payments/tokenCents';
 import Coins from 'lucide-react-native/icons/coins';
 import Copy from 'lucide-react-native/icons/copy';
 import CreditCard from 'lucide-react-native/icons/credit-card';
-import { useState, type ReactElement } from 'react';
-import { getButtonState } from '../../connection/useMutation.ts';
-import { Button } from '../../ui/Button.tsx';
+import type { ReactElement } from 'react';
+import { ConfirmedActionButton } from '../../forms/ConfirmedActionButton.tsx';
 import { Card, CardBlock } from '../../ui/Card.tsx';
-import { ConfirmSheet } from '../../ui/ConfirmSheet.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { useCopyText } from '../../ui/useCopyText.ts';
 import { AddressBlock } from '../payments/crypto/AddressBlock.tsx';
 import { useResolveUnmatchedPayment } from './queries.ts';
-
-const RESOLVE_LABEL = 'Mark as handled';
 
 const CONTENT_BY_METHOD = {
   card: {
@@ -50,7 +46,7 @@ function PaymentReference({ payment }: { payment: UnmatchedPayment }): ReactElem
     <ListRow
       title="Stripe reference"
       subtitle={payment.processorPaymentId}
-      trailing={
+      accessory={
         <IconButton
           icon={Copy}
           label="Copy Stripe reference"
@@ -63,7 +59,6 @@ function PaymentReference({ payment }: { payment: UnmatchedPayment }): ReactElem
 }
 
 export function UnmatchedPaymentCard({ payment }: { payment: UnmatchedPayment }): ReactElement {
-  const [isConfirming, setIsConfirming] = useState(false);
   const resolution = useResolveUnmatchedPayment(payment.id);
   const { icon, advice, warning } = CONTENT_BY_METHOD[payment.method];
   return (
@@ -75,26 +70,17 @@ export function UnmatchedPaymentCard({ payment }: { payment: UnmatchedPayment })
       />
       <PaymentReference payment={payment} />
       <CardBlock>
-        <Button
-          label={RESOLVE_LABEL}
+        <ConfirmedActionButton
+          label="Mark as handled"
           variant="secondary"
-          isDisabled={resolution.isDisabled}
-          onPress={() => setIsConfirming(true)}
+          confirmation={{
+            title: `Done with ${formatPayment(payment)}?`,
+            message: warning,
+            dismissLabel: 'Not yet',
+          }}
+          mutation={resolution}
         />
       </CardBlock>
-      {isConfirming && (
-        <ConfirmSheet
-          title={`Done with ${formatPayment(payment)}?`}
-          message={warning}
-          confirmButton={{
-            label: RESOLVE_LABEL,
-            onPress: resolution.run,
-            ...getButtonState(resolution),
-          }}
-          dismissLabel="Not yet"
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
     </Card>
   );
 }

@@ -58,7 +58,7 @@ export function AddressSheet({ onClose }: { onClose: () => void }): ReactElement
         autoCapitalize="none"
         autoCorrect={false}
         autoFocus
-        returnKeyType="go"
+        enterKeyHint="go"
         onChangeText={handleChangeText}
         onSubmitEditing={handleSubmit}
       />

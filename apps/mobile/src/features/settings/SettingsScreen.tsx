@@ -12,13 +12,13 @@ import { Screen, ScrollContent } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { AgentsSection } from '../agents/AgentsSection.tsx';
-import { OrderAlertsSection } from '../alerts/OrderAlertsSection.tsx';
-import { BackupsSection } from '../backups/BackupsSection.tsx';
-import { ChatHistorySection } from '../chats/ChatHistorySection.tsx';
+import { OrderAlertsRow } from '../alerts/OrderAlertsRow.tsx';
+import { BackupsRow } from '../backups/BackupsRow.tsx';
+import { ChatRetentionRow } from '../chats/ChatRetentionRow.tsx';
 import { DevicesRow } from '../devices/DevicesRow.tsx';
 import { ServerStatusBadge } from '../server/ServerStatusBadge.tsx';
 import { ServerAddressRow } from '../server-address/ServerAddressRow.tsx';
-import { OnDeviceAiSection } from './OnDeviceAiSection.tsx';
+import { OnDeviceAiRow } from './OnDeviceAiRow.tsx';
 import { UnpairButton } from './UnpairButton.tsx';
 
 export function SettingsScreen(): ReactElement {
@@ -29,7 +29,13 @@ export function SettingsScreen(): ReactElement {
       <ScreenHeader title="Settings" />
       <OfflineBanner />
       <ScrollContent>
-        <OrderAlertsSection />
+        <Section title="Your shop">
+          <Card>
+            <OrderAlertsRow />
+            <BackupsRow />
+            <ChatRetentionRow />
+          </Card>
+        </Section>
         <Section title="Connection">
           <Card>
             <ListRow
@@ -41,6 +47,12 @@ export function SettingsScreen(): ReactElement {
             />
             <ServerAddressRow />
             <DevicesRow />
+          </Card>
+        </Section>
+        <AgentsSection />
+        <Section title="This device">
+          <Card>
+            <OnDeviceAiRow />
             <ListRow
               leading={<IconTile icon={ScanLine} />}
               title="Pair again"
@@ -50,10 +62,6 @@ export function SettingsScreen(): ReactElement {
             />
           </Card>
         </Section>
-        <AgentsSection />
-        <BackupsSection />
-        <OnDeviceAiSection />
-        <ChatHistorySection />
         <UnpairButton />
       </ScrollContent>
     </Screen>

@@ -5,12 +5,10 @@ import type { Query } from '../../connection/SessionCache.ts';
 import { getButtonState, useMutation } from '../../connection/useMutation.ts';
 import { useQuery } from '../../connection/useQuery.ts';
 import { formatCount } from '../../format/numbers.ts';
-import { Card } from '../../ui/Card.tsx';
 import { ConfirmSheet } from '../../ui/ConfirmSheet.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Notice } from '../../ui/Notice.tsx';
-import { Section } from '../../ui/Section.tsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 
 const TITLE = 'Keep messages for';
@@ -59,24 +57,22 @@ function RetentionSheet({ settings, onClose }: RetentionSheetProps): ReactElemen
   );
 }
 
-export function ChatHistorySection(): ReactElement {
+export function ChatRetentionRow(): ReactElement {
   const settings = useQuery(SETTINGS_QUERY).data;
   const [isEditing, setIsEditing] = useState(false);
   return (
-    <Section title="Chat history">
-      <Card>
-        <ListRow
-          leading={<IconTile icon={MessagesSquare} />}
-          title={TITLE}
-          value={settings && formatCount(settings.transcriptRetentionDays, 'day')}
-          hasChevron
-          isDisabled={!settings}
-          onPress={() => setIsEditing(true)}
-        />
-      </Card>
+    <>
+      <ListRow
+        leading={<IconTile icon={MessagesSquare} />}
+        title={TITLE}
+        value={settings && formatCount(settings.transcriptRetentionDays, 'day')}
+        hasChevron
+        isDisabled={!settings}
+        onPress={() => setIsEditing(true)}
+      />
       {isEditing && settings && (
         <RetentionSheet settings={settings} onClose={() => setIsEditing(false)} />
       )}
-    </Section>
+    </>
   );
 }

@@ -1,35 +1,29 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
-import { Card } from '../../ui/Card.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
-import { Section } from '../../ui/Section.tsx';
 import { SwitchRow } from '../../ui/SwitchRow.tsx';
 import { useShowToast } from '../../ui/toast/useShowToast.ts';
 import { useAsyncAction } from '../../ui/useAsyncAction.ts';
 import { useOnDeviceAi } from './useOnDeviceAi.ts';
 
-export function OnDeviceAiSection(): ReactElement {
+export function OnDeviceAiRow(): ReactElement {
   const { isSupported, isEnabled, setIsEnabled } = useOnDeviceAi();
   const showToast = useShowToast();
   const toggle = useAsyncAction(setIsEnabled, () =>
     showToast('error', 'That setting couldn’t be saved. Try again.'),
   );
   return (
-    <Section title="This device">
-      <Card>
-        <SwitchRow
-          leading={<IconTile icon={Sparkles} tone="review" />}
-          title="On-device AI"
-          subtitle={
-            isSupported
-              ? 'Reads price lists and drafts checks, without the cloud.'
-              : 'Not available on this device.'
-          }
-          value={isSupported && isEnabled}
-          isDisabled={!isSupported}
-          onChange={toggle.run}
-        />
-      </Card>
-    </Section>
+    <SwitchRow
+      leading={<IconTile icon={Sparkles} tone="review" />}
+      title="On-device AI"
+      subtitle={
+        isSupported
+          ? 'Reads price lists and drafts checks, without the cloud.'
+          : 'Not available on this device.'
+      }
+      value={isSupported && isEnabled}
+      isDisabled={!isSupported}
+      onChange={toggle.run}
+    />
   );
 }

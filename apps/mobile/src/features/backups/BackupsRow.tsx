@@ -4,31 +4,25 @@ import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import type { ReactElement } from 'react';
 import { formatDayAndTime } from '../../format/dates.ts';
 import { Badge } from '../../ui/Badge.tsx';
-import { Card } from '../../ui/Card.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
-import { Section } from '../../ui/Section.tsx';
 import { useBackupStatusQuery } from './queries.ts';
 
 export function formatLastBackupTime({ lastBackup }: BackupStatus): string {
   return lastBackup ? formatDayAndTime(lastBackup.createdAt) : 'None yet';
 }
 
-export function BackupsSection(): ReactElement {
+export function BackupsRow(): ReactElement {
   const navigation = useNavigation();
   const status = useBackupStatusQuery().data;
   return (
-    <Section title="Your data">
-      <Card>
-        <ListRow
-          leading={<IconTile icon={DatabaseBackup} />}
-          title="Backups"
-          value={status?.failureCode === null ? formatLastBackupTime(status) : undefined}
-          trailing={status?.failureCode && <Badge label="Failed" tone="critical" />}
-          hasChevron
-          onPress={() => navigation.navigate('Backups')}
-        />
-      </Card>
-    </Section>
+    <ListRow
+      leading={<IconTile icon={DatabaseBackup} />}
+      title="Backups"
+      value={status?.failureCode === null ? formatLastBackupTime(status) : undefined}
+      trailing={status?.failureCode && <Badge label="Failed" tone="critical" />}
+      hasChevron
+      onPress={() => navigation.navigate('Backups')}
+    />
   );
 }
