@@ -14,7 +14,7 @@ const SERVER_LAYERS = [
   ['payments'],
   ['shop'],
   ['chat', 'agents', 'backup'],
-  ['approvals', 'inbox', 'accounts'],
+  ['approvals', 'inbox', 'accounts', 'exports'],
   ['home', 'status'],
   ['alerts'],
   ['http', 'adapters'],

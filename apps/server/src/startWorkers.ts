@@ -1,16 +1,15 @@
+import { startFileCleanupWorker } from './agents/fileCleanup.ts';
 import { startAlertWorker } from './alerts/startAlertWorker.ts';
 import { startLicenceLookupWorker } from './approvals/licenceLookups.ts';
 import { startModelWorker } from './chat/model/startModelWorker.ts';
 import { startChatWorker } from './chat/startChatWorker.ts';
-import { deleteExpiredFiles } from './files/storedFiles.ts';
 import type { ServerContext } from './http/ServerContext.ts';
 import { startRetentionWorker } from './inbox/startRetentionWorker.ts';
 import { startOutboxWorker } from './messaging/startOutboxWorker.ts';
 import { startExpiryWorker } from './payments/startExpiryWorker.ts';
 import { startPaymentWorkers } from './payments/startPaymentWorkers.ts';
 import { startProfileSyncWorker } from './profile/startProfileSyncWorker.ts';
-import { HOUR_MS } from './runtime/Clock.ts';
-import { startPollingWorker, type Worker } from './runtime/startPollingWorker.ts';
+import type { Worker } from './runtime/startPollingWorker.ts';
 
 /** Starts the messenger and all background work. */
 export function startWorkers(context: ServerContext): Worker {
@@ -25,12 +24,7 @@ export function startWorkers(context: ServerContext): Worker {
     startPaymentWorkers(context),
     startLicenceLookupWorker(context),
     startRetentionWorker(context),
-    startPollingWorker({
-      name: 'file-cleanup',
-      logger: context.logger,
-      intervalMs: HOUR_MS,
-      runPass: () => deleteExpiredFiles(context),
-    }),
+    startFileCleanupWorker(context),
   ];
   return {
     async stop() {

@@ -14,7 +14,7 @@ export async function sendRawRequest(
     method,
     headers: {
       authorization: `Bearer ${token}`,
-      ...(body && { 'content-type': 'application/json' }),
+      ...(body !== undefined && { 'content-type': 'application/json' }),
     },
     body,
     timeoutMs: 20_000,

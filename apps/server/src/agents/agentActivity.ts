@@ -2,6 +2,7 @@ import type { AgentChange } from '@shop/core/api/agentChanges';
 import type { AgentActivity, PageQuery } from '@shop/core/api/agents';
 import type { Page } from '@shop/core/api/common';
 import { desc, lt } from 'drizzle-orm';
+import { createPage } from '../db/createPage.ts';
 import { agentActivity } from '../db/schema/agents.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
 import { getProfile } from '../profile/profile.ts';
@@ -24,10 +25,10 @@ export function listAgentActivity(
     .limit(limit + 1)
     .all();
   const { timeZone } = getProfile(context);
-  const items = rows.slice(0, limit).map(({ id, change, createdAt }) => ({
+  const items = rows.map(({ id, change, createdAt }) => ({
     id: String(id),
     change,
     createdAt: formatTimestamp(createdAt, timeZone),
   }));
-  return { items, nextCursor: rows.length > limit ? (items.at(-1)?.id ?? null) : null };
+  return createPage(items, limit, (item) => item.id);
 }

@@ -22,7 +22,6 @@ import { getProduct, listProducts } from '../catalogue/productQueries.ts';
 import { getCheck, listChecks } from '../checks/checkQueries.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
 import { getDocument, listDocuments } from '../documents/documentQueries.ts';
-import { storeFile } from '../files/storedFiles.ts';
 import { getPaidTotals } from '../orders/getPaidTotals.ts';
 import { getPaymentSettings } from '../payments/paymentSettings.ts';
 import { getProfile } from '../profile/profile.ts';
@@ -33,6 +32,7 @@ import { getOrderForAgent, listInvitesForAgent, listOrdersForAgent } from './cus
 import { proposeImport } from './importProposals.ts';
 import { getOwnProposal, listOwnProposals } from './proposalQueries.ts';
 import { proposeReceivingKey } from './proposeReceivingKey.ts';
+import { storeAgentFile } from './storeAgentFile.ts';
 
 const PRODUCT = {
   subject: 'product',
@@ -106,7 +106,7 @@ export const AGENT_POLICY: Partial<Record<string, AgentRoute>> = {
     guardedFields: ['name', 'priceMinor'],
   }),
   'POST /photos': allowView(uploadViewSchema, (context, { file }) =>
-    storeFile(context, fileBodySchema.parse(file), 'photo'),
+    storeAgentFile(context, fileBodySchema.parse(file), 'photo'),
   ),
   'POST /import/commit': {
     inputFields: ['currency', 'newProducts', 'updates'],
@@ -136,7 +136,7 @@ export const AGENT_POLICY: Partial<Record<string, AgentRoute>> = {
     getDocument(context, id),
   ),
   'POST /document-files': allowView(uploadViewSchema, (context, { file }) =>
-    storeFile(context, fileBodySchema.parse(file), 'document'),
+    storeAgentFile(context, fileBodySchema.parse(file), 'document'),
   ),
   'POST /documents': allowEdit({ ...DOCUMENT, action: 'create' }),
   'POST /documents/:id': allowEdit({ ...DOCUMENT, action: 'update' }),

@@ -3,7 +3,9 @@ import type { PageQuery } from '@shop/core/api/agents';
 import type { ProposalView } from '@shop/core/api/agentViews';
 import type { ApprovalListQuery } from '@shop/core/api/approvals';
 import type { Page } from '@shop/core/api/common';
-import { and, desc, eq, getTableColumns, lt, ne, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { buildApprovalCondition } from '../db/buildApprovalCondition.ts';
+import { createPage, mapPage } from '../db/createPage.ts';
 import { agentProposals } from '../db/schema/agents.ts';
 import { approvals, type ApprovalRow } from '../db/schema/approvals.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
@@ -59,18 +61,12 @@ export function getOwnProposal(
 export function listOwnProposals(
   context: ShopContext,
   tokenId: string,
-  { state, cursor, limit }: ApprovalListQuery,
+  listQuery: ApprovalListQuery,
 ): Page<ProposalView> {
-  const condition = and(
-    state === 'closed' ? ne(approvals.state, 'pending') : undefined,
-    state && state !== 'closed' ? eq(approvals.state, state) : undefined,
-    cursor ? lt(approvals.sequenceNumber, Number(cursor)) : undefined,
-  );
-  const rows = selectOwnApprovals(context, tokenId, condition, limit + 1);
-  return {
-    items: rows.slice(0, limit).map((row) => serializeProposal(context, row)),
-    nextCursor: rows.length > limit ? String(rows[limit - 1]?.sequenceNumber) : null,
-  };
+  const { limit } = listQuery;
+  const rows = selectOwnApprovals(context, tokenId, buildApprovalCondition(listQuery), limit + 1);
+  const page = createPage(rows, limit, (row) => row.sequenceNumber);
+  return mapPage(page, (row) => serializeProposal(context, row));
 }
 
 /** The cursor is a row index, because the rows of a proposal never change. */

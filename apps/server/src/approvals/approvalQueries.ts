@@ -1,7 +1,8 @@
 import type { Approval, ApprovalKind, ApprovalListQuery } from '@shop/core/api/approvals';
 import type { Page } from '@shop/core/api/common';
-import { and, count, desc, eq, lt, ne, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq } from 'drizzle-orm';
 import { getCustomer } from '../customers/customers.ts';
+import { buildApprovalCondition } from '../db/buildApprovalCondition.ts';
 import { createPage, mapPage } from '../db/createPage.ts';
 import { approvals, type ApprovalRow } from '../db/schema/approvals.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
@@ -52,32 +53,17 @@ export function getApproval(context: ShopContext, approvalId: string): Approval 
   return serializeApproval(context, requireRecord(row, 'Approval', approvalId));
 }
 
-function buildStateCondition(state: ApprovalListQuery['state']): SQL | undefined {
-  if (state === 'closed') return ne(approvals.state, 'pending');
-  return state ? eq(approvals.state, state) : undefined;
-}
-
 /** Returns approvals newest first. */
-export function listApprovals(
-  context: ShopContext,
-  { kind, state, customerId, cursor, limit }: ApprovalListQuery,
-): Page<Approval> {
+export function listApprovals(context: ShopContext, listQuery: ApprovalListQuery): Page<Approval> {
   const rows = context.database
     .select()
     .from(approvals)
-    .where(
-      and(
-        buildStateCondition(state),
-        kind ? eq(approvals.kind, kind) : undefined,
-        customerId ? eq(approvals.customerId, customerId) : undefined,
-        cursor ? lt(approvals.sequenceNumber, Number(cursor)) : undefined,
-      ),
-    )
+    .where(buildApprovalCondition(listQuery))
     .orderBy(desc(approvals.sequenceNumber))
-    .limit(limit + 1)
+    .limit(listQuery.limit + 1)
     .all();
 
-  const page = createPage(rows, limit, (row) => row.sequenceNumber);
+  const page = createPage(rows, listQuery.limit, (row) => row.sequenceNumber);
   return mapPage(page, (row) => serializeApproval(context, row));
 }
 

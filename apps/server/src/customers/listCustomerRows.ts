@@ -1,6 +1,7 @@
 import type { Page } from '@shop/core/api/common';
 import type { CustomerListQuery } from '@shop/core/api/customers';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { createPage } from '../db/createPage.ts';
 import { customers, type CustomerRow } from '../db/schema/customers.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
 
@@ -23,9 +24,5 @@ export function listCustomerRows(
     .orderBy(desc(customers.lastMessageAt), desc(customers.id))
     .limit(limit + 1)
     .all();
-  const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
-  return {
-    items: rows.slice(0, limit),
-    nextCursor: lastRow ? `${lastRow.lastMessageAt}_${lastRow.id}` : null,
-  };
+  return createPage(rows, limit, (row) => `${row.lastMessageAt}_${row.id}`);
 }

@@ -76,6 +76,15 @@ export function releaseFile({ database, clock }: ShopContext, fileId: string): v
   database.update(files).set({ expiresAt }).where(eq(files.id, fileId)).run();
 }
 
+/** Restarts the retention period of an unreferenced file. A referenced one is left unchanged. */
+export function postponeFileExpiry({ database, clock }: ShopContext, fileId: string): void {
+  database
+    .update(files)
+    .set({ expiresAt: clock.getTime() + UNREFERENCED_FILE_RETENTION_MS })
+    .where(and(eq(files.id, fileId), isNotNull(files.expiresAt)))
+    .run();
+}
+
 /** Moves a record's reference from one photo to another. */
 export function replacePhotoReference(
   context: ShopContext,

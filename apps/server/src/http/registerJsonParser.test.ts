@@ -23,3 +23,9 @@ test('does not count the brackets in a string', async () => {
 
   expect(product.description).toBe(description);
 });
+
+test('accepts the JSON content type without a body', async () => {
+  const server = await createTestServer();
+
+  expect((await sendRawRequest(server, 'POST', '/unpair', { body: '' })).status).toBe(204);
+});

@@ -38,6 +38,8 @@ export function registerJsonParser(app: HttpApp): void {
     'application/json',
     { parseAs: 'string' },
     (request, json, done) => {
+      // Many clients send this content type on every request, also on one without a body.
+      if (json === '') return done(null, undefined);
       if (isWithinJsonLimits(json)) return void parseJson(request, json, done);
       done(
         new DomainError(

@@ -1,12 +1,12 @@
 import { registerInviteRoutes } from '../access/routes.ts';
-import { registerCustomerRoutes } from '../accounts/customerRoutes.ts';
-import { registerExportRoutes } from '../accounts/exportRoutes.ts';
+import { registerCustomerRoutes } from '../accounts/routes.ts';
 import { registerAgentRoutes } from '../agents/routes.ts';
 import { registerAlertRoutes } from '../alerts/routes.ts';
 import { registerApprovalRoutes } from '../approvals/routes.ts';
 import { registerBackupRoutes } from '../backup/routes.ts';
 import { registerDeliveryRoutes } from '../catalogue/deliveryRoutes.ts';
 import { registerDocumentRoutes } from '../documents/routes.ts';
+import { registerExportRoutes } from '../exports/routes.ts';
 import { registerPhotoRoutes } from '../files/routes.ts';
 import { registerHomeRoutes } from '../home/routes.ts';
 import { registerImportRoutes } from '../import/routes.ts';

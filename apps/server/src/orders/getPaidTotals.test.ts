@@ -1,4 +1,6 @@
 import { expect, test } from 'vitest';
+import { FAKE_TEST_KEY } from '../../dev/stripe/FakeStripeApi.ts';
+import { createCardShop, createPaidCardOrder } from '../../test/payments.ts';
 import {
   createManualOrder,
   createOpenShop,
@@ -51,4 +53,14 @@ test('excludes unpaid orders', async () => {
   await createManualOrder(shop);
 
   expect((await shop.client.getHomeSummary()).totals.last30Days.totalMinor).toBe(0);
+});
+
+test('excludes a card payment in test mode', async () => {
+  const shop = await createCardShop(FAKE_TEST_KEY);
+  await createPaidCardOrder(shop);
+
+  expect(await shop.client.getHomeSummary()).toMatchObject({
+    recentOrders: [{ state: 'paid' }],
+    totals: { last30Days: { totalMinor: 0 } },
+  });
 });

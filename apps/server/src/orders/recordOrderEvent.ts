@@ -6,6 +6,7 @@ import { formatMoney } from '@shop/core/money/formatMoney';
 import { sql } from 'drizzle-orm';
 import { getCustomer, recordMessageTime } from '../customers/customers.ts';
 import { getCustomerLanguage } from '../customers/getCustomerLanguage.ts';
+import { predatesIdentityChange } from '../customers/predatesIdentityChange.ts';
 import { cachePreparedQuery } from '../db/Database.ts';
 import { orderEvents, type OrderRow } from '../db/schema/orders.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
@@ -53,8 +54,7 @@ export function sendOrderNotice(
     createOrderReference(order, language),
     language,
   );
-  const { identityChangedAt } = customer;
-  const isWithheld = identityChangedAt !== null && order.createdAt <= identityChangedAt;
+  const isWithheld = predatesIdentityChange(customer, order.createdAt);
   return enqueueMessage(context, customer.messengerHandle, { ...notice, isWithheld });
 }
 
