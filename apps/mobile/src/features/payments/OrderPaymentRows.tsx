@@ -33,7 +33,7 @@ export function OrderPaymentRows({
           leading={<IconTile icon={Link} />}
           title="Payment link"
           subtitle="Sent in the chat. It works once."
-          trailing={
+          accessory={
             <IconButton
               icon={Copy}
               label="Copy payment link"

@@ -35,6 +35,19 @@ test('saves only the accepted drafts, and nothing before Save', async () => {
   ]);
 });
 
+test('does not draft an accepted check again', async () => {
+  await renderAppWithModel(new FakeLanguageModel());
+  await requestDrafts('Everyone accepts our terms.');
+  await pressButton('Accept');
+  await screen.findByText('Accepted, not saved yet');
+
+  await fillField('Your rules', 'Everyone accepts our terms. Buyers of Test Oil must be 21.');
+  await pressButton('Draft again');
+
+  await screen.findByText('Age check');
+  expect(screen.getAllByText('Agreement check')).toHaveLength(1);
+});
+
 test('keeps the rules when the model’s output is not JSON', async () => {
   await renderAppWithModel({ isAvailable: () => true, generateJson: async () => 'Sure!' });
 

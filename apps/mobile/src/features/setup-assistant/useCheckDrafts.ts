@@ -1,4 +1,6 @@
 import type { CheckFields } from '@shop/core/api/checks';
+import { unionWith } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
 import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { useMutation, type Mutation } from '../../connection/useMutation.ts';
@@ -49,10 +51,13 @@ export function useCheckDrafts(): CheckDrafts {
       decision: { kind: 'undecided' },
     }));
     if (newDrafts.length === 0) return setFailure('no_checks');
-    setDrafts((currentDrafts) => [
-      ...currentDrafts.filter((draft) => draft.decision.kind === 'accepted'),
-      ...newDrafts,
-    ]);
+    setDrafts((currentDrafts) =>
+      unionWith(
+        currentDrafts.filter((draft) => draft.decision.kind === 'accepted'),
+        newDrafts,
+        (first, second) => isEqual(first.values, second.values),
+      ),
+    );
   }
 
   return {

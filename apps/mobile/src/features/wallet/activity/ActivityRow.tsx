@@ -9,9 +9,9 @@ import { IconTile } from '../../../ui/IconTile.tsx';
 import { useIsLargeText, useIsNarrowWindow } from '../../../ui/layout.ts';
 import { ListRow } from '../../../ui/ListRow.tsx';
 import { Text } from '../../../ui/Text.tsx';
-import { formatShortAddress } from '../formatShortAddress.ts';
 import { formatRoundedAmount } from '../chain/assets.ts';
 import { formatLocalTimestamp } from '../formatLocalTimestamp.ts';
+import { formatShortAddress } from '../formatShortAddress.ts';
 import { BADGE_BY_STATUS, getActivityTitle, getCounterpartyLabel } from './activityLabels.ts';
 import type { ActivityItem } from './listActivityItems.ts';
 

@@ -7,8 +7,8 @@ import { Card } from '../../../ui/Card.tsx';
 import { IconTile } from '../../../ui/IconTile.tsx';
 import { ListRow } from '../../../ui/ListRow.tsx';
 import { Section } from '../../../ui/Section.tsx';
-import { formatShortAddress } from '../formatShortAddress.ts';
 import { formatLocalTimestamp } from '../formatLocalTimestamp.ts';
+import { formatShortAddress } from '../formatShortAddress.ts';
 import { useWalletState } from '../state/walletContext.ts';
 
 const MAX_RECIPIENT_COUNT = 5;

@@ -4,8 +4,8 @@ import { Text } from '../../../ui/Text.tsx';
 import { FullAddress } from '../FullAddress.tsx';
 import type { WalletScreenProps } from '../routes.ts';
 import { useWallet } from '../state/walletContext.ts';
-import { ReviewAmount } from '../transactions/ReviewAmount.tsx';
 import { enqueueTransaction } from '../transactions/enqueueTransaction.ts';
+import { ReviewAmount } from '../transactions/ReviewAmount.tsx';
 import { TransactionReview } from '../transactions/TransactionReview.tsx';
 import { quoteTransfer } from './quoteTransfer.ts';
 

@@ -1,8 +1,8 @@
 import { useCallback, type ReactElement } from 'react';
 import { Notice } from '../../../ui/Notice.tsx';
 import { useWallet, useWalletState } from '../state/walletContext.ts';
-import { quoteCancellation } from './quoteCancellation.ts';
 import { enqueueTransaction } from './enqueueTransaction.ts';
+import { quoteCancellation } from './quoteCancellation.ts';
 import { ReviewAmount } from './ReviewAmount.tsx';
 import { TransactionReview } from './TransactionReview.tsx';
 
