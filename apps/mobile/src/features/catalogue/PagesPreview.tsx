@@ -12,9 +12,9 @@ import { Notice } from '../../ui/Notice.tsx';
 import { ProgressBar } from '../../ui/ProgressBar.tsx';
 import { ContentColumn, ScreenFooter } from '../../ui/Screen.tsx';
 import { Skeleton, SkeletonBlock, SkeletonRows } from '../../ui/Skeleton.tsx';
+import { useShareAction } from '../../ui/useShareAction.ts';
 import type { Task } from '../../ui/useTask.ts';
 import { DocumentPages } from '../documents/DocumentPages.tsx';
-import { useShareAction } from '../profile/useShareAction.ts';
 import type { CatalogueFile } from './writeCatalogueFile.ts';
 
 const IMAGE_WIDTH_PIXELS = 1600;

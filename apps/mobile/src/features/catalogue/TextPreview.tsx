@@ -9,7 +9,7 @@ import { Card } from '../../ui/Card.tsx';
 import { ScreenFooter, ScrollContent } from '../../ui/Screen.tsx';
 import { Footnote } from '../../ui/Section.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { useShareAction } from '../profile/useShareAction.ts';
+import { useShareAction } from '../../ui/useShareAction.ts';
 
 // iOS draws nothing for a text view that is many screens tall.
 const MAX_PREVIEW_LINE_COUNT = 80;

@@ -13,10 +13,10 @@ import { Screen, ScrollContent } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/theme.ts';
+import { useShareAction } from '../../ui/useShareAction.ts';
 import { formatInvitation } from './formatInvitation.ts';
 import { InviteBadge } from './InviteBadge.tsx';
 import { useInviteListQuery, useProfileQuery } from './queries.ts';
-import { useShareAction } from './useShareAction.ts';
 import { useShopChatLink } from './useShopChatLink.ts';
 
 function describeInvite({ used, isRevoked }: Invite): string {

@@ -16,11 +16,11 @@ import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { Skeleton, SkeletonBlock } from '../../ui/Skeleton.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles, radii, spacing } from '../../ui/theme.ts';
+import { useShareAction } from '../../ui/useShareAction.ts';
 import { MissingLinkState } from './MissingLinkState.tsx';
 import { ProfileSyncNotice } from './ProfileSyncNotice.tsx';
 import { useSyncingProfileQuery } from './queries.ts';
 import { renderQrPng } from './renderQrPng.ts';
-import { useShareAction } from './useShareAction.ts';
 
 const MAX_QR_SIZE = 240;
 

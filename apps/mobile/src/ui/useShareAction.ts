@@ -1,5 +1,5 @@
-import { useShowToast } from '../../ui/toast/useShowToast.ts';
-import { useAsyncAction, type AsyncAction } from '../../ui/useAsyncAction.ts';
+import { useShowToast } from './toast/useShowToast.ts';
+import { useAsyncAction, type AsyncAction } from './useAsyncAction.ts';
 
 export function useShareAction(openShareSheet: () => Promise<void>): AsyncAction<void> {
   const showToast = useShowToast();
