@@ -1,7 +1,7 @@
 import type { OrderEventType } from '@shop/core/api/orders';
 import type { Language } from '@shop/core/messages/languages';
-import { ORDER_MESSAGES } from '@shop/core/messages/orders/translations';
 import type { OrderMessages, OrderReference } from '@shop/core/messages/orders/OrderMessages';
+import { ORDER_MESSAGES } from '@shop/core/messages/orders/translations';
 import { formatMoney } from '@shop/core/money/formatMoney';
 import { sql } from 'drizzle-orm';
 import { getCustomer, recordMessageTime } from '../customers/customers.ts';
