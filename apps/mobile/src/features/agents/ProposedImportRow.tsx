@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/theme.ts';
+import { DetailLine } from '../approvals/DetailLine.tsx';
 import { describeFields } from './describeFields.ts';
 
 interface ProposedImportRowProps {
@@ -17,14 +18,9 @@ export function ProposedImportRow({ row, currency }: ProposedImportRowProps): Re
     <View accessible style={styles.row}>
       <Text variant="bodyMedium">{row.name}</Text>
       {descriptions.map(({ label, previousText, proposedText }) => (
-        <View key={label} style={styles.line}>
-          <Text variant="secondary" color="textSecondary" style={styles.label}>
-            {label}
-          </Text>
-          <Text variant="secondary" isTabular style={styles.value}>
-            {previousText === null ? proposedText : `${previousText} → ${proposedText}`}
-          </Text>
-        </View>
+        <DetailLine key={label} label={label}>
+          {[previousText, proposedText].filter((text) => text !== null).join(' → ')}
+        </DetailLine>
       ))}
     </View>
   );
@@ -32,7 +28,4 @@ export function ProposedImportRow({ row, currency }: ProposedImportRowProps): Re
 
 const styles = StyleSheet.create({
   row: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  line: { flexDirection: 'row', gap: spacing.md },
-  label: { flex: 1 },
-  value: { flex: 2 },
 });
