@@ -29,6 +29,8 @@ export interface ChatTurn extends OpenPrompt {
   messages: ChatMessages;
   /** True when an invite code has been taken out of `message.text`. */
   hasInviteCode: boolean;
+  /** The last prompt that `sendReply` has queued in this turn. */
+  queuedPrompt: Prompt | null;
   /** Set by `deferTurn`. */
   asyncStep: AsyncStep | null;
 }
@@ -51,6 +53,7 @@ export function createChatTurn(context: ChatContext, message: IncomingMessageRow
     language,
     messages: CHAT_MESSAGES[language],
     hasInviteCode: false,
+    queuedPrompt: null,
     asyncStep: null,
   };
 }
@@ -79,6 +82,7 @@ export function sendReply(
 ): void {
   const welcomeText = !turn.conversation.isWelcomed && getWelcomeText(turn);
   turn.conversation.isWelcomed = true;
+  if (prompt) turn.queuedPrompt = prompt;
   enqueueMessage(turn.context, turn.customer.messengerHandle, {
     text: joinParagraphs(welcomeText, text),
     prompt,

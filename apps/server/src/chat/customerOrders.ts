@@ -1,3 +1,4 @@
+import { predatesIdentityChange } from '../customers/predatesIdentityChange.ts';
 import type { CustomerRow } from '../db/schema/customers.ts';
 import type { OrderRow } from '../db/schema/orders.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
@@ -8,17 +9,9 @@ interface CustomerScope {
   customer: CustomerRow;
 }
 
-/** What predates an unconfirmed change of safety number may belong to another person. */
-export function isWithheld(
-  { identityChangedAt }: CustomerRow,
-  record: { createdAt: number },
-): boolean {
-  return identityChangedAt !== null && record.createdAt <= identityChangedAt;
-}
-
 export function listVisibleUnpaidOrders({ context, customer }: CustomerScope): OrderRow[] {
   return listCustomerUnpaidOrders(context, customer.id).filter(
-    (order) => !isWithheld(customer, order),
+    (order) => !predatesIdentityChange(customer, order.createdAt),
   );
 }
 
@@ -27,6 +20,6 @@ export function listVisibleRecentOrders(
   limit: number,
 ): OrderRow[] {
   return listCustomerRecentOrders(context, customer.id, limit).filter(
-    (order) => !isWithheld(customer, order),
+    (order) => !predatesIdentityChange(customer, order.createdAt),
   );
 }

@@ -1,12 +1,12 @@
 import type { NumberedOptions, Prompt } from '@shop/core/messages/Prompt';
 import { and, desc, eq, isNotNull, lte, or, sql } from 'drizzle-orm';
+import { predatesIdentityChange } from '../customers/predatesIdentityChange.ts';
 import { cachePreparedQuery } from '../db/Database.ts';
 import type { CustomerRow } from '../db/schema/customers.ts';
 import { outgoingMessages } from '../db/schema/messaging.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
 import { findLastPromptSentBefore } from '../messaging/outbox.ts';
 import { getOrderRow } from '../orders/orderRows.ts';
-import { isWithheld } from './customerOrders.ts';
 
 const getLastQuestionQuery = cachePreparedQuery((database) =>
   database
@@ -57,10 +57,10 @@ export function findOpenPrompt(
   const isPromptWithheld =
     customer.identityChangedAt !== null &&
     (ownerMessageAt !== null ||
-      isWithheld(customer, lastQuestion) ||
+      predatesIdentityChange(customer, lastQuestion.createdAt) ||
       (prompt !== null &&
         'orderId' in prompt &&
-        isWithheld(customer, getOrderRow(context, prompt.orderId))));
+        predatesIdentityChange(customer, getOrderRow(context, prompt.orderId).createdAt)));
   return { prompt: isPromptWithheld ? null : prompt, ownerMessageAt };
 }
 

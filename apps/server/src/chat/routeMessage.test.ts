@@ -89,13 +89,21 @@ test('sends order notices in the customer’s language', async () => {
   expect((await listSentTexts(shop)).at(-1)).toContain('Pago recibido');
 });
 
-test('passes a report of payment to the owner and leaves the order unpaid', async () => {
+test('passes a report of payment to the owner', async () => {
   const shop = await createOpenShop();
   await createManualOrder(shop);
 
   await sendCustomerMessage(shop, 'I’ve just paid');
 
   expect(getTestConversation(shop).isEscalated).toBe(true);
+});
+
+test('leaves an order unpaid after a report of payment', async () => {
+  const shop = await createOpenShop();
+  await createManualOrder(shop);
+
+  await sendCustomerMessage(shop, 'I’ve just paid');
+
   expect((await getLatestOrder(shop)).state).toBe('awaiting_payment');
 });
 

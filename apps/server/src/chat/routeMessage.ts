@@ -1,19 +1,23 @@
-import { getCustomerAccess } from '../access/customerAccess.ts';
+import type { Language } from '@shop/core/messages/languages';
 import { admitMessage, MAX_MESSAGE_LENGTH } from './admitMessage.ts';
 import type { ChatTurn } from './ChatTurn.ts';
 import { collectAddress } from './handlers/address.ts';
+import { answerDocumentRequest } from './handlers/answerDocumentRequest.ts';
+import { answerPaymentMention } from './handlers/answerPaymentMention.ts';
 import { answerPrompt } from './handlers/answerPrompt.ts';
-import { answerRequest, findMainCommand } from './handlers/answerRequest.ts';
+import { answerRequest } from './handlers/answerRequest.ts';
 import { resumeCheckout } from './handlers/checkout.ts';
+import { answerDeliveryChange } from './handlers/checkoutChanges.ts';
 import { answerCheckQuestion } from './handlers/checks.ts';
 import { COMMAND_HANDLERS } from './handlers/commands.ts';
-import { answerDocumentRequest } from './handlers/documents.ts';
 import { escalateConversation } from './handlers/escalateConversation.ts';
 import { findAnswer } from './handlers/findAnswer.ts';
 import { changeLanguage, offerLanguage } from './handlers/language.ts';
 import { startOrderAction } from './handlers/orders.ts';
 import type { Command } from './lexicon/Lexicon.ts';
 import { parseTurnText } from './parseTurnText.ts';
+import { findMainCommand } from './parsing/findMainCommand.ts';
+import { hasOnlyLexiconWords, isProductRequest } from './parsing/messagePredicates.ts';
 import { findRequestedLanguage } from './parsing/namedOptions.ts';
 import type { Answer } from './parsing/parseAnswer.ts';
 import type { ParsedMessage } from './parsing/parseMessage.ts';
@@ -28,12 +32,13 @@ const GLOBAL_COMMANDS: Command[] = [
   'help',
   'human',
   'language',
+  'pause',
 ];
 
 /** A `yes` after the owner has written may answer the owner, so it decides nothing. */
-function handleReplyToOwner(turn: ChatTurn, answer: Answer | null): boolean {
+function handleReplyToOwner(turn: ChatTurn, answer: Answer): boolean {
   const { conversation, ownerMessageAt, prompt } = turn;
-  if (ownerMessageAt === null || answer === null) return false;
+  if (ownerMessageAt === null) return false;
   if (prompt?.kind === 'order_summary') resumeCheckout(turn);
   else if (prompt?.kind === 'cancel_confirmation') startOrderAction(turn, 'cancel', prompt.orderId);
   else if (prompt?.kind === 'check') startOrderAction(turn, 'pay', prompt.orderId);
@@ -42,54 +47,75 @@ function handleReplyToOwner(turn: ChatTurn, answer: Answer | null): boolean {
   return true;
 }
 
-function canRequestDocument(
-  { context, customer }: ChatTurn,
-  { mentions, unknownWordCount }: ParsedMessage,
-): boolean {
-  // In a shop that sells one, `gift certificate` is a product.
-  const namesOnlyProducts =
-    unknownWordCount === 0 &&
-    mentions.length > 0 &&
-    mentions.every(({ confidence, words }) => confidence === 'certain' && words.length > 1);
-  return !namesOnlyProducts && getCustomerAccess(context, customer.id) === 'admitted';
-}
-
-/** Reads text as a global command, then as an answer to the open prompt, then as a request. */
-function routeText(turn: ChatTurn, parsed: ParsedMessage): void {
+function findGlobalCommand(parsed: ParsedMessage): Command | undefined {
   const command = findMainCommand(parsed);
-  const answer = findAnswer(turn, parsed);
-  const isWholeMessage =
-    answer === null && parsed.unknownWordCount === 0 && parsed.mentions.length === 0;
-  if (command && isWholeMessage && GLOBAL_COMMANDS.includes(command))
-    return COMMAND_HANDLERS[command](turn, parsed);
-
-  if (handleReplyToOwner(turn, answer) || answerCheckQuestion(turn)) return;
-  if (answer === null && canRequestDocument(turn, parsed) && answerDocumentRequest(turn)) return;
-  if (collectAddress(turn, answer)) return;
-  if (answer === null) answerRequest(turn, parsed);
-  else answerPrompt(turn, answer, parsed);
+  return command && GLOBAL_COMMANDS.includes(command) && hasOnlyLexiconWords(parsed)
+    ? command
+    : undefined;
 }
 
-function handleText(turn: ChatTurn): void {
-  const isNewcomer = !turn.conversation.isWelcomed && turn.prompt === null;
-  const parsed = parseTurnText(turn, turn.message.text);
+function routeAnswer(turn: ChatTurn, parsed: ParsedMessage, answer: Answer): void {
+  const isHandled =
+    handleReplyToOwner(turn, answer) ||
+    answerCheckQuestion(turn) ||
+    collectAddress(turn, parsed, answer);
+  if (!isHandled) answerPrompt(turn, answer, parsed);
+}
+
+/** The first handler that accepts the message answers it. */
+function routeFreeText(turn: ChatTurn, parsed: ParsedMessage): void {
+  const command = findGlobalCommand(parsed);
+  if (command) return COMMAND_HANDLERS[command](turn, parsed);
+  const isHandled =
+    answerCheckQuestion(turn) ||
+    answerDocumentRequest(turn, parsed) ||
+    answerPaymentMention(turn, parsed) ||
+    answerDeliveryChange(turn, parsed) ||
+    collectAddress(turn, parsed, null);
+  if (!isHandled) answerRequest(turn, parsed);
+}
+
+/** To a customer who already reads English, `English` is the breakfast tea. */
+function findLanguageChange(turn: ChatTurn, parsed: ParsedMessage): Language | null {
   const language = findRequestedLanguage(parsed.words);
-  // To a customer who already reads English, `English` is the breakfast tea.
   const isProductName =
     parsed.changes.length > 0 || (language === turn.language && parsed.inquiries.length > 0);
-  if (language && !isProductName) return changeLanguage(turn, language);
+  return isProductName ? null : language;
+}
 
-  const command = findMainCommand(parsed);
-  const hasRequest =
-    command !== undefined || parsed.changes.length > 0 || parsed.inquiries.length > 0;
-  const isIntroduction =
-    !hasRequest &&
-    (turn.hasInviteCode ||
-      (isNewcomer && parsed.words.length <= 1 && parsed.unknownWordCount === 0));
-  if (isIntroduction) COMMAND_HANDLERS.greeting(turn, parsed);
-  else routeText(turn, parsed);
-  if (parsed.unknownWordCount === 0 && hasRequest && (isNewcomer || command === 'greeting'))
-    offerLanguage(turn, parsed.language);
+function isNewCustomer({ conversation, prompt }: ChatTurn): boolean {
+  return !conversation.isWelcomed && prompt === null;
+}
+
+function hasRequest(parsed: ParsedMessage): boolean {
+  return findMainCommand(parsed) !== undefined || isProductRequest(parsed);
+}
+
+/** True for an invite code, or a first message such as `👋`, that asks for nothing. */
+function isIntroduction(turn: ChatTurn, parsed: ParsedMessage): boolean {
+  if (hasRequest(parsed)) return false;
+  const hasNoContent = parsed.words.length <= 1 && parsed.unknownWordCount === 0;
+  return turn.hasInviteCode || (isNewCustomer(turn) && hasNoContent);
+}
+
+/** The language of a message is certain only when all of its words are known. */
+function shouldOfferLanguage(turn: ChatTurn, parsed: ParsedMessage): boolean {
+  if (parsed.unknownWordCount > 0) return false;
+  return findMainCommand(parsed) === 'greeting' || (isNewCustomer(turn) && hasRequest(parsed));
+}
+
+function routeText(turn: ChatTurn): void {
+  const parsed = parseTurnText(turn, turn.message.text);
+  const language = findLanguageChange(turn, parsed);
+  if (language) return changeLanguage(turn, language);
+
+  // Evaluated first, because any reply marks the customer as welcomed.
+  const isLanguageOffered = shouldOfferLanguage(turn, parsed);
+  const answer = findAnswer(turn, parsed);
+  if (isIntroduction(turn, parsed)) COMMAND_HANDLERS.greeting(turn, parsed);
+  else if (answer === null) routeFreeText(turn, parsed);
+  else routeAnswer(turn, parsed, answer);
+  if (isLanguageOffered) offerLanguage(turn, parsed.language);
 }
 
 export function routeMessage(turn: ChatTurn): void {
@@ -101,5 +127,5 @@ export function routeMessage(turn: ChatTurn): void {
     if (message.text === '') return escalateConversation(turn, messages.attachmentReceived);
     escalateConversation(turn, messages.captionedAttachmentReceived);
   }
-  handleText(turn);
+  routeText(turn);
 }

@@ -6,10 +6,11 @@ import {
   listSendersWithUnhandledMessages,
   storeIncomingMessage,
 } from '../messaging/incomingQueue.ts';
-import type { Worker } from '../runtime/startPollingWorker.ts';
+import { startPollingWorker, type Worker } from '../runtime/startPollingWorker.ts';
 import { startQueueWorker } from '../runtime/startQueueWorker.ts';
 import { WakeSignal } from '../runtime/WakeSignal.ts';
 import type { ChatContext } from './ChatContext.ts';
+import { refreshCatalogueIndex } from './getCatalogueIndex.ts';
 import { handleIncomingMessage } from './handleIncomingMessage.ts';
 
 /** Starts the messenger, stores what it receives, and handles each sender's messages in order. */
@@ -29,6 +30,13 @@ export function startChatWorker(context: ChatContext): Worker {
     },
   });
 
+  const indexWorker = startPollingWorker({
+    name: 'catalogue-index',
+    logger: context.logger,
+    intervalMs: 1_000,
+    runPass: () => refreshCatalogueIndex(context),
+  });
+
   context.messenger.start({
     onMessage(message) {
       try {
@@ -46,6 +54,7 @@ export function startChatWorker(context: ChatContext): Worker {
     async stop() {
       await context.messenger.stop();
       await queueWorker.stop();
+      await indexWorker.stop();
     },
   };
 }

@@ -20,11 +20,16 @@ export interface NumberedOptions<Option> {
 /** Selects the whole catalogue, or one category. A null `category` means "without a category". */
 export type MenuScope = 'all' | { category: string | null };
 
+/** What a customer can change after declining the order summary. */
+export type SummaryPart = 'products' | 'delivery' | 'address';
+
 /**
  * The question that an outgoing message asks, stored with that message. A reply such as `2` or
  * `yes` is read against the last prompt that was sent before the reply, never against a later one.
+ * `no_question` only closes the prompt before it.
  */
 export type Prompt =
+  | { kind: 'no_question' }
   | { kind: 'category_menu'; list: NumberedOptions<string | null> }
   | { kind: 'product_menu'; scope: MenuScope; list: NumberedOptions<string> }
   | { kind: 'product_choice'; productIds: string[] }
@@ -42,6 +47,7 @@ export type Prompt =
   | { kind: 'saved_address' }
   | { kind: 'address' }
   | { kind: 'order_summary'; summaryId: string }
+  | { kind: 'summary_change'; parts: SummaryPart[] }
   | { kind: 'check'; orderId: string; questionId: string | null }
   | { kind: 'payment_method'; orderId: string; methods: PaymentMethod[] }
   | { kind: 'crypto_pair'; orderId: string; pairs: CryptoPair[] }

@@ -3,13 +3,14 @@ import { splitWords } from '@shop/core/text/normalizeText';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { parseTestMessage } from '../../../test/chatCatalogues.ts';
-import { findMissingAddressPart, parseAddress } from './parseAddress.ts';
+import { findMissingAddressPart } from './addressParts.ts';
+import { parseAddress } from './parseAddress.ts';
 import { separateAddressText } from './separateAddressText.ts';
 
 function collectAddress(...texts) {
   return texts.reduce(
     (address, text) =>
-      parseAddress(separateAddressText(text, parseTestMessage).addressText, address),
+      parseAddress(separateAddressText(text, parseTestMessage, 'en').addressText, address),
     {},
   );
 }
@@ -118,7 +119,7 @@ test.each([
   'hold on let me check',
   'olive soap',
 ])('takes no part of %j for an address', (text) => {
-  expect(separateAddressText(text, parseTestMessage).addressText).toBe('');
+  expect(separateAddressText(text, parseTestMessage, 'en').addressText).toBe('');
 });
 
 test('keeps every word, however an address is split into messages', () => {

@@ -2,84 +2,19 @@ import type { Address } from '@shop/core/api/orders';
 import type { AddressPart } from '@shop/core/messages/chat/ChatMessages';
 import { COMMAND_WORDS } from '@shop/core/messages/chat/commandWords';
 import { normalizeText } from '@shop/core/text/normalizeText';
+import { findMissingAddressPart, hasTown, listLocalityTexts } from './addressParts.ts';
 import {
-  DETAIL_LINE_PATTERN,
-  FIELD_LABEL_PATTERN,
   findLastPostcode,
-  HOUSE_NUMBER_PATTERN,
-  INTRODUCTION_PATTERN,
   NAME_BEFORE_STREET_PATTERN,
   STREET_START_PATTERN,
   STREET_WORD_PATTERN,
 } from './addressPatterns.ts';
 import { splitTrailingCountry } from './countries.ts';
+import { cleanSegment, splitSegments } from './splitSegments.ts';
 
 const NO_POSTCODE_REPLIES = Object.values(COMMAND_WORDS).flatMap(({ none, no }) =>
   [none, no].map(normalizeText),
 );
-
-/** Returns the text after the street and house number, where the town and postcode are. */
-function listLocalityTexts(lines: string[]): string[] {
-  const addressLines = lines.filter(
-    (line, index) => index === 0 || !DETAIL_LINE_PATTERN.test(line),
-  );
-  const [firstLine = '', secondLine = ''] = addressLines;
-  const startsWithBuilding =
-    (DETAIL_LINE_PATTERN.test(firstLine) || !/\d/.test(firstLine)) &&
-    STREET_WORD_PATTERN.test(secondLine);
-  const [streetLine = '', ...otherLines] = addressLines.slice(startsWithBuilding ? 1 : 0);
-  const streetLineEnd = streetLine
-    .replace(/^\D*\d+/, '')
-    .replace(/\b(?:apto?|suite|unit)\.? \d+/i, '');
-  return findLastPostcode(streetLineEnd) ? [streetLineEnd, ...otherLines] : otherLines;
-}
-
-function hasTown(lines: string[]): boolean {
-  return listLocalityTexts(lines).some((text) =>
-    /\p{L}{2}/u.test(
-      text.replace(findLastPostcode(text) ?? '', '').replace(/\b(?:c[ae]?p|plz|zip)\b/i, ''),
-    ),
-  );
-}
-
-export function findMissingAddressPart(address: Partial<Address>): AddressPart | null {
-  if (address.lines === undefined) return 'street';
-  if (!hasTown(address.lines)) return 'town';
-  if (address.postcode === undefined) return 'postcode';
-  if (address.country === undefined) return 'country';
-  return address.name === undefined ? 'name' : null;
-}
-
-export function isCompleteAddress(address: Partial<Address>): address is Address {
-  return findMissingAddressPart(address) === null;
-}
-
-function cleanSegment(segment: string): string {
-  return segment
-    .replace(/\s+/g, ' ')
-    .trim()
-    .replace(INTRODUCTION_PATTERN, '')
-    .replace(FIELD_LABEL_PATTERN, '')
-    .replace(/[ .!–-]+$/, '');
-}
-
-/** Splits at lines and commas, except in `Calle Mayor, 5` and `12, rue de la Paix`. */
-function splitSegments(text: string): string[] {
-  const segments: string[] = [];
-  const separator = /[\n,;]/.test(text) ? /[\n,;]/ : / [/–-] /;
-  for (const segment of text.split(separator).map(cleanSegment).filter(normalizeText)) {
-    const previous = segments.at(-1) ?? '';
-    const isStreetWithoutNumber = STREET_WORD_PATTERN.test(previous) && !/\d/.test(previous);
-    const followsStreet =
-      isStreetWithoutNumber ||
-      ((segments.length > 1 || /\d/.test(previous)) && !/\d{4}/.test(segment));
-    const isContinuation =
-      (HOUSE_NUMBER_PATTERN.test(segment) && followsStreet) ||
-      (HOUSE_NUMBER_PATTERN.test(previous) && STREET_WORD_PATTERN.test(segment));
-    segments.push(isContinuation ? `${segments.pop()}, ${segment}` : segment);
-  }
-  return segments;
-}
 
 function isPossibleName(segment: string | undefined): segment is string {
   return segment !== undefined && !/[\d@]/.test(segment) && !STREET_START_PATTERN.test(segment);

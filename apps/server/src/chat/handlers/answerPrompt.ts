@@ -4,7 +4,8 @@ import { sendReply, type ChatTurn } from '../ChatTurn.ts';
 import type { Answer } from '../parsing/parseAnswer.ts';
 import type { ParsedMessage } from '../parsing/parseMessage.ts';
 import { answerShoppingPrompt } from './answerShoppingPrompt.ts';
-import { advanceCheckout, cancelCheckout, confirmSummary } from './checkout.ts';
+import { advanceCheckout, confirmSummary } from './checkout.ts';
+import { askWhatToChange, SUMMARY_PART_HANDLERS } from './checkoutChanges.ts';
 import { selectDocument } from './documents.ts';
 import { changeLanguage } from './language.ts';
 import { answerCancelQuestion, startOrderAction } from './orders.ts';
@@ -29,6 +30,7 @@ export function answerPrompt(turn: ChatTurn, answer: Answer, parsed: ParsedMessa
 
   switch (prompt?.kind) {
     case undefined:
+    case 'no_question':
       return sendReply(turn, messages.noActivePrompt);
     case 'category_menu':
     case 'product_menu':
@@ -55,7 +57,10 @@ export function answerPrompt(turn: ChatTurn, answer: Answer, parsed: ParsedMessa
       return advanceCheckout(turn, {});
     case 'order_summary':
       if (answer === 'yes') return confirmSummary(turn, prompt.summaryId);
-      return answer === 'no' ? cancelCheckout(turn) : advanceCheckout(turn, {});
+      return answer === 'no' ? askWhatToChange(turn) : advanceCheckout(turn, {});
+    case 'summary_change':
+      if (typeof answer !== 'number') return advanceCheckout(turn, {});
+      return selectOption(turn, answer, prompt.parts, (part) => SUMMARY_PART_HANDLERS[part](turn));
     case 'check':
       return startOrderAction(turn, 'pay', prompt.orderId);
     case 'payment_method':

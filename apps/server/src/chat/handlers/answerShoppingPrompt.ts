@@ -8,8 +8,9 @@ import type { ParsedMessage } from '../parsing/parseMessage.ts';
 import { findListPrompt, findProductList } from '../prompts.ts';
 import { applyCartChanges } from './cartChanges.ts';
 import { startCheckout } from './checkout.ts';
-import { showProductPage, showProducts } from './menu.ts';
+import { showProductPage } from './menu.ts';
 import { selectOption } from './selectOption.ts';
+import { showProducts } from './showProducts.ts';
 
 type ShoppingPrompt = PromptOf<
   'category_menu' | 'product_menu' | 'product_choice' | 'product_detail' | 'cart' | 'cart_change'
@@ -80,12 +81,10 @@ function answerCartChange(
     selectOption(turn, answer, change.candidateProductIds, (productId) =>
       applyAnswer({ candidateProductIds: [productId] }),
     );
+  } else if (answer === 'yes' || answer === change.qty) {
+    applyAnswer({});
   } else {
-    applyAnswer(
-      answer === 'yes'
-        ? {}
-        : { qty: answer, isUncertain: change.isUncertain && change.qty !== null },
-    );
+    applyAnswer({ qty: answer, isUncertain: change.isUncertain && change.qty !== null });
   }
 }
 

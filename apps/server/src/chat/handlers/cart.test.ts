@@ -110,3 +110,50 @@ test('passes a change to a placed order to the owner', async () => {
 
   expect(await sendCustomerMessage(shop, 'remove the test oil')).toContain('told the owner');
 });
+
+test.each(['ok', '10'])(
+  'adds the rest of the stock when the offer is answered with %j',
+  async (text) => {
+    const shop = await createOpenShop();
+
+    expect(await sendCustomerMessages(shop, ['12 test oil', text])).toContain(
+      'Your cart\n10 × Test Oil',
+    );
+  },
+);
+
+test('adds every listed product for "1 of each"', async () => {
+  const shop = await createOilShop();
+
+  expect(await sendCustomerMessages(shop, ['3 oil', '1 of each'])).toContain('Subtotal: $52.50');
+});
+
+test('asks for the quantity of each product in "1 and 3"', async () => {
+  const shop = await createOilShop();
+
+  expect(await sendCustomerMessages(shop, ['menu', '1 and 3', '2', '4'])).toMatch(
+    /2 × Lavender oil.*\n4 × Test Oil/,
+  );
+});
+
+test('asks which product is meant again after an emoji', async () => {
+  const shop = await createOilShop();
+
+  expect(await sendCustomerMessages(shop, ['4 oil', '🤔'])).toContain('Which one do you mean?');
+});
+
+test('offers to remove a line that the customer no longer wants', async () => {
+  const shop = await createOpenShop();
+
+  expect(await sendCustomerMessages(shop, ['1 test oil', 'i dont want it anymore'])).toContain(
+    'Remove Test Oil from your cart?',
+  );
+});
+
+test('does not add the product on show for a yes after cancel', async () => {
+  const shop = await createOpenShop();
+
+  expect(await sendCustomerMessages(shop, ['test oil', 'cancel', 'yes', 'cart'])).toContain(
+    'cart is empty',
+  );
+});

@@ -64,5 +64,5 @@ export function clearCart(turn: ChatTurn): void {
   turn.conversation.cart = [];
   turn.conversation.checkout = null;
   turn.conversation.currentProductId = null;
-  sendReply(turn, turn.messages.cartCleared, { kind: 'cart', parentPrompt: null });
+  sendReply(turn, turn.messages.cartCleared, { kind: 'no_question' });
 }

@@ -3,13 +3,9 @@ import { formatBold, joinParagraphs } from '@shop/core/messages/markup';
 import type { CartChange, PromptOf } from '@shop/core/messages/Prompt';
 import { MAX_LINE_QTY, MAX_ORDER_LINE_COUNT } from '@shop/core/money/limits';
 import type { ProductRow } from '../../db/schema/catalogue.ts';
-import { listOrderLines } from '../../orders/orderRows.ts';
 import { formatPrice, sendReply, type ChatTurn } from '../ChatTurn.ts';
-import { listVisibleRecentOrders } from '../customerOrders.ts';
 import { getCartQty, setCartQty, showCart } from './cart.ts';
-import { formatProductChoice, loadListedProducts } from './menu.ts';
-
-const REPEATABLE_ORDER_COUNT = 10;
+import { formatProductChoice, loadListedProducts, MENU_PAGE_SIZE } from './productLists.ts';
 
 interface PendingChange {
   change: CartChange;
@@ -76,6 +72,24 @@ function findQuestion(
   return { change, question: 'qty', text: messages.formatQtyQuestion(label) };
 }
 
+/** Offers the rest of the stock to a customer who has asked for more than that. */
+function findStockOffer(
+  turn: ChatTurn,
+  product: ProductRow,
+  change: CartChange,
+): PendingChange | undefined {
+  const availableQty = getAvailableQty(product);
+  const currentQty = getCartQty(turn, product.id);
+  if (availableQty <= currentQty || availableQty >= calculateNewQty(currentQty, change))
+    return undefined;
+  const qty = Math.min(availableQty, MAX_LINE_QTY);
+  return {
+    change: { ...change, operation: 'set', qty, isUncertain: true },
+    question: 'confirmation',
+    text: turn.messages.formatAvailableQtyQuestion(formatBold(`${qty} × ${product.name}`)),
+  };
+}
+
 /** Makes the change, unless the result holds a refusal or a question. */
 function applyCartChange(
   turn: ChatTurn,
@@ -97,11 +111,36 @@ function applyCartChange(
   }
   if (change.operation !== 'remove') turn.conversation.currentProductId = product.id;
   const refusal = findRefusal(turn, product, change);
-  if (refusal !== null) return { refusal };
+  if (refusal !== null) return { refusal, pendingChange: findStockOffer(turn, product, change) };
   const pendingChange = findQuestion(turn, product, change);
   if (pendingChange) return { pendingChange };
   setCartQty(turn, product.id, calculateNewQty(getCartQty(turn, product.id), change));
   return {};
+}
+
+function applyClearChanges(
+  turn: ChatTurn,
+  changes: CartChange[],
+): { refusals: string[]; pendingChange?: PendingChange; remainingChanges: CartChange[] } {
+  const refusals: string[] = [];
+  const remainingChanges: CartChange[] = [];
+  let pendingChange: PendingChange | undefined;
+  for (const change of changes) {
+    const candidateIds = listCandidateIds(turn, change);
+    // One question is asked at a time, so the products of a later choice need not be loaded yet.
+    if (pendingChange && candidateIds.length > 1) {
+      remainingChanges.push({
+        ...change,
+        candidateProductIds: candidateIds.slice(0, MENU_PAGE_SIZE),
+      });
+      continue;
+    }
+    const result = applyCartChange(turn, change);
+    if (result.refusal !== undefined) refusals.push(result.refusal);
+    if (pendingChange && result.pendingChange) remainingChanges.push(change);
+    pendingChange ??= result.pendingChange;
+  }
+  return { refusals, pendingChange, remainingChanges };
 }
 
 /**
@@ -115,11 +154,8 @@ export function applyCartChanges(
 ): boolean {
   const { conversation } = turn;
   if (conversation.checkout) conversation.checkout.summary = null;
-  const results = changes.map((change) => applyCartChange(turn, change));
-  const explanations = [
-    ...new Set([...notes, ...results.flatMap((result) => result.refusal ?? [])]),
-  ];
-  const [pendingChange, ...laterChanges] = results.flatMap((result) => result.pendingChange ?? []);
+  const { refusals, pendingChange, remainingChanges } = applyClearChanges(turn, changes);
+  const explanations = [...new Set([...notes, ...refusals])];
   if (!pendingChange) {
     showCart(turn, explanations);
     return explanations.length === 0;
@@ -131,23 +167,7 @@ export function applyCartChanges(
     kind: 'cart_change',
     question,
     change,
-    remainingChanges: laterChanges.map((later) => later.change),
+    remainingChanges: remainingChanges.slice(0, MAX_ORDER_LINE_COUNT),
   });
   return false;
-}
-
-/** Puts the products of the customer's last order in the cart, at today's prices. */
-export function repeatLastOrder(turn: ChatTurn): void {
-  const orders = listVisibleRecentOrders(turn, REPEATABLE_ORDER_COUNT);
-  const order = orders.find(({ state }) => state !== 'cancelled') ?? orders[0];
-  if (!order) return sendReply(turn, turn.messages.noOrders);
-  applyCartChanges(
-    turn,
-    listOrderLines(turn.context, order.number).map(({ productId, qty }) => ({
-      operation: 'set',
-      candidateProductIds: [productId],
-      qty,
-      isUncertain: false,
-    })),
-  );
 }

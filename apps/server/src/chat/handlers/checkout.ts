@@ -8,10 +8,11 @@ import type { Checkout } from '../../db/schema/chat.ts';
 import type { OrderRequest } from '../../orders/createOrder.ts';
 import { createOrderQuote } from '../../orders/createOrderQuote.ts';
 import { placeOrder } from '../../shop/placeOrder.ts';
-import { findMissingAddressPart, isCompleteAddress } from '../address/parseAddress.ts';
+import { findMissingAddressPart, isCompleteAddress } from '../address/addressParts.ts';
 import { formatPrice, sendReply, type ChatTurn } from '../ChatTurn.ts';
 import { listVisibleUnpaidOrders } from '../customerOrders.ts';
 import { formatOrderLines, reconcileCart, showCart } from './cart.ts';
+import { escalateIfUnpayable } from './escalateIfUnpayable.ts';
 import { runIfShopOpen } from './runIfShopOpen.ts';
 
 const MAX_UNPAID_ORDER_COUNT = 3;
@@ -70,8 +71,7 @@ function validateCheckout(turn: ChatTurn): boolean {
   }
   if (listVisibleUnpaidOrders(turn).length >= MAX_UNPAID_ORDER_COUNT) {
     sendReply(turn, turn.messages.formatUnpaidOrderLimit(MAX_UNPAID_ORDER_COUNT), {
-      kind: 'cart',
-      parentPrompt: null,
+      kind: 'no_question',
     });
     return false;
   }
@@ -116,11 +116,20 @@ export function advanceCheckout(turn: ChatTurn, changes: Partial<Checkout>): voi
   });
 }
 
-/** An address that was typed before a change to the cart is kept. */
+/** Answers that were given before a change to the cart are kept. */
+export function openCheckout({ conversation }: ChatTurn): Checkout {
+  conversation.checkout ??= { deliveryOptionId: null, address: {}, summary: null };
+  return conversation.checkout;
+}
+
 export function startCheckout(turn: ChatTurn): void {
-  const address = turn.conversation.checkout?.address ?? {};
-  turn.conversation.checkout = { deliveryOptionId: null, address, summary: null };
+  openCheckout(turn);
   advanceCheckout(turn, {});
+}
+
+export function changeDelivery(turn: ChatTurn): void {
+  openCheckout(turn);
+  advanceCheckout(turn, { deliveryOptionId: null, summary: null });
 }
 
 /** Asks the checkout's open question again, if a checkout is in progress. */
@@ -129,14 +138,13 @@ export function resumeCheckout(turn: ChatTurn): void {
 }
 
 export function changeAddress(turn: ChatTurn): void {
-  const deliveryOptionId = turn.conversation.checkout?.deliveryOptionId ?? null;
-  turn.conversation.checkout = { deliveryOptionId, address: {}, summary: null };
+  Object.assign(openCheckout(turn), { address: {}, summary: null });
   sendReply(turn, turn.messages.addressRequest, { kind: 'address' });
 }
 
 export function cancelCheckout(turn: ChatTurn): void {
   turn.conversation.checkout = null;
-  sendReply(turn, turn.messages.checkoutCancelled, { kind: 'cart', parentPrompt: null });
+  sendReply(turn, turn.messages.checkoutCancelled, { kind: 'no_question' });
 }
 
 /** Places the order only if it is exactly the one in the summary that the customer has answered. */
@@ -148,7 +156,7 @@ export function confirmSummary(turn: ChatTurn, summaryId: string): void {
       showSummary(turn, checkout, request, turn.messages.summaryChanged);
       return;
     }
-    placeOrder(turn.context, request);
+    escalateIfUnpayable(turn, placeOrder(turn.context, request));
     turn.conversation.cart = [];
     turn.conversation.checkout = null;
     turn.conversation.currentProductId = null;

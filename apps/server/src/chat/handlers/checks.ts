@@ -124,10 +124,11 @@ export function answerCheckQuestion(turn: ChatTurn): boolean {
   return true;
 }
 
-/** Asks the open check question of the customer's latest order that has one. */
-export function repeatCheckQuestion(turn: ChatTurn): void {
+/** Asks the open check question of the customer's latest order that has one, if any has. */
+export function repeatCheckQuestion(turn: ChatTurn): boolean {
   const order = listVisibleUnpaidOrders(turn).findLast(({ id }) =>
     findOrderQuestion(turn.context, id),
   );
   if (order) resumeOrderChecks(turn.context, order);
+  return order !== undefined;
 }

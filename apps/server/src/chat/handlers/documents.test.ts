@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { MAX_DOCUMENT_SIZE_BYTES } from '@shop/core/api/documents';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { MARTA, sendCustomerMessage, sendCustomerMessages } from '../../../test/chat.ts';
 import { AGE_CHECK, placeTestOrder } from '../../../test/checks.ts';
 import { createTestDocument, TEST_PDF } from '../../../test/documents.ts';
@@ -125,4 +125,40 @@ test('asks an open check again after a choice of document', async () => {
   await placeTestOrder(shop);
 
   expect(await sendCustomerMessages(shop, ['documents', '1'])).toContain(AGE_CHECK.message);
+});
+
+describe.each([
+  '2 lavender oil and the COA',
+  'do you have a coa for the lavender? and 2 lavender oil',
+  '2x Lavender oil und den Laborbericht bitte',
+])('the order with a document request %j', (text) => {
+  test('fills the cart', async () => {
+    const shop = await createShopWithDocuments();
+
+    expect(await sendCustomerMessage(shop, text)).toContain('Your cart\n2 × Lavender oil');
+  });
+
+  test('gets the document', async () => {
+    const shop = await createShopWithDocuments();
+
+    await sendCustomerMessage(shop, text);
+
+    expect(listSentAttachments(shop)).toMatchObject([{ fileName: 'certificate-of-analysis.pdf' }]);
+  });
+});
+
+test('keeps a question about the order open when the document needs a choice too', async () => {
+  const shop = await createShopWithDocuments();
+
+  expect(await sendCustomerMessages(shop, ['2 oil and the COA', '1'])).toContain(
+    '2 × Lavender oil',
+  );
+});
+
+test('orders nothing for a request for the documents of two products', async () => {
+  const shop = await createShopWithDocuments();
+
+  expect(
+    await sendCustomerMessages(shop, ['I want the lavender and peppermint COAs', 'cart']),
+  ).toContain('cart is empty');
 });

@@ -1,31 +1,16 @@
 import { getDocumentFileName } from '@shop/core/documents/getDocumentFileName';
 import { getDocumentMessages } from '@shop/core/messages/documents/getDocumentMessages';
 import { formatNumberedList, joinParagraphs } from '@shop/core/messages/markup';
-import { intersection, isSubset } from 'es-toolkit/array';
-import { findVisibleProduct } from '../../catalogue/productQueries.ts';
-import type { ProductRow } from '../../db/schema/catalogue.ts';
-import {
-  hasAnyDocument,
-  listVisibleDocuments,
-  type StoredDocument,
-} from '../../documents/documentQueries.ts';
-import { matchDocumentRequest } from '../../documents/matchDocumentRequest.ts';
-import {
-  parseDocumentText,
-  splitTerms,
-  type DocumentText,
-} from '../../documents/parseDocumentText.ts';
+import { listVisibleDocuments, type StoredDocument } from '../../documents/documentQueries.ts';
 import { sendReply, type ChatTurn } from '../ChatTurn.ts';
-import { findMentionedProductIds } from '../findMentionedProductIds.ts';
+import type { NamedRecord } from '../parsing/NameEntry.ts';
 import { advanceCheckout } from './checkout.ts';
 import { repeatCheckQuestion } from './checks.ts';
+import type { DocumentLookup } from './lookUpDocument.ts';
+import { loadVisibleProducts } from './productLists.ts';
 
 const MAX_LISTED_DOCUMENT_COUNT = 15;
 const MAX_NAMED_PRODUCT_COUNT = 2;
-
-function loadVisibleProducts({ context }: ChatTurn, productIds: string[]): ProductRow[] {
-  return productIds.flatMap((productId) => findVisibleProduct(context, productId) ?? []);
-}
 
 /** Names the document's products, so that the customer cannot take it for another product's. */
 function formatDocumentTitle(turn: ChatTurn, { label, productIds }: StoredDocument): string {
@@ -57,7 +42,7 @@ function sendDocumentList(turn: ChatTurn, introduction: string, documents: Store
 
 function sendNotFound(
   turn: ChatTurn,
-  products: ProductRow[],
+  products: NamedRecord[],
   alternatives: StoredDocument[],
 ): void {
   const messages = getDocumentMessages(turn.language);
@@ -70,45 +55,10 @@ function sendNotFound(
   else sendDocumentList(turn, `${text} ${messages.alternativesIntroduction}`, alternatives);
 }
 
-/** A bare `lab report` is about the product in hand, and a bare `documents` is about the shop. */
-function findRequestedProducts(
-  turn: ChatTurn,
-  { topic, subjectTerms }: DocumentText,
-): ProductRow[] {
-  const { currentProductId } = turn.conversation;
-  if (subjectTerms.length > 0) {
-    return loadVisibleProducts(turn, findMentionedProductIds(turn, subjectTerms.join(' ')));
-  }
-  return currentProductId === null || topic === 'any'
-    ? []
-    : loadVisibleProducts(turn, [currentProductId]);
-}
-
-/** In a shop that sells one, `gift certificate` is a product, but `lavender certificate` is not. */
-function isTopicInProductName(turn: ChatTurn, { topicTerms }: DocumentText): boolean {
-  const { text } = turn.message;
-  const messageTerms = splitTerms(text);
-  return loadVisibleProducts(turn, findMentionedProductIds(turn, text)).some(({ name }) => {
-    const sharedTerms = intersection(splitTerms(name), messageTerms);
-    return isSubset(sharedTerms, topicTerms) && sharedTerms.length > topicTerms.length;
-  });
-}
-
-/** Handles the message if it asks for a document. */
-export function answerDocumentRequest(turn: ChatTurn): boolean {
-  const request = parseDocumentText(turn.message.text);
-  if (request.topic === null && !hasAnyDocument(turn.context)) return false;
-  if (request.topic !== null && isTopicInProductName(turn, request)) return false;
-
-  const products = findRequestedProducts(turn, request);
-  const loadDocuments = (): StoredDocument[] => listVisibleDocuments(turn.context);
-  const match = matchDocumentRequest({ ...request, products, loadDocuments });
-  if (match === null) return false;
-
+export function sendDocumentMatch(turn: ChatTurn, { match, products }: DocumentLookup): void {
   if (match.kind === 'found') sendDocument(turn, match.document);
   else if (match.kind === 'missing') sendNotFound(turn, products, match.documents);
   else sendDocumentList(turn, getDocumentMessages(turn.language).choiceQuestion, match.documents);
-  return true;
 }
 
 /** Sends the chosen document, then asks again whatever question the list of documents replaced. */

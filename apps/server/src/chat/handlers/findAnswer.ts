@@ -1,12 +1,22 @@
 import { CHAINS } from '@shop/core/chains/chains';
 import type { Prompt } from '@shop/core/messages/Prompt';
-import { listDeliveryOptions } from '../../catalogue/deliveryOptions.ts';
 import type { ChatTurn } from '../ChatTurn.ts';
-import { containsTag, hasTag, type ElementTag } from '../parsing/elements.ts';
-import { findNamedOption, findNamedPaymentMethod } from '../parsing/namedOptions.ts';
+import {
+  containsQuestionMark,
+  containsTag,
+  hasTag,
+  type ElementTag,
+  type Word,
+} from '../parsing/elements.ts';
+import {
+  findNamedOption,
+  findNamedPaymentMethod,
+  findPaymentMethodOfWord,
+} from '../parsing/namedOptions.ts';
 import type { Answer } from '../parsing/parseAnswer.ts';
 import type { ParsedMessage } from '../parsing/parseMessage.ts';
-import { loadListedProducts } from './menu.ts';
+import { findNamedDeliveryOptionId } from './checkoutChanges.ts';
+import { loadListedProducts } from './productLists.ts';
 
 function findOptionNumber<Option>(
   options: Option[],
@@ -16,63 +26,62 @@ function findOptionNumber<Option>(
   return index === -1 ? null : index + 1;
 }
 
-function findNamedDeliveryOption(
+function findLabelNumber(labels: string[], { words, language }: ParsedMessage): number | null {
+  const options = labels.map((label) => ({ id: label, name: label }));
+  return findOptionNumber(labels, findNamedOption(words, language, options));
+}
+
+function findProductNumber(
   turn: ChatTurn,
-  { words, language, commands }: ParsedMessage,
-): string | undefined {
-  if (words.some((word) => word.text === '?')) return undefined;
-  const options = listDeliveryOptions(turn.context);
-  const pickupOptions = commands.includes('pickup')
-    ? options.filter((option) => option.isPickup)
-    : [];
+  productIds: string[],
+  { words, language }: ParsedMessage,
+): number | null {
+  const products = loadListedProducts(turn, productIds);
+  return findOptionNumber(productIds, findNamedOption(words, language, products));
+}
+
+/** True for a `yes` whose other words all have one of `tags`, as in `yes, cancel it`. */
+function isYesWith(words: Word[], ...tags: ElementTag[]): boolean {
   return (
-    findNamedOption(words, language, options) ??
-    (pickupOptions.length === 1 ? pickupOptions[0]?.id : undefined)
+    containsTag(words, 'yes') &&
+    !containsQuestionMark(words) &&
+    words.every((word) =>
+      hasTag(word, 'yes', 'article', 'polite', 'thanks', 'punctuation', ...tags),
+    )
   );
 }
 
-/** Reads `yes, cancel it` and `yes, place the order`, which repeat what the prompt asks. */
-function isWordedYes(prompt: Prompt, { words, commands }: ParsedMessage): boolean {
-  const isYesWith = (...tags: ElementTag[]): boolean =>
-    containsTag(words, 'yes') &&
-    words.every(
-      (word) =>
-        word.text !== '?' &&
-        hasTag(word, 'yes', 'article', 'polite', 'thanks', 'punctuation', ...tags),
-    );
-  if (prompt.kind === 'cancel_confirmation') return isYesWith('cancel', 'order');
-  if (prompt.kind === 'order_summary') return isYesWith('checkout', 'order');
-  return prompt.kind === 'saved_address' && commands.includes('repeat');
+/** `yes, by card` confirms too. The methods are listed next, once any checks have passed. */
+function isSummaryConfirmation(words: Word[]): boolean {
+  const otherWords = words.filter((word) => findPaymentMethodOfWord(word) === undefined);
+  return otherWords.length < words.length
+    ? isYesWith(otherWords, 'pay', 'adjunct', 'with', 'connector')
+    : isYesWith(words, 'checkout', 'order');
 }
 
 function findWordedAnswer(turn: ChatTurn, prompt: Prompt, parsed: ParsedMessage): Answer | null {
-  const { words, language } = parsed;
-  const findProductNumber = (productIds: string[]): number | null =>
-    findOptionNumber(
-      productIds,
-      findNamedOption(words, language, loadListedProducts(turn, productIds)),
-    );
-
+  const { words, changes, commands } = parsed;
   if (prompt.kind === 'cart_change' && prompt.question === 'product')
-    return findProductNumber(prompt.change.candidateProductIds);
-  if (prompt.kind === 'product_choice' && parsed.changes.length === 0)
-    return findProductNumber(prompt.productIds);
-  if (prompt.kind === 'delivery_choice')
-    return findOptionNumber(prompt.deliveryOptionIds, findNamedDeliveryOption(turn, parsed));
+    return findProductNumber(turn, prompt.change.candidateProductIds, parsed);
+  if (prompt.kind === 'product_choice' && changes.length === 0)
+    return findProductNumber(turn, prompt.productIds, parsed);
+  if (prompt.kind === 'delivery_choice' && !containsQuestionMark(words))
+    return findOptionNumber(prompt.deliveryOptionIds, findNamedDeliveryOptionId(turn, parsed));
+  if (prompt.kind === 'summary_change' && changes.length === 0) {
+    const labels = prompt.parts.map((part) => turn.messages.summaryPartLabels[part]);
+    return findLabelNumber(labels, parsed);
+  }
   if (prompt.kind === 'payment_method')
     return findOptionNumber(prompt.methods, findNamedPaymentMethod(words));
   if (prompt.kind === 'crypto_pair') {
-    const names = prompt.pairs.map(({ chain, token }) => `${token} ${CHAINS[chain].label}`);
-    return findOptionNumber(
-      names,
-      findNamedOption(
-        words,
-        language,
-        names.map((name) => ({ id: name, name })),
-      ),
-    );
+    const labels = prompt.pairs.map(({ chain, token }) => `${token} ${CHAINS[chain].label}`);
+    return findLabelNumber(labels, parsed);
   }
-  return isWordedYes(prompt, parsed) ? 'yes' : null;
+  const isYes =
+    (prompt.kind === 'cancel_confirmation' && isYesWith(words, 'cancel', 'order')) ||
+    (prompt.kind === 'order_summary' && isSummaryConfirmation(words)) ||
+    (prompt.kind === 'saved_address' && commands.includes('repeat'));
+  return isYes ? 'yes' : null;
 }
 
 /** Returns the answer to the open prompt. An option's name, such as `by card`, gives its number. */

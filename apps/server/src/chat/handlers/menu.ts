@@ -1,24 +1,10 @@
 import { getAvailableQty } from '@shop/core/catalogue/getAvailableQty';
 import { formatNumberedList, joinParagraphs } from '@shop/core/messages/markup';
-import type { MenuScope, Prompt } from '@shop/core/messages/Prompt';
-import { findVisibleProduct } from '../../catalogue/productQueries.ts';
-import type { ProductRow } from '../../db/schema/catalogue.ts';
-import { formatPrice, getWelcomeText, sendReply, type ChatTurn } from '../ChatTurn.ts';
+import type { MenuScope } from '@shop/core/messages/Prompt';
+import { getWelcomeText, sendReply, type ChatTurn } from '../ChatTurn.ts';
 import { getCatalogueIndex } from '../getCatalogueIndex.ts';
 import { findListPrompt } from '../prompts.ts';
-
-const MENU_PAGE_SIZE = 15;
-
-function formatProductList(turn: ChatTurn, products: ProductRow[], firstNumber = 1): string {
-  const labels = products.map((product) => {
-    const detail =
-      getAvailableQty(product) === 0
-        ? turn.messages.outOfStockLabel
-        : formatPrice(turn, product.priceMinor);
-    return `${product.name} · ${detail}`;
-  });
-  return formatNumberedList(labels, firstNumber);
-}
+import { formatProductList, loadVisibleProducts, MENU_PAGE_SIZE } from './productLists.ts';
 
 function selectPage<Item>(
   items: Item[],
@@ -108,59 +94,4 @@ export function showNextMenuPage(turn: ChatTurn): void {
   const offset = prompt.list.firstNumber - 1 + prompt.list.options.length;
   if (prompt.kind === 'category_menu') showCategoryPage(turn, offset);
   else showProductPage(turn, prompt.scope, offset);
-}
-
-function showProductDetail(turn: ChatTurn, product: ProductRow, parentPrompt: Prompt | null): void {
-  turn.conversation.currentProductId = product.id;
-  sendReply(
-    turn,
-    turn.messages.formatProduct({
-      ...product,
-      price: formatPrice(turn, product.priceMinor),
-      availableQty: getAvailableQty(product),
-    }),
-    { kind: 'product_detail', productId: product.id, parentPrompt },
-    product.photoId === null ? [] : [{ fileId: product.photoId, fileName: product.name }],
-  );
-}
-
-export function loadVisibleProducts({ context }: ChatTurn, productIds: string[]): ProductRow[] {
-  return productIds.flatMap((productId) => findVisibleProduct(context, productId) ?? []);
-}
-
-/** Returns the first page of the products that are still for sale. */
-export function loadListedProducts(turn: ChatTurn, productIds: string[]): ProductRow[] {
-  return loadVisibleProducts(turn, productIds.slice(0, MENU_PAGE_SIZE));
-}
-
-export function formatProductChoice(
-  turn: ChatTurn,
-  products: ProductRow[],
-  matchCount: number,
-): string {
-  return joinParagraphs(
-    turn.messages.formatWhichProduct(formatProductList(turn, products)),
-    matchCount > MENU_PAGE_SIZE && turn.messages.formatOmittedMatches(matchCount - products.length),
-  );
-}
-
-/** Shows the product, or asks which one. `parentPrompt` is the list that it was selected from. */
-export function showProducts(
-  turn: ChatTurn,
-  productIds: string[],
-  parentPrompt: Prompt | null = null,
-): void {
-  const products = loadListedProducts(turn, productIds);
-  const [firstProduct] = products;
-  if (!firstProduct) {
-    showMenu(turn, turn.messages.productUnavailable);
-  } else if (products.length === 1) {
-    showProductDetail(turn, firstProduct, parentPrompt);
-  } else {
-    turn.conversation.currentProductId = null;
-    sendReply(turn, formatProductChoice(turn, products, productIds.length), {
-      kind: 'product_choice',
-      productIds: products.map((product) => product.id),
-    });
-  }
 }

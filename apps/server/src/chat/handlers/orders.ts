@@ -1,3 +1,4 @@
+import type { OrderStatus } from '@shop/core/messages/chat/ChatMessages';
 import { formatNumberedList } from '@shop/core/messages/markup';
 import type { PromptOf } from '@shop/core/messages/Prompt';
 import { canApplyTransition } from '@shop/core/orders/transitions';
@@ -11,19 +12,24 @@ import { resumeOrderChecks } from '../../shop/advanceChecks.ts';
 import { sendReply, type ChatTurn } from '../ChatTurn.ts';
 import { listVisibleRecentOrders, listVisibleUnpaidOrders } from '../customerOrders.ts';
 import { clearCart } from './cart.ts';
-import { cancelCheckout, resumeCheckout, startCheckout } from './checkout.ts';
+import { cancelCheckout, startCheckout } from './checkout.ts';
 import { repeatCheckQuestion } from './checks.ts';
+import { escalateIfUnpayable } from './escalateIfUnpayable.ts';
 import { showPaymentInfo } from './policies.ts';
 
 const RECENT_ORDER_COUNT = 3;
 
 type OrderAction = PromptOf<'order_choice'>['action'];
 
+function getOrderStatus({ state, isPickup, isFullyRefunded }: OrderRow): OrderStatus {
+  if (isFullyRefunded) return 'refunded';
+  return state === 'fulfilled' && isPickup ? 'ready_for_pickup' : state;
+}
+
 function sendOrderStatuses(turn: ChatTurn, orders: OrderRow[]): void {
   const statuses = orders.map((order) => ({
     ...createOrderReference(order, turn.language),
-    state: order.state,
-    isReadyForPickup: order.state === 'fulfilled' && order.isPickup,
+    status: getOrderStatus(order),
     trackingText: order.trackingText,
   }));
   sendReply(
@@ -57,6 +63,7 @@ export function startOrderAction(turn: ChatTurn, action: OrderAction, orderId: s
     sendOrderNotice(context, order, (orderMessages) =>
       buildPaymentMethodPrompt(context, order, orderMessages),
     );
+    escalateIfUnpayable(turn, orderId);
   } else if (action === 'pay' && order.state === 'awaiting_checks') {
     resumeOrderChecks(context, order);
   } else {
@@ -82,10 +89,9 @@ function selectOrderForAction(turn: ChatTurn, action: OrderAction, orders: Order
 
 export function startPayment(turn: ChatTurn): void {
   const unpaidOrders = listVisibleUnpaidOrders(turn);
-  if (unpaidOrders.length > 0) selectOrderForAction(turn, 'pay', unpaidOrders);
-  else if (turn.conversation.checkout !== null) resumeCheckout(turn);
-  else if (turn.conversation.cart.length > 0) startCheckout(turn);
-  else showPaymentInfo(turn);
+  if (unpaidOrders.length > 0) return selectOrderForAction(turn, 'pay', unpaidOrders);
+  showPaymentInfo(turn);
+  if (turn.conversation.cart.length > 0) startCheckout(turn);
 }
 
 /** `cancel` ends a checkout; outside one it offers to cancel an unpaid order, or empties the cart. */
@@ -94,7 +100,7 @@ export function startCancellation(turn: ChatTurn): void {
   if (turn.conversation.checkout !== null) cancelCheckout(turn);
   else if (unpaidOrders.length > 0) selectOrderForAction(turn, 'cancel', unpaidOrders);
   else if (turn.conversation.cart.length > 0) clearCart(turn);
-  else sendReply(turn, turn.messages.nothingToCancel);
+  else sendReply(turn, turn.messages.nothingToCancel, { kind: 'no_question' });
 }
 
 export function answerCancelQuestion(turn: ChatTurn, orderId: string, isConfirmed: boolean): void {
@@ -105,8 +111,7 @@ export function answerCancelQuestion(turn: ChatTurn, orderId: string, isConfirme
     cancelOrder(turn.context, orderId, 'customer');
   } else {
     sendReply(turn, turn.messages.formatOrderKept(createOrderReference(order, turn.language)), {
-      kind: 'cart',
-      parentPrompt: null,
+      kind: 'no_question',
     });
     repeatCheckQuestion(turn);
   }

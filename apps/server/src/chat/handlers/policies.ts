@@ -25,7 +25,7 @@ export function showReturnsPolicy(turn: ChatTurn): void {
 }
 
 export function showPaymentInfo(turn: ChatTurn): void {
-  const { context, language, messages } = turn;
+  const { context, conversation, language, messages } = turn;
   const lines = listEnabledPaymentMethods(context).map(
     (method) => `• ${ORDER_MESSAGES[language].paymentMethodLabels[method]}`,
   );
@@ -33,7 +33,7 @@ export function showPaymentInfo(turn: ChatTurn): void {
     turn,
     joinParagraphs(
       lines.length > 0 && messages.formatPaymentInfo(lines.join('\n')),
-      messages.nothingToPay,
+      (conversation.cart.length === 0 || lines.length === 0) && messages.nothingToPay,
     ),
   );
 }

@@ -73,15 +73,13 @@ test('takes another customer’s order while the model is busy', async () => {
   await shop.modelServer.stop();
 });
 
-test('keeps health questions and the checkout from the model', async () => {
+test.each([
+  ['a health question', ['is it safe with warfarin?']],
+  ['a message during the checkout', ['1 test oil', 'checkout', 'could you ring the bell twice?']],
+])('does not send %s to the model', async (_description, texts) => {
   const shop = await createShopWithModel('{}');
 
-  await sendCustomerMessages(shop, [
-    'is it safe with warfarin?',
-    '1 test oil',
-    'checkout',
-    'could you ring the bell twice?',
-  ]);
+  await sendCustomerMessages(shop, texts);
 
   expect(shop.modelServer.completionRequests).toEqual([]);
 });

@@ -5,21 +5,23 @@ import { getCatalogueIndex } from '../getCatalogueIndex.ts';
 import { requestIntent, type ModelIntent } from '../model/requestIntent.ts';
 import type { ParsedMessage } from '../parsing/parseMessage.ts';
 import { applyCartChanges } from './cartChanges.ts';
-import { resumeCheckout } from './checkout.ts';
 import { escalateConversation } from './escalateConversation.ts';
-import { loadVisibleProducts, showMenu, showProducts } from './menu.ts';
+import { showMenu } from './menu.ts';
 import { showOrderStatuses } from './orders.ts';
 import { showDeliveryInfo, showReturnsPolicy } from './policies.ts';
+import { loadVisibleProducts } from './productLists.ts';
+import { repeatOpenQuestion } from './repeatOpenQuestion.ts';
 import { findOrderingRefusal, runIfShopOpen } from './runIfShopOpen.ts';
+import { showProducts } from './showProducts.ts';
 
 // Both keep the prompt inside Ollama's default context, beyond which it truncates silently.
 const MAX_MODEL_PRODUCT_COUNT = 60;
 const MAX_MODEL_TEXT_LENGTH = 500;
 
-function passToOwner(turn: ChatTurn): void {
+function escalateMessage(turn: ChatTurn): void {
   escalateConversation(turn, turn.messages.notUnderstood);
   if (turn.prompt === null && findOrderingRefusal(turn) === null) showMenu(turn);
-  resumeCheckout(turn);
+  repeatOpenQuestion(turn);
 }
 
 /** A reply that fits the schema can still be nonsense, so the customer confirms every item. */
@@ -45,7 +47,7 @@ function findIntentHandler({ name, items }: ModelIntent): TurnHandler | null {
 
 function applyIntent(turn: ChatTurn, intent: ModelIntent | null): void {
   const handleIntent = intent && findIntentHandler(intent);
-  if (!handleIntent) return passToOwner(turn);
+  if (!handleIntent) return escalateMessage(turn);
   runIfShopOpen(turn, () => {
     handleIntent(turn);
     if (intent.name !== 'order') sendReply(turn, turn.messages.interpretationHint);
@@ -66,7 +68,7 @@ export function handleUnparsedMessage(turn: ChatTurn, { mentions }: ParsedMessag
     conversation.checkout === null &&
     turn.prompt?.kind !== 'check' &&
     findOrderingRefusal(turn) === null;
-  if (!model || !canUseModel) return passToOwner(turn);
+  if (!model || !canUseModel) return escalateMessage(turn);
 
   const idLists = [
     ...mentions.map((mention) => mention.productIds),

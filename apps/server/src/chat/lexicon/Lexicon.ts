@@ -22,6 +22,7 @@ export const COMMANDS = [
   'more',
   'menu',
   'order',
+  'pause',
   'greeting',
   'thanks',
 ] as const;
@@ -56,6 +57,7 @@ type GrammarTag =
   | 'past'
   | 'with'
   | 'small'
+  | 'medium'
   | 'large'
   | 'interrogative'
   | 'only'
@@ -75,6 +77,12 @@ export interface Lexicon {
   ordinals: Record<number, PhraseList>;
   /** Words of everyday speech that names also use. One alone does not identify a product. */
   commonWords: PhraseList;
+  /** Goods that also flavour or describe other goods: `honey` may not mean the honey lip balm. */
+  ingredients: PhraseList;
+  /** Which word of a name says what the product is: `lip balm`, but `bálsamo labial`. */
+  headNounPosition: 'first' | 'last';
+  /** Ways to take back a request without naming it. */
+  withdrawals: PhraseList;
   /** This language's name in each of the six languages. */
   languageNames: PhraseList;
   paymentMethods: Record<PaymentMethod, PhraseList>;

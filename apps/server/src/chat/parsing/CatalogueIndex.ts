@@ -1,8 +1,7 @@
+import { createNameEntry, type NamedRecord, type NameEntry } from './NameEntry.ts';
 import { NameIndex } from './NameIndex.ts';
 
-export interface IndexedProduct {
-  id: string;
-  name: string;
+export interface IndexedProduct extends NamedRecord {
   category: string | null;
 }
 
@@ -12,18 +11,23 @@ export interface CatalogueIndex {
   /** In alphabetical order, with null for "no category" last. */
   categories: (string | null)[];
   productIdsByCategory: Map<string | null, string[]>;
+  entryByProductId: Map<string, NameEntry>;
   productNames: NameIndex;
   /** Each entry's `id` is the category's name. */
   categoryNames: NameIndex;
 }
 
 /** `Skin care` is also written `skincare`. */
-function listCategorySpellings(category: string): { id: string; name: string }[] {
+function listCategorySpellings(category: string): NamedRecord[] {
   const spellings = new Set([category, category.replace(/^(\p{L}+)[ -](\p{L}+)$/u, '$1$2')]);
   return [...spellings].map((name) => ({ id: category, name }));
 }
 
-export function createCatalogueIndex(products: readonly IndexedProduct[]): CatalogueIndex {
+export function createCatalogueIndex(
+  products: readonly IndexedProduct[],
+  getNameEntry = createNameEntry,
+): CatalogueIndex {
+  const entries = products.map(getNameEntry);
   const productIdsByCategory = new Map<string | null, string[]>();
   for (const { id, category } of products) {
     const productIds = productIdsByCategory.get(category);
@@ -37,7 +41,8 @@ export function createCatalogueIndex(products: readonly IndexedProduct[]): Catal
     productIds: products.map((product) => product.id),
     categories: productIdsByCategory.has(null) ? [...names, null] : names,
     productIdsByCategory,
-    productNames: new NameIndex(products),
-    categoryNames: new NameIndex(names.flatMap(listCategorySpellings)),
+    entryByProductId: new Map(entries.map((entry) => [entry.id, entry])),
+    productNames: new NameIndex(entries),
+    categoryNames: new NameIndex(names.flatMap(listCategorySpellings).map(createNameEntry)),
   };
 }

@@ -1,14 +1,7 @@
 import type { Language } from '@shop/core/messages/languages';
+import { groupBy, uniq } from 'es-toolkit/array';
+import type { NameEntry } from './NameEntry.ts';
 import { isMisspelling, isSimilarWord, listWordForms } from './spelling.ts';
-import { tokenize, type Token } from './tokenize.ts';
-
-/** The term that stands for `and` in every language. */
-export const CONJUNCTION_TERM = '&';
-
-// Case and accents matter here: `Vitamin E` has no conjunction, and `Thé` is no article.
-const CONJUNCTION_PATTERN = /^(?:[&+ye]|[Aa]nd|[Ee]t|[Uu]nd)$/;
-const STOP_WORD_PATTERN =
-  /^(?:[aàdl]|[Oo]f|[Tt]he|[Ww]ith|[Dd][aeiou]|[Dd]el|[Ll][ae]|[Aa][lu]|in|dell[ao]?|all[ao]?|aux|les|des|con|com|avec|mit)$/;
 
 export interface TermMatch {
   terms: string[];
@@ -16,36 +9,29 @@ export interface TermMatch {
   quality: 'exact' | 'inflected' | 'approximate' | 'doubtful';
 }
 
-export interface NameEntry {
-  id: string;
-  terms: string[];
-  /** The terms other than articles and prepositions. */
-  requiredTerms: string[];
-}
+type TermPredicate = (word: string, term: string) => boolean;
 
-function getTerm({ text, sourceText }: Token): string {
-  return CONJUNCTION_PATTERN.test(sourceText) ? CONJUNCTION_TERM : text;
-}
-
-function isCompoundPart(word: string, term: string, minSuffixLength: number): boolean {
+function isCompoundPart(word: string, term: string): boolean {
   return (
     (word.length >= 3 && term.startsWith(word)) ||
-    (word.length >= minSuffixLength && term.length >= word.length + 3 && term.endsWith(word))
+    (word.length >= 4 && term.length >= word.length + 3 && term.endsWith(word))
   );
 }
 
-/** An inverted index from normalized words, called terms, to the names that contain them. */
+/** An inverted index from terms to the names that contain them. */
 export class NameIndex {
-  readonly entries: NameEntry[] = [];
   private readonly entriesByTerm = new Map<string, NameEntry[]>();
   private readonly termPairs = new Set<string>();
-  private readonly alphabeticTerms: string[];
+  private readonly termsByFirstLetter: Record<string, string[]>;
+  private readonly termsBySecondLetter: Record<string, string[]>;
+  private readonly termsByEnding: Record<string, string[]>;
 
-  constructor(names: readonly { id: string; name: string }[]) {
-    for (const { id, name } of names) this.addName(id, name);
-    this.alphabeticTerms = [...this.entriesByTerm.keys()].filter((term) =>
-      /^\p{L}{3,}$/u.test(term),
-    );
+  constructor(entries: NameEntry[]) {
+    for (const entry of entries) this.addEntry(entry);
+    const terms = [...this.entriesByTerm.keys()].filter((term) => /^\p{L}{3,}$/u.test(term));
+    this.termsByFirstLetter = groupBy(terms, (term) => term.charAt(0));
+    this.termsBySecondLetter = groupBy(terms, (term) => term.charAt(1));
+    this.termsByEnding = groupBy(terms, (term) => term.slice(-2));
   }
 
   hasTerm(term: string): boolean {
@@ -78,18 +64,33 @@ export class NameIndex {
 
   /** Matches a word that may be misspelled, abbreviated or part of a compound. */
   matchWordApproximately(word: string, language: Language): TermMatch | null {
-    const spellings = [...new Set([word, word.replace(/(?<=...)s$/, '')])];
-    const findTerms = (isMatch: (spelling: string, term: string) => boolean): string[] =>
-      this.alphabeticTerms.filter((term) => spellings.some((spelling) => isMatch(spelling, term)));
-
     const match = language === 'de' ? this.matchGermanWord(word) : this.matchWord(word, language);
     if (match) return match;
-    const misspelledTerms = findTerms(isMisspelling);
-    if (misspelledTerms.length > 0) return { terms: misspelledTerms, quality: 'approximate' };
-    const terms = findTerms(
-      (spelling, term) => isCompoundPart(spelling, term, 4) || isSimilarWord(spelling, term),
+    const spellings = uniq([word, word.replace(/(?<=...)s$/, '')]);
+    const similarTerms = this.findTerms(
+      spellings,
+      (spelling, term) =>
+        isCompoundPart(spelling, term) ||
+        isSimilarWord(spelling, term) ||
+        isMisspelling(spelling, term),
     );
-    return terms.length === 0 ? null : { terms, quality: 'doubtful' };
+    const misspelledTerms = similarTerms.filter((term) =>
+      spellings.some((spelling) => isMisspelling(spelling, term)),
+    );
+    if (misspelledTerms.length > 0) return { terms: misspelledTerms, quality: 'approximate' };
+    return similarTerms.length === 0 ? null : { terms: similarTerms, quality: 'doubtful' };
+  }
+
+  /** Tests only the terms that share the first letter, second letter or ending of a word. */
+  private findTerms(words: string[], isMatch: TermPredicate): string[] {
+    const terms = words.flatMap((word) =>
+      [
+        this.termsByFirstLetter[word.charAt(0)],
+        this.termsBySecondLetter[word.charAt(1)],
+        this.termsByEnding[word.slice(-2)],
+      ].flatMap((candidates = []) => candidates.filter((term) => isMatch(word, term))),
+    );
+    return uniq(terms);
   }
 
   /** German writes `Lavendelseife` as one word, which `Lavendel` and `Seife` both name. */
@@ -98,10 +99,11 @@ export class NameIndex {
     const forms = listWordForms(word, 'de').filter(
       (form) => form === 'ol' || (form.length >= 3 && form.length <= word.length),
     );
-    const compounds = this.alphabeticTerms.filter(
-      (term) =>
+    const compounds = this.findTerms(
+      forms,
+      (form, term) =>
         term.length >= word.length + 2 &&
-        ((word.length >= 5 && term.startsWith(word)) || forms.some((form) => term.endsWith(form))),
+        ((word.length >= 5 && term.startsWith(word)) || term.endsWith(form)),
     );
     if (compounds.length === 0) return match;
     return {
@@ -110,14 +112,8 @@ export class NameIndex {
     };
   }
 
-  private addName(id: string, name: string): void {
-    const tokens = tokenize(name).filter((token) => token.kind !== 'punctuation');
-    const terms = tokens.map(getTerm);
-    const requiredTerms = tokens
-      .filter((token) => !STOP_WORD_PATTERN.test(token.sourceText))
-      .map(getTerm);
-    const entry = { id, terms, requiredTerms };
-    this.entries.push(entry);
+  private addEntry(entry: NameEntry): void {
+    const { terms } = entry;
     for (const term of new Set(terms)) {
       const entries = this.entriesByTerm.get(term);
       if (entries) entries.push(entry);

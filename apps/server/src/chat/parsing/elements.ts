@@ -1,4 +1,5 @@
-import type { NameEntry, TermMatch } from './NameIndex.ts';
+import type { NameEntry } from './NameEntry.ts';
+import type { TermMatch } from './NameIndex.ts';
 import type { Tag, TaggedToken } from './tagTokens.ts';
 
 export interface Word extends TaggedToken {
@@ -67,4 +68,8 @@ export function isNameBoundary(element: Element | undefined): boolean {
   return (
     element === undefined || hasTag(element, 'punctuation', 'and', 'polite', 'thanks', 'times')
   );
+}
+
+export function containsQuestionMark(words: Word[]): boolean {
+  return words.some((word) => word.text === '?');
 }

@@ -1,15 +1,12 @@
 import type { Language } from '@shop/core/messages/languages';
 import type { NumberedOptions } from '@shop/core/messages/Prompt';
 import { union } from 'es-toolkit/array';
-import { LEXICONS } from '../lexicon/lexicons.ts';
+import { applyModifiers } from './applyModifiers.ts';
 import type { CatalogueIndex } from './CatalogueIndex.ts';
 import {
   findNeighbor,
-  hasTag,
   isMention,
-  isNameBoundary,
   isNameWord,
-  isUnknownWord,
   type Element,
   type Mention,
   type Word,
@@ -17,17 +14,19 @@ import {
 import { filterEntries, matchName, type NameMatch } from './matchName.ts';
 import type { NameIndex } from './NameIndex.ts';
 import { matchToken } from './readWords.ts';
-import { isRelativeSize, selectByRelativeSize } from './relativeSizes.ts';
-import { joinTokens, listPhrases } from './tagTokens.ts';
 import { untagNameWords } from './untagNameWords.ts';
+
+/** True for a word or a code such as `E14`, and false for a letter, a number or a size. */
+function canIdentifyProduct({ text }: Word): boolean {
+  return /^\p{L}./u.test(text);
+}
 
 /** A doubtful word does no harm when the other words select the same products without it. */
 function rateMatch({ entries, words }: NameMatch, index: NameIndex): Mention['confidence'] {
   const nameWords = words.filter(isNameWord);
   const reliableWords = nameWords.filter((word) => word.match.quality !== 'doubtful');
   const [firstWord] = reliableWords;
-  if (!firstWord || !reliableWords.some((word) => word.kind === 'word' && word.text.length > 1))
-    return 'doubtful';
+  if (!firstWord || !reliableWords.some(canIdentifyProduct)) return 'doubtful';
   if (reliableWords.length === nameWords.length) return 'certain';
   const reliableEntries = reliableWords.reduce(
     filterEntries,
@@ -123,48 +122,6 @@ function appendMention(elements: Element[], mention: Mention): void {
     words: [...previous.words, ...gapWords, ...mention.words],
     confidence: reliableMentions.length > 0 ? 'partial' : 'doubtful',
   });
-}
-
-/** `coconut oil` and `vitamin A` must not select the only oil or vitamin that the shop has. */
-function hasUnknownModifier(elements: Element[], index: number): boolean {
-  const next = elements[index + 1];
-  const isVariantLetter =
-    next !== undefined &&
-    !isMention(next) &&
-    /^[a-w]$/.test(next.text) &&
-    isNameBoundary(elements[index + 2]) &&
-    !hasTag(elements[index + 2], 'and');
-  // The unknown word is a verb in `I love the soap`, but a noun in `a photo of the soap`.
-  const startsNounPhrase =
-    hasTag(elements[index - 1], 'article') && !hasTag(elements[index - 2], 'connector');
-  return (
-    isVariantLetter ||
-    (!startsNounPhrase &&
-      isUnknownWord(findNeighbor(elements, index, -1, ['connector', 'article', 'unit']))) ||
-    isUnknownWord(findNeighbor(elements, index, 1, ['connector', 'article', 'with']))
-  );
-}
-
-/** `give me a hand` does not order the hand balm. */
-function isCommonWord({ words, entries = [] }: Mention, language: Language): boolean {
-  return (
-    listPhrases(LEXICONS[language].commonWords).includes(joinTokens(words)) &&
-    entries.some(({ requiredTerms }) => requiredTerms.length > 1)
-  );
-}
-
-/** Narrows a mention by the words around it, or lowers its confidence. */
-function applyModifiers(mention: Mention, elements: Element[], language: Language): Mention {
-  const index = elements.indexOf(mention);
-  if (mention.confidence !== 'certain') return mention;
-  if (isCommonWord(mention, language)) return { ...mention, confidence: 'doubtful' };
-  if (hasUnknownModifier(elements, index)) return { ...mention, confidence: 'partial' };
-  const sizeWord = ([-1, 1] as const)
-    .map((step) => findNeighbor(elements, index, step, ['connector', 'article', 'unit']))
-    .find(isRelativeSize);
-  if (!sizeWord) return mention;
-  const entry = selectByRelativeSize(mention.entries ?? [], sizeWord);
-  return entry ? { ...mention, productIds: [entry.id] } : { ...mention, confidence: 'partial' };
 }
 
 /** Replaces the words that name products with mentions. */

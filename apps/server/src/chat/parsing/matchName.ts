@@ -1,6 +1,7 @@
 import { containsTag, hasTag, isNameBoundary, isNameWord, type Word } from './elements.ts';
-import { CONJUNCTION_TERM, type NameEntry, type NameIndex } from './NameIndex.ts';
-import { SIZE_PATTERN } from './relativeSizes.ts';
+import { CONJUNCTION_TERM, type NameEntry } from './NameEntry.ts';
+import type { NameIndex } from './NameIndex.ts';
+import { isRelativeSize, SIZE_PATTERN } from './relativeSizes.ts';
 
 const MAX_GAP_LENGTH = 3;
 
@@ -13,8 +14,8 @@ export interface NameMatch {
 }
 
 export function filterEntries(entries: NameEntry[], word: Word): NameEntry[] {
-  const terms = new Set(word.match?.terms);
-  return entries.filter((entry) => entry.terms.some((term) => terms.has(term)));
+  const terms = word.match?.terms ?? [];
+  return entries.filter((entry) => terms.some((term) => entry.terms.includes(term)));
 }
 
 /** Returns the index of the next word that can continue a name, past words such as `of the`. */
@@ -30,7 +31,8 @@ function findContinuationIndex(words: Word[], startIndex: number): number | null
     .slice(0, gapLength)
     .every(
       (word) =>
-        hasTag(word, 'connector', 'article', 'unit', 'filler', 'with', 'and') ||
+        hasTag(word, 'connector', 'article', 'unit', 'list_number', 'filler', 'with', 'and') ||
+        isRelativeSize(word) ||
         (isSize && isLastWord && (word.text === ',' || word.tag === 'times')),
     );
   return canSkipGap ? startIndex + gapLength : null;

@@ -73,7 +73,7 @@ function isSingular(elements: Element[], mention: Mention, verb: Verb | null): b
   );
   const index = elements.indexOf(mention);
   const hasArticle = hasTag(
-    findNeighbor(elements, index, -1, ['unit', 'connector', 'filler', 'small', 'large']),
+    findNeighbor(elements, index, -1, ['unit', 'connector', 'filler', 'small', 'medium', 'large']),
     'article',
   );
   return !isPlural && !containsTag(elements, 'vague') && (hasArticle || verb === 'add');

@@ -137,6 +137,7 @@ test.each([
   ['I’ll take it', 'add 1 soap'],
   ['three bars', 'add 3 soap'],
   ['x2', 'add 2 soap'],
+  ['a gift', ''],
 ])('applies %j to the product on show', (text, expected) => {
   expect(formatChanges(text, 'en', { currentProduct: { id: 'soap', isShown: true } })).toBe(
     expected,

@@ -3,7 +3,7 @@ import type { CartChange, NumberedOptions } from '@shop/core/messages/Prompt';
 import { dropRightWhile, dropWhile, partition } from 'es-toolkit/array';
 import type { Command } from '../lexicon/Lexicon.ts';
 import type { CatalogueIndex } from './CatalogueIndex.ts';
-import { createCartChange, isCartItem, parseCurrentProductChange } from './createCartChanges.ts';
+import { createCartChange, isCartItem } from './createCartChanges.ts';
 import {
   containsTag,
   hasTag,
@@ -15,6 +15,7 @@ import {
 import { findCommands } from './findCommands.ts';
 import { findMentions } from './findMentions.ts';
 import { parseAnswer, type Answer } from './parseAnswer.ts';
+import { parseCurrentProductChange } from './parseCurrentProductChange.ts';
 import { parseItems, type Item } from './parseItems.ts';
 import { readWords } from './readWords.ts';
 import { splitClauses, type Clause } from './splitClauses.ts';

@@ -1,17 +1,18 @@
 import { LANGUAGES, type Language } from '@shop/core/messages/languages';
 import { minBy, uniq } from 'es-toolkit/array';
+import { correctTokens } from './correctTokens.ts';
 import type { Word } from './elements.ts';
-import { CONJUNCTION_TERM, type NameIndex, type TermMatch } from './NameIndex.ts';
-import { isKeyingError } from './spelling.ts';
-import { findPhraseTag, listCorrectableWords, tagTokens, type TaggedToken } from './tagTokens.ts';
+import { CONJUNCTION_TERM } from './NameEntry.ts';
+import type { NameIndex, TermMatch } from './NameIndex.ts';
+import { findPhraseTag, isUntaggedWord, tagTokens, type TaggedToken } from './tagTokens.ts';
 import { tokenize, type Token } from './tokenize.ts';
 import { untagNameWords } from './untagNameWords.ts';
 
+const LANGUAGE_SAMPLE_TOKEN_COUNT = 40;
+// Among more unknown words, a similar name is mostly a coincidence, and the search is slow.
+const MAX_CORRECTED_WORD_COUNT = 20;
+const APPROVAL_EMOJI_PATTERN = /^(?:[👍👌✅]\p{Emoji_Modifier}?\s*)+$/u;
 const LIST_MARKER_PATTERN = /^[ \t]*(?:\d{1,2}[.)] +(?=\S)|[*•] )/gm;
-
-function isUntaggedWord(token: TaggedToken | undefined): token is TaggedToken & { kind: 'word' } {
-  return token?.tag === 'unknown' && token.kind === 'word';
-}
 
 function removeListMarkers(text: string): string {
   // One leading hyphen may be a minus sign, but one on each of several lines is a bullet.
@@ -19,59 +20,20 @@ function removeListMarkers(text: string): string {
   return (hasHyphenBullets ? text.replace(/^-/gm, '') : text).replace(LIST_MARKER_PATTERN, '');
 }
 
+function countUnknownWords(tokens: Token[], index: NameIndex, language: Language): number {
+  return tagTokens(tokens, language).filter(
+    (token) => isUntaggedWord(token) && !index.hasTerm(token.text),
+  ).length;
+}
+
 /** Returns the language that leaves the fewest words unexplained, preferring `replyLanguage`. */
 function detectLanguage(tokens: Token[], index: NameIndex, replyLanguage: Language): Language {
-  const countUnknownWords = (language: Language): number =>
-    tagTokens(tokens, language).filter(
-      (token) => isUntaggedWord(token) && !index.hasTerm(token.text),
-    ).length;
-  if (countUnknownWords(replyLanguage) === 0) return replyLanguage;
-  return minBy(uniq<Language>([replyLanguage, ...LANGUAGES]), countUnknownWords) ?? replyLanguage;
-}
-
-/** Reads `rose hip` as `rosehip` when a name spells it so. */
-function joinCompounds(tokens: TaggedToken[], index: NameIndex, language: Language): TaggedToken[] {
-  const joinedTokens: TaggedToken[] = [];
-  for (const token of tokens) {
-    const previous = joinedTokens.at(-1);
-    if (
-      isUntaggedWord(previous) &&
-      isUntaggedWord(token) &&
-      token.text.length > 1 &&
-      !index.hasTermPair([previous.text], [token.text]) &&
-      index.matchWord(previous.text + token.text, language)
-    ) {
-      previous.text += token.text;
-      previous.sourceText += ` ${token.sourceText}`;
-    } else {
-      joinedTokens.push({ ...token });
-    }
-  }
-  return joinedTokens;
-}
-
-/** Reads `teatree` as `tea tree` when the names spell it so. */
-function splitCompound(word: string, index: NameIndex, language: Language): string[] | null {
-  for (let length = 3; length <= word.length - 2; length++) {
-    const parts = [word.slice(0, length), word.slice(length)];
-    if (parts.every((part) => index.matchWord(part, language))) return parts;
-  }
-  return null;
-}
-
-function correctSpelling(token: TaggedToken, index: NameIndex, language: Language): Token[] {
-  const { kind, text, sourceText } = token;
-  const lexiconWords = listCorrectableWords(language);
-  if (!isUntaggedWord(token) || index.matchWord(text, language) || lexiconWords.includes(text)) {
-    return [{ kind, text, sourceText }];
-  }
-  const parts = splitCompound(text, index, language);
-  if (parts) return parts.map((part) => ({ kind, text: part, sourceText: part }));
-  const correction = lexiconWords.find((word) => isKeyingError(text, word));
-  const isCorrected =
-    correction !== undefined &&
-    index.matchWordApproximately(text, language)?.quality !== 'approximate';
-  return [{ kind, text: isCorrected ? correction : text, sourceText }];
+  const sample = tokens.slice(0, LANGUAGE_SAMPLE_TOKEN_COUNT);
+  if (countUnknownWords(sample, index, replyLanguage) === 0) return replyLanguage;
+  const languages = uniq<Language>([replyLanguage, ...LANGUAGES]);
+  return (
+    minBy(languages, (language) => countUnknownWords(sample, index, language)) ?? replyLanguage
+  );
 }
 
 export function matchToken(
@@ -101,13 +63,15 @@ export function readWords(
   index: NameIndex,
   replyLanguage: Language,
 ): { words: Word[]; language: Language } {
-  const tokens = tokenize(removeListMarkers(text));
+  const tokens = tokenize(APPROVAL_EMOJI_PATTERN.test(text) ? 'ok' : removeListMarkers(text));
   const language = detectLanguage(tokens, index, replyLanguage);
-  const correctedTokens = joinCompounds(tagTokens(tokens, language), index, language).flatMap(
-    (token) => correctSpelling(token, index, language),
-  );
-  const words = tagTokens(correctedTokens, language)
-    .map((token) => ({ ...token, match: matchToken(token, index, language) }))
+  const shouldCorrect = countUnknownWords(tokens, index, language) <= MAX_CORRECTED_WORD_COUNT;
+  const findMatch = (token: TaggedToken): TermMatch | null =>
+    isUntaggedWord(token) && !shouldCorrect
+      ? index.matchWord(token.text, language)
+      : matchToken(token, index, language);
+  const words = tagTokens(shouldCorrect ? correctTokens(tokens, index, language) : tokens, language)
+    .map((token) => ({ ...token, match: findMatch(token) }))
     .map(tagForeignCourtesy);
   return { words: untagNameWords(words, index), language };
 }

@@ -1,7 +1,14 @@
-import { hasTag, type Element } from './elements.ts';
-import type { NameEntry } from './NameIndex.ts';
+import { hasTag, type Element, type ElementTag } from './elements.ts';
+import type { NameEntry } from './NameEntry.ts';
 
 export const SIZE_PATTERN = /^([\d.]+)([^\d.]+)$/;
+
+/** The international letter and the Brazilian one. */
+const SIZE_LETTERS: Partial<Record<ElementTag, string[]>> = {
+  small: ['s', 'p'],
+  medium: ['m'],
+  large: ['l', 'g'],
+};
 
 function findSize({ terms }: NameEntry): { amount: number; unit: string } | null {
   const [, amount, unit] = terms.map((term) => SIZE_PATTERN.exec(term)).find(Boolean) ?? [];
@@ -13,13 +20,14 @@ function getNameWithoutSize({ terms }: NameEntry): string {
 }
 
 export function isRelativeSize(element: Element | undefined): boolean {
-  return hasTag(element, 'small', 'large');
+  return hasTag(element, 'small', 'medium', 'large');
 }
 
-/** Resolves `the small one`, which is unambiguous only between two sizes of the same product. */
-export function selectByRelativeSize(entries: NameEntry[], sizeWord: Element): NameEntry | null {
+/** `small` and `large` are unambiguous only between two measures of the same product. */
+function selectByMeasure(entries: NameEntry[], sizeWord: Element): NameEntry | null {
   const [first, second] = entries;
   if (
+    sizeWord.tag === 'medium' ||
     !first ||
     !second ||
     entries.length > 2 ||
@@ -31,4 +39,15 @@ export function selectByRelativeSize(entries: NameEntry[], sizeWord: Element): N
   const [smaller, larger] =
     firstSize.amount < secondSize.amount ? [first, second] : [second, first];
   return sizeWord.tag === 'small' ? smaller : larger;
+}
+
+/** Returns the entries that `small`, `medium` or `large` means, which may be none. */
+export function filterByRelativeSize(entries: NameEntry[], sizeWord: Element): NameEntry[] {
+  const entry = selectByMeasure(entries, sizeWord);
+  if (entry) return [entry];
+  const letters = SIZE_LETTERS[sizeWord.tag] ?? [];
+  // A name's first letter is no size: `L’huile d’argan`.
+  return entries.filter(({ requiredTerms }) =>
+    letters.some((letter) => requiredTerms.includes(letter, 1)),
+  );
 }

@@ -2,22 +2,30 @@ import type { Language } from '@shop/core/messages/languages';
 import { distance } from 'fastest-levenshtein';
 import { LEXICONS } from '../lexicon/lexicons.ts';
 
-const MIN_STEM_LENGTH = 2;
+/** A stem of one letter needs a long ending, as in `pães`. */
+function hasEnding(word: string, ending: string): boolean {
+  const minStemLength = ending.length >= 3 ? 1 : 2;
+  return word.endsWith(ending) && word.length - ending.length >= minStemLength;
+}
+
+function listStems(word: string, endings: string[]): string[] {
+  return endings
+    .filter((ending) => hasEnding(word, ending))
+    .map((ending) => word.slice(0, word.length - ending.length));
+}
 
 /** Returns `word` with each ending that it can have in `language`, and with `oe` read as `ö`. */
 export function listWordForms(word: string, language: Language): string[] {
   const spellings = new Set([word, word.replace(/([aou])e(?=.)/g, '$1')]);
   if (language === 'fr') spellings.add(word.replace(/^[dl](?=[aeiouh].{3})/, ''));
-  const forms = [...spellings].flatMap((spelling) =>
-    LEXICONS[language].endingGroups.flatMap((endings) =>
-      endings
-        .filter((ending) => spelling.endsWith(ending))
-        .map((ending) => spelling.slice(0, spelling.length - ending.length))
-        .filter((stem) => stem.length >= MIN_STEM_LENGTH)
-        .flatMap((stem) => endings.map((ending) => stem + ending)),
-    ),
-  );
-  return [...new Set([...spellings, ...forms])];
+  const forms = new Set(spellings);
+  for (const spelling of spellings) {
+    for (const endings of LEXICONS[language].endingGroups) {
+      for (const stem of listStems(spelling, endings))
+        endings.forEach((ending) => forms.add(stem + ending));
+    }
+  }
+  return [...forms];
 }
 
 function collapseRepeatedLetters(word: string): string {

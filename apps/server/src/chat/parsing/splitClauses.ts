@@ -34,6 +34,7 @@ export const QTY_GAP_TAGS: ElementTag[] = [
   'each',
   'only',
   'small',
+  'medium',
   'large',
 ];
 
@@ -58,7 +59,7 @@ function isPunctuation(element: Element | undefined, marks: string): boolean {
   return element?.tag === 'punctuation' && marks.includes(element.text);
 }
 
-export function isFollowedByMention(elements: Element[], index: number): boolean {
+function isFollowedByMention(elements: Element[], index: number): boolean {
   return isMention(findNeighbor(elements, index, 1, QTY_GAP_TAGS));
 }
 
@@ -75,17 +76,24 @@ function splitAtVerbs(elements: Element[]): Element[][] {
     : [elements.slice(0, verbIndex), ...splitAtVerbs(elements.slice(verbIndex))];
 }
 
+function isAdjunctEnd(elements: Element[], index: number): boolean {
+  const element = elements[index];
+  if (hasTag(element, ...VERB_TAGS, 'hesitation')) return true;
+  // `a` starts the order in `for Saturday a cake`, but not in `for a cake`.
+  const isFirstItem =
+    hasTag(element, 'one') &&
+    hasTag(elements[index - 1], 'unknown', 'filler') &&
+    !elements.slice(0, index).some(isMention);
+  return (hasTag(element, 'number') || isFirstItem) && isFollowedByMention(elements, index);
+}
+
 /** Removes phrases such as `for my 3 kids`, whose numbers and nouns are not part of the order. */
 function removeAdjuncts(elements: Element[]): Element[] {
   if (containsTag(elements, 'swap', 'set', 'question')) return elements;
   let isInAdjunct = false;
   return elements.filter((element, index) => {
     if (element.tag === 'adjunct') isInAdjunct = true;
-    else if (
-      hasTag(element, ...VERB_TAGS, 'hesitation') ||
-      (element.tag === 'number' && isFollowedByMention(elements, index))
-    )
-      isInAdjunct = false;
+    else if (isAdjunctEnd(elements, index)) isInAdjunct = false;
     return !isInAdjunct;
   });
 }

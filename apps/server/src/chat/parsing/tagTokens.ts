@@ -1,4 +1,5 @@
 import type { Language } from '@shop/core/messages/languages';
+import { groupBy, uniq } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
 import type { PhraseList, PhraseTag } from '../lexicon/Lexicon.ts';
 import { LEXICONS } from '../lexicon/lexicons.ts';
@@ -15,6 +16,12 @@ interface Meaning {
 }
 
 export type TaggedToken = Token & Meaning;
+
+export function isUntaggedWord(
+  token: TaggedToken | undefined,
+): token is TaggedToken & { kind: 'word' } {
+  return token?.tag === 'unknown' && token.kind === 'word';
+}
 
 /** Returns each phrase as normalized words, also as typed without apostrophes or umlauts. */
 export const listPhrases = memoize((phraseList: PhraseList): string[] => {
@@ -52,13 +59,17 @@ export function findPhraseTag(phrase: string, language: Language): Tag | undefin
   return getMeaningsByPhrase(language).get(phrase)?.tag;
 }
 
-/** Returns the words that a typo may be corrected to. Quantities and their units are not. */
-export const listCorrectableWords = memoize((language: Language): string[] => {
+const getCorrectableWordsByInitial = memoize((language: Language): Record<string, string[]> => {
   const words = [...getMeaningsByPhrase(language)]
     .filter(([, meaning]) => meaning.value === undefined && meaning.tag !== 'unit')
     .flatMap(([phrase]) => phrase.split(' '));
-  return [...new Set(words)];
+  return groupBy(uniq(words), (word) => word.charAt(0));
 });
+
+/** Returns the words that `typedWord` may be corrected to. Quantities and their units are not. */
+export function listCorrectableWords(typedWord: string, language: Language): string[] {
+  return getCorrectableWordsByInitial(language)[typedWord.charAt(0)] ?? [];
+}
 
 /** Maps each word to the word count of the longest phrase that starts with it. */
 const getMaxPhraseLengths = memoize((language: Language): Map<string, number> => {

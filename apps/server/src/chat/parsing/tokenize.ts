@@ -1,7 +1,7 @@
 import { normalizeText } from '@shop/core/text/normalizeText';
 
 export interface Token {
-  /** Only a `number` can be a quantity. A `measure` is `30ml`, `2.5`, `$12` or the `12` of `B12`. */
+  /** Only a `number` can be a quantity. A `measure` is `30ml`, `2.5`, `$12` or a code such as `B12`. */
   kind: 'word' | 'number' | 'measure' | 'punctuation';
   /** In lowercase and without accents. */
   text: string;
@@ -22,11 +22,15 @@ const UNIT_SPELLINGS = Object.entries(UNIT_PATTERNS).map(([unit, pattern]) => ({
   pattern: new RegExp(`(?<=\\d)(?:${pattern})$`, 'u'),
 }));
 
+const ABBREVIATION_DOT_PATTERN =
+  /(?<=\b(?:stk|st|pcs?|pz|uds?|unid|u|fl|(?<!\d ?)gr|tg|tam|r[eé]f))\./gi;
+
 const TOKEN_PATTERN = new RegExp(
   [
     `(?<measure>${[
       `\\d+(?:[.,]\\d+)?[ -]?(?:${Object.values(UNIT_PATTERNS).join('|')}|${OTHER_UNIT_PATTERN})(?!(?!x\\d)[\\p{L}'])`,
-      '\\d+(?:x+l|st|nd|rd|th|[ap]m|h)(?!\\p{L})',
+      '\\d+(?:x+l|st|nd|rd|th|[ap]m|h|a)(?!\\p{L})',
+      '(?<![\\p{L}\\d])[a-wyz]\\d+',
       '[€$£] ?\\d+(?:[.,]\\d+)?',
       '\\d+(?:[.,/:-]\\d+)+',
       '(?<![\\p{L}\\d])-\\d+',
@@ -56,13 +60,22 @@ function createToken({ 0: sourceText, groups = {} }: RegExpExecArray): Token {
   return { kind: 'word', text: normalizeText(sourceText) || sourceText, sourceText };
 }
 
-export function tokenize(text: string): Token[] {
-  const plainText = text
+/** Gives one spelling to `nº 3` and `#3`, `2*` and `2×`, `2019er` and `2019`, and the like. */
+function normalizeNotation(text: string): string {
+  return text
     .replace(/\bn(?: ?[°º]|[or]\.)(?= ?\d)/gi, '#')
     .replace(/[’‘`´]/g, "'")
     .normalize('NFKC')
     .replaceAll('⁄', '/')
     .replace(/(?<=\d ?)\*|\*(?= ?\d)/g, ' × ')
-    .replace(/(?<=\b(?:stk|st|pcs?|pz|uds?|unid|u))\./gi, ' ');
-  return Array.from(plainText.matchAll(TOKEN_PATTERN), createToken);
+    .replace(ABBREVIATION_DOT_PATTERN, ' ')
+    .replace(/grö(?:ß|ss)e\b/gi, 'Groesse') // Without its umlaut, `Größe` reads as `große`.
+    .replace(/(?<=\d)er\b/gi, '')
+    .replace(/\bt(?:ee)?[ -]?(?=shirt)/gi, 'T ')
+    .replace(/\b(?:extra[ -]?|x-)(?:large|grande)\b/gi, 'XL')
+    .replace(/\b(?:extra[ -]?|x-)small\b/gi, 'XS');
+}
+
+export function tokenize(text: string): Token[] {
+  return Array.from(normalizeNotation(text).matchAll(TOKEN_PATTERN), createToken);
 }

@@ -7,8 +7,10 @@ import {
   type ElementTag,
   type Word,
 } from './elements.ts';
-import type { NameEntry, NameIndex } from './NameIndex.ts';
+import type { NameEntry } from './NameEntry.ts';
+import type { NameIndex } from './NameIndex.ts';
 import { isRelativeSize } from './relativeSizes.ts';
+import { isVariantWord } from './variantWords.ts';
 
 const FUNCTION_TAGS: ElementTag[] = [
   'and',
@@ -97,7 +99,7 @@ export function untagNameWords(words: Word[], index: NameIndex): Word[] {
   );
   return words.map((word, wordIndex) => {
     if (word.match === null) return word;
-    if (nameWords.has(word) || isRelativeSize(word))
+    if (nameWords.has(word) || isRelativeSize(word) || isVariantWord(words, wordIndex, index))
       return { ...word, tag: 'unknown', value: undefined };
     if (!isUnitUsedAsName(words, wordIndex)) return word;
     return { ...word, tag: 'unknown', match: { ...word.match, quality: 'doubtful' } };

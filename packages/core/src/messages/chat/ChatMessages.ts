@@ -1,5 +1,6 @@
 import type { OrderState } from '../../orders/transitions.ts';
 import type { OrderReference } from '../orders/OrderMessages.ts';
+import type { SummaryPart } from '../Prompt.ts';
 
 export type AddressPart = 'name' | 'street' | 'town' | 'postcode' | 'country';
 
@@ -20,9 +21,10 @@ export interface SummaryText {
   address: string | null;
 }
 
+export type OrderStatus = OrderState | 'ready_for_pickup' | 'refunded';
+
 export interface OrderStatusText extends OrderReference {
-  state: OrderState;
-  isReadyForPickup: boolean;
+  status: OrderStatus;
   trackingText: string | null;
 }
 
@@ -51,6 +53,8 @@ export interface ChatMessages {
   formatLanguageChoice(list: string): string;
   handlingFailed: string;
   acknowledgement: string;
+  pauseAcknowledgement: string;
+  documentDeferred: string;
   noActivePrompt: string;
   free: string;
   formatInvalidChoice(firstNumber: number, lastNumber: number): string;
@@ -73,6 +77,8 @@ export interface ChatMessages {
   formatQtyQuestion(label: string): string;
   formatQtyHint(example: string): string;
   formatChangeQuestion(label: string): string;
+  /** Offers what is left when the customer has asked for more. */
+  formatAvailableQtyQuestion(label: string): string;
   formatRemovalQuestion(name: string): string;
   changeDeclined: string;
   formatNotInCart(name: string): string;
@@ -87,6 +93,8 @@ export interface ChatMessages {
   formatSavedAddress(address: string): string;
   formatSummary(summary: SummaryText): string;
   summaryChanged: string;
+  summaryPartLabels: Record<SummaryPart, string>;
+  formatSummaryChangeQuestion(list: string): string;
   checkoutCancelled: string;
   formatUnpaidOrderLimit(maxOrderCount: number): string;
 

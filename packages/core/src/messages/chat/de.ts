@@ -1,18 +1,19 @@
-import type { OrderState } from '../../orders/transitions.ts';
 import { formatBold, joinParagraphs } from '../markup.ts';
-import type { ChatMessages } from './ChatMessages.ts';
+import type { ChatMessages, OrderStatus } from './ChatMessages.ts';
 import { createCommandFormatter } from './commandWords.ts';
 
 const formatCommand = createCommandFormatter('de');
 
 const NUMBER_HINT = 'Antworten Sie mit einer Nummer.';
 
-const STATE_PHRASES: Record<OrderState, string> = {
+const STATUS_PHRASES: Record<OrderStatus, string> = {
   awaiting_checks: 'noch in Prüfung',
   confirmed: `bestätigt. Mit ${formatCommand('pay')} wählen Sie die Zahlungsart`,
   awaiting_payment: `noch nicht bezahlt. Mit ${formatCommand('pay')} sehen Sie, wie es geht`,
   paid: 'bezahlt und wird vorbereitet',
   fulfilled: 'unterwegs',
+  ready_for_pickup: 'abholbereit',
+  refunded: 'erstattet',
   cancelled: 'storniert',
 };
 
@@ -60,6 +61,8 @@ export const germanChatMessages: ChatMessages = {
   handlingFailed:
     'Entschuldigung, bei uns ist etwas schiefgegangen. Ich habe dem Shop Bescheid gegeben. Bitte versuchen Sie es noch einmal.',
   acknowledgement: `Gern geschehen. Schreiben Sie ${formatCommand('menu')}, wenn Sie wieder etwas brauchen.`,
+  pauseAcknowledgement: 'Keine Eile, ich bin da.',
+  documentDeferred: 'Fragen Sie mich danach bitte noch einmal nach dem Dokument.',
   noActivePrompt: `Mit ${formatCommand('menu')} sehen Sie unsere Produkte, mit ${formatCommand('cart')} Ihre Auswahl und mit ${formatCommand('status')} Ihre Bestellungen.`,
   free: 'kostenlos',
   formatInvalidChoice: (firstNumber, lastNumber) =>
@@ -106,6 +109,8 @@ export const germanChatMessages: ChatMessages = {
   formatQtyHint: (example) => `Falls die Zahl eine Menge war, senden Sie ${example}.`,
   formatChangeQuestion: (label) =>
     `Meinten Sie ${label}? Antworten Sie mit ${formatCommand('yes')} oder ${formatCommand('no')}.`,
+  formatAvailableQtyQuestion: (label) =>
+    `Möchten Sie ${label}? Antworten Sie mit ${formatCommand('yes')} oder ${formatCommand('no')}.`,
   formatRemovalQuestion: (name) =>
     `${name} aus dem Warenkorb nehmen? Antworten Sie mit ${formatCommand('yes')} oder ${formatCommand('no')}.`,
   changeDeclined: `In Ordnung, das bleibt, wie es war. Wenn Sie etwas nicht finden, erreichen Sie uns mit ${formatCommand('human')} persönlich.`,
@@ -143,6 +148,16 @@ export const germanChatMessages: ChatMessages = {
     ),
   summaryChanged:
     'Ihre Bestellung hat sich seit der letzten Übersicht geändert. Bitte prüfen Sie den Betrag noch einmal.',
+  summaryPartLabels: {
+    products: 'Die Produkte',
+    delivery: 'Die Versandart',
+    address: 'Name oder Adresse',
+  },
+  formatSummaryChangeQuestion: (list) =>
+    joinParagraphs(
+      `Was möchten Sie ändern?\n${list}`,
+      `Antworten Sie mit einer Nummer, oder mit ${formatCommand('cancel')}, um nicht zu bestellen.`,
+    ),
   checkoutCancelled: `Abgebrochen, Ihr Warenkorb bleibt erhalten. Mit ${formatCommand('cart')} sehen Sie ihn, mit ${formatCommand('checkout')} beginnen Sie von vorn.`,
   formatUnpaidOrderLimit: (maxOrderCount) =>
     `Sie haben schon ${maxOrderCount} unbezahlte Bestellungen. Erledigen Sie zuerst eine davon mit ${formatCommand('pay')} oder ${formatCommand('cancel')}. Ihr Warenkorb bleibt erhalten.`,
@@ -154,9 +169,9 @@ export const germanChatMessages: ChatMessages = {
   nothingToCancel: `Sie haben keine unbezahlte Bestellung. Geht es um eine bezahlte, erreichen Sie uns mit ${formatCommand('human')} persönlich.`,
   formatOrderStatuses: (orders) =>
     orders
-      .map(({ number, total, state, isReadyForPickup, trackingText }) => {
-        const status = `Bestellung #${number} (${total}) ist ${isReadyForPickup ? 'abholbereit' : STATE_PHRASES[state]}.`;
-        return trackingText ? `${status} Sendungsverfolgung: ${trackingText}` : status;
+      .map(({ number, total, status, trackingText }) => {
+        const sentence = `Bestellung #${number} (${total}) ist ${STATUS_PHRASES[status]}.`;
+        return trackingText ? `${sentence} Sendungsverfolgung: ${trackingText}` : sentence;
       })
       .join('\n'),
   formatWhichOrder: (list) => joinParagraphs(`Welche Bestellung?\n${list}`, NUMBER_HINT),

@@ -1,16 +1,17 @@
-import type { OrderState } from '../../orders/transitions.ts';
 import { formatBold, joinParagraphs } from '../markup.ts';
-import type { ChatMessages } from './ChatMessages.ts';
+import type { ChatMessages, OrderStatus } from './ChatMessages.ts';
 import { createCommandFormatter } from './commandWords.ts';
 
 const formatCommand = createCommandFormatter('en');
 
-const STATE_PHRASES: Record<OrderState, string> = {
+const STATUS_PHRASES: Record<OrderStatus, string> = {
   awaiting_checks: 'waiting for a check',
   confirmed: `confirmed. Reply ${formatCommand('pay')} to choose how to pay`,
   awaiting_payment: `awaiting payment. Reply ${formatCommand('pay')} to see how to pay`,
   paid: 'paid and being prepared',
   fulfilled: 'on its way',
+  ready_for_pickup: 'ready for pickup',
+  refunded: 'refunded',
   cancelled: 'cancelled',
 };
 
@@ -57,6 +58,8 @@ export const englishChatMessages: ChatMessages = {
     joinParagraphs(`Which language do you prefer?\n${list}`, 'Reply with a number.'),
   handlingFailed: 'Sorry, something went wrong on our side. I’ve told the owner. Please try again.',
   acknowledgement: `Thank you! Reply ${formatCommand('menu')} whenever you need anything.`,
+  pauseAcknowledgement: 'No rush. I’ll be here.',
+  documentDeferred: 'Once that’s settled, ask me for the document again.',
   noActivePrompt: `Reply ${formatCommand('menu')} to browse, ${formatCommand('cart')} to see your cart, or ${formatCommand('status')} to follow an order.`,
   free: 'free',
   formatInvalidChoice: (firstNumber, lastNumber) =>
@@ -100,6 +103,8 @@ export const englishChatMessages: ChatMessages = {
   formatQtyHint: (example) => `If that number was a quantity, send ${example}.`,
   formatChangeQuestion: (label) =>
     `Did you mean ${label}? Reply ${formatCommand('yes')} or ${formatCommand('no')}.`,
+  formatAvailableQtyQuestion: (label) =>
+    `Would you like ${label}? Reply ${formatCommand('yes')} or ${formatCommand('no')}.`,
   formatRemovalQuestion: (name) =>
     `Remove ${name} from your cart? Reply ${formatCommand('yes')} or ${formatCommand('no')}.`,
   changeDeclined: `OK, I’ve left that as it was. If you can’t find something, reply ${formatCommand('human')} to ask the owner.`,
@@ -135,6 +140,16 @@ export const englishChatMessages: ChatMessages = {
       `Reply ${formatCommand('yes')} to confirm, or ${formatCommand('no')} to change something.`,
     ),
   summaryChanged: 'Your order has changed since the last summary, so please check the total again.',
+  summaryPartLabels: {
+    products: 'The products',
+    delivery: 'The delivery option',
+    address: 'The name or address',
+  },
+  formatSummaryChangeQuestion: (list) =>
+    joinParagraphs(
+      `What would you like to change?\n${list}`,
+      `Reply with a number, or ${formatCommand('cancel')} to stop the checkout.`,
+    ),
   checkoutCancelled: `Checkout stopped, and your cart is kept. Reply ${formatCommand('cart')} to see it, or ${formatCommand('checkout')} to start again.`,
   formatUnpaidOrderLimit: (maxOrderCount) =>
     `You already have ${maxOrderCount} unpaid orders. Reply ${formatCommand('pay')} or ${formatCommand('cancel')} to settle one first. Your cart is kept.`,
@@ -145,9 +160,9 @@ export const englishChatMessages: ChatMessages = {
   nothingToCancel: `You have no unpaid order to cancel. For an order that is already paid, reply ${formatCommand('human')} to reach the owner.`,
   formatOrderStatuses: (orders) =>
     orders
-      .map(({ number, total, state, isReadyForPickup, trackingText }) => {
-        const status = `Order #${number} (${total}) is ${isReadyForPickup ? 'ready for pickup' : STATE_PHRASES[state]}.`;
-        return trackingText ? `${status} Tracking: ${trackingText}` : status;
+      .map(({ number, total, status, trackingText }) => {
+        const sentence = `Order #${number} (${total}) is ${STATUS_PHRASES[status]}.`;
+        return trackingText ? `${sentence} Tracking: ${trackingText}` : sentence;
       })
       .join('\n'),
   formatWhichOrder: (list) => joinParagraphs(`Which order?\n${list}`, 'Reply with a number.'),

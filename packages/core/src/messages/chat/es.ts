@@ -1,18 +1,19 @@
-import type { OrderState } from '../../orders/transitions.ts';
 import { formatBold, joinParagraphs } from '../markup.ts';
-import type { ChatMessages } from './ChatMessages.ts';
+import type { ChatMessages, OrderStatus } from './ChatMessages.ts';
 import { createCommandFormatter } from './commandWords.ts';
 
 const formatCommand = createCommandFormatter('es');
 
 const NUMBER_HINT = 'Responde con un número.';
 
-const STATE_PHRASES: Record<OrderState, string> = {
+const STATUS_PHRASES: Record<OrderStatus, string> = {
   awaiting_checks: 'pendiente de una comprobación',
   confirmed: `confirmado. Responde ${formatCommand('pay')} para elegir cómo pagar`,
   awaiting_payment: `pendiente de pago. Responde ${formatCommand('pay')} para ver cómo pagar`,
   paid: 'pagado y en preparación',
   fulfilled: 'en camino',
+  ready_for_pickup: 'listo para recoger',
+  refunded: 'reembolsado',
   cancelled: 'cancelado',
 };
 
@@ -60,6 +61,8 @@ export const spanishChatMessages: ChatMessages = {
   handlingFailed:
     'Lo siento, algo ha fallado por nuestra parte. Ya he avisado a la tienda. Inténtalo de nuevo, por favor.',
   acknowledgement: `Gracias a ti. Responde ${formatCommand('menu')} cuando necesites algo.`,
+  pauseAcknowledgement: 'Sin prisa, aquí estaré.',
+  documentDeferred: 'Cuando lo aclaremos, vuelve a pedirme el documento.',
   noActivePrompt: `Responde ${formatCommand('menu')} para ver los productos, ${formatCommand('cart')} para ver tu carrito o ${formatCommand('status')} para seguir un pedido.`,
   free: 'gratis',
   formatInvalidChoice: (firstNumber, lastNumber) =>
@@ -107,6 +110,8 @@ export const spanishChatMessages: ChatMessages = {
   formatQtyHint: (example) => `Si ese número era una cantidad, envía ${example}.`,
   formatChangeQuestion: (label) =>
     `¿Querías decir ${label}? Responde ${formatCommand('yes')} o ${formatCommand('no')}.`,
+  formatAvailableQtyQuestion: (label) =>
+    `¿Quieres ${label}? Responde ${formatCommand('yes')} o ${formatCommand('no')}.`,
   formatRemovalQuestion: (name) =>
     `¿Quito ${name} del carrito? Responde ${formatCommand('yes')} o ${formatCommand('no')}.`,
   changeDeclined: `De acuerdo, lo dejo como estaba. Si no encuentras algo, responde ${formatCommand('human')} para preguntar a la tienda.`,
@@ -144,6 +149,16 @@ export const spanishChatMessages: ChatMessages = {
     ),
   summaryChanged:
     'Tu pedido ha cambiado desde el último resumen. Revisa el total de nuevo, por favor.',
+  summaryPartLabels: {
+    products: 'Los productos',
+    delivery: 'La forma de entrega',
+    address: 'El nombre o la dirección',
+  },
+  formatSummaryChangeQuestion: (list) =>
+    joinParagraphs(
+      `¿Qué quieres cambiar?\n${list}`,
+      `Responde con un número, o ${formatCommand('cancel')} para detener la compra.`,
+    ),
   checkoutCancelled: `He detenido la compra y tu carrito sigue guardado. Responde ${formatCommand('cart')} para verlo, o ${formatCommand('checkout')} para volver a empezar.`,
   formatUnpaidOrderLimit: (maxOrderCount) =>
     `Ya tienes ${maxOrderCount} pedidos sin pagar. Responde ${formatCommand('pay')} o ${formatCommand('cancel')} para resolver uno primero. Tu carrito sigue guardado.`,
@@ -154,9 +169,9 @@ export const spanishChatMessages: ChatMessages = {
   nothingToCancel: `No tienes ningún pedido sin pagar. Para cancelar uno ya pagado, responde ${formatCommand('human')}.`,
   formatOrderStatuses: (orders) =>
     orders
-      .map(({ number, total, state, isReadyForPickup, trackingText }) => {
-        const status = `El pedido #${number} (${total}) está ${isReadyForPickup ? 'listo para recoger' : STATE_PHRASES[state]}.`;
-        return trackingText ? `${status} Seguimiento: ${trackingText}` : status;
+      .map(({ number, total, status, trackingText }) => {
+        const sentence = `El pedido #${number} (${total}) está ${STATUS_PHRASES[status]}.`;
+        return trackingText ? `${sentence} Seguimiento: ${trackingText}` : sentence;
       })
       .join('\n'),
   formatWhichOrder: (list) => joinParagraphs(`¿Qué pedido?\n${list}`, NUMBER_HINT),

@@ -1,18 +1,19 @@
-import type { OrderState } from '../../orders/transitions.ts';
 import { formatBold, joinParagraphs } from '../markup.ts';
-import type { ChatMessages } from './ChatMessages.ts';
+import type { ChatMessages, OrderStatus } from './ChatMessages.ts';
 import { createCommandFormatter } from './commandWords.ts';
 
 const formatCommand = createCommandFormatter('fr');
 
 const NUMBER_HINT = 'Répondez par un numéro.';
 
-const STATE_PHRASES: Record<OrderState, string> = {
+const STATUS_PHRASES: Record<OrderStatus, string> = {
   awaiting_checks: 'en attente d’une vérification',
   confirmed: `confirmée. Répondez ${formatCommand('pay')} pour choisir le mode de paiement`,
   awaiting_payment: `en attente de paiement. Répondez ${formatCommand('pay')} pour savoir comment régler`,
   paid: 'payée et en préparation',
   fulfilled: 'en route',
+  ready_for_pickup: 'prête à être retirée',
+  refunded: 'remboursée',
   cancelled: 'annulée',
 };
 
@@ -60,6 +61,8 @@ export const frenchChatMessages: ChatMessages = {
   handlingFailed:
     'Désolé, un problème est survenu de notre côté. J’ai prévenu la boutique. Merci de réessayer.',
   acknowledgement: `Avec plaisir. Répondez ${formatCommand('menu')} dès que vous avez besoin de quelque chose.`,
+  pauseAcknowledgement: 'Prenez votre temps, je reste là.',
+  documentDeferred: 'Une fois ce point réglé, redemandez-moi le document.',
   noActivePrompt: `Répondez ${formatCommand('menu')} pour voir nos produits, ${formatCommand('cart')} pour voir votre panier ou ${formatCommand('status')} pour suivre une commande.`,
   free: 'gratuit',
   formatInvalidChoice: (firstNumber, lastNumber) =>
@@ -106,6 +109,8 @@ export const frenchChatMessages: ChatMessages = {
   formatQtyHint: (example) => `Si ce nombre était une quantité, envoyez ${example}.`,
   formatChangeQuestion: (label) =>
     `Vouliez-vous dire ${label} ? Répondez ${formatCommand('yes')} ou ${formatCommand('no')}.`,
+  formatAvailableQtyQuestion: (label) =>
+    `Souhaitez-vous ${label} ? Répondez ${formatCommand('yes')} ou ${formatCommand('no')}.`,
   formatRemovalQuestion: (name) =>
     `Retirer ${name} du panier ? Répondez ${formatCommand('yes')} ou ${formatCommand('no')}.`,
   changeDeclined: `D’accord, je n’y touche pas. Si vous ne trouvez pas un produit, répondez ${formatCommand('human')} pour demander à la boutique.`,
@@ -143,6 +148,16 @@ export const frenchChatMessages: ChatMessages = {
     ),
   summaryChanged:
     'Votre commande a changé depuis le dernier récapitulatif. Merci de vérifier à nouveau le total.',
+  summaryPartLabels: {
+    products: 'Les produits',
+    delivery: 'Le mode de livraison',
+    address: 'Le nom ou l’adresse',
+  },
+  formatSummaryChangeQuestion: (list) =>
+    joinParagraphs(
+      `Que souhaitez-vous modifier ?\n${list}`,
+      `Répondez par un numéro, ou ${formatCommand('cancel')} pour interrompre la commande.`,
+    ),
   checkoutCancelled: `Commande interrompue, votre panier est conservé. Répondez ${formatCommand('cart')} pour le voir, ou ${formatCommand('checkout')} pour recommencer.`,
   formatUnpaidOrderLimit: (maxOrderCount) =>
     `Vous avez déjà ${maxOrderCount} commandes non payées. Répondez d’abord ${formatCommand('pay')} ou ${formatCommand('cancel')} pour en régler une. Votre panier est conservé.`,
@@ -154,9 +169,9 @@ export const frenchChatMessages: ChatMessages = {
   nothingToCancel: `Vous n’avez aucune commande non payée. Pour annuler une commande déjà payée, répondez ${formatCommand('human')}.`,
   formatOrderStatuses: (orders) =>
     orders
-      .map(({ number, total, state, isReadyForPickup, trackingText }) => {
-        const status = `La commande #${number} (${total}) est ${isReadyForPickup ? 'prête à être retirée' : STATE_PHRASES[state]}.`;
-        return trackingText ? `${status} Suivi : ${trackingText}` : status;
+      .map(({ number, total, status, trackingText }) => {
+        const sentence = `La commande #${number} (${total}) est ${STATUS_PHRASES[status]}.`;
+        return trackingText ? `${sentence} Suivi : ${trackingText}` : sentence;
       })
       .join('\n'),
   formatWhichOrder: (list) => joinParagraphs(`Quelle commande ?\n${list}`, NUMBER_HINT),

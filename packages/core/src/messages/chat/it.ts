@@ -1,18 +1,19 @@
-import type { OrderState } from '../../orders/transitions.ts';
 import { formatBold, joinParagraphs } from '../markup.ts';
-import type { ChatMessages } from './ChatMessages.ts';
+import type { ChatMessages, OrderStatus } from './ChatMessages.ts';
 import { createCommandFormatter } from './commandWords.ts';
 
 const formatCommand = createCommandFormatter('it');
 
 const NUMBER_HINT = 'Rispondi con un numero.';
 
-const STATE_PHRASES: Record<OrderState, string> = {
+const STATUS_PHRASES: Record<OrderStatus, string> = {
   awaiting_checks: 'in attesa di una verifica',
   confirmed: `confermato. Rispondi ${formatCommand('pay')} per scegliere come pagare`,
   awaiting_payment: `in attesa di pagamento. Rispondi ${formatCommand('pay')} per vedere come pagare`,
   paid: 'pagato e in preparazione',
   fulfilled: 'in viaggio',
+  ready_for_pickup: 'pronto per il ritiro',
+  refunded: 'stato rimborsato',
   cancelled: 'annullato',
 };
 
@@ -60,6 +61,8 @@ export const italianChatMessages: ChatMessages = {
   handlingFailed:
     'Ci dispiace, qualcosa è andato storto. Ho avvisato il negozio. Riprova, per favore.',
   acknowledgement: `Grazie a te. Scrivi ${formatCommand('menu')} quando ti serve qualcosa.`,
+  pauseAcknowledgement: 'Fai con calma, resto qui.',
+  documentDeferred: 'Dopo aver risposto, chiedimi di nuovo il documento.',
   noActivePrompt: `Rispondi ${formatCommand('menu')} per vedere i prodotti, ${formatCommand('cart')} per il tuo carrello o ${formatCommand('status')} per seguire un ordine.`,
   free: 'gratis',
   formatInvalidChoice: (firstNumber, lastNumber) =>
@@ -107,6 +110,8 @@ export const italianChatMessages: ChatMessages = {
   formatQtyHint: (example) => `Se quel numero era una quantità, scrivi ${example}.`,
   formatChangeQuestion: (label) =>
     `Intendevi ${label}? Rispondi ${formatCommand('yes')} o ${formatCommand('no')}.`,
+  formatAvailableQtyQuestion: (label) =>
+    `Vuoi ${label}? Rispondi ${formatCommand('yes')} o ${formatCommand('no')}.`,
   formatRemovalQuestion: (name) =>
     `Tolgo ${name} dal carrello? Rispondi ${formatCommand('yes')} o ${formatCommand('no')}.`,
   changeDeclined: `Va bene, lascio com’era. Se non trovi qualcosa, rispondi ${formatCommand('human')} per chiedere al negozio.`,
@@ -144,6 +149,16 @@ export const italianChatMessages: ChatMessages = {
     ),
   summaryChanged:
     'L’ordine è cambiato dall’ultimo riepilogo. Controlla di nuovo il totale, per favore.',
+  summaryPartLabels: {
+    products: 'I prodotti',
+    delivery: 'La consegna',
+    address: 'Il nome o l’indirizzo',
+  },
+  formatSummaryChangeQuestion: (list) =>
+    joinParagraphs(
+      `Che cosa vuoi cambiare?\n${list}`,
+      `Rispondi con un numero, oppure ${formatCommand('cancel')} per interrompere l’acquisto.`,
+    ),
   checkoutCancelled: `Acquisto interrotto, il carrello resta salvato. Rispondi ${formatCommand('cart')} per vederlo, oppure ${formatCommand('checkout')} per ricominciare.`,
   formatUnpaidOrderLimit: (maxOrderCount) =>
     `Hai già ${maxOrderCount} ordini non pagati. Rispondi prima ${formatCommand('pay')} o ${formatCommand('cancel')} per chiuderne uno. Il carrello resta salvato.`,
@@ -154,9 +169,9 @@ export const italianChatMessages: ChatMessages = {
   nothingToCancel: `Non hai ordini non pagati da annullare. Per un ordine già pagato, rispondi ${formatCommand('human')}.`,
   formatOrderStatuses: (orders) =>
     orders
-      .map(({ number, total, state, isReadyForPickup, trackingText }) => {
-        const status = `L’ordine #${number} (${total}) è ${isReadyForPickup ? 'pronto per il ritiro' : STATE_PHRASES[state]}.`;
-        return trackingText ? `${status} Tracciamento: ${trackingText}` : status;
+      .map(({ number, total, status, trackingText }) => {
+        const sentence = `L’ordine #${number} (${total}) è ${STATUS_PHRASES[status]}.`;
+        return trackingText ? `${sentence} Tracciamento: ${trackingText}` : sentence;
       })
       .join('\n'),
   formatWhichOrder: (list) => joinParagraphs(`Quale ordine?\n${list}`, NUMBER_HINT),

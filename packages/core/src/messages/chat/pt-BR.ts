@@ -1,18 +1,19 @@
-import type { OrderState } from '../../orders/transitions.ts';
 import { formatBold, joinParagraphs } from '../markup.ts';
-import type { ChatMessages } from './ChatMessages.ts';
+import type { ChatMessages, OrderStatus } from './ChatMessages.ts';
 import { createCommandFormatter } from './commandWords.ts';
 
 const formatCommand = createCommandFormatter('pt-BR');
 
 const NUMBER_HINT = 'Responda com um número.';
 
-const STATE_PHRASES: Record<OrderState, string> = {
+const STATUS_PHRASES: Record<OrderStatus, string> = {
   awaiting_checks: 'aguardando uma verificação',
   confirmed: `confirmado. Responda ${formatCommand('pay')} para escolher como pagar`,
   awaiting_payment: `aguardando pagamento. Responda ${formatCommand('pay')} para ver como pagar`,
   paid: 'pago e em preparação',
   fulfilled: 'a caminho',
+  ready_for_pickup: 'pronto para retirada',
+  refunded: 'reembolsado',
   cancelled: 'cancelado',
 };
 
@@ -58,6 +59,8 @@ export const portugueseChatMessages: ChatMessages = {
   handlingFailed:
     'Desculpe, algo deu errado do nosso lado. Já avisei a loja. Tente de novo, por favor.',
   acknowledgement: `Nós que agradecemos! Responda ${formatCommand('menu')} quando precisar de algo.`,
+  pauseAcknowledgement: 'Sem pressa, estou por aqui.',
+  documentDeferred: 'Depois de responder, peça o documento de novo.',
   noActivePrompt: `Responda ${formatCommand('menu')} para ver os produtos, ${formatCommand('cart')} para ver seu carrinho ou ${formatCommand('status')} para acompanhar um pedido.`,
   free: 'grátis',
   formatInvalidChoice: (firstNumber, lastNumber) =>
@@ -104,6 +107,8 @@ export const portugueseChatMessages: ChatMessages = {
   formatQtyHint: (example) => `Se esse número era uma quantidade, envie ${example}.`,
   formatChangeQuestion: (label) =>
     `Você quis dizer ${label}? Responda ${formatCommand('yes')} ou ${formatCommand('no')}.`,
+  formatAvailableQtyQuestion: (label) =>
+    `Você quer ${label}? Responda ${formatCommand('yes')} ou ${formatCommand('no')}.`,
   formatRemovalQuestion: (name) =>
     `Tirar ${name} do carrinho? Responda ${formatCommand('yes')} ou ${formatCommand('no')}.`,
   changeDeclined: `Certo, deixei como estava. Se não encontrar algo, responda ${formatCommand('human')} para perguntar à loja.`,
@@ -139,6 +144,16 @@ export const portugueseChatMessages: ChatMessages = {
       `Responda ${formatCommand('yes')} para confirmar, ou ${formatCommand('no')} para mudar algo.`,
     ),
   summaryChanged: 'Seu pedido mudou desde o último resumo. Confira o total de novo, por favor.',
+  summaryPartLabels: {
+    products: 'Os produtos',
+    delivery: 'A forma de entrega',
+    address: 'O nome ou o endereço',
+  },
+  formatSummaryChangeQuestion: (list) =>
+    joinParagraphs(
+      `O que você quer mudar?\n${list}`,
+      `Responda com um número, ou ${formatCommand('cancel')} para interromper a compra.`,
+    ),
   checkoutCancelled: `Compra interrompida, e seu carrinho continua salvo. Responda ${formatCommand('cart')} para vê-lo, ou ${formatCommand('checkout')} para recomeçar.`,
   formatUnpaidOrderLimit: (maxOrderCount) =>
     `Você já tem ${maxOrderCount} pedidos não pagos. Responda ${formatCommand('pay')} ou ${formatCommand('cancel')} para resolver um deles primeiro. Seu carrinho continua salvo.`,
@@ -149,9 +164,9 @@ export const portugueseChatMessages: ChatMessages = {
   nothingToCancel: `Você não tem nenhum pedido não pago. Para cancelar um pedido já pago, responda ${formatCommand('human')}.`,
   formatOrderStatuses: (orders) =>
     orders
-      .map(({ number, total, state, isReadyForPickup, trackingText }) => {
-        const status = `O pedido #${number} (${total}) está ${isReadyForPickup ? 'pronto para retirada' : STATE_PHRASES[state]}.`;
-        return trackingText ? `${status} Rastreamento: ${trackingText}` : status;
+      .map(({ number, total, status, trackingText }) => {
+        const sentence = `O pedido #${number} (${total}) está ${STATUS_PHRASES[status]}.`;
+        return trackingText ? `${sentence} Rastreamento: ${trackingText}` : sentence;
       })
       .join('\n'),
   formatWhichOrder: (list) => joinParagraphs(`Qual pedido?\n${list}`, NUMBER_HINT),
