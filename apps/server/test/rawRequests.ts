@@ -19,7 +19,8 @@ export async function sendRawRequest(
     body,
     timeoutMs: 20_000,
   });
-  return { status: response.status, body: response.body && JSON.parse(response.body) };
+  const isJson = response.body.startsWith('{');
+  return { status: response.status, body: isJson ? JSON.parse(response.body) : response.body };
 }
 
 /** Lists every route in the OpenAPI document. Parameters in `path` are written as `{id}`. */

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { listSentTexts, MARTA, sendCustomerMessage } from '../../test/chat.ts';
 import { createTestServer } from '../../test/createTestServer.ts';
 import { createCryptoShop } from '../../test/payments.ts';
@@ -51,6 +51,19 @@ test('does not apply a reply to the prompt before a send that has timed out', as
     .toMatchObject({ undeliveredMessageCount: 1 });
 
   await receiveAndHandleMessage(shop, { text: '1' });
+
+  expect((await getLatestOrder(shop)).paymentMethod).toBeNull();
+});
+
+test('does not apply a reply to the prompt before a send that was confirmed late', async () => {
+  const shop = await createCryptoShop();
+  await createConfirmedOrder(shop);
+  vi.spyOn(shop.messenger, 'sendMessage').mockImplementationOnce(async () => {
+    shop.clock.advanceTime(HOUR_MS);
+    shop.messenger.receiveMessage({ ...MARTA, text: '1', deliveryDelayMs: 30 * MINUTE_MS });
+  });
+
+  await sendCustomerMessage(shop, '2');
 
   expect((await getLatestOrder(shop)).paymentMethod).toBeNull();
 });

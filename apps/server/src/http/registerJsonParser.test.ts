@@ -1,12 +1,14 @@
 import { expect, test } from 'vitest';
 import { createTestServer } from '../../test/createTestServer.ts';
 import { sendRawRequest } from '../../test/rawRequests.ts';
-import { MAX_JSON_DEPTH, MAX_JSON_FIELD_COUNT, MAX_JSON_ITEM_COUNT } from './registerJsonParser.ts';
+import { JSON_BODY_LIMITS } from './registerJsonParser.ts';
+
+const { maxDepth, maxItemCount, maxFieldCount } = JSON_BODY_LIMITS;
 
 test.each([
-  ['MAX_JSON_DEPTH', '['.repeat(MAX_JSON_DEPTH + 1)],
-  ['MAX_JSON_ITEM_COUNT', `[${'0,'.repeat(MAX_JSON_ITEM_COUNT + 1)}0]`],
-  ['MAX_JSON_FIELD_COUNT', `{${'"a":0,'.repeat(MAX_JSON_FIELD_COUNT)}"a":0}`],
+  ['maxDepth', '['.repeat(maxDepth + 1)],
+  ['maxItemCount', `[${'0,'.repeat(maxItemCount + 1)}0]`],
+  ['maxFieldCount', `{${'"a":0,'.repeat(maxFieldCount)}"a":0}`],
 ])('refuses a body past %s', async (_limitName, body) => {
   const server = await createTestServer();
 
@@ -17,7 +19,7 @@ test.each([
 
 test('does not count the brackets in a string', async () => {
   const { client } = await createTestServer();
-  const description = `\\"${'['.repeat(MAX_JSON_DEPTH + 1)}`;
+  const description = `\\"${'['.repeat(maxDepth + 1)}`;
 
   const product = await client.createProduct({ name: 'Soap', priceMinor: 500, description });
 

@@ -20,6 +20,8 @@ import { clearRetryDelays } from './undeliveredMessages.ts';
 const FIRST_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 30 * MINUTE_MS;
 const MAX_REQUESTED_DELAY_MS = DAY_MS;
+// A customer can answer before a slower send is confirmed, for example when the computer sleeps.
+const MAX_CONFIRMATION_DELAY_MS = 5_000;
 
 /** A message is suspended after this many equal failures. Other failures are retried without limit. */
 const MAX_ATTEMPT_COUNT_BY_CODE: Partial<Record<SendFailureCode, number>> = {
@@ -56,12 +58,14 @@ function recordFailure(
 function markMessageSent(
   context: MessagingContext,
   message: OutgoingMessageRow,
-  sentAt: number,
+  { startedAt, sentAt }: { startedAt: number; sentAt: number },
 ): void {
+  const hasUnconfirmedAttempt =
+    message.hasUnconfirmedAttempt || sentAt - startedAt > MAX_CONFIRMATION_DELAY_MS;
   rewindSendTimes(context, message.recipientId, sentAt);
   context.database
     .update(outgoingMessages)
-    .set({ sentAt, failureCode: null, retryAt: null })
+    .set({ sentAt, hasUnconfirmedAttempt, failureCode: null, retryAt: null })
     .where(eq(outgoingMessages.id, message.id))
     .run();
 }
@@ -75,10 +79,11 @@ async function sendNextMessage(context: MessagingContext, recipientId: string): 
 
   const { text, boldRanges } = message;
   const attachments = message.attachments.flatMap((file) => loadAttachment(context, file) ?? []);
+  const startedAt = context.clock.getTime();
   await context.messenger.sendMessage({ recipientId, text, boldRanges, attachments }).then(
     () => {
-      const sentAt = context.clock.getTime();
-      saveSendOutcome(context, recipientId, () => markMessageSent(context, message, sentAt));
+      const times = { startedAt, sentAt: context.clock.getTime() };
+      saveSendOutcome(context, recipientId, () => markMessageSent(context, message, times));
     },
     (error: unknown) =>
       saveSendOutcome(context, recipientId, () => recordFailure(context, message, error)),

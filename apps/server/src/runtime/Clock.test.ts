@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
+import { FAKE_TEST_KEY } from '../../dev/stripe/FakeStripeApi.ts';
 import { listSentTexts, MARTA, sendCustomerMessage } from '../../test/chat.ts';
 import { createTestServer } from '../../test/createTestServer.ts';
-import { getOrderState } from '../../test/payments.ts';
+import { createCardShop, createPaidCardOrder, getOrderState } from '../../test/payments.ts';
 import {
   createConfirmedOrder,
   createManualOrder,
@@ -19,7 +20,7 @@ import { sendDueAlert } from '../alerts/sendDueAlert.ts';
 import { SendError } from '../messaging/Messenger.ts';
 import { createPairingCode } from '../pairing/pairingCodes.ts';
 import { expireUnpaidOrders } from '../payments/expireUnpaidOrders.ts';
-import { DAY_MS, HOUR_MS } from './Clock.ts';
+import { DAY_MS, HOUR_MS, systemClock } from './Clock.ts';
 
 const YEAR_MS = 365 * DAY_MS;
 
@@ -139,4 +140,15 @@ test('expires an order one expiry period after the clock was set back', async ()
     await runExpiryPassAfter(shop, jumpMs);
 
   expect(await getOrderState(shop, order)).toBe('cancelled');
+});
+
+test('finds the payments of a card account that was connected with the clock ahead', async () => {
+  const shop = await createCardShop();
+  shop.stripe.clock = systemClock;
+  shop.clock.advanceTime(30 * DAY_MS);
+  await shop.client.connectCard({ secretKey: FAKE_TEST_KEY });
+
+  const order = await createPaidCardOrder(shop);
+
+  expect(await getOrderState(shop, order)).toBe('paid');
 });

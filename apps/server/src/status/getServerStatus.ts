@@ -10,7 +10,7 @@ export function getServerStatus(context: MessagingContext & LanguageModelContext
     messenger: context.messenger.getStatus(),
     languageModel: getLanguageModelStatus(context),
     payments: getPaymentStatus(context),
-    storage: getStorageState(context.database),
+    storage: getStorageState(context),
     undeliveredMessageCount: countUndeliveredMessages(context),
   };
 }

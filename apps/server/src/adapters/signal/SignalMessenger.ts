@@ -15,6 +15,7 @@ import { listAttachmentIds, parseIdentityChange, parseIncomingMessage } from './
 import { SignalAccount } from './SignalAccount.ts';
 import { SignalCliSupervisor, type SupervisorTimings } from './SignalCliSupervisor.ts';
 import {
+  assertSendAccepted,
   convertToSendError,
   describeFailure,
   ERROR_CODES,
@@ -99,6 +100,7 @@ export class SignalMessenger implements Messenger {
     try {
       const send = this.supervisor.sendAccountRequest('send', params, uploadMs);
       await this.trust.trackSend(recipientId, send);
+      assertSendAccepted(await send);
     } catch (error) {
       if (!(error instanceof JSONRPCErrorException)) throw error;
       const token = findSendResult(error)?.token;

@@ -143,3 +143,26 @@ test('reports a message again when the listener could not store it', async () =>
     .poll(() => listener.onMessage.mock.calls)
     .toMatchObject([[{ text: 'yes' }], [{ text: 'yes' }]]);
 });
+
+test('keeps a message whose server timestamp is impossible', async () => {
+  const { signalCli, listReceivedMessages } = await startSignalMessenger();
+
+  signalCli.emitEnvelope({ serverDeliveredTimestamp: 1e300, dataMessage: { message: 'hi' } });
+
+  expect(await listReceivedMessages()).toMatchObject([{ text: 'hi', deliveryDelayMs: 0 }]);
+});
+
+test('reports an unstored message once more on stop', async () => {
+  const { signalCli, messenger, listener, waitForState } = await startSignalMessenger({
+    timings: { firstRestartDelayMs: 60_000 },
+  });
+  listener.onMessage.mockImplementationOnce(() => {
+    throw new Error('Disk is full');
+  });
+  signalCli.emitText('yes');
+  await waitForState('disconnected');
+
+  await messenger.stop();
+
+  expect(listener.onMessage).toHaveBeenCalledTimes(2);
+});

@@ -85,3 +85,14 @@ test('still requires a captcha after Signal rejects one', async () => {
   expect(await messenger.account.submitRateLimitCaptcha(CAPTCHA)).toBe('captcha_invalid');
   expect(messenger.getStatus().isCaptchaRequired).toBe(true);
 });
+
+test.each(['ok', {}, { timestamp: 1, results: [{ type: 'NETWORK_FAILURE' }] }])(
+  'does not count the result %j as sent',
+  async (result) => {
+    const { messenger } = await startSignalMessenger({ handlers: { send: () => result } });
+
+    await expect(messenger.sendMessage(OUTGOING_MESSAGE)).rejects.toMatchObject({
+      code: 'rejected',
+    });
+  },
+);

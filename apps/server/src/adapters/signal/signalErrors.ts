@@ -31,6 +31,10 @@ const sendResultSchema = z.object({
   /** Present when Signal demands a captcha. */
   token: z.string().nullish(),
 });
+const sendResponseSchema = z.object({
+  timestamp: z.number(),
+  results: z.array(z.object({ type: z.literal('SUCCESS') })).optional(),
+});
 const sendErrorDataSchema = z.object({
   response: z.object({ results: z.array(sendResultSchema) }),
 });
@@ -60,6 +64,11 @@ export function findSendResult(
   error: JSONRPCErrorException,
 ): z.infer<typeof sendResultSchema> | undefined {
   return sendErrorDataSchema.safeParse(error.data).data?.response.results[0];
+}
+
+/** Throws unless `response` confirms a send, so that no notice counts as sent without proof. */
+export function assertSendAccepted(response: unknown): void {
+  if (!sendResponseSchema.safeParse(response).success) throw new SendError('rejected');
 }
 
 export function convertToSendError(error: JSONRPCErrorException): SendError {

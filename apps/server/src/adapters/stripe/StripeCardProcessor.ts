@@ -12,6 +12,7 @@ import {
 } from '../../payments/card/CardProcessor.ts';
 import { convertToStripeAmount } from '../../payments/card/stripeAmounts.ts';
 import { hasErrorCode } from '../../runtime/errors.ts';
+import { fetchJsonObject } from './fetchJsonObject.ts';
 import { parseCheckoutSession } from './parseCheckoutSession.ts';
 
 export const STRIPE_API_URL = 'https://api.stripe.com';
@@ -31,6 +32,7 @@ const ERROR_CODE_BY_STRIPE_TYPE: Record<string, CardErrorCode> = {
   StripeCardError: 'request_rejected',
 };
 
+const resourceSchema = z.object({ id: z.string() });
 const linkSchema = z.object({ id: z.string(), url: z.url() });
 const refundSchema = z.object({ status: z.string() });
 const stripeErrorSchema = z.object({ type: z.string(), code: z.string().optional() });
@@ -57,12 +59,23 @@ async function loadStripe(): Promise<typeof Stripe> {
 /** Resolves to false when the request's object does not exist in the key's account. */
 async function isResourceFound(request: Promise<unknown>): Promise<boolean> {
   try {
-    await request;
+    resourceSchema.parse(await request);
     return true;
   } catch (error) {
     if (hasErrorCode(error, 'resource_missing')) return false;
     throw error;
   }
+}
+
+/** Reads every page of a list. A repeated item means that the pages would never end. */
+async function collectList<Item>(list: AsyncIterable<Item>): Promise<Item[]> {
+  const itemById = new Map<string, Item>();
+  for await (const item of list) {
+    const { id } = resourceSchema.parse(item);
+    if (itemById.has(id)) throw new Error(`Stripe list repeats an item: id=${id}`);
+    itemById.set(id, item);
+  }
+  return [...itemById.values()];
 }
 
 async function expireSession(stripe: Stripe, sessionId: string): Promise<void> {
@@ -80,9 +93,11 @@ async function findOrCreateRefund(
   request: CardRefundRequest,
 ): Promise<Stripe.Refund> {
   const { refundId, paymentId } = request;
-  for await (const refund of stripe.refunds.list({ payment_intent: paymentId, limit: PAGE_SIZE })) {
-    if (refund.metadata?.refund_id === refundId) return refund;
-  }
+  const refunds = await collectList(
+    stripe.refunds.list({ payment_intent: paymentId, limit: PAGE_SIZE }),
+  );
+  const earlierRefund = refunds.find(({ metadata }) => metadata?.refund_id === refundId);
+  if (earlierRefund) return earlierRefund;
   return stripe.refunds.create(
     {
       payment_intent: paymentId,
@@ -137,7 +152,7 @@ export class StripeCardProcessor implements CardProcessor {
     return this.callStripe(secretKey, async (stripe) => {
       if (!(await isResourceFound(stripe.paymentLinks.update(linkId, { active: false })))) return;
       const query = { payment_link: linkId, status: 'open', limit: PAGE_SIZE } as const;
-      for await (const { id } of stripe.checkout.sessions.list(query))
+      for (const { id } of await collectList(stripe.checkout.sessions.list(query)))
         await expireSession(stripe, id);
     });
   }
@@ -156,9 +171,7 @@ export class StripeCardProcessor implements CardProcessor {
         created,
         limit: PAGE_SIZE,
       });
-      const checkouts: CardCheckout[] = [];
-      for await (const session of sessions) checkouts.push(parseCheckoutSession(session));
-      return checkouts;
+      return (await collectList(sessions)).map(parseCheckoutSession);
     });
   }
 
@@ -200,8 +213,10 @@ export class StripeCardProcessor implements CardProcessor {
     sendRequests: (stripe: Stripe) => Promise<Result>,
   ): Promise<Result> {
     const StripeClient = await loadStripe();
+    // The default client's timeout restarts with each byte, so a trickling response would never end.
+    const httpClient = StripeClient.createFetchHttpClient(fetchJsonObject);
     try {
-      return await sendRequests(new StripeClient(secretKey, this.config));
+      return await sendRequests(new StripeClient(secretKey, { ...this.config, httpClient }));
     } catch (error) {
       throw convertError(error);
     }

@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import { runInTransaction } from '../../db/Database.ts';
 import { cardAccounts, cardLinks } from '../../db/schema/cardPayments.ts';
 import type { ShopContext } from '../../db/ShopContext.ts';
+import { DAY_MS } from '../../runtime/Clock.ts';
 import { DomainError } from '../../runtime/errors.ts';
 import { getPaymentSettings, savePaymentSettings } from '../paymentSettings.ts';
 import {
@@ -16,6 +17,9 @@ import {
 import { markAccountLinksClosing } from './cardLinks.ts';
 import { CardProcessorError, type CardContext } from './CardProcessor.ts';
 import { eraseUnusedKeys } from './eraseUnusedKeys.ts';
+
+// The first poll cursor comes from this computer's clock. If that is ahead, polls would miss payments.
+const MAX_CLOCK_ERROR_MS = 32 * DAY_MS;
 
 function throwAsDomainError(error: unknown): never {
   if (!(error instanceof CardProcessorError)) throw error;
@@ -74,7 +78,7 @@ export function saveCardKey(
         ...connection,
         id: knownAccountId ?? undefined,
         isTestMode: /^[sr]k_test_/.test(secretKey),
-        latestCheckoutAt: context.clock.getTime(),
+        latestCheckoutAt: context.clock.getTime() - MAX_CLOCK_ERROR_MS,
       })
       .onConflictDoUpdate({ target: cardAccounts.id, set: connection })
       .returning()

@@ -1,5 +1,6 @@
 import { maxBy } from 'es-toolkit/array';
 import { isPlainObject } from 'es-toolkit/predicate';
+import { isWithinJsonLimits } from '../../text/isWithinJsonLimits.ts';
 import { countKnownHeaders } from '../columns/matchHeaders.ts';
 import { assertColumnCount, assertRowCount, PriceListError } from '../PriceListError.ts';
 import { createTableFromRecords, type Table } from '../Table.ts';
@@ -10,11 +11,18 @@ type JsonObject = Record<string, unknown>;
 type CellEntry = [header: string, cell: string];
 
 const MAX_DEPTH = 4;
+// Far above what a real export of the largest size holds.
+const JSON_LIMITS = { maxDepth: 100, maxItemCount: 1_000_000, maxFieldCount: 2_000_000 };
 const NAME_KEY_PATTERN = /^(?:name|title)$/i;
 const LIST_KEY_PATTERN = /^(?:products|items|rows)$/i;
 const JSON_LINES_PATTERN = /^\{.*\}\s*\n\{/;
 
 function parseJson(text: string): unknown {
+  if (!isWithinJsonLimits(text, JSON_LIMITS)) {
+    throw new PriceListError(
+      'This file has too many entries or levels. Export your products as CSV instead.',
+    );
+  }
   try {
     return JSON_LINES_PATTERN.test(text)
       ? text.split(/[\r\n]+/).map((line): unknown => JSON.parse(line))
