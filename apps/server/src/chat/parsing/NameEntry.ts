@@ -1,4 +1,4 @@
-import { tokenize, type Token } from './tokenize.ts';
+import { tokenizeText, type Token } from './tokenizeText.ts';
 
 /** The term that stands for `and` in every language. */
 export const CONJUNCTION_TERM = '&';
@@ -25,7 +25,7 @@ function getTerm({ text, sourceText }: Token): string {
 }
 
 export function createNameEntry({ id, name }: NamedRecord): NameEntry {
-  const tokens = tokenize(name).filter((token) => token.kind !== 'punctuation');
+  const tokens = tokenizeText(name).filter((token) => token.kind !== 'punctuation');
   const requiredTokens = tokens.filter((token) => !STOP_WORD_PATTERN.test(token.sourceText));
   return { id, name, terms: tokens.map(getTerm), requiredTerms: requiredTokens.map(getTerm) };
 }

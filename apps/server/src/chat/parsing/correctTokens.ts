@@ -2,7 +2,7 @@ import type { Language } from '@shop/core/messages/languages';
 import type { NameIndex } from './NameIndex.ts';
 import { isKeyingError } from './spelling.ts';
 import { isUntaggedWord, listCorrectableWords, tagTokens, type TaggedToken } from './tagTokens.ts';
-import type { Token } from './tokenize.ts';
+import type { Token } from './tokenizeText.ts';
 
 /** Reads `rose hip` as `rosehip` when a name spells it so. */
 function joinCompounds(tokens: TaggedToken[], index: NameIndex, language: Language): TaggedToken[] {

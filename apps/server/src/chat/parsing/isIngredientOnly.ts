@@ -4,7 +4,7 @@ import { LEXICONS } from '../lexicon/lexicons.ts';
 import { hasTag, isNameWord, type Mention, type Word } from './elements.ts';
 import { listWordForms } from './spelling.ts';
 import { listPhrases, tagTokens } from './tagTokens.ts';
-import { tokenize } from './tokenize.ts';
+import { tokenizeText } from './tokenizeText.ts';
 
 // The customer chooses among more candidates anyway. Between two, `small` or `large` may choose.
 const MAX_CANDIDATE_COUNT = 2;
@@ -16,7 +16,7 @@ function isIngredient({ text }: Word, language: Language): boolean {
 
 /** Returns the word that says what a product is: the `balm` of `Honey lip balm, 10 g`. */
 function findHeadNoun(name: string, language: Language): string {
-  const tokens = tagTokens(tokenize(name.replace(/\(| [-–] /, ',')), language);
+  const tokens = tagTokens(tokenizeText(name.replace(/\(| [-–] /, ',')), language);
   const nouns = takeWhile(
     tokens,
     (token) => !hasTag(token, 'punctuation', 'with', 'adjunct'),

@@ -2,7 +2,7 @@ import type { Language } from '@shop/core/messages/languages';
 import { MAX_LINE_QTY } from '@shop/core/money/limits';
 import { hasTag, isQty, type Element, type Mention } from './elements.ts';
 import { findPhraseTag, tagTokens } from './tagTokens.ts';
-import { tokenize } from './tokenize.ts';
+import { tokenizeText } from './tokenizeText.ts';
 
 /** Spanish and Italian use these both for two and for one pair. */
 const PAIR_WORDS = ['par', 'paio'];
@@ -11,7 +11,7 @@ const DOZEN = 12;
 
 /** Reads the 6 of `Box of 6 macarons` or `Eggs, 6 pack`. */
 function findPackSize(name: string, language: Language): number | undefined {
-  const tokens = tagTokens(tokenize(name), language).filter(
+  const tokens = tagTokens(tokenizeText(name), language).filter(
     (token) => !hasTag(token, 'connector', 'with'),
   );
   return tokens.find(({ tag, kind, value = 0 }, index) => {

@@ -5,7 +5,7 @@ import type { Word } from './elements.ts';
 import { CONJUNCTION_TERM } from './NameEntry.ts';
 import type { NameIndex, TermMatch } from './NameIndex.ts';
 import { findPhraseTag, isUntaggedWord, tagTokens, type TaggedToken } from './tagTokens.ts';
-import { tokenize, type Token } from './tokenize.ts';
+import { tokenizeText, type Token } from './tokenizeText.ts';
 import { untagNameWords } from './untagNameWords.ts';
 
 const LANGUAGE_SAMPLE_TOKEN_COUNT = 40;
@@ -63,7 +63,7 @@ export function readWords(
   index: NameIndex,
   replyLanguage: Language,
 ): { words: Word[]; language: Language } {
-  const tokens = tokenize(APPROVAL_EMOJI_PATTERN.test(text) ? 'ok' : removeListMarkers(text));
+  const tokens = tokenizeText(APPROVAL_EMOJI_PATTERN.test(text) ? 'ok' : removeListMarkers(text));
   const language = detectLanguage(tokens, index, replyLanguage);
   const shouldCorrect = countUnknownWords(tokens, index, language) <= MAX_CORRECTED_WORD_COUNT;
   const findMatch = (token: TaggedToken): TermMatch | null =>

@@ -3,7 +3,7 @@ import { groupBy, uniq } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
 import type { PhraseList, PhraseTag } from '../lexicon/Lexicon.ts';
 import { LEXICONS } from '../lexicon/lexicons.ts';
-import { tokenize, type Token } from './tokenize.ts';
+import { tokenizeText, type Token } from './tokenizeText.ts';
 
 const UMLAUT_SPELLINGS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue' };
 
@@ -33,7 +33,7 @@ export const listPhrases = memoize((phraseList: PhraseList): string[] => {
       phrase.replaceAll("'", ''),
       phrase.replace(/[äöü]/g, (umlaut) => UMLAUT_SPELLINGS[umlaut] ?? umlaut),
     ]);
-  return [...new Set(spellings)].map((spelling) => joinTokens(tokenize(spelling)));
+  return [...new Set(spellings)].map((spelling) => joinTokens(tokenizeText(spelling)));
 });
 
 export function joinTokens(tokens: Token[]): string {

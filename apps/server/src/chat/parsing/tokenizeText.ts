@@ -76,6 +76,6 @@ function normalizeNotation(text: string): string {
     .replace(/\b(?:extra[ -]?|x-)small\b/gi, 'XS');
 }
 
-export function tokenize(text: string): Token[] {
+export function tokenizeText(text: string): Token[] {
   return Array.from(normalizeNotation(text).matchAll(TOKEN_PATTERN), createToken);
 }
