@@ -28,6 +28,8 @@ const CHAT_STATES = [
   ['delivery_choice', ORDER_TEXTS.slice(0, 2)],
   ['address', ORDER_TEXTS.slice(0, 3)],
   ['order_summary', ORDER_TEXTS.slice(0, 4)],
+  ['summary_change', [...ORDER_TEXTS.slice(0, 4), 'no']],
+  ['no_question', [...ORDER_TEXTS.slice(0, 3), 'cancel']],
   ['check', listOrderTexts('1 olive soap')],
   ['check', listOrderTexts('1 lemon soap')],
   ['payment_method', ORDER_TEXTS],
