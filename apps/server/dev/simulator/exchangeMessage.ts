@@ -1,7 +1,7 @@
 import pWaitFor from 'p-wait-for';
 import type { ShopContext } from '../../src/db/ShopContext.ts';
-import { hasPendingMessages } from '../../src/messaging/hasPendingMessages.ts';
 import type { FakeMessenger, LoggedMessage } from '../fakes/FakeMessenger.ts';
+import { hasPendingMessages } from './hasPendingMessages.ts';
 
 export function waitForEmptyQueues(context: ShopContext, messengerHandle: string): Promise<void> {
   return pWaitFor(() => !hasPendingMessages(context, messengerHandle), {

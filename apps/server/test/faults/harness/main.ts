@@ -2,6 +2,7 @@
 import { and, eq } from 'drizzle-orm';
 import { JSONRPCServer } from 'json-rpc-2.0';
 import pWaitFor from 'p-wait-for';
+import { hasPendingMessages } from '../../../dev/simulator/hasPendingMessages.ts';
 import { EvmChainReader } from '../../../src/adapters/evm/EvmChainReader.ts';
 import { createKeyStore } from '../../../src/adapters/key-store/createKeyStore.ts';
 import { LocalModel } from '../../../src/adapters/local-model/LocalModel.ts';
@@ -12,7 +13,6 @@ import { createServer } from '../../../src/createServer.ts';
 import { lockDataDirectory } from '../../../src/db/fileLocks.ts';
 import { openDatabase } from '../../../src/db/openDatabase.ts';
 import { incomingMessages } from '../../../src/db/schema/messaging.ts';
-import { hasPendingMessages } from '../../../src/messaging/hasPendingMessages.ts';
 import { pairDevice } from '../../../src/pairing/devices.ts';
 import { createPairingCode } from '../../../src/pairing/pairingCodes.ts';
 import { createLogger } from '../../../src/runtime/createLogger.ts';
