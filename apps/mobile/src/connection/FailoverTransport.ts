@@ -40,7 +40,7 @@ export class FailoverTransport implements Transport {
         throw error;
       if (request.method === 'GET') return this.sendToActiveEndpoint(request);
       // The server may have applied the write before the connection failed.
-      throw new TransportError('unreachable', 'Write not repeated after a failover', {
+      throw new TransportError('timeout', 'Write not repeated after a failover', {
         cause: error,
       });
     }

@@ -59,7 +59,7 @@ describe.each(['unreachable', 'timeout', 'pin_mismatch'])(
     test('sends a write once, and the next write to localEndpoint', async () => {
       const { client, requests } = createSessionWithFallback({ '127.0.0.1': errorCode });
 
-      await expect(client.createBackup()).rejects.toMatchObject({ code: 'unreachable' });
+      await expect(client.createBackup()).rejects.toMatchObject({ code: 'timeout' });
       await client.unpairDevice();
 
       expect(requests.filter(({ method }) => method === 'POST').map(({ url }) => url)).toEqual([
