@@ -12,8 +12,8 @@ import { createLogger } from '../src/runtime/createLogger.ts';
 import { loadConfig, portSchema, type Config } from '../src/runtime/loadConfig.ts';
 import { registerShutdownHandler, runCommand } from '../src/runtime/runCommand.ts';
 import { serveShop } from '../src/serveShop.ts';
+import { FakeLicenceRegister } from './fakes/FakeLicenceRegister.ts';
 import { FakeMessenger } from './fakes/FakeMessenger.ts';
-import { SampleLicenceRegister } from './fakes/SampleLicenceRegister.ts';
 import { startChatSimulator } from './simulator/startChatSimulator.ts';
 import { startDevPayments } from './startDevPayments.ts';
 
@@ -60,7 +60,7 @@ await runCommand(async () => {
     database,
     messenger,
     languageModel: createLocalModel(process.env),
-    licenceRegister: new SampleLicenceRegister(),
+    licenceRegister: new FakeLicenceRegister(),
     localHostName: flags.lan ? getLocalHostName(config.host) : 'localhost',
     clock: systemClock,
     logger,

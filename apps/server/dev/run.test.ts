@@ -1,12 +1,10 @@
 import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { expect, test } from 'vitest';
 import { findCurrentBundle } from '../bundler/bundleCache.js';
 import { createTemporaryDirectory } from '../test/createTemporaryDirectory.ts';
-
-const LAUNCHER_PATH = fileURLToPath(new URL('../run.js', import.meta.url));
+import { LAUNCHER_PATH } from '../test/entryProcesses.ts';
 
 function createProgram(entrySource: string) {
   const directory = createTemporaryDirectory();

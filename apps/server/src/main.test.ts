@@ -1,29 +1,15 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { createShopClient } from '@shop/client';
 import { createPinnedTransport } from '@shop/client/node';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createTemporaryDirectory } from '../test/createTemporaryDirectory.ts';
+import { createEntryEnvironment, LAUNCHER_PATH } from '../test/entryProcesses.ts';
 import { FakeSignalCli, SENDER_ID } from '../test/fakes/FakeSignalCli.ts';
 
-const LAUNCHER_PATH = fileURLToPath(new URL('../run.js', import.meta.url));
-
 vi.setConfig({ testTimeout: 120_000 });
-
-function createEnvironment(signalCliCommand?: string) {
-  const directory = createTemporaryDirectory();
-  return {
-    ...process.env,
-    SHOP_DATA_DIRECTORY: path.join(directory, 'data'),
-    SHOP_KEY_FILE: path.join(directory, 'database.key'),
-    SHOP_HOST: '127.0.0.1',
-    SHOP_PORT: '0',
-    SHOP_SIGNAL_CLI: signalCliCommand ?? path.join(directory, 'missing-signal-cli'),
-  };
-}
 
 /** Runs an entry point as a process, and pairs a client with the payload that it prints. */
 async function startEntryAndPair(entryPath: string, commandArguments: string[], env) {
@@ -54,7 +40,10 @@ async function startEntryAndPair(entryPath: string, commandArguments: string[], 
 
 async function startConnectedServer() {
   const signalCli = await FakeSignalCli.start();
-  const server = await startEntryAndPair('./main.ts', [], createEnvironment(signalCli.command));
+  const environment = createEntryEnvironment(createTemporaryDirectory(), {
+    SHOP_SIGNAL_CLI: signalCli.command,
+  });
+  const server = await startEntryAndPair('./main.ts', [], environment);
   await expect
     .poll(() => server.client.getServerStatus())
     .toMatchObject({ messenger: { state: 'connected' } });
@@ -62,7 +51,8 @@ async function startConnectedServer() {
 }
 
 test('serves the app and reports not_installed when signal-cli is absent', async () => {
-  const { client } = await startEntryAndPair('./main.ts', [], createEnvironment());
+  const environment = createEntryEnvironment(createTemporaryDirectory());
+  const { client } = await startEntryAndPair('./main.ts', [], environment);
 
   await expect
     .poll(() => client.getServerStatus())
@@ -88,7 +78,7 @@ test('ends signal-cli on SIGTERM', async () => {
 });
 
 test('pairs a second device with the payload of admin pair', async () => {
-  const environment = createEnvironment();
+  const environment = createEntryEnvironment(createTemporaryDirectory());
   await startEntryAndPair('./main.ts', [], environment);
 
   const { client } = await startEntryAndPair('./cli/admin/main.ts', ['pair'], environment);

@@ -4,8 +4,8 @@ import { createPinnedTransport } from '@shop/client/node';
 import { once } from 'es-toolkit/function';
 import { pino } from 'pino';
 import { onTestFinished } from 'vitest';
+import { FakeLicenceRegister } from '../dev/fakes/FakeLicenceRegister.ts';
 import { FakeMessenger } from '../dev/fakes/FakeMessenger.ts';
-import { SampleLicenceRegister } from '../dev/fakes/SampleLicenceRegister.ts';
 import { FileKeyStore } from '../src/adapters/key-store/FileKeyStore.ts';
 import { createServer, type ServerDependencies } from '../src/createServer.ts';
 import { openDatabase } from '../src/db/openDatabase.ts';
@@ -36,7 +36,7 @@ export async function createTestServer({
   const logger = pino({ level: 'warn' }, { write: (line) => logLines.push(line) });
   const fakes = {
     clock: new FakeClock(),
-    licenceRegister: new SampleLicenceRegister(),
+    licenceRegister: new FakeLicenceRegister(),
     messenger: new FakeMessenger(),
     cardProcessor: overrides.cardProcessor ?? (await startTestStripe()).cardProcessor,
     chainReader: new FakeChainReader(),

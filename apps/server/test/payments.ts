@@ -1,6 +1,6 @@
 import { parseTokenAmount } from '@shop/core/chains/tokenAmounts';
 import { getTokenContract } from '@shop/core/chains/tokens';
-import { FAKE_LIVE_KEY } from '../dev/stripe/FakeStripeApi.ts';
+import { FAKE_LIVE_ACCOUNT, FAKE_LIVE_KEY } from '../dev/stripe/FakeStripeApi.ts';
 import { pollCardAccounts } from '../src/payments/card/pollCardAccounts.ts';
 import { scanChain } from '../src/payments/crypto/scanChain.ts';
 import { listSentTexts, sendCustomerMessage, sendCustomerMessages } from './chat.ts';
@@ -67,6 +67,12 @@ export async function createPaidCardOrder(shop) {
   const order = await createCardOrder(shop);
   await payCardLink(shop, order.linkId);
   return order;
+}
+
+/** Refunds the latest card payment directly in Stripe, so the shop has no record of it. */
+export function createDashboardRefund({ stripe }, amount: number) {
+  const { payment_intent } = stripe.state.sessions.at(-1);
+  stripe.createRefund({ account: FAKE_LIVE_ACCOUNT, payment_intent, amount, metadata: {} });
 }
 
 /** Starts an open shop whose second method is crypto. */

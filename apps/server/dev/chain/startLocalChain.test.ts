@@ -1,7 +1,7 @@
 import { MULTICALL3_ADDRESS } from '@shop/core/chains/chains';
 import { getTokenContract } from '@shop/core/chains/tokens';
 import { createPublicClient, erc20Abi, http, parseAbi } from 'viem';
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startLocalChain } from './startLocalChain.ts';
 
 const USDC_ADDRESS = getTokenContract({ chain: 'base', token: 'USDC' }).address;
@@ -16,7 +16,7 @@ beforeAll(async () => {
 });
 afterAll(() => chain.stop());
 
-it('gives the test token the EIP-712 domain separator of USDC on Base', async () => {
+test('gives the test token the EIP-712 domain separator of USDC on Base', async () => {
   const domainSeparator = await client.readContract({
     address: USDC_ADDRESS,
     abi: parseAbi(['function DOMAIN_SEPARATOR() view returns (bytes32)']),
@@ -28,7 +28,7 @@ it('gives the test token the EIP-712 domain separator of USDC on Base', async ()
   );
 });
 
-it('shows a token transfer at the finalized block after finalizeBlocks', async () => {
+test('shows a token transfer at the finalized block after finalizeBlocks', async () => {
   await chain.transferToken(USDC_ADDRESS, RECIPIENT, 12_500_000n);
   await chain.finalizeBlocks();
 

@@ -22,7 +22,7 @@ import { startAnvil } from './startAnvil.ts';
 /** The first of anvil's unlocked, funded accounts. Every test transfer comes from it. */
 const FAUCET_ADDRESS = '0xf39Fd6e51aad88F6F4ce6aB8827279cffFb92266';
 const FAUCET_TOKEN_UNITS = 10n ** 30n;
-const mintAbi = parseAbi(['function mint(address to, uint256 value)']);
+const MINT_ABI = parseAbi(['function mint(address to, uint256 value)']);
 
 export interface LocalChain {
   url: string;
@@ -68,9 +68,9 @@ export async function startLocalChain(chain: ChainName, stateFile?: string): Pro
   await installContract(GAS_PRICE_ORACLE_ADDRESS, 'TestGasPriceOracle');
   for (const address of listTokenAddresses(chain)) {
     await installContract(address, 'TestToken');
-    const mint = { abi: mintAbi, args: [FAUCET_ADDRESS, FAUCET_TOKEN_UNITS] } as const;
+    const mintCall = { abi: MINT_ABI, args: [FAUCET_ADDRESS, FAUCET_TOKEN_UNITS] } as const;
     await waitUntilMined(
-      await client.writeContract({ ...sender, ...mint, address, functionName: 'mint' }),
+      await client.writeContract({ ...sender, ...mintCall, address, functionName: 'mint' }),
     );
   }
 
@@ -80,12 +80,12 @@ export async function startLocalChain(chain: ChainName, stateFile?: string): Pro
       await waitUntilMined(await client.sendTransaction({ ...sender, to, value: amountWei }));
     },
     async transferToken(address, to, amountUnits) {
-      const transfer = {
+      const transferCall = {
         abi: erc20Abi,
         functionName: 'transfer',
         args: [to, amountUnits],
       } as const;
-      await waitUntilMined(await client.writeContract({ ...sender, ...transfer, address }));
+      await waitUntilMined(await client.writeContract({ ...sender, ...transferCall, address }));
     },
     finalizeBlocks: () => client.mine({ blocks: 2 }),
   };

@@ -45,7 +45,7 @@ const RECENT_PLANS: PaymentPlan[] = [
   { method: 'card' },
 ];
 
-/** Contexts whose clocks stand at the customer's choice of method and at the payment. */
+/** Contexts whose clocks are fixed at the method selection time and at the payment time. */
 interface OrderContexts {
   selectionContext: ShopContext;
   paymentContext: ShopContext;

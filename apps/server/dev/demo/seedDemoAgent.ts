@@ -39,7 +39,11 @@ export async function seedDemoAgent(context: ShopContext, dataDirectory: string)
   if (isFirstStart || !authenticateAgentToken(context, readFileSync(tokenPath, 'utf8'))) {
     const { id, token } = createAgentToken(context, { name: 'Catalogue agent' });
     writeFileSync(tokenPath, token, { mode: 0o600 });
-    if (isFirstStart && authenticateAgentToken(context, token)) await seedEdits(context, id);
+    if (isFirstStart) {
+      // Sets the token's `lastUsedAt`.
+      authenticateAgentToken(context, token);
+      await seedEdits(context, id);
+    }
   }
   const token = readFileSync(tokenPath, 'utf8');
   return `SHOP_DATA_DIRECTORY="${dataDirectory}" SHOP_AGENT_TOKEN=${token} npm run -s shop -- products list`;

@@ -4,18 +4,18 @@ import { storeFile } from '../../src/files/storedFiles.ts';
 import { findDemoProductIds } from './findDemoProductIds.ts';
 import { renderDemoPdf, type DemoPdfContent } from './renderDemoPdf.ts';
 
-function createAnalysis(
+function createLabReport(
   subject: string,
   batch: string,
   compound: string,
-  share: string,
+  concentration: string,
 ): DemoPdfContent {
   return {
     title: `Lab report, batch ${batch}`,
     subject,
     rows: [
       ['Method', 'GC-MS'],
-      [compound, share],
+      [compound, concentration],
       ['Pesticides', 'Not detected'],
       ['Heavy metals', 'Not detected'],
       ['Result', 'Conforms'],
@@ -57,9 +57,9 @@ const DEMO_DOCUMENTS: DemoPdfContent[] = [
       ['Shelf life', '12 months'],
     ],
   },
-  createAnalysis('Chamomile oil', '1187', 'Isobutyl angelate', '34.6 %'),
-  createAnalysis('Peppermint oil', '1932', 'Menthol', '41.3 %'),
-  createAnalysis('Lavender oil', '2041', 'Linalool', '32.8 %'),
+  createLabReport('Chamomile oil', '1187', 'Isobutyl angelate', '34.6 %'),
+  createLabReport('Peppermint oil', '1932', 'Menthol', '41.3 %'),
+  createLabReport('Lavender oil', '2041', 'Linalool', '32.8 %'),
 ];
 
 export function seedDemoDocuments(context: ShopContext): void {

@@ -13,7 +13,7 @@ import { getStripeObject, type FakePaymentLink } from '../stripe/FakeStripe.ts';
 
 const USDC = getTokenContract({ chain: 'base', token: 'USDC' });
 
-const params = z.object({ linkId: z.string() });
+const linkParamsSchema = z.object({ linkId: z.string() });
 const transferSchema = z.object({
   address: evmAddressSchema,
   amount: z
@@ -36,16 +36,20 @@ export function registerPaymentRoutes(
 ): void {
   const app = instance.withTypeProvider<ZodTypeProvider>();
 
-  app.get('/card/:linkId/details', { schema: { params } }, (request) =>
+  app.get('/card/:linkId/details', { schema: { params: linkParamsSchema } }, (request) =>
     describeLink(getStripeObject(stripe.state.links, request.params.linkId)),
   );
 
-  app.post('/card/:linkId', { schema: { params } }, async ({ params: { linkId } }) => {
-    stripe.payLink(linkId);
-    // Saves the wait for the next scheduled poll.
-    await pollCardAccounts(context);
-    return { message: getStripeObject(stripe.state.links, linkId).confirmation_message };
-  });
+  app.post(
+    '/card/:linkId',
+    { schema: { params: linkParamsSchema } },
+    async ({ params: { linkId } }) => {
+      stripe.payLink(linkId);
+      // Saves the wait for the next scheduled poll.
+      await pollCardAccounts(context);
+      return { message: getStripeObject(stripe.state.links, linkId).confirmation_message };
+    },
+  );
 
   if (!chain) return;
   app.post('/transfers', { schema: { body: transferSchema } }, async ({ body }) => {

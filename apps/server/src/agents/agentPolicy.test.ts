@@ -202,7 +202,7 @@ test('finds an order by its number while agentSeesDelivery is off', async () => 
   });
 });
 
-test('agentSeesDelivery opens the delivery details, but not the private note', async () => {
+test('agentSeesDelivery exposes the delivery details', async () => {
   const shop = await createShopWithAgent();
   await createOrderWithDetails(shop);
   await shop.client.updateAgentSettings({ agentSeesDelivery: true });
@@ -215,6 +215,16 @@ test('agentSeesDelivery opens the delivery details, but not the private note', a
     address: ADDRESS,
     trackingText: 'Secret tracking',
   });
+});
+
+test('agentSeesDelivery does not expose privateNote', async () => {
+  const shop = await createShopWithAgent();
+  await createOrderWithDetails(shop);
+  await shop.client.updateAgentSettings({ agentSeesDelivery: true });
+
+  const { items } = await shop.agent.get('/orders', { query: 'marta' });
+  const order = await shop.agent.get(`/orders/${items[0].id}`);
+
   expect(order).not.toHaveProperty('privateNote');
 });
 

@@ -9,12 +9,19 @@ import { listSentTexts } from '../../test/chat.ts';
 import { AGE_CHECK, getLatestOrderState, placeTestOrder } from '../../test/checks.ts';
 import { MAX_PENDING_PROPOSALS_PER_TOKEN } from './proposalRows.ts';
 
-test('applies a direct edit and logs its previous and new value', async () => {
+test('applies a direct edit', async () => {
   const shop = await createShopWithAgent();
 
   await updateProductAsAgent(shop, { stock: 25 });
 
   expect(await shop.client.getProduct(shop.product.id)).toMatchObject({ stock: 25 });
+});
+
+test('logs the previous and new value of a direct edit', async () => {
+  const shop = await createShopWithAgent();
+
+  await updateProductAsAgent(shop, { stock: 25 });
+
   expect((await shop.client.listAgentActivity()).items).toMatchObject([
     {
       change: {

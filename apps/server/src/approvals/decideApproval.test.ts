@@ -22,12 +22,19 @@ test('confirms the order and tells the customer after an approval', async () => 
   ]);
 });
 
-test('cancels the order and relays the reason after a decline', async () => {
+test('cancels the order after a decline', async () => {
   const shop = await createShopWithApproval();
 
   await shop.client.decideApproval(shop.approval.id, DECLINE);
 
   expect(await getLatestOrderState(shop)).toBe('cancelled');
+});
+
+test('sends the reason of a decline to the customer', async () => {
+  const shop = await createShopWithApproval();
+
+  await shop.client.decideApproval(shop.approval.id, DECLINE);
+
   expect((await listSentTexts(shop)).at(-1)).toContain(DECLINE.reason);
 });
 

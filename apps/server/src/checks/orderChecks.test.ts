@@ -58,7 +58,7 @@ test('lets no sequence of transitions take an order past an unpassed check', asy
   fc.assert(property, { numRuns: 50 });
 });
 
-test('does not hold up a confirmed order with a check that was added later', async () => {
+test('does not block a confirmed order with a check that was added later', async () => {
   const shop = await createOpenShop();
   const order = await createManualOrder(shop);
 

@@ -8,7 +8,7 @@ import { findLastPromptSentBefore } from '../messaging/outbox.ts';
 import { DAY_MS } from '../runtime/Clock.ts';
 import { deleteExpiredMessages } from './deleteExpiredMessages.ts';
 
-function runRetentionAfter(shop, dayCount) {
+function runRetentionAfterDays(shop, dayCount) {
   shop.clock.advanceTime(dayCount * DAY_MS);
   return deleteExpiredMessages(shop.context);
 }
@@ -22,7 +22,7 @@ test.each([
     const shop = await createOpenShop();
     const customerId = await startConversation(shop, 'menu');
 
-    await runRetentionAfter(shop, dayCount);
+    await runRetentionAfterDays(shop, dayCount);
 
     expect(await listTranscript(shop, customerId)).toHaveLength(expectedCount);
   },
@@ -33,7 +33,7 @@ test('applies transcriptRetentionDays', async () => {
   await startConversation(shop, 'menu');
   await shop.client.updateInboxSettings({ transcriptRetentionDays: 30 });
 
-  await runRetentionAfter(shop, 31);
+  await runRetentionAfterDays(shop, 31);
 
   expect((await shop.client.listConversations()).items).toEqual([]);
 });
@@ -44,7 +44,7 @@ test('keeps an unsent message', async () => {
   shop.messenger.sendErrorByRecipientId.set(MARTA.senderId, new SendError('unavailable'));
   await shop.client.sendReply(customerId, { text: 'Hello' });
 
-  await runRetentionAfter(shop, 91);
+  await runRetentionAfterDays(shop, 91);
 
   expect(await listTranscript(shop, customerId)).toMatchObject([{ text: 'Hello' }]);
 });
@@ -53,7 +53,7 @@ test('keeps the open prompt answerable', async () => {
   const shop = await createOpenShop();
   await startConversation(shop, 'menu');
 
-  await runRetentionAfter(shop, 91);
+  await runRetentionAfterDays(shop, 91);
 
   expect(
     findLastPromptSentBefore(shop.context, MARTA.senderId, shop.clock.getTime()),
@@ -64,7 +64,7 @@ test('removes the text of the open prompt', async () => {
   const shop = await createOpenShop();
   await requestOrderSummary(shop);
 
-  await runRetentionAfter(shop, 91);
+  await runRetentionAfterDays(shop, 91);
 
   expect(shop.context.database.select().from(outgoingMessages).all()).toMatchObject([{ text: '' }]);
 });
@@ -80,7 +80,7 @@ test('deletes more messages than one batch holds', async () => {
   }));
   shop.context.database.insert(incomingMessages).values(rows).run();
 
-  await runRetentionAfter(shop, 0);
+  await runRetentionAfterDays(shop, 0);
 
   expect(shop.context.database.select().from(incomingMessages).all()).toEqual([]);
 });

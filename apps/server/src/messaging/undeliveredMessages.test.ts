@@ -5,7 +5,7 @@ import { DAY_MS, HOUR_MS } from '../runtime/Clock.ts';
 import { SendError } from './Messenger.ts';
 import { enqueueMessage } from './outbox.ts';
 
-async function listUndelivered(server) {
+async function listUndeliveredMessages(server) {
   return (await server.client.listUndeliveredMessages()).items;
 }
 
@@ -14,7 +14,7 @@ async function createServerWithFailedMessage(error = new SendError('rate_limited
   const server = await createTestServer();
   server.messenger.sendErrorByRecipientId.set(MARTA.senderId, error);
   const messageId = String(enqueueMessage(server.context, MARTA.senderId, { text: 'first' }));
-  await expect.poll(() => listUndelivered(server)).toHaveLength(1);
+  await expect.poll(() => listUndeliveredMessages(server)).toHaveLength(1);
   server.messenger.sendErrorByRecipientId.clear();
   return { ...server, messageId };
 }
@@ -76,7 +76,7 @@ test('suspends a message that is rejected repeatedly', async () => {
     .poll(() => {
       server.clock.advanceTime(HOUR_MS);
       server.context.outboxSignal.notifyListener();
-      return listUndelivered(server);
+      return listUndeliveredMessages(server);
     })
     .toMatchObject([{ text: 'first', failureCode: 'rejected', isSuspended: true }]);
 });

@@ -9,13 +9,21 @@ const address = {
   country: 'United States',
 };
 
-test("corrects the order's address and the saved address that equals it", async () => {
+test('updates the order’s address', async () => {
   const shop = await createOpenShop();
-  const { id, version, customerId } = await createPaidOrder(shop);
+  const { id, version } = await createPaidOrder(shop);
 
   const order = await shop.client.updateOrder(id, { version, address });
 
   expect(order.address).toEqual(address);
+});
+
+test('updates a savedAddress that equals the order’s address', async () => {
+  const shop = await createOpenShop();
+  const { id, version, customerId } = await createPaidOrder(shop);
+
+  await shop.client.updateOrder(id, { version, address });
+
   expect((await shop.client.getCustomer(customerId)).savedAddress).toEqual(address);
 });
 

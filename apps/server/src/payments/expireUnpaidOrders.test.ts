@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { listSentTexts, MARTA } from '../../test/chat.ts';
+import { countSentTexts } from '../../test/payments.ts';
 import {
   createConfirmedOrder,
   createManualOrder,
@@ -28,9 +29,7 @@ test('sends one reminder before expiry', async () => {
 
   await runExpiryAfterHours(shop, 1);
 
-  expect((await listSentTexts(shop)).filter((text) => text.includes('4 more hours'))).toHaveLength(
-    1,
-  );
+  expect(await countSentTexts(shop, '4 more hours')).toBe(1);
 });
 
 test('cancels an unpaid order after 24 hours', async () => {
@@ -41,7 +40,7 @@ test('cancels an unpaid order after 24 hours', async () => {
   expect(await getLatestOrder(shop)).toMatchObject({ state: 'cancelled', cancelReason: 'expired' });
 });
 
-test('leaves the promised time after a late reminder', async () => {
+test('postpones expiry after a late reminder', async () => {
   const shop = await createShopWithRemindedOrder(48);
 
   await runExpiryAfterHours(shop, 3);
@@ -95,9 +94,7 @@ test('sends one reminder for an overdue manual order', async () => {
   await runExpiryAfterHours(shop, 72);
   await runExpiryAfterHours(shop, 72);
 
-  expect(
-    (await listSentTexts(shop)).filter((text) => text.includes('haven’t seen your payment')),
-  ).toHaveLength(1);
+  expect(await countSentTexts(shop, 'haven’t seen your payment')).toBe(1);
 });
 
 test('does not expire an order whose reminder is withheld', async () => {

@@ -33,12 +33,19 @@ async function createRemindedOrder(createShop, createOrder) {
   return { shop, order };
 }
 
-test('expires a card order and closes its link after a poll shows no payment', async () => {
+test('expires a card order after a poll shows no payment', async () => {
   const { shop, order } = await createRemindedOrder(createCardShop, createCardOrder);
 
   await runWorkersAfterHours(shop, 5);
 
   expect(await getOrderState(shop, order)).toBe('cancelled');
+});
+
+test('closes the link of an expired card order', async () => {
+  const { shop } = await createRemindedOrder(createCardShop, createCardOrder);
+
+  await runWorkersAfterHours(shop, 5);
+
   await expect.poll(() => shop.stripe.state.links.at(-1).active).toBe(false);
 });
 

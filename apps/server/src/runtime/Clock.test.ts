@@ -24,7 +24,7 @@ import { DAY_MS, HOUR_MS, systemClock } from './Clock.ts';
 
 const YEAR_MS = 365 * DAY_MS;
 
-async function runExpiryPassAfter(shop, jumpMs: number) {
+async function runExpiryAfterClockJump(shop, jumpMs: number) {
   shop.clock.advanceTime(jumpMs);
   expireUnpaidOrders(shop.context);
   await listSentTexts(shop);
@@ -127,7 +127,7 @@ test('does not expire an order when the clock jumps a year ahead', async () => {
   const shop = await createOpenShop();
   const order = await createConfirmedOrder(shop);
 
-  for (const jumpMs of [YEAR_MS, 0]) await runExpiryPassAfter(shop, jumpMs);
+  for (const jumpMs of [YEAR_MS, 0]) await runExpiryAfterClockJump(shop, jumpMs);
 
   expect(await getOrderState(shop, order)).toBe('confirmed');
 });
@@ -137,7 +137,7 @@ test('expires an order one expiry period after the clock was set back', async ()
   const order = await createConfirmedOrder(shop);
 
   for (const jumpMs of [-YEAR_MS, 20 * HOUR_MS, 5 * HOUR_MS])
-    await runExpiryPassAfter(shop, jumpMs);
+    await runExpiryAfterClockJump(shop, jumpMs);
 
   expect(await getOrderState(shop, order)).toBe('cancelled');
 });

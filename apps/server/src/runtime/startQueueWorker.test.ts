@@ -21,13 +21,11 @@ test('runs the event loop between the items of different queues', async () => {
 
   startWorker((queueKey) => {
     events.push(queueKey);
-    // A timer runs only in a new iteration of the event loop, and the loop below makes it due.
-    setTimeout(() => events.push('timer'));
-    const dueMs = performance.now() + 5;
-    while (performance.now() < dueMs);
+    // This callback runs in the next iteration of the event loop.
+    setImmediate(() => events.push('immediate'));
   });
 
-  await expect.poll(() => events).toEqual(['first', 'timer', 'second', 'timer']);
+  await expect.poll(() => events).toEqual(['first', 'immediate', 'second', 'immediate']);
 });
 
 test('advances one queue while an item of another is pending', async () => {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { languageModelStatusSchema } from './languageModel.ts';
-import { paymentStatusSchema } from './payments.ts';
 import { messengerStatusSchema } from './messenger.ts';
+import { paymentStatusSchema } from './payments.ts';
 import { storageStateSchema } from './storage.ts';
 
 export const serverStatusSchema = z.object({

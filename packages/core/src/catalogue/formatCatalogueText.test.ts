@@ -38,7 +38,7 @@ test('lists the shop, its categories, its delivery options and its link', () => 
   ]);
 });
 
-test('leaves out a hidden product and a category that has no other', () => {
+test('omits a hidden product with its otherwise empty category', () => {
   expect(formatText([{}, { name: 'Secret', category: 'Secret', isHidden: true }])).not.toContain(
     'Secret',
   );

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { formatTokenAmount, parseTokenAmount } from './tokenAmounts.ts';
 
 describe('formatTokenAmount', () => {
-  it.each([
+  test.each([
     [0n, 6, '0.00'],
     [12_500_000n, 6, '12.50'],
     [1n, 6, '0.000001'],
@@ -15,7 +15,7 @@ describe('formatTokenAmount', () => {
 });
 
 describe('parseTokenAmount', () => {
-  it.each([
+  test.each([
     ['12.5', 12_500_000n],
     ['.5', 500_000n],
     ['3.', 3_000_000n],
@@ -23,11 +23,11 @@ describe('parseTokenAmount', () => {
     expect(parseTokenAmount(text, 6)).toBe(expected);
   });
 
-  it.each(['', '.', '-1', '1,000', '1e3', '1.2.3', '0.0000001'])('rejects "%s"', (text) => {
+  test.each(['', '.', '-1', '1,000', '1e3', '1.2.3', '0.0000001'])('rejects "%s"', (text) => {
     expect(parseTokenAmount(text, 6)).toBeNull();
   });
 
-  it('inverts formatTokenAmount', () => {
+  test('inverts formatTokenAmount', () => {
     const amounts = fc.bigInt({ min: 0n, max: 2n ** 256n - 1n });
     fc.assert(
       fc.property(amounts, fc.constantFrom(6, 18), (amountUnits, decimals) => {

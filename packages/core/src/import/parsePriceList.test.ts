@@ -70,11 +70,12 @@ describe('rows', () => {
     ).toMatchObject([{ stock: null }, { stock: 0 }]);
   });
 
-  test('hides a draft, and leaves the visibility of an active product alone', () => {
-    expect(parseRows('Title,Status,Price', 'Oil,draft,5', 'Balm,active,5')).toMatchObject([
-      { isHidden: true },
-      { isHidden: null },
-    ]);
+  test('hides a draft', () => {
+    expect(parseRows('Title,Status,Price', 'Oil,draft,5')).toMatchObject([{ isHidden: true }]);
+  });
+
+  test('sets no visibility for an active product', () => {
+    expect(parseRows('Title,Status,Price', 'Balm,active,5')).toMatchObject([{ isHidden: null }]);
   });
 });
 

@@ -1,8 +1,7 @@
 import { expect, test } from 'vitest';
+import { parseRows } from '../../test/priceLists.ts';
 import { applyRowEdit } from './applyRowEdit.ts';
 import { buildImportCommit } from './buildImportCommit.ts';
-import { readPriceListFile } from './files/readPriceListFile.ts';
-import { parsePriceList } from './parsePriceList.ts';
 import { reviewRows } from './reviewRows.ts';
 
 const PRODUCT = {
@@ -15,10 +14,6 @@ const PRODUCT = {
   category: 'Care',
   isHidden: false,
 };
-
-function parseRows(text: string) {
-  return parsePriceList(readPriceListFile(Buffer.from(text)), 'USD').rows;
-}
 
 function reviewText(text: string, products = [PRODUCT]) {
   return reviewRows(parseRows(text), products);

@@ -61,7 +61,7 @@ test.each([
   await expect(messenger.sendMessage(OUTGOING_MESSAGE)).rejects.toMatchObject({ code });
 });
 
-test('passes on the delay that Signal asks for', async () => {
+test('converts retryAfterSeconds to retryAfterMs', async () => {
   const { sendError } = await startMessengerWithChallenge();
 
   expect(sendError).toMatchObject({ code: 'rate_limited', retryAfterMs: 86_400_000 });
@@ -75,6 +75,13 @@ test('submits a captcha with the token of the challenge', async () => {
   expect(signalCli.listParams('submitRateLimitChallenge')).toEqual([
     { account: SHOP_NUMBER, challenge: 'challenge-token', captcha: CAPTCHA },
   ]);
+});
+
+test('clears isCaptchaRequired once a captcha is accepted', async () => {
+  const { messenger } = await startMessengerWithChallenge();
+
+  await messenger.account.submitRateLimitCaptcha(CAPTCHA);
+
   expect(messenger.getStatus().isCaptchaRequired).toBe(false);
 });
 

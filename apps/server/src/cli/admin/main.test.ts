@@ -2,29 +2,13 @@ import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createTemporaryDirectory } from '../../../test/createTemporaryDirectory.ts';
 import { createTestServer } from '../../../test/createTestServer.ts';
+import { createEntryEnvironment, LAUNCHER_PATH } from '../../../test/entryProcesses.ts';
 import { createOpenShop, createPaidOrder } from '../../../test/shop.ts';
 
 vi.setConfig({ testTimeout: 120_000 });
-
-const RUNNER_PATH = fileURLToPath(new URL('../../../run.js', import.meta.url));
-
-function createEnvironment(directory: string, overrides = {}) {
-  return {
-    ...process.env,
-    SHOP_DATA_DIRECTORY: path.join(directory, 'data'),
-    SHOP_KEY_FILE: path.join(directory, 'database.key'),
-    SHOP_HOST: '127.0.0.1',
-    SHOP_PORT: '0',
-    SHOP_SIGNAL_CLI: path.join(directory, 'signal-cli'),
-    SHOP_MODEL_URL: '',
-    SHOP_MODEL_NAME: '',
-    ...overrides,
-  };
-}
 
 function runEntry(
   directory: string,
@@ -32,10 +16,10 @@ function runEntry(
   { input = '', overrides = {} } = {},
 ) {
   return new Promise((resolve) => {
-    const env = createEnvironment(directory, overrides);
+    const env = createEntryEnvironment(directory, overrides);
     const child = execFile(
       process.execPath,
-      [RUNNER_PATH, ...entryArguments],
+      [LAUNCHER_PATH, ...entryArguments],
       { env },
       (_error, stdout, stderr) => resolve({ exitCode: child.exitCode, stdout, stderr }),
     );
@@ -49,8 +33,8 @@ function runAdmin(directory: string, commandArguments: string[], options?) {
 }
 
 async function startServerProcess(directory: string) {
-  const child = spawn(process.execPath, [RUNNER_PATH, 'src/main.ts'], {
-    env: createEnvironment(directory),
+  const child = spawn(process.execPath, [LAUNCHER_PATH, 'src/main.ts'], {
+    env: createEntryEnvironment(directory),
   });
   const exit = once(child, 'exit');
   const killProcess = async () => {

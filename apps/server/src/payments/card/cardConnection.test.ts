@@ -38,13 +38,21 @@ test('keeps the working key when a new one is rejected', async () => {
   expect(listStoredKeys(shop)).toEqual([FAKE_LIVE_KEY]);
 });
 
-test('reports a revoked key without logging it', async () => {
+test('reports a revoked key as key_rejected', async () => {
   const shop = await createCardShop();
   shop.stripeApi.accountByKey.delete(FAKE_LIVE_KEY);
 
   await pollCardAccounts(shop.context);
 
   expect((await shop.client.getServerStatus()).payments.card.state).toBe('key_rejected');
+});
+
+test('does not log a revoked key', async () => {
+  const shop = await createCardShop();
+  shop.stripeApi.accountByKey.delete(FAKE_LIVE_KEY);
+
+  await pollCardAccounts(shop.context);
+
   expect(shop.logLines.join()).not.toContain(FAKE_LIVE_KEY);
 });
 

@@ -126,7 +126,7 @@ test('watches an invoice after its key is replaced and crypto is disabled', asyn
   expect(await getOrderState(shop, order)).toBe('paid');
 });
 
-test('keeps a seen transfer and reports the chain when a read fails', async () => {
+test('keeps a seen transfer when a read fails', async () => {
   const { shop, order } = await createShopWithOrder();
   transferTokens(shop, order.address, '17.50');
   await scanAllChains(shop);
@@ -135,6 +135,16 @@ test('keeps a seen transfer and reports the chain when a read fails', async () =
   await scanAllChains(shop);
 
   expect((await shop.client.getOrderPayments(order.id)).cryptoInvoice.status).toBe('seen');
+});
+
+test('reports the chain as unreachable when a read fails', async () => {
+  const { shop, order } = await createShopWithOrder();
+  transferTokens(shop, order.address, '17.50');
+  await scanAllChains(shop);
+
+  shop.chainReader.unreachableChains.add('base');
+  await scanAllChains(shop);
+
   expect((await shop.client.getServerStatus()).payments.chains).toContainEqual({
     chain: 'base',
     state: 'unreachable',

@@ -27,6 +27,14 @@ test('pays the order when the owner accepts a shortfall', async () => {
   expect(await getLastSentText(shop)).toContain('is paid');
 });
 
+test('counts the whole order total after an accepted shortfall', async () => {
+  const { shop, exception } = await createShopWithException('17.00');
+
+  await shop.client.acceptPaymentException(exception.id);
+
+  expect((await shop.client.getHomeSummary()).totals.last7Days.totalMinor).toBe(1750);
+});
+
 test('treats a refund of an accepted partial payment as full', async () => {
   const { shop, order, exception } = await createShopWithException('17.00');
   await shop.client.acceptPaymentException(exception.id);

@@ -1,6 +1,10 @@
 import { expect, test } from 'vitest';
-import { FAKE_LIVE_ACCOUNT } from '../../../dev/stripe/FakeStripeApi.ts';
-import { createCardShop, createPaidCardOrder, listOpenExceptions } from '../../../test/payments.ts';
+import {
+  createCardShop,
+  createDashboardRefund,
+  createPaidCardOrder,
+  listOpenExceptions,
+} from '../../../test/payments.ts';
 import { HOUR_MS } from '../../runtime/Clock.ts';
 
 /** Queues a refund during an outage. Stripe then refuses it, because the dashboard has made it. */
@@ -12,13 +16,7 @@ async function createShopWithRefusedRefund() {
     amountMinor: 1750,
     restockItems: [{ productId: shop.product.id, qty: 1 }],
   });
-  const { payment_intent } = shop.stripe.state.sessions.at(-1);
-  shop.stripe.createRefund({
-    account: FAKE_LIVE_ACCOUNT,
-    payment_intent,
-    amount: 1750,
-    metadata: {},
-  });
+  createDashboardRefund(shop, 1750);
   shop.stripeApi.failureMode = null;
   shop.clock.advanceTime(HOUR_MS);
   await expect.poll(() => listOpenExceptions(shop)).toMatchObject([{ kind: 'refund_refused' }]);

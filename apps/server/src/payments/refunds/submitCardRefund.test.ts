@@ -1,21 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { FAKE_LIVE_ACCOUNT } from '../../../dev/stripe/FakeStripeApi.ts';
 import { createTestServer } from '../../../test/createTestServer.ts';
 import {
   countSentTexts,
   createCardOrder,
   createCardShop,
+  createDashboardRefund,
   createPaidCardOrder,
   listOpenExceptions,
   payCardLink,
 } from '../../../test/payments.ts';
 import { DAY_MS } from '../../runtime/Clock.ts';
-
-function refundInDashboard({ stripe }, amount) {
-  const { payment_intent } = stripe.state.sessions.at(-1);
-  stripe.createRefund({ account: FAKE_LIVE_ACCOUNT, payment_intent, amount, metadata: {} });
-}
 
 async function createShopWithCardException() {
   const shop = await createCardShop();
@@ -73,7 +68,7 @@ test('records a refund that Stripe refuses because the dashboard has made it', a
   const shop = await createCardShop();
   const order = await createPaidCardOrder(shop);
   const input = { id: randomUUID(), amountMinor: 1750 };
-  refundInDashboard(shop, 1750);
+  createDashboardRefund(shop, 1750);
   await expect(shop.client.refundOrder(order.id, input)).rejects.toMatchObject({
     code: 'refund_rejected',
   });
@@ -97,7 +92,7 @@ test('refunds the money of an exception without changing its order', async () =>
 
 test('reopens an exception whose refund Stripe refuses', async () => {
   const shop = await createShopWithCardException();
-  refundInDashboard(shop, 900);
+  createDashboardRefund(shop, 900);
 
   await expect(shop.client.refundPaymentException(shop.exception.id)).rejects.toMatchObject({
     code: 'refund_rejected',

@@ -23,11 +23,11 @@ test('prefers the price to a suggested retail price', () => {
   expect(parseRows('Name,Retail Price,Price', 'Oil,0.00,3')[0].priceMinor).toBe(300);
 });
 
-test('does not take a stock setting for the stock', () => {
+test('does not map a stock setting to stock', () => {
   expect(parseRows('Name,Price,Track stock,In stock [Shop]', 'Oil,3,Y,7')[0].stock).toBe(7);
 });
 
-test('does not take article numbers for the names', () => {
+test('does not map article numbers to name', () => {
   expect(parseRows('Item,Description,Price', '1001,Oil,2')[0].name).toBe('Oil');
 });
 
@@ -42,7 +42,7 @@ test('does not fall back to the cost when the price column is empty', () => {
   expect(parseRows('Name,Price,Cost', 'Oil,,2')[0].priceMinor).toBeNull();
 });
 
-test('does not take an unknown numeric column for the price', () => {
+test('does not map an unknown numeric column to price', () => {
   expect(parseRows('Name,Weight,Stock', 'Oil,0.25,2')[0].priceMinor).toBeNull();
 });
 

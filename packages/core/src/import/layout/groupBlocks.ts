@@ -7,7 +7,7 @@ const MAX_INNER_GAP_RATIO = 0.86;
 // They are also at most this many font sizes apart.
 const MAX_LINE_HEIGHT = 1.9;
 
-/** The usual measurements of the products in one list. */
+/** The typical measurements of the products in one list. */
 export interface ListMetrics {
   /** From the centre of a product's last line to the centre of the next product's first line. */
   productGap: number;

@@ -6,7 +6,8 @@ import { getCenterY, getRight, mergeBoxes, type TextBox } from './TextBox.ts';
 const MAX_WORD_GAP = 1.3;
 const MAX_VERTICAL_OFFSET = 0.55;
 
-// Recognizers read parts of a dotted leader as letters, so all from its first dots to the price goes.
+// Recognizers read parts of a dotted leader as letters, so the text between its first dots
+// and the price is discarded.
 const LEADER_PATTERN = /[.·•_]\s?[.·•_]|…|---/;
 // A round bullet is also read as the letter `e` or `o`.
 const BULLET_PATTERN = /^[•·▪●◦»«*+>–—eo-]$/;
@@ -19,7 +20,7 @@ export function isExplicitPrice(text: string): boolean {
   return priceText !== null && (priceText.currencyMarker !== '' || /[.,](?:\d\d|-)$/.test(text));
 }
 
-export function areLevel(first: TextBox, second: TextBox): boolean {
+export function areOnSameLine(first: TextBox, second: TextBox): boolean {
   const offset = Math.abs(getCenterY(first) - getCenterY(second));
   return offset < MAX_VERTICAL_OFFSET * Math.max(first.height, second.height);
 }
@@ -67,22 +68,22 @@ function removeBullet(words: TextBox[]): TextBox[] {
 }
 
 /** True for a table border, and for a leader that was read as a word: it is long and flat. */
-function isRule({ text, width, height }: TextBox, textHeight: number): boolean {
+function isBorderOrLeader({ text, width, height }: TextBox, textHeight: number): boolean {
   return /^[|[\]\s]*$/.test(text) || (height < textHeight / 3 && width > textHeight * 1.5);
 }
 
-/** Joins adjacent words into cells, and drops leaders, table borders and specks. */
+/** Joins adjacent words into cells, and drops leaders, table borders and noise. */
 export function groupCells(words: TextBox[]): TextBox[] {
   const medianHeight = medianBy(words, (word) => word.height);
   const sortedWords = words
-    .filter((word) => !isRule(word, medianHeight))
+    .filter((word) => !isBorderOrLeader(word, medianHeight))
     .sort((first, second) => first.left - second.left);
   const phrases: TextBox[][] = [];
   for (const word of sortedWords) {
     const phrase = phrases.find((candidate) => {
       const lastWord = candidate.at(-1) ?? word;
       const maxGap = MAX_WORD_GAP * Math.max(medianHeight, Math.min(lastWord.height, word.height));
-      return word.left - getRight(lastWord) < maxGap && areLevel(lastWord, word);
+      return word.left - getRight(lastWord) < maxGap && areOnSameLine(lastWord, word);
     });
     if (phrase) phrase.push(word);
     else phrases.push([word]);

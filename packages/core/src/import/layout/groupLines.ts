@@ -1,5 +1,5 @@
 import { isPriceText } from '../cells/parsePriceCell.ts';
-import { areLevel, isExplicitPrice } from './groupCells.ts';
+import { areOnSameLine, isExplicitPrice } from './groupCells.ts';
 import { getCenterY, getRight, type TextBox } from './TextBox.ts';
 
 const MIN_PANEL_ROW_COUNT = 2;
@@ -50,7 +50,7 @@ export function groupLines(cells: TextBox[]): TextBox[][] {
   const lines: TextBox[][] = [];
   for (const cell of [...cells].sort((first, second) => getCenterY(first) - getCenterY(second))) {
     const line = lines.at(-1);
-    if (line?.[0] && areLevel(line[0], cell)) line.push(cell);
+    if (line?.[0] && areOnSameLine(line[0], cell)) line.push(cell);
     else lines.push([cell]);
   }
   return lines.map((line) => line.sort((first, second) => first.left - second.left));

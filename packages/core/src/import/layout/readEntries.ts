@@ -46,7 +46,7 @@ function readProduct(block: Line[], metrics: ListMetrics): Map<string, string> {
   return record;
 }
 
-/** Text without a price is still a product if it is set like one, so that the owner can add the price. */
+/** Text without a price is still a product if it is typeset like one, so that the owner can add the price. */
 function classifyUnpricedLine(line: Line, gapAbove: number, metrics: ListMetrics): Entry['kind'] {
   if (line.isHeaderRow) return 'other_text';
   const label = line.cellByHeader.get(NAME_HEADER) ?? line.box;

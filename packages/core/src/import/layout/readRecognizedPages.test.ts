@@ -5,7 +5,7 @@ import { estimateFontSize } from './TextBox.ts';
 
 const FONT_SIZE = 20;
 
-/** Sets lines as word boxes. Each tab moves to the next column. */
+/** Converts lines to word boxes. Each tab moves to the next column. */
 function createPage(...lines: string[]) {
   return lines.flatMap((line, lineIndex) =>
     line.split('\t').flatMap((cell, columnIndex) => {

@@ -14,18 +14,18 @@ const MIN_DECIMAL_PRICE_FRACTION = 0.8;
 function listHeadings(entries: Entry[]): { topHeadings: TextBox[]; innerHeadings: TextBox[] } {
   const kinds = entries.map(({ kind }) => kind);
   const [firstIndex, lastIndex] = [kinds.indexOf('product'), kinds.lastIndexOf('product')];
-  const listBetween = (startIndex: number, endIndex: number): TextBox[] =>
+  const listHeadingsInRange = (startIndex: number, endIndex: number): TextBox[] =>
     entries
       .slice(startIndex, endIndex)
       .flatMap((entry) => (entry.kind === 'heading' ? entry.box : []));
   return {
-    topHeadings: listBetween(0, firstIndex),
-    innerHeadings: listBetween(firstIndex, lastIndex),
+    topHeadings: listHeadingsInRange(0, firstIndex),
+    innerHeadings: listHeadingsInRange(firstIndex, lastIndex),
   };
 }
 
 /** Returns the headings between two products, and those that start one of several lists on a page. */
-function listCertainCategories(pageLists: Entry[][]): TextBox[] {
+function listUnambiguousCategories(pageLists: Entry[][]): TextBox[] {
   const headingsByList = pageLists.map(listHeadings);
   return headingsByList.flatMap(({ topHeadings, innerHeadings }, index) => {
     const previousList = headingsByList[index - 1];
@@ -36,9 +36,9 @@ function listCertainCategories(pageLists: Entry[][]): TextBox[] {
   });
 }
 
-/** A heading at the top of a page can be its title, so it must have the size of a certain category. */
+/** A heading at the top of a page can be its title, so it needs the size of an unambiguous category. */
 function findCategoryHeadings(listsByPage: Entry[][][]): Set<TextBox> {
-  const categorySizes = listsByPage.flatMap(listCertainCategories).map(estimateFontSize);
+  const categorySizes = listsByPage.flatMap(listUnambiguousCategories).map(estimateFontSize);
   const hasCategorySize = (box: TextBox): boolean =>
     categorySizes.some(
       (size) => Math.abs(estimateFontSize(box) / size - 1) < HEADING_SIZE_TOLERANCE,
@@ -54,14 +54,14 @@ function findCategoryHeadings(listsByPage: Entry[][][]): Set<TextBox> {
  * Appends a question mark, which makes a price an error, to whole numbers that are probably misread:
  * `1250` among prices with decimals, and all of them when one is only decimals, such as `05`.
  */
-function flagDoubtfulPrices(records: Map<string, string>[]): void {
+function flagMisreadPrices(records: Map<string, string>[]): void {
   const prices = records.map((record) => record.get(PRICE_HEADER) ?? '');
   const decimalCount = prices.filter((price) => /\d[.,]\d\d/.test(price)).length;
-  const areDecimalsUsual = decimalCount >= MIN_DECIMAL_PRICE_FRACTION * prices.length;
+  const hasMostlyDecimalPrices = decimalCount >= MIN_DECIMAL_PRICE_FRACTION * prices.length;
   const hasSplitPrice = prices.some((price) => /^0\d$/.test(price));
   for (const [index, price] of prices.entries()) {
     const digitCount = /^\D*(\d+)\D*$/.exec(price)?.[1]?.length ?? 0;
-    if ((areDecimalsUsual && digitCount >= 3) || (hasSplitPrice && digitCount > 0)) {
+    if ((hasMostlyDecimalPrices && digitCount >= 3) || (hasSplitPrice && digitCount > 0)) {
       records[index]?.set(PRICE_HEADER, `${price}?`);
     }
   }
@@ -90,6 +90,6 @@ export function readRecognizedPages(pages: TextBox[][]): Table {
       'We found no prices. Try a sharp, upright picture of a printed price list.',
     );
   }
-  flagDoubtfulPrices(records);
+  flagMisreadPrices(records);
   return { ...createTableFromRecords(records), skippedRows };
 }

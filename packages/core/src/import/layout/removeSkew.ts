@@ -17,7 +17,7 @@ function rotateBox(box: TextBox, angle: number): TextBox {
   };
 }
 
-/** Counts the pairs of words that are level with each other, weighted by how exactly. */
+/** Counts the word pairs whose vertical distance is below `tolerance`. Closer pairs weigh more. */
 function scoreAlignment(words: TextBox[], tolerance: number): number {
   const centers = words.map(getCenterY).sort((first, second) => first - second);
   let score = 0;

@@ -9,14 +9,14 @@ const RECORD_BY_NUMBER: Record<string, RegisterRecord> = {
 };
 
 /** Stands in for the NPI registry with invented records, one for each kind of result. */
-export class SampleLicenceRegister implements LicenceRegister {
+export class FakeLicenceRegister implements LicenceRegister {
   isUnavailable = false;
   readonly requestedNumbers: string[] = [];
 
   fetchRecord(number: string): Promise<RegisterRecord> {
     this.requestedNumbers.push(number);
     if (this.isUnavailable || number === UNAVAILABLE_NUMBER) {
-      return Promise.reject(new Error('The sample register is simulating an outage'));
+      return Promise.reject(new Error('FakeLicenceRegister is simulating an outage'));
     }
     return Promise.resolve(RECORD_BY_NUMBER[number] ?? { status: 'not_found' });
   }
