@@ -1,6 +1,5 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { difference, groupBy, uniq } from 'es-toolkit/array';
-import { mapValues } from 'es-toolkit/object';
 import { cachePreparedQuery } from '../db/Database.ts';
 import { products } from '../db/schema/catalogue.ts';
 import { checks, productChecks } from '../db/schema/checks.ts';
@@ -15,7 +14,7 @@ type RecordTable = typeof products | typeof checks | typeof documents;
 interface Relation {
   listLinkedIds(context: ShopContext, recordId: string): string[];
   /** Returns the linked ids of every record that has any, keyed by the record's id. */
-  groupLinkedIds(context: ShopContext): Record<string, string[]>;
+  groupLinkedIds(context: ShopContext): Map<string, string[]>;
   /** Increments the version of each record that gains or loses a link, so stale editors get a 409. */
   replaceLinkedIds(context: ShopContext, recordId: string, linkedIds: string[]): void;
 }
@@ -54,15 +53,15 @@ function createRelation(linkTable: LinkTable, linkedTable: RecordTable): Relatio
     return links.map((link) => link.linkedId);
   }
 
-  function groupLinkedIds({ database }: ShopContext): Record<string, string[]> {
+  function groupLinkedIds({ database }: ShopContext): Map<string, string[]> {
     const links = database
       .select({ recordId: recordColumn, linkedId: linkedColumn })
       .from(linkTable)
       .innerJoin(products, isLinkedProduct)
       .orderBy(linkedColumn)
       .all();
-    const linksByRecordId = groupBy(links, (link) => link.recordId);
-    return mapValues(linksByRecordId, (group) => group.map((link) => link.linkedId));
+    const groups = Object.entries(groupBy(links, (link) => link.recordId));
+    return new Map(groups.map(([id, group]) => [id, group.map((link) => link.linkedId)]));
   }
 
   function replaceLinkedIds(context: ShopContext, recordId: string, linkedIds: string[]): void {

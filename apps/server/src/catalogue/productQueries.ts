@@ -94,8 +94,8 @@ export function listProducts(context: ShopContext): Page<Product> {
   const documentIdsByProductId = documentsOfProduct.groupLinkedIds(context);
   const items = rows.map((row) =>
     serializeProduct(row, profile, {
-      checkIds: checkIdsByProductId[row.id] ?? [],
-      documentIds: documentIdsByProductId[row.id] ?? [],
+      checkIds: checkIdsByProductId.get(row.id) ?? [],
+      documentIds: documentIdsByProductId.get(row.id) ?? [],
     }),
   );
   return { items, nextCursor: null };

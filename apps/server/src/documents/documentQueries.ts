@@ -33,7 +33,7 @@ export function listDocuments(context: ShopContext): Page<StoredDocument> {
   const productIdsByDocumentId = productsOfDocument.groupLinkedIds(context);
   const items = getDocumentsQuery(context.database)
     .all()
-    .map((row) => Object.assign(row, { productIds: productIdsByDocumentId[row.id] ?? [] }));
+    .map((row) => Object.assign(row, { productIds: productIdsByDocumentId.get(row.id) ?? [] }));
   return { items, nextCursor: null };
 }
 

@@ -4,7 +4,7 @@ import { createReadStream, createWriteStream, statSync } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
 import type { ClientRequest, IncomingMessage } from 'node:http';
 import { request as createHttpsRequest } from 'node:https';
-import { text as readText } from 'node:stream/consumers';
+import { buffer as readBuffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import {
   TransportError,
@@ -51,7 +51,7 @@ async function performRequest(
   const [response] = (await once(clientRequest, 'response', { signal })) as [IncomingMessage];
   const status = response.statusCode ?? 0;
   if (downloadPath === undefined || status !== 200) {
-    const body = await readText(response);
+    const body = (await readBuffer(response)).toString();
     // The server has refused an upload before its end.
     if (!clientRequest.writableEnded) clientRequest.destroy();
     return { status, body };
