@@ -50,6 +50,8 @@ function answerProductName(turn: ChatTurn, parsed: ParsedMessage): void {
     prompt?.kind === 'cart_change' &&
     prompt.question === 'product' &&
     parsed.inquiries.length === 1;
+  if (!isChoice && parsed.impliedChanges.length > 0)
+    return answerOrder(turn, { ...parsed, changes: parsed.impliedChanges, inquiries: [] });
   if (!isChoice || !mention || isQuestion(parsed)) return answerInquiries(turn, parsed.inquiries);
   const change = { ...prompt.change, candidateProductIds: mention.productIds, isUncertain: true };
   applyCartChanges(turn, [change, ...prompt.remainingChanges]);

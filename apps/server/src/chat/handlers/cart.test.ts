@@ -20,6 +20,20 @@ test('adds several items from one message', async () => {
   );
 });
 
+test('adds one of a product that is named with please', async () => {
+  const shop = await createOilShop();
+
+  expect(await sendCustomerMessage(shop, 'the lavender oil please')).toContain('1 × Lavender oil');
+});
+
+test('keeps the quantity when a name with please answers which product is meant', async () => {
+  const shop = await createOilShop();
+
+  expect(await sendCustomerMessages(shop, ['4 oil', 'the lavender oil please'])).toContain(
+    '4 × Lavender oil',
+  );
+});
+
 test('changes the quantity of the last product', async () => {
   const shop = await createOilShop();
 

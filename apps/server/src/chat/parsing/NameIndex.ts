@@ -1,7 +1,7 @@
 import type { Language } from '@shop/core/messages/languages';
 import { groupBy, uniq } from 'es-toolkit/array';
 import type { NameEntry } from './NameEntry.ts';
-import { isMisspelling, isSimilarWord, listWordForms } from './spelling.ts';
+import { isMisspelling, isSimilarWord, listHomophones, listWordForms } from './spelling.ts';
 
 export interface TermMatch {
   terms: string[];
@@ -66,6 +66,10 @@ export class NameIndex {
   matchWordApproximately(word: string, language: Language): TermMatch | null {
     const match = language === 'de' ? this.matchGermanWord(word) : this.matchWord(word, language);
     if (match) return match;
+    const homophoneTerms = (word.length > 3 ? listHomophones(word, language) : []).flatMap(
+      (spelling) => this.matchWord(spelling, language)?.terms ?? [],
+    );
+    if (homophoneTerms.length > 0) return { terms: homophoneTerms, quality: 'approximate' };
     const spellings = uniq([word, word.replace(/(?<=...)s$/, '')]);
     const similarTerms = this.findTerms(
       spellings,

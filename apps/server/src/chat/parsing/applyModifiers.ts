@@ -5,6 +5,7 @@ import {
   hasTag,
   isMention,
   isNameBoundary,
+  isQty,
   isUnknownWord,
   type Element,
   type Mention,
@@ -13,6 +14,7 @@ import { isIngredientOnly } from './isIngredientOnly.ts';
 import { mayCountPieces } from './mayCountPieces.ts';
 import { filterByRelativeSize, isRelativeSize } from './relativeSizes.ts';
 import { joinTokens, listPhrases } from './tagTokens.ts';
+import { isInWordClass } from './wordClasses.ts';
 
 /** `coconut oil` and `vitamin A` must not select the only oil or vitamin that the shop has. */
 function hasUnknownModifier(elements: Element[], index: number): boolean {
@@ -43,6 +45,13 @@ function isCommonWord({ words, entries = [] }: Mention, language: Language): boo
   );
 }
 
+function findAdjacentQty(elements: Element[], index: number): Element | undefined {
+  const previous = findNeighbor(elements, index, -1, ['connector', 'article', 'filler']);
+  if (isQty(previous) || hasTag(previous, 'unit')) return previous;
+  const next = findNeighbor(elements, index, 1, ['punctuation', 'filler']);
+  return next && isNameBoundary(elements[elements.indexOf(next) + 1]) ? next : undefined;
+}
+
 function applyRelativeSize(mention: Mention, elements: Element[], index: number): Mention {
   const neighbors = ([-1, 1] as const).map((step) =>
     findNeighbor(elements, index, step, ['connector', 'article', 'unit']),
@@ -58,12 +67,18 @@ function applyRelativeSize(mention: Mention, elements: Element[], index: number)
 /** Narrows a mention by the words around it, or lowers its confidence. */
 export function applyModifiers(mention: Mention, elements: Element[], language: Language): Mention {
   if (mention.confidence !== 'certain') return mention;
-  if (isCommonWord(mention, language)) return { ...mention, confidence: 'doubtful' };
+  if (!mention.isEllipsis && isCommonWord(mention, language))
+    return { ...mention, confidence: 'doubtful' };
   const index = elements.indexOf(mention);
+  const previous = findNeighbor(elements, index, -1, ['connector']);
+  const isInFoodContainer =
+    previous?.tag === 'unit' && isInWordClass(previous.text, 'foodContainers', language);
+  // `1 olive soap and 2 honey` orders honey soaps, but `and 2 jars of honey` may not.
+  const isFlavour = mention.isEllipsis === true && !hasTag(previous, 'unit');
   const needsConfirmation =
     hasUnknownModifier(elements, index) ||
-    isIngredientOnly(mention, language) ||
-    mayCountPieces(findNeighbor(elements, index, -1, ['connector', 'article']), mention, language);
+    (!isFlavour && isIngredientOnly(mention, isInFoodContainer, language)) ||
+    mayCountPieces(findAdjacentQty(elements, index), mention, language);
   return needsConfirmation
     ? { ...mention, confidence: 'partial' }
     : applyRelativeSize(mention, elements, index);

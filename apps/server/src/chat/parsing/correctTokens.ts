@@ -1,4 +1,6 @@
 import type { Language } from '@shop/core/messages/languages';
+import { findVocabularyTag } from './applyVocabulary.ts';
+import { splitMeasures } from './measures.ts';
 import type { NameIndex } from './NameIndex.ts';
 import { isKeyingError } from './spelling.ts';
 import { isUntaggedWord, listCorrectableWords, tagTokens, type TaggedToken } from './tagTokens.ts';
@@ -37,7 +39,12 @@ function splitCompound(word: string, index: NameIndex, language: Language): stri
 function correctSpelling(token: TaggedToken, index: NameIndex, language: Language): Token[] {
   const { kind, text, sourceText } = token;
   const lexiconWords = listCorrectableWords(text, language);
-  if (!isUntaggedWord(token) || index.matchWord(text, language) || lexiconWords.includes(text)) {
+  if (
+    !isUntaggedWord(token) ||
+    index.matchWord(text, language) ||
+    lexiconWords.includes(text) ||
+    findVocabularyTag(text, language)
+  ) {
     return [{ kind, text, sourceText }];
   }
   const parts = splitCompound(text, index, language);
@@ -51,7 +58,8 @@ function correctSpelling(token: TaggedToken, index: NameIndex, language: Languag
 
 /** Respells compounds as the names in `index` do, and corrects typos in the lexicon's words. */
 export function correctTokens(tokens: Token[], index: NameIndex, language: Language): Token[] {
-  return joinCompounds(tagTokens(tokens, language), index, language).flatMap((token) =>
+  const splitTokens = splitMeasures(tagTokens(tokens, language), index);
+  return joinCompounds(tagTokens(splitTokens, language), index, language).flatMap((token) =>
     correctSpelling(token, index, language),
   );
 }

@@ -1,5 +1,7 @@
+import type { Language } from '@shop/core/messages/languages';
 import type { CartChange } from '@shop/core/messages/Prompt';
-import { containsTag, hasTag, isQty, isUnknownWord } from './elements.ts';
+import { containsTag, isQty, isUnknownWord } from './elements.ts';
+import { isUncertain } from './orderGuards.ts';
 import type { Item, Verb } from './parseItems.ts';
 import type { Clause } from './splitClauses.ts';
 
@@ -33,36 +35,7 @@ export function isCartItem({ mention, verb, qtys, clause }: Item): boolean {
   return hasQty || (verb !== null && !isUnclear);
 }
 
-function isUncertain(
-  { mention, verb, qtys, mayBeRetracted, clause }: Item,
-  clauses: Clause[],
-): boolean {
-  const { elements } = clause;
-  const hasUnknownSize = clauses.some((other) =>
-    other.elements.some((element) => isUnknownWord(element) && element.kind === 'measure'),
-  );
-  // `can I get a discount on 10 soaps` asks for the discount.
-  const hasOtherObject = elements.some(
-    (element, index) => hasTag(element, 'one', 'article') && isUnknownWord(elements[index + 1]),
-  );
-  const isBareQuestion =
-    clause.isQuestion && clause === clauses.at(-1) && !containsTag(elements, 'polite', 'filler');
-  return (
-    mention.confidence !== 'certain' ||
-    hasUnknownSize ||
-    hasOtherObject ||
-    (mayBeRetracted && verb !== 'remove' && verb !== 'negate') ||
-    containsTag(elements, 'hesitation') ||
-    (verb !== 'negate' &&
-      verb !== 'set' &&
-      containsTag(elements, 'no') &&
-      !containsTag(elements, 'correction')) ||
-    (verb === 'negate' && qtys.length > 0) ||
-    (verb === null && (isBareQuestion || elements.some(isUnknownWord)))
-  );
-}
-
-export function createCartChange(item: Item, clauses: Clause[]): CartChange {
+export function createCartChange(item: Item, clauses: Clause[], language: Language): CartChange {
   const { verb, qtys } = item;
   const statedQty = qtys.length === 1 ? (qtys[0] ?? null) : null;
   const nextClause = clauses[clauses.indexOf(item.clause) + 1];
@@ -81,7 +54,7 @@ export function createCartChange(item: Item, clauses: Clause[]): CartChange {
     candidateProductIds: item.mention.productIds,
     qty: isOneImplied ? 1 : statedQty,
     isUncertain:
-      isUncertain(item, clauses) ||
+      isUncertain(item, clauses, language) ||
       (isOneImplied && item.clause.elements.some(isUnknownWord)) ||
       (operation === 'remove' && qtys.length > 1),
   };

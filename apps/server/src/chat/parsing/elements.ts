@@ -1,3 +1,4 @@
+import { takeWhile } from 'es-toolkit/array';
 import type { NameEntry } from './NameEntry.ts';
 import type { TermMatch } from './NameIndex.ts';
 import type { Tag, TaggedToken } from './tagTokens.ts';
@@ -16,6 +17,8 @@ export interface Mention {
   entries?: NameEntry[];
   /** Set when the words are the name of a category. */
   category?: string;
+  /** Set when the words take their noun from another item: `2 red mugs and 1 blue`. */
+  isEllipsis?: boolean;
   /** `partial`: the customer may mean a product that the shop lacks. `doubtful`: they may mean none. */
   confidence: 'certain' | 'partial' | 'doubtful';
 }
@@ -61,6 +64,16 @@ export function findNeighbor<Item extends Element>(
   let neighborIndex = index + step;
   while (hasTag(elements[neighborIndex], ...skippedTags)) neighborIndex += step;
   return elements[neighborIndex];
+}
+
+/** True for `I'm 17`, `it's 14` and `at 5`, whose number is no quantity unless a verb makes it one. */
+export function hasIncidentalNumber(elements: Element[]): boolean {
+  return takeWhile(elements, (element) => !isQty(element)).some(
+    (element) =>
+      !isMention(element) &&
+      !element.isNumberPrefix &&
+      hasTag(element, 'filler', 'adjunct', 'connector', 'article'),
+  );
 }
 
 /** True when `element`, which follows a product's name, cannot continue that name. */

@@ -1,9 +1,11 @@
 import type { Language } from '@shop/core/messages/languages';
 import type { NumberedOptions } from '@shop/core/messages/Prompt';
 import { union } from 'es-toolkit/array';
+import { LEXICONS } from '../lexicon/lexicons.ts';
 import { applyModifiers } from './applyModifiers.ts';
 import type { CatalogueIndex } from './CatalogueIndex.ts';
 import {
+  containsTag,
   findNeighbor,
   isMention,
   isNameWord,
@@ -11,9 +13,11 @@ import {
   type Mention,
   type Word,
 } from './elements.ts';
+import { isKindOf, tagGenericNouns } from './genericNouns.ts';
 import { filterEntries, matchName, type NameMatch } from './matchName.ts';
 import type { NameIndex } from './NameIndex.ts';
 import { matchToken } from './readWords.ts';
+import { resolveEllipses } from './resolveEllipses.ts';
 import { untagNameWords } from './untagNameWords.ts';
 
 /** True for a word or a code such as `E14`, and false for a letter, a number or a size. */
@@ -37,28 +41,15 @@ function rateMatch({ entries, words }: NameMatch, index: NameIndex): Mention['co
     : 'partial';
 }
 
-function createProductMention(
-  match: NameMatch,
-  index: NameIndex,
-  previous: Mention | undefined,
-): Mention {
-  const { entries, words } = match;
-  // In `2 lavender 10ml and 1 30ml`, the second size belongs to the first name.
-  const inheritedWords = words.every((word) => word.kind === 'measure')
-    ? (previous?.words.filter((word) => isNameWord(word) && word.kind === 'word') ?? [])
-    : [];
-  const siblingEntries =
-    inheritedWords.length > 0 ? inheritedWords.reduce(filterEntries, entries) : [];
-  const hasSiblings = siblingEntries.length > 0;
+function createProductMention(match: NameMatch, index: NameIndex): Mention {
+  const { entries, words, isComplete } = match;
+  const isExact = isComplete && words.every((word) => word.match?.quality === 'exact');
   return {
     tag: 'product',
-    productIds: (hasSiblings ? siblingEntries : entries).map((entry) => entry.id),
+    productIds: entries.map((entry) => entry.id),
     words,
     entries,
-    confidence:
-      hasSiblings || (match.isComplete && words.every((word) => word.match?.quality === 'exact'))
-        ? 'certain'
-        : rateMatch(match, index),
+    confidence: isExact ? 'certain' : rateMatch(match, index),
   };
 }
 
@@ -103,7 +94,7 @@ function findListMention(words: Word[], list: NumberedOptions<string> | null): M
 }
 
 /** Makes one choice of `lavender or rosehip`, and of `lavender soap` when no name has both words. */
-function appendMention(elements: Element[], mention: Mention): void {
+function appendMention(elements: Element[], mention: Mention, language: Language): void {
   const previous = findNeighbor(elements, elements.length, -1, ['connector', 'article', 'or']);
   if (!isMention(previous)) {
     elements.push(mention);
@@ -112,6 +103,13 @@ function appendMention(elements: Element[], mention: Mention): void {
   const gapWords = elements
     .splice(elements.indexOf(previous))
     .filter((element) => !isMention(element));
+  const words = [...previous.words, ...gapWords, ...mention.words];
+  const [kind, product] =
+    LEXICONS[language].headNounPosition === 'first' ? [previous, mention] : [mention, previous];
+  if (!containsTag(gapWords, 'or') && isKindOf(kind, product, language)) {
+    elements.push({ ...product, words });
+    return;
+  }
   const reliableMentions = [previous, mention].filter(
     ({ confidence }) => confidence !== 'doubtful',
   );
@@ -119,7 +117,7 @@ function appendMention(elements: Element[], mention: Mention): void {
   elements.push({
     tag: 'product',
     productIds: [...new Set(sources.flatMap((source) => source.productIds))],
-    words: [...previous.words, ...gapWords, ...mention.words],
+    words,
     confidence: reliableMentions.length > 0 ? 'partial' : 'doubtful',
   });
 }
@@ -140,21 +138,25 @@ export function findMentions(
   let endIndex = 0;
   for (const [index, word] of words.entries()) {
     if (index < endIndex) continue;
-    const productMatch = matchName(productNames, words, index);
+    const productMatch = matchName(productNames, words, index, language);
     const mention =
       findListMention(words.slice(index, index + 2), productList) ??
       findCategoryMention(
-        matchName(categoryNames, categoryWords, index),
+        matchName(categoryNames, categoryWords, index, language),
         productMatch,
         catalogue,
       ) ??
-      (productMatch &&
-        createProductMention(productMatch, productNames, elements.findLast(isMention)));
-    if (mention) appendMention(elements, mention);
+      (productMatch && createProductMention(productMatch, productNames));
+    if (mention) appendMention(elements, mention, language);
     else elements.push(word);
     endIndex = index + (mention?.words.length ?? 1);
   }
-  return elements.map((element) =>
-    isMention(element) ? applyModifiers(element, elements, language) : element,
+  const resolvedElements = resolveEllipses(
+    tagGenericNouns(elements, language),
+    productNames,
+    language,
+  );
+  return resolvedElements.map((element) =>
+    isMention(element) ? applyModifiers(element, resolvedElements, language) : element,
   );
 }

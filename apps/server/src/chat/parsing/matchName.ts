@@ -1,7 +1,10 @@
+import type { Language } from '@shop/core/messages/languages';
+import { takeWhile } from 'es-toolkit/array';
 import { containsTag, hasTag, isNameBoundary, isNameWord, type Word } from './elements.ts';
 import { CONJUNCTION_TERM, type NameEntry } from './NameEntry.ts';
 import type { NameIndex } from './NameIndex.ts';
-import { isRelativeSize, SIZE_PATTERN } from './relativeSizes.ts';
+import { isRelativeSize, isSizeWord, SIZE_PATTERN } from './relativeSizes.ts';
+import { isInWordClass } from './wordClasses.ts';
 
 const MAX_GAP_LENGTH = 3;
 
@@ -18,22 +21,38 @@ export function filterEntries(entries: NameEntry[], word: Word): NameEntry[] {
   return entries.filter((entry) => terms.some((term) => entry.terms.includes(term)));
 }
 
+function isSizeOrVariant({ kind, text }: Word, language: Language): boolean {
+  return kind !== 'word' || isSizeWord(text, language) || isInWordClass(text, 'variants', language);
+}
+
+/** True when only variants stand between `startIndex` and the end of the item: `black XL please`. */
+function isVariantSuffix(words: Word[], startIndex: number, language: Language): boolean {
+  const variantCount = takeWhile(
+    words.slice(startIndex),
+    (word) => isNameWord(word) && isSizeOrVariant(word, language),
+  ).length;
+  const nextWord = words[startIndex + variantCount];
+  return variantCount > 0 && (isNameBoundary(nextWord) || hasTag(nextWord, 'unit', 'one'));
+}
+
 /** Returns the index of the next word that can continue a name, past words such as `of the`. */
-function findContinuationIndex(words: Word[], startIndex: number): number | null {
+function findContinuationIndex(
+  words: Word[],
+  startIndex: number,
+  language: Language,
+): number | null {
   const followingWords = words.slice(startIndex, startIndex + MAX_GAP_LENGTH + 1);
   const gapLength = followingWords.findIndex(isNameWord);
   if (gapLength === -1) return null;
-  const isSize = followingWords[gapLength]?.kind === 'measure';
-  const isLastWord =
-    isNameBoundary(words[startIndex + gapLength + 1]) ||
-    hasTag(words[startIndex + gapLength + 1], 'unit', 'one');
   const canSkipGap = followingWords
     .slice(0, gapLength)
     .every(
       (word) =>
         hasTag(word, 'connector', 'article', 'unit', 'list_number', 'filler', 'with', 'and') ||
+        (word.tag === 'adjunct' && !containsTag(words, 'swap')) ||
         isRelativeSize(word) ||
-        (isSize && isLastWord && (word.text === ',' || word.tag === 'times')),
+        ((word.text === ',' || word.tag === 'times') &&
+          isVariantSuffix(words, startIndex + gapLength, language)),
     );
   return canSkipGap ? startIndex + gapLength : null;
 }
@@ -71,13 +90,18 @@ function selectBestEntries(entries: NameEntry[], words: Word[]): NameMatch {
 }
 
 /** Returns the longest run of words from `startIndex` that all occur in one name, in any order. */
-export function matchName(index: NameIndex, words: Word[], startIndex: number): NameMatch | null {
+export function matchName(
+  index: NameIndex,
+  words: Word[],
+  startIndex: number,
+  language: Language,
+): NameMatch | null {
   const firstWord = words[startIndex];
   if (!isNameWord(firstWord)) return null;
   let entries = index.listEntries(firstWord.match.terms);
   let endIndex = startIndex + 1;
   for (;;) {
-    const nextIndex = findContinuationIndex(words, endIndex);
+    const nextIndex = findContinuationIndex(words, endIndex, language);
     const nextWord = nextIndex === null ? undefined : words[nextIndex];
     if (nextIndex === null || !nextWord) break;
     const isRepeated =

@@ -1,7 +1,6 @@
-import { LEXICONS } from '../lexicon/lexicons.ts';
 import { containsQuestionMark, containsTag } from './elements.ts';
 import type { ParsedMessage } from './parseMessage.ts';
-import { joinTokens, listPhrases } from './tagTokens.ts';
+import { containsWithdrawal } from './withdrawals.ts';
 
 export function isQuestion({ words }: ParsedMessage): boolean {
   return containsQuestionMark(words) || containsTag(words, 'question');
@@ -22,11 +21,5 @@ export function isProductRequest({ changes, inquiries }: ParsedMessage): boolean
 
 /** True for `I don't want it any more`. */
 export function isWithdrawal(parsed: ParsedMessage): boolean {
-  const text = ` ${joinTokens(parsed.words)} `;
-  return (
-    hasOnlyLexiconWords(parsed) &&
-    listPhrases(LEXICONS[parsed.language].withdrawals).some((phrase) =>
-      text.includes(` ${phrase} `),
-    )
-  );
+  return hasOnlyLexiconWords(parsed) && containsWithdrawal(parsed.words, parsed.language);
 }

@@ -4,6 +4,7 @@ import { getOperation } from './createCartChanges.ts';
 import {
   containsTag,
   CORRECTION_TAGS,
+  hasIncidentalNumber,
   hasTag,
   isQty,
   type Element,
@@ -51,6 +52,11 @@ function hasIndefiniteArticle(elements: Element[]): boolean {
   );
 }
 
+/** The 5 of `I need it by 5` is no quantity. */
+function hasAdjunctNumber(elements: Element[]): boolean {
+  return hasTag(elements[elements.findIndex(isQty) - 1], 'adjunct');
+}
+
 /** Parses `add 2`, `make it 3`, `one more` and `remove it`, which name no product. */
 export function parseCurrentProductChange(
   elements: Element[],
@@ -62,6 +68,9 @@ export function parseCurrentProductChange(
     return null;
   const verb = findVerb(elements);
   if (verb === null && hasIndefiniteArticle(elements)) return null;
+  const mayBeOtherNumber = verb === null && hasIncidentalNumber(elements);
+  if ((mayBeOtherNumber && !isProductShown) || (verb !== 'set' && hasAdjunctNumber(elements)))
+    return null;
   const statedQty = qtys[0]?.value ?? null;
   const isCancellation = containsTag(elements, 'cancel');
   if (isCancellation && !isLineCancellation(elements, statedQty)) return null;
@@ -81,6 +90,8 @@ export function parseCurrentProductChange(
     candidateProductIds: [productId],
     qty: statedQty ?? (isOneImplied ? 1 : null),
     isUncertain:
-      isCancellation || (!isProductShown && !isExplicit && !isCorrection && verb !== 'set'),
+      isCancellation ||
+      mayBeOtherNumber ||
+      (!isProductShown && !isExplicit && !isCorrection && verb !== 'set'),
   };
 }

@@ -1,7 +1,11 @@
+import type { Language } from '@shop/core/messages/languages';
+import { takeWhile } from 'es-toolkit/array';
+import { sum } from 'es-toolkit/math';
 import {
   containsTag,
   CORRECTION_TAGS,
   findNeighbor,
+  hasIncidentalNumber,
   hasTag,
   isMention,
   isQty,
@@ -10,6 +14,7 @@ import {
   type Mention,
 } from './elements.ts';
 import { QTY_GAP_TAGS, type Clause } from './splitClauses.ts';
+import { isWithdrawalClause } from './withdrawals.ts';
 
 export type Verb = 'ask' | 'remove' | 'negate' | 'add' | 'set' | 'want';
 
@@ -76,7 +81,16 @@ function isSingular(elements: Element[], mention: Mention, verb: Verb | null): b
     findNeighbor(elements, index, -1, ['unit', 'connector', 'filler', 'small', 'medium', 'large']),
     'article',
   );
-  return !isPlural && !containsTag(elements, 'vague') && (hasArticle || verb === 'add');
+  return (
+    !isPlural &&
+    !containsTag(elements, 'vague') &&
+    (hasArticle || verb === 'add' || mention.words[0]?.kind === 'measure')
+  );
+}
+
+/** `500 g of coffee` is one pack of that size. */
+function isOrderedByMeasure({ words: [firstWord, secondWord] }: Mention): boolean {
+  return firstWord?.kind === 'measure' && hasTag(secondWord, 'connector');
 }
 
 function listClauseItems(clause: Clause, verb: Verb | null, isCorrection: boolean): Item[] {
@@ -88,16 +102,25 @@ function listClauseItems(clause: Clause, verb: Verb | null, isCorrection: boolea
   );
   return mentions.map((mention, index) => {
     const swapVerb = index === 0 ? 'remove' : 'want';
+    const statedQtys = qtys.filter((qty) => qty.mention === mention).map((qty) => qty.value);
     return {
       mention,
       verb: isSwap ? swapVerb : verb,
-      qtys: qtys.filter((qty) => qty.mention === mention).map((qty) => qty.value),
+      qtys: statedQtys.length === 0 && isOrderedByMeasure(mention) ? [1] : statedQtys,
       isSingular: !isSwap && isSingular(elements, mention, verb),
       isCorrection,
       mayBeRetracted: false,
       clause,
     };
   });
+}
+
+function hasDetachedQty({ elements }: Clause): boolean {
+  return (
+    elements.some(isQty) &&
+    !elements.some(isUnknownWord) &&
+    (findVerb(elements) !== null || !hasIncidentalNumber(elements))
+  );
 }
 
 /** Applies a clause that has a quantity and no product, as in `lavender oil, two please`. */
@@ -130,6 +153,24 @@ function distributeQty(items: Item[], clauses: Clause[]): void {
   for (const item of items) if (item.qtys.length === 0) item.qtys = [qty.value];
 }
 
+function markWithdrawnItems(items: Item[], clauses: Clause[], language: Language): void {
+  const withdrawalIndex = clauses.findLastIndex((clause) => isWithdrawalClause(clause, language));
+  for (const item of items) item.mayBeRetracted ||= clauses.indexOf(item.clause) < withdrawalIndex;
+}
+
+/** True for the first item of `3 mugs, 2 red and 1 blue`, which the next items break down. */
+function isHeading({ mention, qtys }: Item, followingItems: Item[]): boolean {
+  const parts = takeWhile(
+    followingItems,
+    (item) =>
+      item.mention.isEllipsis === true &&
+      item.qtys.length === 1 &&
+      item.mention.productIds.every((productId) => mention.productIds.includes(productId)),
+  );
+  const totalQty = sum(parts.flatMap((item) => item.qtys));
+  return parts.length > 0 && qtys.every((qty) => qty === totalQty);
+}
+
 /** A verb also governs the clauses after it, but `no soap, 2 candles` orders the candles. */
 function inheritVerb(previousVerb: Verb | null, { elements }: Clause): Verb | null {
   const isOverridden =
@@ -139,7 +180,7 @@ function inheritVerb(previousVerb: Verb | null, { elements }: Clause): Verb | nu
 }
 
 /** Pairs each product in the clauses with its verb and quantity. */
-export function parseItems(clauses: Clause[]): Item[] {
+export function parseItems(clauses: Clause[], language: Language): Item[] {
   const items: Item[] = [];
   let previousVerb: Verb | null = null;
   let isCorrection = false;
@@ -161,7 +202,7 @@ export function parseItems(clauses: Clause[]): Item[] {
       leadingQtys = [];
       isCorrection = false;
       isRetraction = false;
-    } else if (elements.some(isQty) && !elements.some(isUnknownWord)) {
+    } else if (hasDetachedQty(clause)) {
       if (lastItem) applyDetachedQty(lastItem, clause, isCorrection);
       else
         leadingQtys = elements
@@ -175,5 +216,6 @@ export function parseItems(clauses: Clause[]): Item[] {
     previousVerb = isAside ? null : verb;
   }
   distributeQty(items, clauses);
-  return items;
+  markWithdrawnItems(items, clauses, language);
+  return items.filter((item, index) => !isHeading(item, items.slice(index + 1)));
 }

@@ -127,6 +127,7 @@ test.each([
   'the soap didn’t lather',
   '-2 soap',
   '2 unicorn horns',
+  'soap, I’m 17',
 ])('changes nothing for %j', (text) => {
   expect(formatChanges(text)).toBe('');
 });
@@ -138,6 +139,9 @@ test.each([
   ['three bars', 'add 3 soap'],
   ['x2', 'add 2 soap'],
   ['a gift', ''],
+  ['half a dozen', 'add 6 soap'],
+  ['I’m 17', 'add 17 soap?'],
+  ['at 5', ''],
 ])('applies %j to the product on show', (text, expected) => {
   expect(formatChanges(text, 'en', { currentProduct: { id: 'soap', isShown: true } })).toBe(
     expected,
@@ -153,6 +157,10 @@ test.each([
   ['cancel my order', ''],
   ['one less', 'remove 1 soap'],
   ['remove it', 'remove all soap'],
+  ['yes but I’m 17', ''],
+  ['I’m only seventeen', ''],
+  ['sorry, it’s 14', ''],
+  ['I need it by 5', ''],
 ])('applies %j to the last product in the cart', (text, expected) => {
   expect(formatChanges(text, 'en', { currentProduct: { id: 'soap', isShown: false } })).toBe(
     expected,

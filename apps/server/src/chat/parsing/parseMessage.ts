@@ -9,16 +9,32 @@ import {
   hasTag,
   isMention,
   isUnknownWord,
+  type ElementTag,
   type Mention,
   type Word,
 } from './elements.ts';
 import { findCommands } from './findCommands.ts';
 import { findMentions } from './findMentions.ts';
+import { containsPlease, isRemark } from './orderGuards.ts';
 import { parseAnswer, type Answer } from './parseAnswer.ts';
 import { parseCurrentProductChange } from './parseCurrentProductChange.ts';
 import { parseItems, type Item } from './parseItems.ts';
 import { readWords } from './readWords.ts';
 import { splitClauses, type Clause } from './splitClauses.ts';
+
+const BARE_NAME_TAGS: ElementTag[] = [
+  'product',
+  'article',
+  'connector',
+  'unit',
+  'small',
+  'medium',
+  'large',
+  'polite',
+  'greeting',
+  'thanks',
+  'yes',
+];
 
 export interface ParseOptions {
   catalogue: CatalogueIndex;
@@ -37,6 +53,8 @@ export interface ParsedMessage {
   commands: Command[];
   mentions: Mention[];
   changes: CartChange[];
+  /** What `the soap please` orders, unless it is the answer to a prompt. */
+  impliedChanges: CartChange[];
   /** The products that the customer asks about or only names. */
   inquiries: Mention[];
   /** The ordered items that match no product, as the customer wrote them. */
@@ -61,11 +79,11 @@ function isListedWithOrder(item: Item, items: Item[], clauses: Clause[]): boolea
     'thanks',
     'greeting',
   );
-  const isRemark = containsTag(item.clause.elements, 'filler', 'hesitation');
+  const isAside = containsTag(item.clause.elements, 'filler', 'hesitation');
   return (
     item.verb === null &&
     !isSignature &&
-    !isRemark &&
+    !isAside &&
     item.clause.canChangeCart &&
     isInquiry(item, items) &&
     items.some(isCartItem)
@@ -82,11 +100,10 @@ function findUnknownItem({ elements }: Clause): string[] {
 }
 
 function listChanges(
-  cartItems: Item[],
+  changes: CartChange[],
   clauses: Clause[],
   { currentProduct }: ParseOptions,
 ): CartChange[] {
-  const changes = cartItems.map((item) => createCartChange(item, clauses));
   if (!currentProduct) return changes;
   const elements = clauses.flatMap((clause) => clause.elements);
   const currentChange = parseCurrentProductChange(
@@ -116,6 +133,15 @@ function listChanges(
     : changes;
 }
 
+/** True for `the soap and the candle`, with nothing else but courtesies. */
+function hasOnlySingularNames(items: Item[], clauses: Clause[]): boolean {
+  const hasOnlyNames = clauses.every(
+    ({ elements, isQuestion }) =>
+      !isQuestion && elements.every((element) => hasTag(element, ...BARE_NAME_TAGS)),
+  );
+  return hasOnlyNames && items.every(({ isSingular, mention }) => isSingular && !mention.category);
+}
+
 function isOpenQuestion(clause: Clause, answeredItems: Item[]): boolean {
   return (
     clause.isQuestion &&
@@ -132,7 +158,9 @@ export function parseMessage(text: string, options: ParseOptions): ParsedMessage
   const { words, language } = readWords(text, catalogue.productNames, replyLanguage);
   const elements = findMentions(words, language, catalogue, productList);
   const clauses = splitClauses(elements);
-  const items = parseItems(clauses);
+  const items = parseItems(clauses, language).filter(
+    (item) => item.qtys.length === 0 || !isRemark(item, language),
+  );
   const [cartItems, otherItems] = partition(
     items,
     (item) => isCartItem(item) || isListedWithOrder(item, items, clauses),
@@ -140,13 +168,17 @@ export function parseMessage(text: string, options: ParseOptions): ParsedMessage
   const inquiryItems = otherItems.filter(
     (item) => isInquiry(item, items) && (cartItems.length === 0 || item.verb === 'ask'),
   );
+  const isImpliedOrder =
+    containsPlease(words, language) && hasOnlySingularNames(inquiryItems, clauses);
+  const createChange = (item: Item): CartChange => createCartChange(item, clauses, language);
   return {
     words,
     language,
     answer: parseAnswer(words),
     commands: findCommands(elements, clauses),
     mentions: elements.filter(isMention),
-    changes: listChanges(cartItems, clauses, options),
+    changes: listChanges(cartItems.map(createChange), clauses, options),
+    impliedChanges: isImpliedOrder ? inquiryItems.map(createChange) : [],
     inquiries: inquiryItems.map((item) => item.mention),
     unknownItems: clauses.flatMap(findUnknownItem),
     unknownWordCount: elements.filter(isUnknownWord).length,

@@ -1,7 +1,10 @@
 import { LANGUAGES, type Language } from '@shop/core/messages/languages';
 import { minBy, uniq } from 'es-toolkit/array';
+import { applyVocabulary, findVocabularyTag } from './applyVocabulary.ts';
+import { combineNumbers } from './combineNumbers.ts';
 import { correctTokens } from './correctTokens.ts';
 import type { Word } from './elements.ts';
+import { listEqualMeasures } from './measures.ts';
 import { CONJUNCTION_TERM } from './NameEntry.ts';
 import type { NameIndex, TermMatch } from './NameIndex.ts';
 import { findPhraseTag, isUntaggedWord, tagTokens, type TaggedToken } from './tagTokens.ts';
@@ -22,7 +25,10 @@ function removeListMarkers(text: string): string {
 
 function countUnknownWords(tokens: Token[], index: NameIndex, language: Language): number {
   return tagTokens(tokens, language).filter(
-    (token) => isUntaggedWord(token) && !index.hasTerm(token.text),
+    (token) =>
+      isUntaggedWord(token) &&
+      !index.hasTerm(token.text) &&
+      !findVocabularyTag(token.text, language),
   ).length;
 }
 
@@ -43,7 +49,11 @@ export function matchToken(
 ): TermMatch | null {
   if (isUntaggedWord(token)) return index.matchWordApproximately(token.text, language);
   if (token.kind === 'word' && token.text.length > 3) return index.matchWord(token.text, language);
-  const spellings = [token.text, ...(token.tag === 'and' ? [CONJUNCTION_TERM] : [])];
+  const spellings = uniq([
+    token.text,
+    ...listEqualMeasures(token.text),
+    ...(token.tag === 'and' ? [CONJUNCTION_TERM] : []),
+  ]);
   const terms = spellings.filter((term) => index.hasTerm(term));
   return terms.length === 0 ? null : { terms, quality: 'exact' };
 }
@@ -70,8 +80,9 @@ export function readWords(
     isUntaggedWord(token) && !shouldCorrect
       ? index.matchWord(token.text, language)
       : matchToken(token, index, language);
-  const words = tagTokens(shouldCorrect ? correctTokens(tokens, index, language) : tokens, language)
+  const correctedTokens = shouldCorrect ? correctTokens(tokens, index, language) : tokens;
+  const words = combineNumbers(tagTokens(correctedTokens, language))
     .map((token) => ({ ...token, match: findMatch(token) }))
     .map(tagForeignCourtesy);
-  return { words: untagNameWords(words, index), language };
+  return { words: untagNameWords(applyVocabulary(words, index, language), index), language };
 }

@@ -1,7 +1,11 @@
+import { LANGUAGES, type Language } from '@shop/core/messages/languages';
 import { hasTag, type Element, type ElementTag } from './elements.ts';
 import type { NameEntry } from './NameEntry.ts';
+import { findPhraseTag } from './tagTokens.ts';
 
 export const SIZE_PATTERN = /^([\d.]+)([^\d.]+)$/;
+
+const LETTER_SIZE_PATTERN = /^(?:x*[sl]|m|pp?|[gx]?g)$/;
 
 /** The international letter and the Brazilian one. */
 const SIZE_LETTERS: Partial<Record<ElementTag, string[]>> = {
@@ -21,6 +25,11 @@ function getNameWithoutSize({ terms }: NameEntry): string {
 
 export function isRelativeSize(element: Element | undefined): boolean {
   return hasTag(element, 'small', 'medium', 'large');
+}
+
+/** True for `XL` or `large`, also where a name has the word. */
+export function isSizeWord(text: string, language: Language): boolean {
+  return LETTER_SIZE_PATTERN.test(text) || (findPhraseTag(text, language) ?? '') in SIZE_LETTERS;
 }
 
 /** `small` and `large` are unambiguous only between two measures of the same product. */
@@ -46,8 +55,11 @@ export function filterByRelativeSize(entries: NameEntry[], sizeWord: Element): N
   const entry = selectByMeasure(entries, sizeWord);
   if (entry) return [entry];
   const letters = SIZE_LETTERS[sizeWord.tag] ?? [];
+  const isSameSize = (term: string): boolean =>
+    LANGUAGES.some((language) => findPhraseTag(term, language) === sizeWord.tag);
   // A name's first letter is no size: `L’huile d’argan`.
-  return entries.filter(({ requiredTerms }) =>
-    letters.some((letter) => requiredTerms.includes(letter, 1)),
+  return entries.filter(
+    ({ requiredTerms }) =>
+      letters.some((letter) => requiredTerms.includes(letter, 1)) || requiredTerms.some(isSameSize),
   );
 }

@@ -1,6 +1,8 @@
 import type { Language } from '@shop/core/messages/languages';
 import { distance } from 'fastest-levenshtein';
 import { LEXICONS } from '../lexicon/lexicons.ts';
+import { VOCABULARIES } from '../vocabulary/vocabularies.ts';
+import { listSynonyms } from '../vocabulary/wordLists.ts';
 
 /** A stem of one letter needs a long ending, as in `pães`. */
 function hasEnding(word: string, ending: string): boolean {
@@ -14,7 +16,7 @@ function listStems(word: string, endings: string[]): string[] {
     .map((ending) => word.slice(0, word.length - ending.length));
 }
 
-/** Returns `word` with each ending that it can have in `language`, and with `oe` read as `ö`. */
+/** Returns `word` with each ending that it can have in `language`, with `oe` as `ö`, and its synonyms. */
 export function listWordForms(word: string, language: Language): string[] {
   const spellings = new Set([word, word.replace(/([aou])e(?=.)/g, '$1')]);
   if (language === 'fr') spellings.add(word.replace(/^[dl](?=[aeiouh].{3})/, ''));
@@ -25,7 +27,23 @@ export function listWordForms(word: string, language: Language): string[] {
         endings.forEach((ending) => forms.add(stem + ending));
     }
   }
-  return [...forms];
+  const { variants, nounSynonyms } = VOCABULARIES[language];
+  const synonyms = [...forms].flatMap((form) => [
+    ...listSynonyms(variants, form),
+    ...listSynonyms(nounSynonyms, form),
+  ]);
+  return [...new Set([...forms, ...synonyms])];
+}
+
+/** Returns the spellings that sound like `word`, such as `vasos` for `vazos`. */
+export function listHomophones(word: string, language: Language): string[] {
+  return VOCABULARIES[language].homophones
+    .split(' ')
+    .flatMap((pair) => {
+      const [first = '', second = ''] = pair.split('/');
+      return [word.replace(first, second), word.replace(second, first)];
+    })
+    .filter((spelling) => spelling !== word);
 }
 
 function collapseRepeatedLetters(word: string): string {

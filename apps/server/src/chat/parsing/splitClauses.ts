@@ -20,7 +20,7 @@ const VERB_TAGS: ElementTag[] = [
   'no',
   'question',
 ];
-const NON_ORDER_TAGS: ElementTag[] = ['health', 'complaint', 'past', 'returns', 'paid', 'status'];
+const NON_ORDER_TAGS: ElementTag[] = ['health', 'complaint', 'returns', 'paid', 'status'];
 
 /** The words that can stand between a quantity and its product. */
 export const QTY_GAP_TAGS: ElementTag[] = [
@@ -82,9 +82,11 @@ function isAdjunctEnd(elements: Element[], index: number): boolean {
   // `a` starts the order in `for Saturday a cake`, but not in `for a cake`.
   const isFirstItem =
     hasTag(element, 'one') &&
-    hasTag(elements[index - 1], 'unknown', 'filler') &&
+    hasTag(elements[index - 1], 'unknown', 'filler', 'polite') &&
     !elements.slice(0, index).some(isMention);
-  return (hasTag(element, 'number') || isFirstItem) && isFollowedByMention(elements, index);
+  // `a box for the 2 candles` does not order the candles.
+  const isIndefiniteQty = hasTag(element, 'number') && !hasTag(elements[index - 1], 'article');
+  return (isIndefiniteQty || isFirstItem) && isFollowedByMention(elements, index);
 }
 
 /** Removes phrases such as `for my 3 kids`, whose numbers and nouns are not part of the order. */
@@ -123,6 +125,25 @@ function replaceNegatedQtys(elements: Element[]): Element[] {
   );
 }
 
+/** True for the second clause of `I bought the soap last month, can I get 2 more?`. */
+function isReorder(elements: Element[]): boolean {
+  return (
+    containsTag(elements, 'want', 'order') &&
+    containsTag(elements, 'more', 'add') &&
+    !containsTag(elements, 'past')
+  );
+}
+
+/** True for `thanks for sending the 2 candles`. */
+function isAcknowledgement(elements: Element[]): boolean {
+  const index = elements.findIndex(
+    (element, elementIndex) =>
+      hasTag(element, 'adjunct') && hasTag(elements[elementIndex - 1], 'thanks'),
+  );
+  const object = findNeighbor(elements, index, 1, ['want', 'number', ...QTY_GAP_TAGS]);
+  return index !== -1 && isMention(object);
+}
+
 function splitSentence(sentence: Element[], shouldRemoveAdjuncts: boolean): Clause[] {
   const isQuestion = isPunctuation(sentence.at(-1), '?');
   // In `can I take the oil for gout?`, the adjunct is what the question is about.
@@ -133,8 +154,13 @@ function splitSentence(sentence: Element[], shouldRemoveAdjuncts: boolean): Clau
     .filter((group) => group.length > 0)
     .flatMap(splitAtVerbs);
 
-  const canChangeCart = !containsTag(groups.flat(), ...NON_ORDER_TAGS);
-  return groups.map((elements) => ({ elements, isQuestion, canChangeCart }));
+  const hasOtherTopic = containsTag(groups.flat(), ...NON_ORDER_TAGS);
+  const isAboutPast = containsTag(groups.flat(), 'past') || isAcknowledgement(sentence);
+  return groups.map((elements) => ({
+    elements,
+    isQuestion,
+    canChangeCart: !hasOtherTopic && (!isAboutPast || isReorder(elements)),
+  }));
 }
 
 /** Splits a message into clauses, each with at most one verb. */

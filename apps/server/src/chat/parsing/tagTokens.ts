@@ -13,6 +13,8 @@ interface Meaning {
   tag: Tag;
   /** Set for `number`, `one` and `ordinal`. */
   value?: number;
+  /** Set for the `half a` of `half a dozen`. */
+  isNumberPrefix?: boolean;
 }
 
 export type TaggedToken = Token & Meaning;
@@ -87,7 +89,7 @@ function tagLeadingPhrase(tokens: Token[], language: Language): TaggedToken[] {
     return phraseTokens.map((token, index) =>
       meaning.value === undefined || index === length - 1
         ? { ...token, ...meaning }
-        : { ...token, tag: 'filler' },
+        : { ...token, tag: 'filler', isNumberPrefix: true },
     );
   }
   return tokens.slice(0, 1).map((token) => {

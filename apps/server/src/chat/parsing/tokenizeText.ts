@@ -12,23 +12,35 @@ const UNIT_PATTERNS = {
   ml: 'mls?|mill?ilit\\p{L}+',
   l: 'l|lit(?:re|er|ro|ri)s?',
   g: 'gr?|gram(?:m|me|mi|mo|o|a)?s?',
-  kg: 'kgs?|kilos?',
+  kg: 'kgs?|kilos?|quilos?|chil[oi]',
   oz: 'oz|ounces?',
   lb: 'lbs?|pounds?',
+  m: 'm|m[eè]t(?:re|er|ro|ri)[sn]?',
+  cm: 'cm|[cz]ent[ií]m\\p{L}+',
+  mm: 'mm|mill?[ií]m\\p{L}+',
+  w: 'w|watts?|vatios',
+  '€': '€|eur|euros?',
 };
-const OTHER_UNIT_PATTERN = 'mg|cl|cm|mm|%|[€$£]|euros?|dollars?|d[oó]lares|reais';
+const OTHER_UNIT_PATTERN = 'mg|cl|[gt]b|mah|%|[$£]|dollars?|d[oó]lares|reais';
+const UNIT_PATTERN = [...Object.values(UNIT_PATTERNS), OTHER_UNIT_PATTERN].join('|');
 const UNIT_SPELLINGS = Object.entries(UNIT_PATTERNS).map(([unit, pattern]) => ({
   unit,
   pattern: new RegExp(`(?<=\\d)(?:${pattern})$`, 'u'),
 }));
 
 const ABBREVIATION_DOT_PATTERN =
-  /(?<=\b(?:stk|st|pcs?|pz|uds?|unid|u|fl|(?<!\d ?)gr|tg|tam|r[eé]f))\./gi;
+  /(?<=\b(?:stk|st|pcs?|pz|uds?|unid|u|fl|(?<!\d ?)gr|tg|tam|ex|r[eé]f))\./gi;
+
+const HALF_KILO_PATTERN =
+  /\b(?:half a|medio|(?:un )?demi|(?:ein )?halbes|mezzo|meio)[ -](?:kilo|quilo|chilo|kg)\b/gi;
+const ONE_KILO_PATTERN = /\b(?:(?:a|one) kilo(?= of)|(?:u[nm]|ein) (?:kilo|quilo|chilo|kg))\b/gi;
 
 const TOKEN_PATTERN = new RegExp(
   [
     `(?<measure>${[
-      `\\d+(?:[.,]\\d+)?[ -]?(?:${Object.values(UNIT_PATTERNS).join('|')}|${OTHER_UNIT_PATTERN})(?!(?!x\\d)[\\p{L}'])`,
+      `(?<![\\p{L}\\d])\\d{2,3} ?[x×] ?\\d{2,3}(?: ?cm|(?!\\d| ?(?:${UNIT_PATTERN})(?!\\p{L})))`,
+      `\\d+(?:[.,]\\d+)?[ -]?(?:${UNIT_PATTERN})(?!(?!x\\d)[\\p{L}\\d'])`,
+      '\\d+[a-wyz]\\d+',
       '\\d+(?:x+l|st|nd|rd|th|[ap]m|h|a)(?!\\p{L})',
       '(?<![\\p{L}\\d])[a-wyz]\\d+',
       '[€$£] ?\\d+(?:[.,]\\d+)?',
@@ -49,6 +61,8 @@ function normalizeMeasure(sourceText: string): string {
   const text = sourceText
     .toLowerCase()
     .replace(/ |-(?=\D)/g, '')
+    .replace(/^(\d+)[x×](\d+)(?:cm)?$/, '$1x$2')
+    .replace(/^([€$£])(.+)/, '$2$1')
     .replace(',', '.');
   return UNIT_SPELLINGS.reduce((result, { unit, pattern }) => result.replace(pattern, unit), text);
 }
@@ -70,6 +84,9 @@ function normalizeNotation(text: string): string {
     .replace(/(?<=\d ?)\*|\*(?= ?\d)/g, ' × ')
     .replace(ABBREVIATION_DOT_PATTERN, ' ')
     .replace(/grö(?:ß|ss)e\b/gi, 'Groesse') // Without its umlaut, `Größe` reads as `große`.
+    .replace(/\bhatten?\b(?! gern)/gi, 'war') // The past tense would read as the request `hätte`.
+    .replace(HALF_KILO_PATTERN, '500g')
+    .replace(ONE_KILO_PATTERN, '1kg')
     .replace(/(?<=\d)er\b/gi, '')
     .replace(/\bt(?:ee)?[ -]?(?=shirt)/gi, 'T ')
     .replace(/\b(?:extra[ -]?|x-)(?:large|grande)\b/gi, 'XL')

@@ -7,6 +7,7 @@ import {
   type ElementTag,
   type Word,
 } from './elements.ts';
+import { filterEntries } from './matchName.ts';
 import type { NameEntry } from './NameEntry.ts';
 import type { NameIndex } from './NameIndex.ts';
 import { isRelativeSize } from './relativeSizes.ts';
@@ -78,9 +79,22 @@ function isUnitUsedAsName(words: Word[], wordIndex: number): boolean {
   ];
   return (
     hasTag(words[wordIndex], 'unit') &&
+    !hasTag(words[wordIndex + 1], 'number') &&
     !isNameWord(findNeighbor(words, wordIndex, 1, ['connector', 'article', 'filler'])) &&
     !isNameWord(findNeighbor(words, wordIndex, -1, skippedTags))
   );
+}
+
+/** True for the `pots` of `12cm pots` or the `panier` of `panier en osier`, if one name has both words. */
+function isNounInName(words: Word[], wordIndex: number, index: NameIndex): boolean {
+  const word = words[wordIndex];
+  if (!word || !hasTag(word, 'unit', 'cart', 'menu')) return false;
+  const nextWord = findNeighbor(words, wordIndex, 1, ['connector', 'article', 'filler']);
+  // Before a name, a unit is its packaging.
+  if (word.tag === 'unit' && isNameWord(nextWord)) return false;
+  return [words[wordIndex - 1], nextWord]
+    .filter(isNameWord)
+    .some(({ match }) => filterEntries(index.listEntries(match.terms), word).length > 0);
 }
 
 /** Removes the tags of words that belong to a name, as in `Salt and Pepper` or `Omega 3`. */
@@ -97,9 +111,16 @@ export function untagNameWords(words: Word[], index: NameIndex): Word[] {
       );
     }),
   );
+  // Beside a name, `large` is that product's size, even if another name has the word.
+  const hasNameWord = words.some(isNameWord);
   return words.map((word, wordIndex) => {
     if (word.match === null) return word;
-    if (nameWords.has(word) || isRelativeSize(word) || isVariantWord(words, wordIndex, index))
+    if (
+      nameWords.has(word) ||
+      (isRelativeSize(word) && !hasNameWord) ||
+      isVariantWord(words, wordIndex, index) ||
+      isNounInName(words, wordIndex, index)
+    )
       return { ...word, tag: 'unknown', value: undefined };
     if (!isUnitUsedAsName(words, wordIndex)) return word;
     return { ...word, tag: 'unknown', match: { ...word.match, quality: 'doubtful' } };

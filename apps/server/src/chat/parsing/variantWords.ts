@@ -42,13 +42,22 @@ export function isVariantWord(words: Word[], wordIndex: number, index: NameIndex
   if (!word) return false;
   const isInNameOf = (step: 1 | -1): boolean =>
     isInSameName(word, findNeighbor(words, wordIndex, step, GAP_TAGS), index);
-  if (isSizeLetter(word, words[wordIndex + 1])) return isInNameOf(-1);
+  if (isSizeLetter(word, words[wordIndex + 1]))
+    return (
+      isInNameOf(-1) ||
+      hasTag(findNeighbor(words, wordIndex, -1, ['connector']), 'unit', 'one', 'number')
+    );
   // `size 42` and `rioja 2019`, but not `soap x 2`.
   const isTrailingNumber =
     word.kind === 'number' &&
     (hasTag(words[wordIndex - 1], 'unit', 'list_number') || Number(word.text) > MAX_LINE_QTY);
+  // The number of `tube in 28 inch` or `the 2 person tent`.
+  const precedesUnit =
+    word.kind === 'number' &&
+    index.hasTermPair([word.text], words[wordIndex + 1]?.match?.terms ?? []);
   return (
-    (isTrailingNumber && isInNameOf(-1)) ||
-    (isInNameOf(1) && isNameNumber(word, words.slice(0, wordIndex)))
+    (precedesUnit && hasTag(words[wordIndex - 1], 'article')) ||
+    ((isTrailingNumber || precedesUnit) && isInNameOf(-1)) ||
+    (isInNameOf(1) && (isTrailingNumber || isNameNumber(word, words.slice(0, wordIndex))))
   );
 }
