@@ -85,8 +85,7 @@ function isListedWithOrder(item: Item, items: Item[], clauses: Clause[]): boolea
     !isSignature &&
     !isAside &&
     item.clause.canChangeCart &&
-    isInquiry(item, items) &&
-    items.some(isCartItem)
+    isInquiry(item, items)
   );
 }
 
@@ -161,9 +160,10 @@ export function parseMessage(text: string, options: ParseOptions): ParsedMessage
   const items = parseItems(clauses, language).filter(
     (item) => item.qtys.length === 0 || !isRemark(item, language),
   );
+  const hasOrder = items.some(isCartItem);
   const [cartItems, otherItems] = partition(
     items,
-    (item) => isCartItem(item) || isListedWithOrder(item, items, clauses),
+    (item) => isCartItem(item) || (hasOrder && isListedWithOrder(item, items, clauses)),
   );
   const inquiryItems = otherItems.filter(
     (item) => isInquiry(item, items) && (cartItems.length === 0 || item.verb === 'ask'),

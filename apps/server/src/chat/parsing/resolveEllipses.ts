@@ -47,11 +47,11 @@ function inheritNoun(
     containsTerm(source.words, noun) &&
     !containsTerm(mention.words, noun) &&
     mention.words.every(({ match }) => match?.quality !== 'doubtful');
+  if (!isElliptical) return null;
   const siblings = mention.entries?.filter(({ terms }) => terms.includes(noun)) ?? [];
   const [firstSibling] = siblings;
   // `Soap dish` has the term `soap`, but it is no kind of soap.
-  if (!isElliptical || !firstSibling || findHeadNoun(firstSibling.name, language) !== noun)
-    return null;
+  if (!firstSibling || findHeadNoun(firstSibling.name, language) !== noun) return null;
   const entries = listInheritableWords(source, language).reduce(narrowEntries, siblings);
   return createEllipsis(mention.words, entries);
 }
