@@ -5,7 +5,6 @@ const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
-  '@shopify/flash-list',
   'lucide-react-native',
   'pkce-challenge',
   'uuid',
@@ -17,7 +16,6 @@ module.exports = {
   testPathIgnorePatterns: ['/test/android-transport/'],
   transform: { ...preset.transform, '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
-  setupFiles: ['@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   testTimeout: 90_000,
   // Each test also runs a server process.

@@ -1,11 +1,22 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useMemo, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import {
+  ActivityIndicator,
+  FlatList,
+  StyleSheet,
+  View,
+  type ListRenderItemInfo,
+} from 'react-native';
 import { Card } from './Card.tsx';
 import { useBottomInset, useContentColumnStyle } from './Screen.tsx';
 import { SectionHeader } from './Section.tsx';
 import { spacing, useColors } from './theme.ts';
 import { useRefreshControl } from './useRefreshControl.tsx';
+
+/** Fills the tallest tablet, so the first frame has no blank area. */
+const INITIAL_ENTRY_COUNT = 20;
+
+/** The rendered range, in viewport heights. */
+const WINDOW_SIZE = 9;
 
 type Entry<Item> =
   | { kind: 'header'; key: string; title: string }
@@ -78,14 +89,12 @@ export function CardList<Item extends { id: string }>(props: CardListProps<Item>
 
   return (
     <View style={[useContentColumnStyle(), styles.container]}>
-      <FlashList
+      <FlatList
         data={entries}
         renderItem={renderEntry}
-        keyExtractor={(entry) => entry.key}
-        getItemType={(entry) => entry.kind}
+        initialNumToRender={INITIAL_ENTRY_COUNT}
+        windowSize={WINDOW_SIZE}
         contentContainerStyle={{ paddingBottom }}
-        // Otherwise a new first row is inserted above the visible area.
-        maintainVisibleContentPosition={{ disabled: true }}
         showsVerticalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
