@@ -16,15 +16,20 @@ export function listUndeliveredMessages(
 ): Page<UndeliveredMessage> {
   const { timeZone } = getProfile(context);
   const rows = context.database
-    .select({ message: outgoingMessages, recipientName: customers.displayName })
+    .select({
+      message: outgoingMessages,
+      customerId: customers.id,
+      recipientName: customers.displayName,
+    })
     .from(outgoingMessages)
     .leftJoin(customers, eq(customers.messengerHandle, outgoingMessages.recipientId))
     .where(and(isUndelivered, gt(outgoingMessages.id, Number(cursor ?? 0))))
     .orderBy(outgoingMessages.id)
     .limit(limit + 1)
     .all();
-  const items = rows.map(({ message, recipientName }) => ({
+  const items = rows.map(({ message, customerId, recipientName }) => ({
     id: String(message.id),
+    customerId,
     recipientName: recipientName ?? '',
     text: message.text,
     createdAt: formatTimestamp(message.createdAt, timeZone),

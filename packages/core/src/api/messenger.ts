@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { pageLimitSchema, timestampSchema } from './common.ts';
+import { idSchema, pageLimitSchema, timestampSchema } from './common.ts';
 
 export const MIN_SIGNAL_CLI_VERSION = '0.14.11';
 
@@ -96,6 +96,8 @@ export const messageIdParamsSchema = z.strictObject({ id: messageIdSchema });
 
 export const undeliveredMessageSchema = z.object({
   id: messageIdSchema,
+  /** Null when the recipient is not a customer, as for an order alert. */
+  customerId: idSchema.nullable(),
   recipientName: z.string(),
   text: z.string(),
   createdAt: timestampSchema,
