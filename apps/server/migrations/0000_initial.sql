@@ -576,3 +576,8 @@ CREATE INDEX `refunds_state` ON `refunds` (`state`);--> statement-breakpoint
 CREATE TABLE `storage_probes` (
 	`content` blob NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `verified_time` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`time_ms` integer NOT NULL
+);

@@ -3,6 +3,7 @@ import { startAlertWorker } from './alerts/startAlertWorker.ts';
 import { startLicenceLookupWorker } from './approvals/licenceLookups.ts';
 import { startModelWorker } from './chat/model/startModelWorker.ts';
 import { startChatWorker } from './chat/startChatWorker.ts';
+import { startVerifiedTimeWorker } from './db/verifiedTime.ts';
 import type { ServerContext } from './http/ServerContext.ts';
 import { startRetentionWorker } from './inbox/startRetentionWorker.ts';
 import { startOutboxWorker } from './messaging/startOutboxWorker.ts';
@@ -23,6 +24,7 @@ export function startWorkers(context: ServerContext): Worker {
     startExpiryWorker(context),
     startPaymentWorkers(context),
     startLicenceLookupWorker(context),
+    startVerifiedTimeWorker(context),
     startRetentionWorker(context),
     startFileCleanupWorker(context),
   ];

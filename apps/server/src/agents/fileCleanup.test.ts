@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { advanceUptime } from '../../test/advanceUptime.ts';
 import { approveProposal, createShopWithAgent } from '../../test/agents.ts';
 import { uploadTestPhoto } from '../../test/uploadTestPhoto.ts';
 import { findPhoto } from '../files/storedFiles.ts';
@@ -12,9 +13,9 @@ async function createShopWithProposedPhoto() {
   return { shop, photoId, proposal };
 }
 
-function runCleanupAfterAWeek({ clock, context }) {
-  clock.advanceTime(7 * DAY_MS);
-  deleteUnusedFiles(context);
+function runCleanupAfterAWeek(shop) {
+  advanceUptime(shop, 7 * DAY_MS);
+  deleteUnusedFiles(shop.context);
 }
 
 test('applies the photo of a proposal that is approved a week later', async () => {

@@ -124,6 +124,19 @@ test('prunes expired backups and leaves those of another shop', async () => {
   expect(listBackupFiles(server)).toContain(otherFileName);
 });
 
+test.each([-3_650, 3_650])(
+  'keeps the earlier backups after a clock jump of %i days',
+  async (dayCount) => {
+    const server = await createTestServer();
+    await createHourlyBackups(server, 2);
+
+    server.clock.advanceTime(dayCount * DAY_MS);
+    await createTestBackup(server);
+
+    expect(listBackupFiles(server)).toHaveLength(3);
+  },
+);
+
 test('neither writes nor prunes when verification fails', async () => {
   const server = await createTestServer();
   await createHourlyBackups(server, 3);

@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { MAX_DOCUMENT_SIZE_BYTES } from '@shop/core/api/documents';
 import { expect, test } from 'vitest';
+import { advanceUptime } from '../../test/advanceUptime.ts';
 import { createTestServer } from '../../test/createTestServer.ts';
 import { createTestDocument, TEST_PDF, uploadTestFile } from '../../test/documents.ts';
 import { createOpenShop, updateTestProduct } from '../../test/shop.ts';
@@ -37,7 +38,7 @@ test('keeps the file of a document after unreferenced uploads expire', async () 
   const server = await createTestServer();
   const document = await createTestDocument(server);
   const downloadPath = path.join(server.directory, 'download');
-  server.clock.advanceTime(2 * DAY_MS);
+  advanceUptime(server, 2 * DAY_MS);
   deleteExpiredFiles(server.context);
 
   await server.client.downloadDocument(document.id, downloadPath);
@@ -91,7 +92,7 @@ test('deletes the file a day after its document', async () => {
   const document = await server.client.createDocument({ label: 'Note', fileId: file.id });
 
   await server.client.deleteDocument(document.id);
-  server.clock.advanceTime(DAY_MS);
+  advanceUptime(server, DAY_MS);
   deleteExpiredFiles(server.context);
 
   expect(findFile(server.context, file.id)).toBeUndefined();

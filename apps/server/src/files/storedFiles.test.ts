@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { MAX_PHOTO_SIZE_BYTES } from '@shop/core/api/photos';
 import { expect, test } from 'vitest';
+import { advanceUptime } from '../../test/advanceUptime.ts';
 import { createTestServer } from '../../test/createTestServer.ts';
 import { TEST_PHOTO, uploadTestPhoto } from '../../test/uploadTestPhoto.ts';
 import { DAY_MS } from '../runtime/Clock.ts';
@@ -38,10 +39,20 @@ test('deletes only unreferenced files after a day', async () => {
   const unusedPhoto = await uploadTestPhoto(server);
   const usedPhoto = await uploadTestPhoto(server);
   await server.client.createProduct({ name: 'Oil', priceMinor: 1, photoId: usedPhoto.id });
-  server.clock.advanceTime(DAY_MS);
+  advanceUptime(server, DAY_MS);
 
   deleteExpiredFiles(server.context);
 
   expect(findFile(server.context, unusedPhoto.id)).toBeUndefined();
   expect(findFile(server.context, usedPhoto.id)).toBeDefined();
+});
+
+test('keeps an unreferenced file when the clock jumps ahead', async () => {
+  const server = await createTestServer();
+  const photo = await uploadTestPhoto(server);
+  server.clock.advanceTime(365 * DAY_MS);
+
+  deleteExpiredFiles(server.context);
+
+  expect(findFile(server.context, photo.id)).toBeDefined();
 });

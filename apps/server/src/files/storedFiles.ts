@@ -4,6 +4,7 @@ import { and, eq, isNotNull, lte, sql } from 'drizzle-orm';
 import { filetypemime } from 'magic-bytes.js';
 import { files, type FileRow } from '../db/schema/files.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
+import { getVerifiedTime } from '../db/verifiedTime.ts';
 import { DAY_MS } from '../runtime/Clock.ts';
 import { DomainError } from '../runtime/errors.ts';
 
@@ -96,6 +97,7 @@ export function replacePhotoReference(
   if (previousPhotoId !== null) releaseFile(context, previousPhotoId);
 }
 
-export function deleteExpiredFiles({ database, clock }: ShopContext): void {
-  database.delete(files).where(lte(files.expiresAt, clock.getTime())).run();
+export function deleteExpiredFiles(context: ShopContext): void {
+  const isExpired = lte(files.expiresAt, getVerifiedTime(context));
+  context.database.delete(files).where(isExpired).run();
 }

@@ -1,6 +1,9 @@
 import { expect, test } from 'vitest';
-import { MARTA } from '../../test/chat.ts';
+import { advanceUptime } from '../../test/advanceUptime.ts';
+import { MARTA, TOM } from '../../test/chat.ts';
 import { listTranscript, startConversation } from '../../test/conversations.ts';
+import { createTestServer } from '../../test/createTestServer.ts';
+import { FakeClock } from '../../test/fakes/FakeClock.ts';
 import { createOpenShop, requestOrderSummary } from '../../test/shop.ts';
 import { incomingMessages, outgoingMessages } from '../db/schema/messaging.ts';
 import { SendError } from '../messaging/Messenger.ts';
@@ -9,8 +12,25 @@ import { DAY_MS } from '../runtime/Clock.ts';
 import { deleteExpiredMessages } from './deleteExpiredMessages.ts';
 
 function runRetentionAfterDays(shop, dayCount) {
-  shop.clock.advanceTime(dayCount * DAY_MS);
+  advanceUptime(shop, dayCount * DAY_MS);
   return deleteExpiredMessages(shop.context);
+}
+
+/** Stops a shop that has one chat, and starts it with a clock that is `dayCount` days later. */
+async function restartWithLaterClock(dayCount) {
+  const shop = await createOpenShop();
+  const customerId = await startConversation(shop, 'menu');
+  await shop.stop();
+  const clock = new FakeClock();
+  clock.advanceTime(dayCount * DAY_MS);
+  return { ...(await createTestServer({ directory: shop.directory, clock })), clock, customerId };
+}
+
+async function startConversationWithClockOffset(shop, offsetMs) {
+  shop.clock.advanceTime(offsetMs);
+  const customerId = await startConversation(shop, 'menu', TOM);
+  shop.clock.advanceTime(-offsetMs);
+  return customerId;
 }
 
 test.each([
@@ -83,4 +103,42 @@ test('deletes more messages than one batch holds', async () => {
   await runRetentionAfterDays(shop, 0);
 
   expect(shop.context.database.select().from(incomingMessages).all()).toEqual([]);
+});
+
+test('keeps the messages when the server starts with its clock ten years ahead', async () => {
+  const shop = await restartWithLaterClock(3_650);
+  shop.messenger.receiveMessage({ ...TOM, text: 'hi', senderTimestamp: Date.now() });
+
+  await deleteExpiredMessages(shop.context);
+
+  expect(await listTranscript(shop, shop.customerId)).toHaveLength(2);
+});
+
+test('deletes the messages after 200 days of downtime once a sender confirms the date', async () => {
+  const shop = await restartWithLaterClock(200);
+  shop.messenger.receiveMessage({ ...TOM, text: 'hi', senderTimestamp: shop.clock.getTime() });
+
+  await deleteExpiredMessages(shop.context);
+
+  expect(await listTranscript(shop, shop.customerId)).toEqual([]);
+});
+
+test('keeps the messages that were stored while the clock was a year behind', async () => {
+  const shop = await createOpenShop();
+  await startConversation(shop, 'menu');
+  const customerId = await startConversationWithClockOffset(shop, -365 * DAY_MS);
+
+  await runRetentionAfterDays(shop, 1);
+
+  expect(await listTranscript(shop, customerId)).toHaveLength(2);
+});
+
+test('deletes the messages that follow those stored while the clock was a year ahead', async () => {
+  const shop = await createOpenShop();
+  await startConversationWithClockOffset(shop, 365 * DAY_MS);
+  const customerId = await startConversation(shop, 'menu');
+
+  await runRetentionAfterDays(shop, 91);
+
+  expect(await listTranscript(shop, customerId)).toEqual([]);
 });

@@ -1,9 +1,23 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { and, eq, gt, inArray, isNotNull, lt, not, notExists, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  between,
+  eq,
+  gt,
+  inArray,
+  isNotNull,
+  lt,
+  not,
+  notExists,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
+import { takeWhile } from 'es-toolkit/array';
 import type { Database } from '../db/Database.ts';
 import { incomingMessages, outgoingMessages } from '../db/schema/messaging.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
+import { getVerifiedTime } from '../db/verifiedTime.ts';
 import { DAY_MS } from '../runtime/Clock.ts';
 import { getInboxSettings } from './inboxSettings.ts';
 import { hasOutgoingContent } from './transcriptRows.ts';
@@ -11,26 +25,26 @@ import { hasOutgoingContent } from './transcriptRows.ts';
 const BATCH_SIZE = 200;
 
 /**
- * Yields the ids of the messages created before `cutoffMs`. Ids grow with time, so the scan ends at
- * the first batch without such a message.
+ * Yields the ids before that of the first message dated within `retentionPeriod`. Ids grow with
+ * time, so a later message that looks older was dated by a clock that was behind.
  */
 function* scanOldMessageIds(
   database: Database,
   table: typeof incomingMessages | typeof outgoingMessages,
-  cutoffMs: number,
+  retentionPeriod: { startMs: number; endMs: number },
 ): Generator<number[]> {
   const createdAt = 'receivedAt' in table ? table.receivedAt : table.createdAt;
+  const isRetained = between(createdAt, retentionPeriod.startMs, retentionPeriod.endMs);
   let lastId = 0;
   for (;;) {
-    const oldIds = database
-      .select({ id: table.id, createdAt })
+    const rows = database
+      .select({ id: table.id, isRetained })
       .from(table)
       .where(gt(table.id, lastId))
       .orderBy(table.id)
       .limit(BATCH_SIZE)
-      .all()
-      .filter((row) => row.createdAt < cutoffMs)
-      .map((row) => row.id);
+      .all();
+    const oldIds = takeWhile(rows, (row) => !row.isRetained).map((row) => row.id);
     if (oldIds.length === 0) return;
     yield oldIds;
     lastId = Math.max(...oldIds);
@@ -79,12 +93,14 @@ function deleteFinishedMessages(database: Database, ids: number[], cutoffMs: num
 /** Deletes the messages older than the retention period, except unhandled and unsent ones. */
 export async function deleteExpiredMessages(context: ShopContext): Promise<void> {
   const { database, clock } = context;
-  const cutoffMs = clock.getTime() - getInboxSettings(context).transcriptRetentionDays * DAY_MS;
-  for (const ids of scanOldMessageIds(database, incomingMessages, cutoffMs)) {
+  const retentionMs = getInboxSettings(context).transcriptRetentionDays * DAY_MS;
+  const cutoffMs = getVerifiedTime(context) - retentionMs;
+  const retentionPeriod = { startMs: cutoffMs, endMs: clock.getTime() };
+  for (const ids of scanOldMessageIds(database, incomingMessages, retentionPeriod)) {
     deleteHandledMessages(database, ids, cutoffMs);
     await yieldToEventLoop();
   }
-  for (const ids of scanOldMessageIds(database, outgoingMessages, cutoffMs)) {
+  for (const ids of scanOldMessageIds(database, outgoingMessages, retentionPeriod)) {
     deleteFinishedMessages(database, ids, cutoffMs);
     await yieldToEventLoop();
   }

@@ -1,4 +1,5 @@
 import { expect, test, vi } from 'vitest';
+import { advanceUptime } from '../../../test/advanceUptime.ts';
 import { createTestBackup, startRestoredServer } from '../../../test/backups.ts';
 import {
   ACCOUNT_1_KEY,
@@ -106,6 +107,25 @@ test('raises a payment that reaches an unknown link days after the review', asyn
     { method: 'card', amountMinor: 1750, currency: 'USD' },
   ]);
   expect((await shop.client.getHomeSummary()).pendingActionCounts.unmatchedPayments).toBe(1);
+});
+
+test('continues the watch after a scan with the clock a year ahead', async () => {
+  const shop = await restoreWithLostOrder(await createCardShop(), createCardOrder);
+  await scanAfterDelay(shop, 365 * DAY_MS);
+
+  shop.stripe.payLink(shop.lostOrder.linkId);
+
+  expect((await scanAfterDelay(shop, -365 * DAY_MS)).unmatchedPayments).toHaveLength(1);
+});
+
+test('ends the watch with a scan after 30 days', async () => {
+  const shop = await restoreWithLostOrder(await createCardShop(), createCardOrder);
+  advanceUptime(shop, 31 * DAY_MS);
+  await scanAfterDelay(shop);
+
+  shop.stripe.payLink(shop.lostOrder.linkId);
+
+  expect((await scanAfterDelay(shop, DAY_MS)).unmatchedPayments).toEqual([]);
 });
 
 test('does not raise a resolved payment again', async () => {

@@ -1,4 +1,6 @@
 import { restores, type RestoreRow } from '../../db/schema/backup.ts';
+import type { ShopContext } from '../../db/ShopContext.ts';
+import { getVerifiedTime } from '../../db/verifiedTime.ts';
 import type { PaymentContext } from '../../payments/PaymentContext.ts';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../runtime/Clock.ts';
 import { startPollingWorker, type Worker } from '../../runtime/startPollingWorker.ts';
@@ -9,10 +11,14 @@ const WATCH_PERIOD_MS = 30 * DAY_MS;
 const RETRY_INTERVAL_MS = 15 * MINUTE_MS;
 
 /** A watch ends only with a complete scan after its deadline, so downtime hides no payment. */
-function isScanDue({ scanState, scannedAt, restoredAt }: RestoreRow, nowMs: number): boolean {
-  const elapsedMs = Math.abs(nowMs - scannedAt);
+function isScanDue(
+  context: ShopContext,
+  { scanState, scannedAt, restoredAt }: RestoreRow,
+): boolean {
+  const elapsedMs = Math.abs(context.clock.getTime() - scannedAt);
   if (scanState !== 'complete') return elapsedMs >= RETRY_INTERVAL_MS;
-  return scannedAt < restoredAt + WATCH_PERIOD_MS && elapsedMs >= HOUR_MS;
+  const coveredUntil = Math.min(scannedAt, getVerifiedTime(context));
+  return coveredUntil < restoredAt + WATCH_PERIOD_MS && elapsedMs >= HOUR_MS;
 }
 
 export async function runDueRestoreScans(
@@ -20,9 +26,7 @@ export async function runDueRestoreScans(
   signal?: AbortSignal,
 ): Promise<void> {
   for (const restore of context.database.select().from(restores).all()) {
-    if (isScanDue(restore, context.clock.getTime())) {
-      await scanForUnmatchedPayments(context, restore, signal);
-    }
+    if (isScanDue(context, restore)) await scanForUnmatchedPayments(context, restore, signal);
   }
 }
 
