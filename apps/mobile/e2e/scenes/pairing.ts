@@ -1,4 +1,5 @@
 import type { Scene } from '../Scene.ts';
+import { openFromShopTab, pressButtons } from '../sceneSteps.ts';
 
 export const scenes: Scene[] = [
   {
@@ -9,18 +10,21 @@ export const scenes: Scene[] = [
   {
     name: 'pairing-scanner',
     search: 'unpaired',
-    async showState(app) {
-      await app.pressButton('Scan pairing QR');
-      await app.waitForText('Point the camera');
+    showState: pressButtons(['Scan pairing QR'], 'Point the camera'),
+  },
+  {
+    name: 'pairing-unreachable',
+    search: 'unpaired',
+    async preparePage(app) {
+      app.page.on('dialog', (dialog) => dialog.accept(dialog.defaultValue()));
+      await app.interceptRequests(/./, 'unreachable');
     },
+    showState: pressButtons(['Scan pairing QR', 'Simulate a scan'], 'can’t reach your computer'),
   },
   {
     name: 'pairing-camera-denied',
     search: 'unpaired&camera-denied',
-    async showState(app) {
-      await app.pressButton('Scan pairing QR');
-      await app.waitForText('Camera access is off');
-    },
+    showState: pressButtons(['Scan pairing QR'], 'Camera access is off'),
   },
   {
     name: 'pairing-invalid-code',
@@ -31,6 +35,10 @@ export const scenes: Scene[] = [
       await app.pressButton('Connect');
       await app.waitForText('isn’t a pairing code');
     },
+  },
+  {
+    name: 'pairing-again',
+    showState: openFromShopTab(['Settings', /^Pair again/], 'Connect to your shop'),
   },
   {
     name: 'pairing-revoked',

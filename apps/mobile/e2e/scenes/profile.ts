@@ -1,53 +1,109 @@
+import { startUnregisteredShop } from '../../test/signalShops.ts';
 import { startOpenShop } from '../../test/startTestShop.ts';
 import type { Scene } from '../Scene.ts';
+import { openFromShopTab, pressButtons } from '../sceneSteps.ts';
 
-async function startShopWithTakenUsername() {
+const LONG_NAME = 'Featherstonehaugh-Cholmondeley Botanical Distillery and Sons';
+
+async function startShopWithProfile(fields: object) {
   const shop = await startOpenShop();
   const { version } = await shop.client.getProfile();
-  await shop.client.updateProfile({ version, username: 'taken_shop.01', access: 'invite' });
+  await shop.client.updateProfile({ version, ...fields });
   return shop;
 }
 
-async function openProfile(app, ...buttonNames) {
-  await app.openTab('Shop');
-  for (const name of [/Open to all|Invite only/, ...buttonNames]) await app.pressButton(name);
+function startShopWithTakenUsername() {
+  return startShopWithProfile({ username: 'taken_shop.01', access: 'invite' });
 }
 
-function createScene(name: string, buttonNames, expectedText, startShop?): Scene {
-  return {
-    name,
-    startShop,
-    async showState(app) {
-      await openProfile(app, ...buttonNames);
-      await app.waitForText(expectedText);
-    },
-  };
+async function startShopWithLongProfile() {
+  const shop = await startShopWithProfile({
+    name: LONG_NAME,
+    about:
+      'Essential oils, hydrosols and tinctures, distilled by hand in small batches from plants that we grow on our own hillside in Cumbria.',
+    username: 'featherstonehaugh_cholmondeley',
+    timeZone: 'America/North_Dakota/New_Salem',
+    access: 'invite',
+  });
+  await shop.client.createInvite({
+    label: 'Dr Maximiliana Featherstonehaugh, Riverside Family Practice',
+  });
+  return shop;
+}
+
+function openFromProfile(buttonNames, expectedText) {
+  return openFromShopTab([/ · (Open to all|Invite only)/, ...buttonNames], expectedText);
 }
 
 export const scenes: Scene[] = [
-  createScene('profile', [], 'Who can order'),
-  createScene('profile-username-taken', [], 'is taken', startShopWithTakenUsername),
-  createScene('profile-access', [/Who can order/], 'Invited people only'),
-  createScene('profile-details', ['Edit'], 'Signal username'),
-  createScene('profile-replies', [/Automatic replies/], 'Reply language'),
-  createScene('profile-qr-code', [/Share your QR code/], 'Share link'),
-  createScene(
-    'profile-qr-code-missing',
-    [/Share your QR code/],
-    'Choose a username',
-    startShopWithTakenUsername,
-  ),
-  createScene('invites', [/^Invites/], 'Riverside Clinic'),
-  createScene('invites-empty', [/^Invites/], 'No invites yet', startShopWithTakenUsername),
-  createScene('invite-new', [/^Invites/, 'Add invite'], 'Who is it for?'),
-  createScene('invite', [/^Invites/, /Riverside Clinic/], 'Share invite'),
-  createScene('invite-revoke', [/^Invites/, /Riverside Clinic/, 'Revoke invite'], 'Keep invite'),
+  { name: 'profile', showState: openFromProfile([], 'Who can order') },
+  {
+    name: 'profile-long-content',
+    startShop: startShopWithLongProfile,
+    showState: openFromProfile([], 'Who can order'),
+  },
+  {
+    name: 'profile-username-taken',
+    startShop: startShopWithTakenUsername,
+    showState: openFromProfile([], 'is taken'),
+  },
+  {
+    name: 'profile-username',
+    startShop: startShopWithTakenUsername,
+    showState: openFromProfile(['Change'], 'Save username'),
+  },
+  { name: 'profile-access', showState: openFromProfile([/Who can order/], 'Invited people only') },
+  { name: 'profile-details', showState: openFromProfile(['Edit'], 'Signal username') },
+  {
+    name: 'profile-details-errors',
+    async showState(app, shop) {
+      await openFromProfile(['Edit'], 'Signal username')(app, shop);
+      await app.fillField('Shop name', '');
+      await app.fillField('Signal username', 'my shop');
+      await app.pressButton('Save');
+      await app.waitForText('Add your shop’s name');
+    },
+  },
   {
     name: 'profile-time-zone',
-    async showState(app) {
-      await openProfile(app, 'Edit', /^Time zone/);
+    async showState(app, shop) {
+      await openFromProfile(['Edit', /^Time zone/], 'Search to find')(app, shop);
       await app.fillField('Search', 'europe l');
       await app.waitForText('Europe/Lisbon');
     },
+  },
+  { name: 'profile-replies', showState: openFromProfile([/Automatic replies/], 'Reply language') },
+  { name: 'profile-qr-code', showState: openFromProfile([/Share your QR code/], 'Share link') },
+  {
+    name: 'profile-qr-code-long-content',
+    startShop: startShopWithLongProfile,
+    showState: openFromProfile([/Share your QR code/], 'Share link'),
+  },
+  {
+    name: 'profile-qr-code-missing',
+    startShop: startShopWithTakenUsername,
+    showState: openFromProfile([/Share your QR code/], 'Choose a username'),
+  },
+  {
+    name: 'profile-qr-code-not-connected',
+    startShop: startUnregisteredShop,
+    showState: pressButtons(['Share your shop'], 'Connect Signal first'),
+  },
+  { name: 'invites', showState: openFromProfile([/^Invites/], 'Riverside Clinic') },
+  {
+    name: 'invites-long-content',
+    startShop: startShopWithLongProfile,
+    showState: openFromProfile([/^Invites/], 'Not used'),
+  },
+  {
+    name: 'invites-empty',
+    startShop: startShopWithTakenUsername,
+    showState: openFromProfile([/^Invites/], 'No invites yet'),
+  },
+  { name: 'invite-new', showState: openFromProfile([/^Invites/, 'Add invite'], 'Who is it for?') },
+  { name: 'invite', showState: openFromProfile([/^Invites/, /Riverside Clinic/], 'Share invite') },
+  {
+    name: 'invite-revoke',
+    showState: openFromProfile([/^Invites/, /Riverside Clinic/, 'Revoke invite'], 'Keep invite'),
   },
 ];

@@ -18,7 +18,7 @@ import { Screen, ScrollContent } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { formatFileSize } from '../documents/documentLabels.ts';
-import { formatLastBackupTime } from './BackupsRow.tsx';
+import { formatLastBackupTime } from './formatLastBackupTime.ts';
 import { useBackupStatusQuery, useCreateBackup } from './queries.ts';
 import { RecoveryKeyCard } from './RecoveryKeyCard.tsx';
 

@@ -1,11 +1,31 @@
 import { useState, type ReactElement } from 'react';
+import { usePlatformServices } from '../../platform/usePlatformServices.ts';
 import { CameraGate } from '../../ui/camera/CameraGate.tsx';
 import { QrScanner } from '../../ui/camera/QrScanner.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { Screen, ScreenFooter } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { PasteCodeButton } from './PasteCodeButton.tsx';
-import { usePairing } from './usePairing.ts';
+import { usePairing, type Pairing } from './usePairing.ts';
+
+interface PairingNoticeProps {
+  pairing: Pairing;
+  onRetry: () => void;
+}
+
+function PairingNotice({ pairing, onRetry }: PairingNoticeProps): ReactElement {
+  const { system } = usePlatformServices();
+  const { isPending, failure } = pairing;
+  if (isPending) return <Notice tone="info" message="Connecting to your shop…" />;
+  if (!failure)
+    return <Notice tone="neutral" message="Point the camera at the QR on your computer." />;
+  const actionByRemedy = {
+    retry: { label: 'Retry', onPress: onRetry },
+    openSettings: { label: 'Settings', onPress: () => void system.openAppSettings() },
+  };
+  const action = failure.remedy && actionByRemedy[failure.remedy];
+  return <Notice tone="critical" message={failure.message} action={action} />;
+}
 
 export function PairingScannerScreen(): ReactElement {
   const pairing = usePairing();
@@ -22,22 +42,7 @@ export function PairingScannerScreen(): ReactElement {
       <CameraGate alternative={<PasteCodeButton />}>
         <QrScanner onScan={handleScan} />
         <ScreenFooter isPlain>
-          {pairing.errorMessage === undefined ? (
-            <Notice
-              tone="neutral"
-              message={
-                pairing.isPending
-                  ? 'Connecting to your shop…'
-                  : 'Point the camera at the QR on your computer.'
-              }
-            />
-          ) : (
-            <Notice
-              tone="critical"
-              message={pairing.errorMessage}
-              action={{ label: 'Retry', onPress: () => pairing.run(scannedText) }}
-            />
-          )}
+          <PairingNotice pairing={pairing} onRetry={() => pairing.run(scannedText)} />
           <PasteCodeButton />
         </ScreenFooter>
       </CameraGate>

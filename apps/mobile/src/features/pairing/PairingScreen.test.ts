@@ -9,15 +9,13 @@ async function pasteCode(text) {
   await pressButton('Connect');
 }
 
-test('pairs with a pasted payload that has line breaks and curly quotes', async () => {
+test('pairs with the payload on the clipboard', async () => {
   const shop = await startTestShop();
-  await renderApp(null);
+  const { clipboard } = await renderApp(null);
+  clipboard.readText.mockResolvedValue(JSON.stringify(await shop.createPairingPayload()));
 
-  await pasteCode(
-    JSON.stringify(await shop.createPairingPayload())
-      .replaceAll('"', '”')
-      .replace(/.{40}/g, '$&\n'),
-  );
+  await pressButton('Paste code');
+  await pressButton('Paste from clipboard');
 
   expect(await screen.findByText('No orders yet')).toBeOnTheScreen();
 });
@@ -59,6 +57,18 @@ test('links to Settings when the camera permission is denied', async () => {
 
   await pressButton('Scan pairing QR');
   await pressButton('Open Settings');
+
+  expect(system.openAppSettings).toHaveBeenCalledTimes(1);
+});
+
+test('links to Settings when the local network permission is denied', async () => {
+  const shop = await startTestShop();
+  const { system } = await renderApp(null);
+  system.requestLocalNetworkAccess.mockResolvedValue(false);
+  await pressButton('Scan pairing QR');
+
+  await scanQrCode(JSON.stringify(await shop.createPairingPayload()));
+  await pressButton('Settings');
 
   expect(system.openAppSettings).toHaveBeenCalledTimes(1);
 });

@@ -2,12 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { usePlatformServices } from '../../platform/usePlatformServices.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
+import { TextButton } from '../../ui/TextButton.tsx';
 import { TextField } from '../../ui/TextField.tsx';
 import { useAsyncAction } from '../../ui/useAsyncAction.ts';
 import { usePairing } from './usePairing.ts';
 
 function PasteCodeSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { clipboard } = usePlatformServices();
+  const { clipboard, system } = usePlatformServices();
   const pairing = usePairing();
   const [text, setText] = useState('');
   const handleSubmit = (): void => pairing.run(text);
@@ -32,12 +33,15 @@ function PasteCodeSheet({ onClose }: { onClose: () => void }): ReactElement {
         label="Pairing code"
         value={text}
         onChangeText={setText}
-        error={pairing.errorMessage}
+        error={pairing.failure?.message}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="go"
         onSubmitEditing={handleSubmit}
       />
+      {pairing.failure?.remedy === 'openSettings' && (
+        <TextButton label="Open Settings" onPress={() => void system.openAppSettings()} />
+      )}
     </Sheet>
   );
 }

@@ -1,32 +1,49 @@
 import { TransportError } from '@shop/client';
-import { pairingPayloadSchema, type PairingPayload } from '@shop/core/api/pairing';
 import { useState } from 'react';
-import { describeError } from '../../connection/describeError.ts';
+import { describeError, isApiError } from '../../connection/describeError.ts';
 import { useSessionManager } from '../../connection/sessionContext.ts';
 import { usePlatformServices } from '../../platform/usePlatformServices.ts';
 import { useShowToast } from '../../ui/toast/useShowToast.ts';
 import { useAsyncAction, type AsyncAction } from '../../ui/useAsyncAction.ts';
 import { applyDeviceLocale } from './applyDeviceLocale.ts';
+import { parsePairingPayload } from './parsePairingPayload.ts';
+
+interface PairingFailure {
+  message: string;
+  /** What the owner can do about it in the app. Without one, they need another code. */
+  remedy?: 'retry' | 'openSettings';
+}
 
 export interface Pairing extends AsyncAction<string> {
-  errorMessage: string | undefined;
+  failure: PairingFailure | null;
 }
 
-/** Accepts what copying adds to a payload: surrounding text, line breaks and curly quotes. */
-function parsePairingPayload(text: string): PairingPayload | null {
-  const json = /{.*}/.exec(text.replace(/\s/g, '').replace(/[“”]/g, '"'))?.[0] ?? '';
-  try {
-    return pairingPayloadSchema.parse(JSON.parse(json));
-  } catch {
-    return null;
+const INVALID_PAYLOAD_FAILURE: PairingFailure = {
+  message: 'That isn’t a pairing code. Use the one that your shop server shows.',
+};
+
+const PERMISSION_DENIED_FAILURE: PairingFailure = {
+  message: 'Allow this app to find devices on your network in Settings, then try again.',
+  remedy: 'openSettings',
+};
+
+const PIN_MISMATCH_FAILURE: PairingFailure = {
+  message:
+    'The computer that answered isn’t the one that made this code, so nothing was sent. Get a new code.',
+};
+
+const UNREACHABLE_FAILURE: PairingFailure = {
+  message:
+    'We can’t reach your computer. Check that both are on the same Wi-Fi and that this app may use the local network.',
+  remedy: 'retry',
+};
+
+function describePairingError(error: unknown): PairingFailure {
+  if (error instanceof TransportError) {
+    return error.code === 'pin_mismatch' ? PIN_MISMATCH_FAILURE : UNREACHABLE_FAILURE;
   }
-}
-
-function describePairingError(error: unknown): string {
-  if (!(error instanceof TransportError)) return describeError(error);
-  return error.code === 'pin_mismatch'
-    ? 'The computer that answered isn’t the one that made this code, so nothing was sent. Get a new code.'
-    : 'We can’t reach your computer. Check that both are on the same Wi-Fi and that this app may use the local network, then try again.';
+  const remedy = isApiError(error, 'pairing_code_invalid') ? undefined : 'retry';
+  return { message: describeError(error), remedy };
 }
 
 /** Pairs with the server that a scanned or pasted text describes. */
@@ -34,7 +51,7 @@ export function usePairing(): Pairing {
   const sessionManager = useSessionManager();
   const { system, deviceInfo } = usePlatformServices();
   const showToast = useShowToast();
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const [failure, setFailure] = useState<PairingFailure | null>(null);
 
   async function initializeShop(): Promise<void> {
     const { session } = sessionManager.state;
@@ -47,13 +64,11 @@ export function usePairing(): Pairing {
 
   async function pairWithText(text: string): Promise<void> {
     const payload = parsePairingPayload(text);
-    setErrorMessage(undefined);
+    setFailure(null);
     if (!payload) {
-      setErrorMessage('That isn’t a pairing code. Use the one that your shop server shows.');
+      setFailure(INVALID_PAYLOAD_FAILURE);
     } else if (!(await system.requestLocalNetworkAccess())) {
-      setErrorMessage(
-        'Allow this app to find devices on your network in Settings, then try again.',
-      );
+      setFailure(PERMISSION_DENIED_FAILURE);
     } else {
       await sessionManager.pairDevice(payload);
       showToast('success', 'Connected to your shop');
@@ -61,8 +76,6 @@ export function usePairing(): Pairing {
     }
   }
 
-  const action = useAsyncAction(pairWithText, (error) =>
-    setErrorMessage(describePairingError(error)),
-  );
-  return { ...action, errorMessage };
+  const action = useAsyncAction(pairWithText, (error) => setFailure(describePairingError(error)));
+  return { ...action, failure };
 }

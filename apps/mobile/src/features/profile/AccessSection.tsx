@@ -10,7 +10,7 @@ import { ListRow } from '../../ui/ListRow.tsx';
 import { Footnote, Section } from '../../ui/Section.tsx';
 import { SelectSheet } from '../../ui/SelectSheet.tsx';
 import { ACCESS_MODE_TEXTS } from './accessModes.ts';
-import { useSetProfileFields } from './queries.ts';
+import { useSetProfileField } from './queries.ts';
 
 const ACCESS_TITLE = 'Who can order';
 const ACCESS_CHOICES = ACCESS_MODES.map((value) => ({
@@ -21,7 +21,9 @@ const ACCESS_CHOICES = ACCESS_MODES.map((value) => ({
 export function AccessSection({ profile }: { profile: ShopProfile }): ReactElement {
   const navigation = useNavigation();
   const [isChoosing, setIsChoosing] = useState(false);
-  const setAccess = useSetProfileFields(({ access }) => ACCESS_MODE_TEXTS[access].successMessage);
+  const setAccess = useSetProfileField('access', {
+    successMessage: ({ access }) => ACCESS_MODE_TEXTS[access].successMessage,
+  });
   const { shortLabel, explanation } = ACCESS_MODE_TEXTS[profile.access];
   return (
     <>
@@ -50,7 +52,7 @@ export function AccessSection({ profile }: { profile: ShopProfile }): ReactEleme
           title={ACCESS_TITLE}
           choices={ACCESS_CHOICES}
           value={profile.access}
-          onChange={(access) => setAccess.run({ access })}
+          onChange={setAccess.run}
           onClose={() => setIsChoosing(false)}
         />
       )}

@@ -9,6 +9,7 @@ import { Card } from '../../ui/Card.tsx';
 import type { Choice } from '../../ui/FilterChips.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Footnote } from '../../ui/Section.tsx';
+import { formatTimeZone } from './profileLabels.ts';
 import { PublicProfileFields } from './PublicProfileFields.tsx';
 import { useProfileQuery } from './queries.ts';
 import { useShopDetailsForm } from './useShopDetailsForm.ts';
@@ -22,7 +23,7 @@ const CURRENCY_CHOICES = CURRENCIES.map(({ code, name }) => ({
 
 function useTimeZoneChoices(): Choice<string>[] {
   const { data } = useQuery({ key: 'time-zones', fetchData: (client) => client.listTimeZones() });
-  return (data?.items ?? []).map((value) => ({ value, label: value.replaceAll('_', ' ') }));
+  return (data?.items ?? []).map((value) => ({ value, label: formatTimeZone(value) }));
 }
 
 function ShopDetailsForm({ profile }: { profile: ShopProfile }): ReactElement {

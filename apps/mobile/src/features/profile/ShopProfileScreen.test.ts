@@ -52,7 +52,18 @@ test('reports a taken username', async () => {
   expect(await screen.findByText(/taken.01 is taken/)).toBeOnTheScreen();
 });
 
-test('greets customers with the saved welcome message', async () => {
+test('shows the QR code once a username is chosen on its screen', async () => {
+  await openShopProfile();
+  await pressButton(/Share your QR code/);
+
+  await pressButton('Choose a username');
+  await fillField('Signal username', 'test_shop');
+  await pressSheetButton('Save username');
+
+  expect(await screen.findByRole('button', { name: 'Share QR code' })).toBeOnTheScreen();
+});
+
+test('sends the saved welcome message to a customer', async () => {
   const { shop } = await openShopProfile();
 
   await pressButton(/Automatic replies/);
@@ -63,7 +74,7 @@ test('greets customers with the saved welcome message', async () => {
   expect(await sendCustomerMessages(shop, ['hi'])).toContain('Fresh batch today!');
 });
 
-test('hides the products from a stranger in invite mode', async () => {
+test('hides the products from an uninvited sender in invite mode', async () => {
   const { shop } = await openShopProfile();
 
   await pressButton(/Who can order/);

@@ -20,6 +20,7 @@ import { Text } from '../../ui/Text.tsx';
 import { TextButton } from '../../ui/TextButton.tsx';
 import { spacing } from '../../ui/theme.ts';
 import { AccessSection } from './AccessSection.tsx';
+import { formatTimeZone, getShopName } from './profileLabels.ts';
 import { ProfileSyncNotice } from './ProfileSyncNotice.tsx';
 import { useSyncingProfileQuery } from './queries.ts';
 import { ShopAvatar } from './ShopAvatar.tsx';
@@ -33,7 +34,7 @@ function PublicProfileCard({ profile }: { profile: ShopProfile }): ReactElement 
         <View style={styles.identity}>
           <ShopAvatar size={80} />
           <Text role="heading" variant="title" align="center">
-            {profile.name || 'Your shop'}
+            {getShopName(profile)}
           </Text>
           <Text variant="secondary" color="textSecondary" align="center">
             {profile.about || 'Customers see this profile in Signal.'}
@@ -81,7 +82,7 @@ export function ShopProfileScreen(): ReactElement {
                 <ListRow
                   leading={<IconTile icon={Globe} tone="success" />}
                   title="Currency, time zone and expiry"
-                  subtitle={`${profile.currency} · ${profile.timeZone.replaceAll('_', ' ')} · ${profile.orderExpiryHours} h`}
+                  subtitle={`${profile.currency} · ${formatTimeZone(profile.timeZone)} · ${profile.orderExpiryHours} h`}
                   hasChevron
                   onPress={openShopDetails}
                 />

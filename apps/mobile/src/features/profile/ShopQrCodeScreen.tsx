@@ -18,6 +18,7 @@ import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles, radii, spacing } from '../../ui/theme.ts';
 import { useShareAction } from '../../ui/useShareAction.ts';
 import { MissingLinkState } from './MissingLinkState.tsx';
+import { getShopName } from './profileLabels.ts';
 import { ProfileSyncNotice } from './ProfileSyncNotice.tsx';
 import { useSyncingProfileQuery } from './queries.ts';
 import { renderQrPng } from './renderQrPng.ts';
@@ -51,7 +52,7 @@ function ShopQrContent({ profile, link }: { profile: ShopProfile; link: string }
             <QrCode text={link} size={qrSize} label="QR code that opens a chat with your shop" />
           </View>
           <Text role="heading" variant="title" color="heroText" align="center">
-            {profile.name}
+            {getShopName(profile)}
           </Text>
           <Text variant="bodyMedium" color="heroHighlight" align="center" selectable>
             {profile.messengerProfile.username}

@@ -19,7 +19,7 @@ export function useProfileQuery(): QueryState<ShopProfile> {
   return useQuery(PROFILE_QUERY);
 }
 
-/** The profile, polled more often while a change is on its way to Signal. */
+/** The profile, polled every `SYNC_POLL_INTERVAL_MS` while its `syncState` is `pending`. */
 export function useSyncingProfileQuery(): QueryState<ShopProfile> {
   const { cache } = useSession();
   const query = useProfileQuery();
@@ -35,17 +35,23 @@ export function useSyncingProfileQuery(): QueryState<ShopProfile> {
   return query;
 }
 
-/** Saves a control that states its value outright, and so cannot conflict with another edit. */
-export function useSetProfileFields(
-  successMessage: (profile: ShopProfile) => string,
-): Mutation<Partial<ProfileFields>> {
+interface FieldUpdateOptions {
+  successMessage: string | ((profile: ShopProfile) => string);
+  onSuccess?: () => void;
+}
+
+/** Overwrites one field. It reads the latest `version` first, so other edits cause no conflict. */
+export function useSetProfileField<Name extends keyof ProfileFields>(
+  name: Name,
+  options: FieldUpdateOptions,
+): Mutation<ProfileFields[Name]> {
   return useMutation({
-    async sendRequest(client, changes: Partial<ProfileFields>) {
+    async sendRequest(client, value: ProfileFields[Name]) {
       const { version } = await client.getProfile();
-      return client.updateProfile({ ...changes, version });
+      return client.updateProfile({ [name]: value, version });
     },
     resultQuery: PROFILE_QUERY,
-    successMessage,
+    ...options,
   });
 }
 

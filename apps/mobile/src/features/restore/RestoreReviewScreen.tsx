@@ -21,6 +21,7 @@ import { useHomeSummaryQuery } from '../home/queries.ts';
 import { OpenOrdersCard } from './OpenOrdersCard.tsx';
 import { PaymentScanRow } from './PaymentScanRow.tsx';
 import { useCompleteRestoreReview, useRestoreReviewQuery } from './queries.ts';
+import { RevertedChangesCard } from './RevertedChangesCard.tsx';
 
 function ResumeFooter(): ReactElement {
   return (
@@ -86,15 +87,14 @@ export function RestoreReviewScreen(): ReactElement {
                 <Section title="Devices">
                   <DeviceList devices={devices.items} />
                 </Section>
-                <Footnote>
-                  Devices and agents that you removed after the backup have access again.
-                </Footnote>
+                <Footnote>Devices that you removed after the backup have access again.</Footnote>
                 <Section title="Open orders">
                   <OpenOrdersCard counts={summary.openOrderCounts} />
                 </Section>
-                <Footnote>
-                  Update any that were paid, sent or cancelled since, and check your stock.
-                </Footnote>
+                <Footnote>Update any that were paid, sent or cancelled since.</Footnote>
+                <Section title="Also check">
+                  <RevertedChangesCard />
+                </Section>
               </ScrollContent>
               <ResumeFooter />
             </>

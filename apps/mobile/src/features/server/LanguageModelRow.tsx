@@ -5,13 +5,15 @@ import { LANGUAGE_MODEL_STATE_DESCRIPTIONS } from './languageModelStatus.ts';
 import { ServiceStatusRow } from './ServiceStatusRow.tsx';
 
 export function LanguageModelRow({ status }: { status: LanguageModelStatus }): ReactElement {
+  const { state, modelName } = status;
   return (
     <ServiceStatusRow
       icon={Cpu}
       iconTone="neutral"
       title="Local AI model"
-      detail={status.modelName ?? undefined}
-      {...LANGUAGE_MODEL_STATE_DESCRIPTIONS[status.state]}
+      detail={modelName ?? undefined}
+      command={state === 'model_missing' ? `ollama pull ${modelName ?? 'MODEL'}` : undefined}
+      {...LANGUAGE_MODEL_STATE_DESCRIPTIONS[state]}
     />
   );
 }

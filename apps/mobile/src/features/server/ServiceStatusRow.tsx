@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge, type BadgeProps } from '../../ui/Badge.tsx';
 import { SEPARATOR_WIDTH } from '../../ui/Card.tsx';
+import { CommandBlock } from '../../ui/CommandBlock.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { useIsLargeText } from '../../ui/layout.ts';
 import { Text } from '../../ui/Text.tsx';
@@ -16,6 +17,8 @@ interface ServiceStatusRowProps {
   badge: BadgeProps;
   /** What the state means and, for a problem, its remedy. */
   advice: string;
+  /** The terminal command that applies the remedy. */
+  command?: string;
   /** A version, model name or similar fact. */
   detail?: string;
   action?: { label: string; onPress: () => void };
@@ -23,7 +26,7 @@ interface ServiceStatusRowProps {
 
 /** A row of a `Card` with the state of one service that the shop server uses. */
 export function ServiceStatusRow(props: ServiceStatusRowProps): ReactElement {
-  const { icon, iconTone, title, badge, advice, detail, action } = props;
+  const { icon, iconTone, title, badge, advice, command, detail, action } = props;
   const styles = useStyles();
   return (
     <View style={[styles.row, action && styles.rowWithAction]}>
@@ -42,6 +45,11 @@ export function ServiceStatusRow(props: ServiceStatusRowProps): ReactElement {
       <Text variant="secondary" color="textSecondary">
         {advice}
       </Text>
+      {command && (
+        <View style={styles.command}>
+          <CommandBlock command={command} />
+        </View>
+      )}
       {action && (
         <View style={styles.action}>
           <TextButton {...action} variant="secondaryStrong" />
@@ -65,5 +73,6 @@ const useStyles = createThemedStyles((colors) => ({
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
   // Leaves no room for the badge, which then moves to the next line.
   wideTitles: { flexBasis: '75%' },
+  command: { marginTop: spacing.sm },
   action: { alignItems: 'flex-start', marginLeft: -spacing.xs },
 }));

@@ -2,10 +2,10 @@ import type { StorageState } from '@shop/core/api/storage';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import type { ReactElement } from 'react';
 import { ServiceStatusRow } from './ServiceStatusRow.tsx';
-import { STORAGE_PROBLEMS } from './storageStatus.ts';
+import { PROBLEM_BY_STORAGE_STATE } from './storageStatus.ts';
 
 export function StorageRow({ state }: { state: StorageState }): ReactElement | null {
-  const problem = STORAGE_PROBLEMS[state];
+  const problem = PROBLEM_BY_STORAGE_STATE[state];
   if (!problem) return null;
   return (
     <ServiceStatusRow
@@ -14,6 +14,7 @@ export function StorageRow({ state }: { state: StorageState }): ReactElement | n
       title="Storage"
       badge={problem.badge}
       advice={problem.advice}
+      command={problem.command}
     />
   );
 }

@@ -4,14 +4,12 @@ import { hasLanguageModelProblem } from './languageModelStatus.ts';
 import { hasMessengerProblem } from './messengerStatus.ts';
 import { hasStorageProblem } from './storageStatus.ts';
 
-/** One predicate for each service on the Shop server screen. */
-const PROBLEM_PREDICATES: ((status: ServerStatus) => boolean)[] = [
-  hasMessengerProblem,
-  hasLanguageModelProblem,
-  hasPaymentServiceProblem,
-  hasStorageProblem,
-];
-
+/** True when any row of the Shop server screen shows a problem. */
 export function hasServerProblem(status: ServerStatus): boolean {
-  return PROBLEM_PREDICATES.some((hasProblem) => hasProblem(status));
+  return (
+    hasStorageProblem(status) ||
+    hasMessengerProblem(status) ||
+    hasLanguageModelProblem(status) ||
+    hasPaymentServiceProblem(status)
+  );
 }

@@ -1,4 +1,5 @@
 import type { LanguageModelStatus } from '@shop/core/api/languageModel';
+import type { ServerStatus } from '@shop/core/api/status';
 import type { BadgeProps } from '../../ui/Badge.tsx';
 
 export const LANGUAGE_MODEL_STATE_DESCRIPTIONS: Record<
@@ -25,7 +26,7 @@ export const LANGUAGE_MODEL_STATE_DESCRIPTIONS: Record<
   model_missing: {
     badge: { label: 'Not installed', tone: 'attention' },
     advice:
-      'Download the model with “ollama pull”, or set SHOP_MODEL_NAME to one you have. Customers can still order.',
+      'Customers can still order. Set SHOP_MODEL_NAME to a model that you have, or download this one on your computer:',
   },
   cloud_refused: {
     badge: { label: 'Not used', tone: 'attention' },
@@ -39,10 +40,6 @@ export const LANGUAGE_MODEL_STATE_DESCRIPTIONS: Record<
   },
 };
 
-export function hasLanguageModelProblem({
-  languageModel,
-}: {
-  languageModel: LanguageModelStatus;
-}): boolean {
+export function hasLanguageModelProblem({ languageModel }: ServerStatus): boolean {
   return LANGUAGE_MODEL_STATE_DESCRIPTIONS[languageModel.state].badge.tone === 'attention';
 }

@@ -7,9 +7,10 @@ interface StorageProblem {
   /** The notice on Home. */
   summary: string;
   advice: string;
+  command?: string;
 }
 
-export const STORAGE_PROBLEMS: Record<StorageState, StorageProblem | null> = {
+export const PROBLEM_BY_STORAGE_STATE: Record<StorageState, StorageProblem | null> = {
   ok: null,
   low: {
     badge: { label: 'Almost full', tone: 'attention' },
@@ -25,7 +26,8 @@ export const STORAGE_PROBLEMS: Record<StorageState, StorageProblem | null> = {
   damaged: {
     badge: { label: 'Damaged', tone: 'critical' },
     summary: 'Part of your shop’s data is damaged.',
-    advice: 'Stop the shop server on your computer, and restore your latest backup.',
+    advice: 'Stop the shop server on your computer, and restore your latest backup file:',
+    command: 'npm run admin -- restore FILE --replace',
   },
 };
 

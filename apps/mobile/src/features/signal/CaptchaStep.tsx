@@ -41,9 +41,10 @@ export function CaptchaStep({ purpose, submission, outcome }: CaptchaStepProps):
     defaultValues: { captcha: '' },
   });
   const submitForm = (): void => void form.handleSubmit(({ captcha }) => submission.run(captcha))();
-  const paste = useAsyncAction(async () =>
-    form.setValue('captcha', await clipboard.readText(), { shouldValidate: true }),
-  );
+  const paste = useAsyncAction(async () => {
+    form.setValue('captcha', await clipboard.readText());
+    submitForm();
+  });
   return (
     <StepLayout
       title="Solve a captcha"

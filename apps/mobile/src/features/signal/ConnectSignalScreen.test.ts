@@ -32,19 +32,27 @@ test('registers a number with a captcha and a code', async () => {
   expect((await shop.client.getServerStatus()).messenger.phoneNumber).toBe('+15550100123');
 });
 
-test('reports a wrong code', async () => {
+test('reports an invalid verification code', async () => {
   await submitRegistration('+15550100123', '000000');
 
   expect(await screen.findByText(/didn’t accept that code/)).toBeOnTheScreen();
 });
 
-test('asks for the PIN of a locked number', async () => {
+test('registers a locked number with its PIN', async () => {
   await submitRegistration('+15550100199', '123456');
 
   await fillField('Signal PIN', '1234');
   await pressButton('Connect');
 
   expect(await screen.findByText('Signal is connected')).toBeOnTheScreen();
+});
+
+test('returns from the PIN prompt to the phone number step', async () => {
+  await submitRegistration('+15550100199', '123456');
+
+  await pressButton('Use another number');
+
+  expect(await screen.findByLabelText('Phone number')).toBeOnTheScreen();
 });
 
 test('requests a voice call after a second captcha', async () => {
@@ -56,7 +64,7 @@ test('requests a voice call after a second captcha', async () => {
   expect(await screen.findByText(/^Signal calls/)).toBeOnTheScreen();
 });
 
-test('asks before leaving once a code has been sent', async () => {
+test('prompts before leaving once a code has been sent', async () => {
   await requestCode('+15550100123');
   await screen.findByLabelText('Verification code');
 

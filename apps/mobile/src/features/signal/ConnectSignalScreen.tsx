@@ -24,7 +24,8 @@ const INSTALLATION_GUIDE_URL = 'https://github.com/AsamK/signal-cli#installation
 
 function ConnectedState(): ReactElement {
   const navigation = useNavigation();
-  if (!useCanCustomersOrder()) {
+  const canCustomersOrder = useCanCustomersOrder();
+  if (!canCustomersOrder) {
     return (
       <EmptyState
         icon={Check}

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { getButtonState } from '../../connection/useMutation.ts';
 import { DiscardGuard } from '../../forms/DiscardGuard.tsx';
 import { FormTextField } from '../../forms/fields.tsx';
+import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
 import { StepLayout } from '../../ui/StepLayout.tsx';
 import { CodeOptions } from './CodeOptions.tsx';
@@ -66,7 +67,15 @@ export function VerificationStep({ registration }: { registration: Registration 
         )}
         <OutcomeError outcome={outcome} />
       </Card>
-      {!isPinRequired && <CodeOptions registration={registration} />}
+      {isPinRequired ? (
+        <Button
+          label="Use another number"
+          variant="secondary"
+          onPress={registration.changePhoneNumber}
+        />
+      ) : (
+        <CodeOptions registration={registration} />
+      )}
       <DiscardGuard isActive prompt={LEAVE_PROMPT} />
     </StepLayout>
   );

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { createTestPlatformServices } from '../../../test/createTestPlatformServices.tsx';
-import { pressButton } from '../../../test/owner.ts';
+import { openTab, pressButton } from '../../../test/owner.ts';
 import { renderApp } from '../../../test/renderApp.tsx';
-import { startOpenShop } from '../../../test/startTestShop.ts';
+import { startOpenShop, startTestShop } from '../../../test/startTestShop.ts';
 
-test('leads from the notice on Home to the remedy for a full disk', async () => {
+test('opens the remedy for a full disk from the notice on Home', async () => {
   const shop = await startOpenShop();
   const body = JSON.stringify({ ...(await shop.client.getServerStatus()), storage: 'unwritable' });
   const services = createTestPlatformServices();
@@ -17,4 +17,15 @@ test('leads from the notice on Home to the remedy for a full disk', async () => 
   await pressButton('Review');
 
   expect(await screen.findByText(/^Free some space on your computer/)).toBeOnTheScreen();
+});
+
+test('offers to enter an address while the server is unreachable', async () => {
+  const shop = await startTestShop();
+  await renderApp(shop);
+  await openTab('Shop');
+  await pressButton(/^Shop server/);
+
+  await shop.stop();
+
+  expect(await screen.findByRole('button', { name: 'Enter another address' })).toBeOnTheScreen();
 });

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useRefreshQueries } from '../../connection/sessionContext.ts';
+import { ScrollContent } from '../../ui/Screen.tsx';
+import { Section } from '../../ui/Section.tsx';
+import { StepList } from '../../ui/StepList.tsx';
+import { EnterAddressButton } from '../server-address/EnterAddressButton.tsx';
+
+const STEPS = [
+  { title: 'Check your computer', subtitle: 'It must be awake, with the shop server running.' },
+  { title: 'Join the same Wi-Fi', subtitle: 'Away from home, turn on your VPN.' },
+  {
+    title: 'Check the address',
+    subtitle: 'The shop server shows it when it starts. Enter it if it has changed.',
+  },
+];
+
+/** Replaces the services' states while the server is unreachable, since cached ones would mislead. */
+export function ConnectionTroubleshooting(): ReactElement {
+  const refreshQueries = useRefreshQueries();
+  return (
+    <ScrollContent onRefresh={refreshQueries}>
+      <Section title="What to try">
+        <StepList steps={STEPS} />
+      </Section>
+      <EnterAddressButton label="Enter another address" variant="secondary" />
+    </ScrollContent>
+  );
+}
