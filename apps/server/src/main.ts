@@ -10,7 +10,7 @@ import { lockDataDirectory } from './db/fileLocks.ts';
 import { openDatabase } from './db/openDatabase.ts';
 import { getLocalHostName } from './pairing/getLocalHostName.ts';
 import { systemClock } from './runtime/Clock.ts';
-import { createLogger } from './runtime/createLogger.ts';
+import { createLogger, registerCrashHandler } from './runtime/createLogger.ts';
 import { loadConfig } from './runtime/loadConfig.ts';
 import { registerShutdownHandler, runCommand } from './runtime/runCommand.ts';
 import { serveShop } from './serveShop.ts';
@@ -33,4 +33,5 @@ await runCommand(async () => {
   });
   const shop = await serveShop(server, config);
   registerShutdownHandler(shop.stop);
+  registerCrashHandler(logger);
 });

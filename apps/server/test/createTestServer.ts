@@ -2,7 +2,6 @@ import path from 'node:path';
 import { createShopClient } from '@shop/client';
 import { createPinnedTransport } from '@shop/client/node';
 import { once } from 'es-toolkit/function';
-import { pino } from 'pino';
 import { onTestFinished } from 'vitest';
 import { FakeLicenceRegister } from '../dev/fakes/FakeLicenceRegister.ts';
 import { FakeMessenger } from '../dev/fakes/FakeMessenger.ts';
@@ -12,6 +11,7 @@ import { openDatabase } from '../src/db/openDatabase.ts';
 import { createPairingCode } from '../src/pairing/pairingCodes.ts';
 import { startWorkers } from '../src/startWorkers.ts';
 import { createTemporaryDirectory } from './createTemporaryDirectory.ts';
+import { createTestLogger } from './createTestLogger.ts';
 import { FakeChainReader } from './fakes/FakeChainReader.ts';
 import { FakeClock } from './fakes/FakeClock.ts';
 import { startTestStripe } from './startTestStripe.ts';
@@ -32,8 +32,7 @@ export async function createTestServer({
   const dataDirectory = path.join(directory, 'data');
   const keyFile = path.join(directory, 'database.key');
   const database = await openDatabase(dataDirectory, new FileKeyStore(keyFile));
-  const logLines: string[] = [];
-  const logger = pino({ level: 'warn' }, { write: (line) => logLines.push(line) });
+  const { logger, logLines } = createTestLogger();
   const fakes = {
     clock: new FakeClock(),
     licenceRegister: new FakeLicenceRegister(),

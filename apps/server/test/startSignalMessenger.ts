@@ -1,7 +1,7 @@
-import { pino } from 'pino';
 import { expect, onTestFinished, vi } from 'vitest';
 import { SignalMessenger } from '../src/adapters/signal/SignalMessenger.ts';
 import { createTemporaryDirectory } from './createTemporaryDirectory.ts';
+import { createTestLogger } from './createTestLogger.ts';
 import { FakeSignalCli, SENDER_ID } from './fakes/FakeSignalCli.ts';
 
 export const OUTGOING_MESSAGE = {
@@ -21,11 +21,11 @@ export async function startSignalMessenger({
 } = {}) {
   const signalCli = await FakeSignalCli.start();
   Object.assign(signalCli.handlers, handlers);
-  const logLines: string[] = [];
+  const { logger, logLines } = createTestLogger();
   const messenger = new SignalMessenger({
     command: command ?? signalCli.command,
     dataDirectory,
-    logger: pino({ level: 'warn' }, { write: (line) => logLines.push(line) }),
+    logger,
     timings: { firstRestartDelayMs: 10, ...timings },
   });
   const listener = { onMessage: vi.fn(), onIdentityChange: vi.fn() };

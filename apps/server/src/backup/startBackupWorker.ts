@@ -8,7 +8,9 @@ export async function createBackupIfDue(context: BackupContext): Promise<void> {
   const { attemptedAt, failureCode } = getBackupState(context);
   const intervalMs = failureCode === null ? DAY_MS : HOUR_MS;
   // The absolute value keeps backups going after the clock was set back.
-  if (Math.abs(context.clock.getTime() - attemptedAt) >= intervalMs) await createBackup(context);
+  if (Math.abs(context.clock.getTime() - attemptedAt) < intervalMs) return;
+  const result = await createBackup(context);
+  if ('failureCode' in result) context.logger.warn(result, 'Scheduled backup failed');
 }
 
 /** Skips its first pass, so that a starting server first catches up with messages and payments. */

@@ -68,7 +68,8 @@ export function handleRequestError(
   const statusCode = HTTP_STATUS_BY_ERROR_CODE[response.code];
   if (statusCode >= 500) {
     // The route pattern is logged instead of the URL, whose query can hold a customer's name.
-    request.log.error({ err: error, route: request.routeOptions.url }, 'Request failed');
+    const route = `${request.method} ${request.routeOptions.url}`;
+    request.log.error({ err: error, route }, 'Request failed');
   }
   // Fastify closes the connection on a rejected body, and a client still uploading would then see
   // a network error instead of this response.

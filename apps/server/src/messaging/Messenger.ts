@@ -27,11 +27,11 @@ export interface OutgoingMessage extends StyledText {
 export class SendError extends Error {
   override readonly name = 'SendError';
   readonly code: SendFailureCode;
-  /** The delay that the service asked for, if any. */
-  readonly retryAfterMs: number | undefined;
+  /** The delay that the service asked for, or 0. */
+  readonly retryAfterMs: number;
 
-  constructor(code: SendFailureCode, retryAfterMs?: number) {
-    super(`Message was not sent: code=${code}`);
+  constructor(code: SendFailureCode, retryAfterMs = 0, options?: ErrorOptions) {
+    super(`Message was not sent: code=${code}`, options);
     this.code = code;
     this.retryAfterMs = retryAfterMs;
   }

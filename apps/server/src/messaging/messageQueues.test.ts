@@ -3,7 +3,7 @@ import { listSentTexts, MARTA, sendCustomerMessage, TOM } from '../../test/chat.
 import { createTestServer } from '../../test/createTestServer.ts';
 import { createManualOrder, createOpenShop } from '../../test/shop.ts';
 import { HOUR_MS } from '../runtime/Clock.ts';
-import { storeIncomingMessage } from './incomingQueue.ts';
+import { findNextUnhandledMessage, storeIncomingMessage } from './incomingQueue.ts';
 import { SendError } from './Messenger.ts';
 import { enqueueMessage } from './outbox.ts';
 
@@ -65,6 +65,15 @@ test('handles a message that is delivered twice once', async () => {
   shop.messenger.receiveMessage(message);
 
   expect(await listSentTexts(shop)).toEqual([expect.stringContaining('1 × Test Oil')]);
+});
+
+test('commits an incoming message before the listener returns', async () => {
+  const { context, messenger } = await createTestServer();
+
+  messenger.receiveMessage({ ...MARTA, text: 'yes' });
+
+  expect(context.database.$client.inTransaction).toBe(false);
+  expect(findNextUnhandledMessage(context, MARTA.senderId)).toMatchObject({ text: 'yes' });
 });
 
 test('handles a stored message once after a restart', async () => {

@@ -34,7 +34,7 @@ function recordFailure(
   message: OutgoingMessageRow,
   error: unknown,
 ): void {
-  const { code, retryAfterMs = 0 } = error instanceof SendError ? error : new SendError('rejected');
+  const { code, retryAfterMs } = error instanceof SendError ? error : new SendError('rejected');
   const failureCount = code === message.failureCode ? message.failureCount + 1 : 1;
   const backoffMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
   const retryDelayMs = clamp(retryAfterMs, backoffMs, MAX_REQUESTED_DELAY_MS);
@@ -52,7 +52,7 @@ function recordFailure(
     // A message that was withheld or discarded during the attempt stays so.
     .where(and(eq(outgoingMessages.id, message.id), eq(outgoingMessages.isSuspended, false)))
     .run();
-  context.logger.warn({ messageId: message.id, failureCode: code }, 'Message send failed');
+  context.logger.warn({ err: error, messageId: message.id }, 'Message send failed');
 }
 
 function markMessageSent(

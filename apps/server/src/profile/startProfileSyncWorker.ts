@@ -63,11 +63,10 @@ export function startProfileSyncWorker(context: MessagingContext): Worker {
       try {
         await syncProfile(context);
         failureCount = 0;
-      } catch {
+      } catch (error) {
         const backoffMs = FIRST_RETRY_DELAY_MS * 2 ** failureCount++;
         retryAt = clock.getTime() + Math.min(backoffMs, MAX_RETRY_DELAY_MS);
-        // The messenger's error text can hold the phone number, so it is not logged.
-        logger.warn({ failureCount }, 'Profile sync failed');
+        logger.warn({ err: error, failureCount }, 'Profile sync failed');
       }
     },
   });

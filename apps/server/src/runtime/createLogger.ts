@@ -1,28 +1,11 @@
 import type { Writable } from 'node:stream';
 import { pino, type Logger } from 'pino';
+import { serializeError } from './serializeError.ts';
 
-interface LoggedError {
-  type: string;
-  code?: unknown;
-  stackFrames?: string[];
-  cause?: LoggedError;
-}
-
-// A message can span lines, so a frame is recognized by its position in a source file.
-const STACK_FRAME_PATTERN = /(?<=^ {4}at ).*:\d+:\d+\)?$/gm;
-
-/** Omits the message and the other properties, in which libraries quote parameters and URLs. */
-function serializeError(error: unknown): LoggedError {
-  if (!(error instanceof Error)) return { type: typeof error };
-  return {
-    type: error.name,
-    code: 'code' in error ? error.code : undefined,
-    stackFrames: error.stack?.replace(error.message, '').match(STACK_FRAME_PATTERN) ?? [],
-    cause: error.cause === undefined ? undefined : serializeError(error.cause),
-  };
-}
-
-/** Logs warnings and errors. Never pass it message text, names, addresses or secrets. */
+/**
+ * Logs warnings and errors. Never pass it message text, names, addresses or secrets. Any error can
+ * be passed as `err`, together with a log message: without one, pino would log the error's own.
+ */
 export function createLogger(destination: Writable = process.stderr): Logger {
   // A log on a full disk must not end the server, and there is nowhere to report that failure.
   destination.on('error', () => undefined);
@@ -31,9 +14,18 @@ export function createLogger(destination: Writable = process.stderr): Logger {
       level: 'warn',
       base: null,
       timestamp: pino.stdTimeFunctions.isoTime,
+      formatters: { level: (level) => ({ level }) },
       // Fastify adds `req` to its own entries, and the query in its URL can hold a name.
       serializers: { err: serializeError, req: () => undefined },
     },
     destination,
   );
+}
+
+/** Replaces Node's crash report, which prints the error's message and all its properties. */
+export function registerCrashHandler(logger: Logger): void {
+  process.on('uncaughtException', (error, origin) => {
+    logger.fatal({ err: error, origin }, 'Server crashed');
+    process.exit(1);
+  });
 }

@@ -18,6 +18,11 @@ export class StartupError extends Error {
   override readonly name = 'StartupError';
 }
 
+/** A failure of an external service. Its message is logged, so it holds no customer data or secret. */
+export class ServiceError extends Error {
+  override readonly name = 'ServiceError';
+}
+
 export function requireRecord<Row>(
   row: Row | undefined,
   recordType: string,

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { HTTP_FAULTS, startFaultyProxy } from '../../../test/fakes/startFaultyProxy.ts';
 import { startModelServer } from '../../../test/fakes/startModelServer.ts';
 import { createLocalModel } from './createLocalModel.ts';
 
@@ -103,6 +104,16 @@ test('rejects truncated output', async () => {
   );
 });
 
+test('reports the HTTP status of a failed completion', async () => {
+  const proxy = await startFaultyProxy((await startModelServer()).url);
+  const model = await connectModel(proxy);
+  proxy.fault = HTTP_FAULTS.serverError;
+
+  await expect(model.generateJson(REQUEST)).rejects.toMatchObject({
+    cause: { message: expect.stringMatching(/status=5\d\d/) },
+  });
+});
+
 test('follows no redirect', async () => {
   const [server, otherServer] = [await startModelServer(), await startModelServer()];
   server.redirectUrl = `${otherServer.url}/v1/chat/completions`;
@@ -118,7 +129,9 @@ test('stops waiting for a model that has timed out', async () => {
   server.content = null;
   const model = await connectModel(server, { SHOP_MODEL_TIMEOUT_MS: '20' });
 
-  await expect(model.generateJson(REQUEST)).rejects.toThrow('errorName=TimeoutError');
+  await expect(model.generateJson(REQUEST)).rejects.toMatchObject({
+    cause: { name: 'TimeoutError' },
+  });
   expect(await model.generateJson(REQUEST)).toBeNull();
 });
 

@@ -2,6 +2,7 @@ import type { LanguageModelStatus } from '@shop/core/api/languageModel';
 import { z } from 'zod';
 import type { JsonRequest, LanguageModel } from '../../chat/model/LanguageModel.ts';
 import { MINUTE_MS } from '../../runtime/Clock.ts';
+import { ServiceError } from '../../runtime/errors.ts';
 
 const PROBE_TIMEOUT_MS = 5_000;
 const LOAD_TIMEOUT_MS = 5 * MINUTE_MS;
@@ -72,12 +73,7 @@ export class LocalModel implements LanguageModel {
       // Until the next probe, no other customer waits for the same timeout.
       this.availability = { state: 'failing' };
       this.hasLastRequestFailed = true;
-      // A parser's error quotes the output, which can repeat the customer's text.
-      return Promise.reject(
-        new Error(
-          `Completion failed: errorName=${error instanceof Error ? error.name : 'unknown'}`,
-        ),
-      );
+      throw new ServiceError('Completion failed', { cause: error });
     }
   }
 
@@ -146,6 +142,7 @@ export class LocalModel implements LanguageModel {
         },
       },
     );
+    if (!response.ok) throw new ServiceError(`Model request failed: status=${response.status}`);
     const { choices } = completionSchema.parse(await response.json());
     return JSON.parse(choices[0].message.content);
   }

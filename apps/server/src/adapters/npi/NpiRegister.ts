@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { LicenceRegister, RegisterRecord } from '../../checks/LicenceRegister.ts';
+import { ServiceError } from '../../runtime/errors.ts';
 
 export const NPI_REGISTRY_URL = 'https://npiregistry.cms.hhs.gov/api/';
 
@@ -21,9 +22,8 @@ const replySchema = z.union([
 function parseReply(body: string): z.infer<typeof replySchema> {
   try {
     return replySchema.parse(JSON.parse(body));
-  } catch {
-    // The cause is left out because it can quote a name from the body, and this error is logged.
-    throw new Error(`Unrecognised NPI registry reply: length=${body.length}`);
+  } catch (cause) {
+    throw new ServiceError(`Unrecognised NPI registry reply: length=${body.length}`, { cause });
   }
 }
 
@@ -50,13 +50,17 @@ export class NpiRegister implements LicenceRegister {
       signal: AbortSignal.timeout(this.timeoutMs),
     });
     const body = await response.text();
-    if (!response.ok) throw new Error(`NPI registry request failed: status=${response.status}`);
+    if (!response.ok) {
+      throw new ServiceError(`NPI registry request failed: status=${response.status}`);
+    }
 
     const reply = parseReply(body);
     if ('Errors' in reply) {
       const errorNumbers = reply.Errors.map((error) => error.number);
       if (errorNumbers.includes(DEACTIVATED_ERROR_NUMBER)) return { status: 'deactivated' };
-      throw new Error(`NPI registry rejected the query: errorNumbers=${errorNumbers.join(',')}`);
+      throw new ServiceError(
+        `NPI registry rejected the query: errorNumbers=${errorNumbers.join(',')}`,
+      );
     }
     const result = reply.results.find((candidate) => candidate.number === number);
     return result ? createRecord(result.basic) : { status: 'not_found' };

@@ -6,10 +6,12 @@ import type { Logger } from 'pino';
 import splitLines from 'split2';
 import { hasErrorCode } from '../../runtime/errors.ts';
 
-const EXIT_TIMEOUT_MS = 5_000;
+export const EXIT_TIMEOUT_MS = 5_000;
+const OUTPUT_DRAIN_TIMEOUT_MS = 1_000;
 
 // Signal answers an outdated client with HTTP status 499.
 const VERSION_REFUSAL_PATTERN = /DeprecatedVersionException|(\[|StatusCode: )499\b/;
+const EXCEPTION_TYPE_PATTERN = /\b[A-Z]\w+(?:Exception|Error)\b/;
 
 interface SignalCliProcessOptions {
   command: string;
@@ -21,6 +23,9 @@ interface SignalCliProcessOptions {
 
 export interface ProcessExit {
   exitCode: number | null;
+  exitSignal: NodeJS.Signals | null;
+  /** The last Java exception class that the process named on stderr. */
+  lastExceptionType: string | undefined;
   isCommandMissing: boolean;
 }
 
@@ -31,6 +36,7 @@ export class SignalCliProcess {
   private readonly options: SignalCliProcessOptions;
   private readonly child: ChildProcessWithoutNullStreams;
   private readonly client: JSONRPCClient;
+  private lastExceptionType: string | undefined;
 
   constructor(options: SignalCliProcessOptions) {
     this.options = options;
@@ -48,6 +54,7 @@ export class SignalCliProcess {
     // The log of signal-cli holds phone numbers, so it is inspected but never copied.
     stderr.pipe(splitLines()).on('data', (line: string) => {
       if (VERSION_REFUSAL_PATTERN.test(line)) options.onVersionRefusal();
+      this.lastExceptionType = EXCEPTION_TYPE_PATTERN.exec(line)?.[0] ?? this.lastExceptionType;
     });
     this.exit = this.waitForExit();
   }
@@ -68,9 +75,11 @@ export class SignalCliProcess {
 
   private killProcess(): void {
     this.child.kill('SIGKILL');
-    // A launcher script's own child could otherwise keep the pipes open.
-    this.child.stdout.destroy();
-    this.child.stderr.destroy();
+    // A launcher script's own child can keep the pipes open, but they may still hold messages.
+    setTimeout(() => {
+      this.child.stdout.destroy();
+      this.child.stderr.destroy();
+    }, OUTPUT_DRAIN_TIMEOUT_MS).unref();
   }
 
   private waitForExit(): Promise<ProcessExit> {
@@ -80,9 +89,10 @@ export class SignalCliProcess {
       if (!isCommandMissing) this.options.logger.warn({ err: error }, 'signal-cli spawn failed');
     });
     return new Promise((resolve) => {
-      this.child.on('close', (exitCode) => {
+      this.child.on('close', (exitCode, exitSignal) => {
         this.client.rejectAllPendingRequests('signal-cli exited');
-        resolve({ exitCode, isCommandMissing });
+        const { lastExceptionType } = this;
+        resolve({ exitCode, exitSignal, lastExceptionType, isCommandMissing });
       });
     });
   }

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { MINUTE_MS } from '../../runtime/Clock.ts';
 import type { AccountDirectory } from './AccountDirectory.ts';
 import { SignalCliProcess } from './SignalCliProcess.ts';
-import { describeFailure, ERROR_CODES } from './signalErrors.ts';
+import { ERROR_CODES } from './signalErrors.ts';
 
 const MAX_RESTART_DELAY_MS = MINUTE_MS;
 
@@ -98,7 +98,7 @@ export class SignalCliSupervisor {
     while (!signal.aborted) {
       await this.runProcess().catch((error: unknown) => {
         this.status.state = 'disconnected';
-        this.options.logger.error(describeFailure(error), 'signal-cli start was postponed');
+        this.options.logger.error({ err: error }, 'signal-cli start was postponed');
       });
       const backoffMs = this.timings.firstRestartDelayMs * 2 ** this.failureCount++;
       await waitForTimeoutOrAbort(Math.min(backoffMs, MAX_RESTART_DELAY_MS), signal);
@@ -117,13 +117,13 @@ export class SignalCliSupervisor {
       onVersionRefusal: () => (this.status.isOutdated = true),
     });
 
-    const failure = await this.monitorProcess(this.process).catch(describeFailure);
+    const healthError = await this.monitorProcess(this.process).catch((error: unknown) => error);
     this.status.state = 'disconnected';
-    const { exitCode, isCommandMissing } = await this.process.stop();
+    const { isCommandMissing, ...exit } = await this.process.stop();
     if (isCommandMissing) {
       this.status.state = 'not_installed';
     } else if (!this.stopController.signal.aborted) {
-      logger.warn({ exitCode, failure }, 'signal-cli ended and will be restarted');
+      logger.warn({ ...exit, err: healthError }, 'signal-cli ended and will be restarted');
     }
   }
 

@@ -11,13 +11,17 @@ import type {
 import { AccountDirectory } from './AccountDirectory.ts';
 import { formatDataUri } from './formatDataUri.ts';
 import { IdentityTrust } from './IdentityTrust.ts';
-import { listAttachmentIds, parseIdentityChange, parseIncomingMessage } from './receivePayload.ts';
+import {
+  listAttachmentIds,
+  parseIncomingMessage,
+  parseReceiveFailure,
+  type ReceiveFailure,
+} from './receivePayload.ts';
 import { SignalAccount } from './SignalAccount.ts';
 import { SignalCliSupervisor, type SupervisorTimings } from './SignalCliSupervisor.ts';
 import {
   assertSendAccepted,
   convertToSendError,
-  describeFailure,
   ERROR_CODES,
   findSendResult,
 } from './signalErrors.ts';
@@ -112,9 +116,10 @@ export class SignalMessenger implements Messenger {
     if (this.account.challenge?.recipientId === recipientId) this.account.challenge = null;
   }
 
+  /** Stores a message in the callback that has read it, since a crash before that would lose it. */
   private handlePayload(payload: unknown): void {
-    const identityChange = parseIdentityChange(payload);
-    if (identityChange) void this.handleIdentityChange(identityChange.senderId);
+    const failure = parseReceiveFailure(payload);
+    if (failure) this.handleReceiveFailure(failure);
     const message = parseIncomingMessage(payload);
     if (message) this.unstoredMessages.push({ message, arrivedAt: Date.now() });
     try {
@@ -122,9 +127,14 @@ export class SignalMessenger implements Messenger {
       for (const id of listAttachmentIds(payload)) this.directory.deleteAttachment(id);
     } catch (error) {
       // Signal queues further messages for as long as the process is down.
-      this.logger.error(describeFailure(error), 'Incoming payload handling failed');
+      this.logger.error({ err: error }, 'Incoming payload handling failed');
       void this.supervisor.restartProcess();
     }
+  }
+
+  private handleReceiveFailure({ exceptionType, senderId }: ReceiveFailure): void {
+    if (exceptionType === 'UntrustedIdentityException') void this.handleIdentityChange(senderId);
+    else this.logger.warn({ exceptionType }, 'signal-cli could not read an incoming envelope');
   }
 
   private storeMessages(): void {
@@ -141,7 +151,7 @@ export class SignalMessenger implements Messenger {
       if (messengerHandle === null) await this.trust.trustChangedIdentities();
       else await this.trust.trustIdentity(messengerHandle);
     } catch (error) {
-      this.logger.warn(describeFailure(error), 'Trusting a changed identity failed');
+      this.logger.warn({ err: error }, 'Trusting a changed identity failed');
     }
   }
 }

@@ -27,8 +27,8 @@ const directMessageSchema = z.object({
   }),
 });
 
-const identityChangeSchema = z.object({
-  exception: z.object({ type: z.literal('UntrustedIdentityException') }),
+const failureSchema = z.object({
+  exception: z.object({ type: z.string() }),
   envelope: z.object({ sourceUuid: z.string().nullish() }).nullish(),
 });
 
@@ -63,10 +63,17 @@ export function parseIncomingMessage(payload: unknown): IncomingMessage | null {
   };
 }
 
-/** Recognizes the report of a changed safety number. Signal can hide the sender in it. */
-export function parseIdentityChange(payload: unknown): { senderId: string | null } | null {
-  const change = identityChangeSchema.safeParse(payload).data;
-  return change ? { senderId: change.envelope?.sourceUuid ?? null } : null;
+export interface ReceiveFailure {
+  /** The name of a Java class. A changed safety number is `UntrustedIdentityException`. */
+  exceptionType: string;
+  /** Null when Signal hides the sender. */
+  senderId: string | null;
+}
+
+export function parseReceiveFailure(payload: unknown): ReceiveFailure | null {
+  const failure = failureSchema.safeParse(payload).data;
+  if (!failure) return null;
+  return { exceptionType: failure.exception.type, senderId: failure.envelope?.sourceUuid ?? null };
 }
 
 /** Lists the files saved for a payload at any depth: attachments, quotes, previews and avatars. */

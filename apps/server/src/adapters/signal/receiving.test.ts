@@ -2,7 +2,7 @@ import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect, test } from 'vitest';
 import { createTemporaryDirectory } from '../../../test/createTemporaryDirectory.ts';
-import { SENDER_ID } from '../../../test/fakes/FakeSignalCli.ts';
+import { omitResponse, SENDER_ID } from '../../../test/fakes/FakeSignalCli.ts';
 import { startSignalMessenger } from '../../../test/startSignalMessenger.ts';
 
 const PHOTO = { id: 'a1.jpg', contentType: 'image/jpeg' };
@@ -165,4 +165,24 @@ test('reports an unstored message once more on stop', async () => {
   await messenger.stop();
 
   expect(listener.onMessage).toHaveBeenCalledTimes(2);
+});
+
+test('reports a message that arrives before signal-cli has answered its first request', async () => {
+  const { signalCli, listener } = await startSignalMessenger({
+    handlers: { version: omitResponse },
+    expectedState: 'connecting',
+  });
+  await expect.poll(() => signalCli.isRunning).toBe(true);
+
+  signalCli.emitText('yes');
+
+  await expect.poll(() => listener.onMessage.mock.calls).toMatchObject([[{ text: 'yes' }]]);
+});
+
+test('logs the exception type of an envelope that signal-cli could not read', async () => {
+  const { signalCli, logLines } = await startSignalMessenger();
+
+  signalCli.emitEnvelope({}, { type: 'ProtocolInvalidMessageException', message: 'Bad MAC' });
+
+  await expect.poll(() => logLines.join()).toContain('ProtocolInvalidMessageException');
 });

@@ -54,12 +54,6 @@ export function isSignalError(error: unknown, code: number): boolean {
   return error instanceof JSONRPCErrorException && error.code === code;
 }
 
-/** Returns log fields without the error's message, which can hold numbers or message text. */
-export function describeFailure(error: unknown): { errorName?: string; errorCode?: unknown } {
-  if (!(error instanceof Error)) return {};
-  return { errorName: error.name, errorCode: 'code' in error ? error.code : undefined };
-}
-
 export function findSendResult(
   error: JSONRPCErrorException,
 ): z.infer<typeof sendResultSchema> | undefined {
@@ -72,14 +66,15 @@ export function assertSendAccepted(response: unknown): void {
 }
 
 export function convertToSendError(error: JSONRPCErrorException): SendError {
+  const options = { cause: error };
   const { type, retryAfterSeconds } = findSendResult(error) ?? {};
   if (error.code === ERROR_CODES.rateLimit || RATE_LIMIT_PATTERN.test(error.message)) {
     const delayMs = retryAfterSeconds ? retryAfterSeconds * 1000 : DEFAULT_RATE_LIMIT_DELAY_MS;
-    return new SendError('rate_limited', delayMs);
+    return new SendError('rate_limited', delayMs, options);
   }
-  if (type === 'UNREGISTERED_FAILURE') return new SendError('unregistered');
+  if (type === 'UNREGISTERED_FAILURE') return new SendError('unregistered', 0, options);
   const isTemporary = type === 'NETWORK_FAILURE' || TEMPORARY_ERROR_CODES.includes(error.code);
-  return new SendError(isTemporary ? 'unavailable' : 'rejected');
+  return new SendError(isTemporary ? 'unavailable' : 'rejected', 0, options);
 }
 
 export function convertToAccountOutcome(

@@ -165,6 +165,18 @@ test('archives a replaced shop with its key', async () => {
   expect(readAllTables(database).products).toMatchObject([{ name: 'Test Oil' }]);
 });
 
+test('refuses a backup from a newer release', async () => {
+  const server = await createTestServer();
+  server.context.database.$client.exec(
+    'update __drizzle_migrations set created_at = created_at + 1',
+  );
+  const backup = await createTestBackup(server);
+
+  await expect(restoreTestBackup(backup, createTemporaryDirectory())).rejects.toThrow(
+    'from a newer release',
+  );
+});
+
 test('refuses a locked data directory', async () => {
   const server = await createTestServer();
   const backup = await createTestBackup(server);

@@ -109,6 +109,6 @@ export class ServerProcess {
   listLoggedErrors() {
     return this.readLog()
       .split('\n')
-      .filter((line) => line.startsWith('{"level":50'));
+      .filter((line) => /^\{"level":"(error|fatal)"/.test(line));
   }
 }

@@ -15,7 +15,7 @@ import { openDatabase } from '../../../src/db/openDatabase.ts';
 import { incomingMessages } from '../../../src/db/schema/messaging.ts';
 import { pairDevice } from '../../../src/pairing/devices.ts';
 import { createPairingCode } from '../../../src/pairing/pairingCodes.ts';
-import { createLogger } from '../../../src/runtime/createLogger.ts';
+import { createLogger, registerCrashHandler } from '../../../src/runtime/createLogger.ts';
 import { loadConfig } from '../../../src/runtime/loadConfig.ts';
 import { registerShutdownHandler, runCommand } from '../../../src/runtime/runCommand.ts';
 import { serveShop } from '../../../src/serveShop.ts';
@@ -73,6 +73,7 @@ await runCommand(async () => {
   const server = await createServer({ ...createAdapters(config, logger), database, clock, logger });
   const shop = await serveShop(server, config);
   registerShutdownHandler(shop.stop);
+  registerCrashHandler(logger);
   serveParentRequests(server.context);
   process.send(shop.address);
 });
