@@ -7,7 +7,7 @@ import type {
 } from '@shop/core/api/customers';
 import { splitWords } from '@shop/core/text/normalizeText';
 import { and, count, eq, isNotNull, sql } from 'drizzle-orm';
-import { buildNameCondition } from '../customers/buildNameCondition.ts';
+import { buildNameCondition } from '../customers/nameSearch.ts';
 import { getCustomer } from '../customers/customers.ts';
 import { listCustomerRows } from '../customers/listCustomerRows.ts';
 import { mapPage } from '../db/createPage.ts';

@@ -1,7 +1,7 @@
 import type { OrderListQuery } from '@shop/core/api/orders';
 import { splitWords } from '@shop/core/text/normalizeText';
 import { and, between, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
-import { buildNameCondition } from '../customers/buildNameCondition.ts';
+import { buildNameCondition, findCustomerIds } from '../customers/nameSearch.ts';
 import { buildJsonArrayCondition } from '../db/buildJsonArrayCondition.ts';
 import { customers } from '../db/schema/customers.ts';
 import { orders } from '../db/schema/orders.ts';
@@ -68,16 +68,9 @@ function findByNumberPrefix(
 }
 
 function findByName(context: ShopContext, listQuery: OrderListQuery, words: string[]): number[] {
-  const hasMatchingName = buildNameCondition(words);
-  const customerIds = context.database
-    .select({ id: customers.id })
-    .from(customers)
-    .where(hasMatchingName)
-    .limit(MAX_CUSTOMER_LOOKUP_COUNT + 1)
-    .all()
-    .map((row) => row.id);
+  const customerIds = findCustomerIds(context, words, MAX_CUSTOMER_LOOKUP_COUNT + 1);
   if (customerIds.length > MAX_CUSTOMER_LOOKUP_COUNT) {
-    return selectNumbers(context, listQuery, ordersWithNames, hasMatchingName);
+    return selectNumbers(context, listQuery, ordersWithNames, buildNameCondition(words));
   }
   const hasMatchingCustomer = buildJsonArrayCondition(
     orders.customerId,

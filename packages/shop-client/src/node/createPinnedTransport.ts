@@ -4,7 +4,6 @@ import { createReadStream, createWriteStream, statSync } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
 import type { ClientRequest, IncomingMessage } from 'node:http';
 import { request as createHttpsRequest } from 'node:https';
-import { buffer as readBuffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import {
   TransportError,
@@ -51,7 +50,7 @@ async function performRequest(
   const [response] = (await once(clientRequest, 'response', { signal })) as [IncomingMessage];
   const status = response.statusCode ?? 0;
   if (downloadPath === undefined || status !== 200) {
-    const body = (await readBuffer(response)).toString();
+    const body = Buffer.concat((await response.toArray()) as Buffer[]).toString();
     // The server has refused an upload before its end.
     if (!clientRequest.writableEnded) clientRequest.destroy();
     return { status, body };

@@ -1,7 +1,7 @@
 import type { Address } from '@shop/core/api/orders';
 import { LANGUAGES } from '@shop/core/messages/languages';
 import { sql } from 'drizzle-orm';
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, sqliteTable, sqliteView, text } from 'drizzle-orm/sqlite-core';
 
 export const customers = sqliteTable(
   'customers',
@@ -33,3 +33,9 @@ export const customers = sqliteTable(
   ],
 );
 export type CustomerRow = typeof customers.$inferSelect;
+
+/** The trigram index of `customers.searchText`: an FTS5 table that a custom migration creates. */
+export const customerNames = sqliteView('customer_names', {
+  id: text('id').notNull(),
+  searchText: text('search_text').notNull(),
+}).existing();
