@@ -26,6 +26,7 @@ const DEVICE_LIBRARIES = [
   '@react-native-ai/*',
   '@react-native-async-storage/*',
   '@react-native-clipboard/*',
+  '@react-native-community/datetimepicker',
   '@react-native-documents/*',
   'react-native-camera-kit',
   'react-native-file-access',

@@ -1,6 +1,6 @@
 import { createPinnedTransport } from '@shop/client/node';
 import { useImperativeHandle } from 'react';
-import { View } from 'react-native';
+import { TextInput, View } from 'react-native';
 import { FakeKeychain } from '../dev/fakes/FakeKeychain.ts';
 import { InMemoryKeyValueStore } from '../dev/fakes/InMemoryKeyValueStore.ts';
 import { createNodePdfRenderer } from '../dev/host/createNodePdfRenderer.ts';
@@ -23,6 +23,10 @@ function createFakeCamera() {
   };
 }
 
+function FakeDatePicker({ label, isoDate, onChange }) {
+  return <TextInput aria-label={label} value={isoDate} onChangeText={onChange} />;
+}
+
 /** Real pinned HTTPS and real files; every other device service is in memory or a `jest.fn`. */
 export function createTestPlatformServices() {
   const keychain = new FakeKeychain(new InMemoryKeyValueStore());
@@ -38,6 +42,7 @@ export function createTestPlatformServices() {
     imageResizer: { resizeImage: jest.fn(() => writeJpegFile(fileStore)) },
     shareSheet: { shareText: jest.fn(async () => {}), shareFiles: jest.fn(async () => {}) },
     camera: createFakeCamera(),
+    DatePicker: FakeDatePicker,
     clipboard: { readText: jest.fn(async () => ''), writeText: jest.fn() },
     haptics: { playFeedback: jest.fn() },
     system: {

@@ -7,9 +7,15 @@ import {
 import type { FileStore } from '../../src/platform/files.ts';
 import { BRIDGE_PATH } from '../bridgeContract.ts';
 
+async function fetchBridge(url: string, request?: RequestInit): Promise<Response> {
+  const response = await fetch(url, request);
+  if (!response.ok) throw new Error(`Bridge request failed: url=${url}, status=${response.status}`);
+  return response;
+}
+
 /** Gets `path` from the preview's host, or posts `body` to it. */
 export async function fetchBridgeJson<Result>(path: string, body?: object): Promise<Result> {
-  const response = await fetch(
+  const response = await fetchBridge(
     BRIDGE_PATH + path,
     body && {
       method: 'POST',
@@ -17,8 +23,6 @@ export async function fetchBridgeJson<Result>(path: string, body?: object): Prom
       body: JSON.stringify(body),
     },
   );
-  if (!response.ok)
-    throw new Error(`Bridge request failed: path=${path}, status=${response.status}`);
   return (await response.json()) as Result;
 }
 
@@ -44,22 +48,22 @@ export const bridgeFileStore: FileStore = {
   getCachePath: (fileName) => fileName,
   getFileUri,
   async hasFile(path) {
-    return (await fetch(getFileUri(path), { method: 'HEAD' })).status === 200;
+    return (await fetchBridge(getFileUri(path), { method: 'HEAD' })).status === 200;
   },
   async readBytes(path) {
-    return new Uint8Array(await (await fetch(getFileUri(path))).arrayBuffer());
+    return new Uint8Array(await (await fetchBridge(getFileUri(path))).arrayBuffer());
   },
   async writeBytes(path, bytes) {
-    await fetch(getFileUri(path), {
+    await fetchBridge(getFileUri(path), {
       method: 'PUT',
       headers: { 'content-type': 'application/octet-stream' },
       body: bytes.slice(),
     });
   },
   async deleteFile(path) {
-    await fetch(getFileUri(path), { method: 'DELETE' });
+    await fetchBridge(getFileUri(path), { method: 'DELETE' });
   },
   async clearCache() {
-    await fetch(`${BRIDGE_PATH}/files`, { method: 'DELETE' });
+    await fetchBridge(`${BRIDGE_PATH}/files`, { method: 'DELETE' });
   },
 };

@@ -4,6 +4,7 @@ import { FakeKeychain } from '../fakes/FakeKeychain.ts';
 import { FakeLanguageModel } from '../fakes/FakeLanguageModel.ts';
 import { bridgeFileStore, bridgeTransport } from './bridgeClient.ts';
 import { bridgePdfRenderer, bridgeTextRecognizer } from './bridgeRecognition.ts';
+import { BrowserDatePicker } from './BrowserDatePicker.tsx';
 import { browserFilePicker, browserShareSheet } from './browserFiles.ts';
 import { browserImageResizer } from './browserImageResizer.ts';
 import { createBrowserCamera } from './createBrowserCamera.tsx';
@@ -27,6 +28,7 @@ export function createBrowserPlatformServices(searchParameters: URLSearchParams)
     imageResizer: browserImageResizer,
     shareSheet: browserShareSheet,
     camera: createBrowserCamera(searchParameters.has('camera-denied') ? 'denied' : 'granted'),
+    DatePicker: BrowserDatePicker,
     clipboard: {
       readText: () => navigator.clipboard.readText(),
       writeText: (text) => void navigator.clipboard.writeText(text),

@@ -1,5 +1,6 @@
 import type { Transport } from '@shop/client';
 import type { Camera } from './Camera.ts';
+import type { DatePicker } from './DatePicker.ts';
 import type { FilePicker, FileStore, ImageResizer, ShareSheet } from './files.ts';
 import type { OnDeviceLanguageModel, PdfRenderer, TextRecognizer } from './onDeviceAi.ts';
 import type { KeyValueStore, PhraseKeychain, TokenKeychain } from './storage.ts';
@@ -16,6 +17,7 @@ export interface PlatformServices {
   imageResizer: ImageResizer;
   shareSheet: ShareSheet;
   camera: Camera;
+  DatePicker: DatePicker;
   clipboard: Clipboard;
   haptics: Haptics;
   system: SystemServices;

@@ -3,42 +3,14 @@ import { dateRangeSchema, type DateRange } from '@shop/core/api/exports';
 import { isEqual } from 'es-toolkit/predicate';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
-import { useForm, useWatch, type Control } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { useForm, useWatch } from 'react-hook-form';
 import { getButtonState } from '../../connection/useMutation.ts';
-import { FormTextField } from '../../forms/fields.tsx';
 import { Card } from '../../ui/Card.tsx';
 import { ChoiceRow } from '../../ui/ChoiceRow.tsx';
 import { ConfirmSheet } from '../../ui/ConfirmSheet.tsx';
-import { useIsLargeText } from '../../ui/layout.ts';
-import { spacing } from '../../ui/theme.ts';
+import { DateRangeFields } from './DateRangeFields.tsx';
 import { listDateRangePresets } from './dateRangePresets.ts';
 import { useCsvExport } from './useCsvExport.ts';
-
-const DATE_FIELDS = [
-  { name: 'from', label: 'First day' },
-  { name: 'to', label: 'Last day' },
-] as const;
-
-function DateFields({ control }: { control: Control<DateRange> }): ReactElement {
-  const isSideBySide = !useIsLargeText();
-  return (
-    <View style={[styles.fields, isSideBySide && styles.row]}>
-      {DATE_FIELDS.map((field) => (
-        <View key={field.name} style={isSideBySide && styles.rowItem}>
-          <FormTextField
-            {...field}
-            control={control}
-            placeholder="YYYY-MM-DD"
-            keyboardType="numbers-and-punctuation"
-            enterKeyHint="done"
-            autoCorrect={false}
-          />
-        </View>
-      ))}
-    </View>
-  );
-}
 
 interface ExportOrdersSheetProps {
   today: string;
@@ -70,7 +42,7 @@ export function ExportOrdersSheet({ today, onClose }: ExportOrdersSheetProps): R
       dismissLabel="Cancel"
       onClose={onClose}
     >
-      <DateFields control={control} />
+      <DateRangeFields control={control} />
       <Card>
         {presets.map((preset) => (
           <ChoiceRow
@@ -84,9 +56,3 @@ export function ExportOrdersSheet({ today, onClose }: ExportOrdersSheetProps): R
     </ConfirmSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  fields: { gap: spacing.md },
-  row: { flexDirection: 'row' },
-  rowItem: { flex: 1 },
-});

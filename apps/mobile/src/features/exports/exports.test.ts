@@ -38,6 +38,19 @@ test('shows an error for a reversed date range', async () => {
   expect(await screen.findByText('The last day can’t be before the first day.')).toBeOnTheScreen();
 });
 
+test('clears the error when the first day corrects a reversed date range', async () => {
+  await renderShopWithOrder();
+  await openTab('Orders');
+  await pressButton('Export orders');
+  await fillField('Last day', '2001-01-01');
+  await pressSheetButton('Export CSV');
+  const error = await screen.findByText('The last day can’t be before the first day.');
+
+  await fillField('First day', '2000-01-01');
+
+  await waitFor(() => expect(error).not.toBeOnTheScreen());
+});
+
 test('shares the products', async () => {
   const services = await renderShopWithOrder();
 

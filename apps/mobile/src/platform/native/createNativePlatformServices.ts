@@ -10,6 +10,7 @@ import { filePicker } from './filePicker.ts';
 import { fileStore } from './fileStore.ts';
 import { imageResizer } from './imageResizer.ts';
 import { NativePhraseKeychain, tokenKeychain } from './keychains.ts';
+import { NativeDatePicker } from './NativeDatePicker.tsx';
 import { pdfRenderer } from './pdfRenderer.ts';
 import { shareSheet } from './shareSheet.ts';
 import { clipboard, getDeviceInfo, haptics, system } from './system.ts';
@@ -27,6 +28,7 @@ export function createNativePlatformServices(): PlatformServices {
     imageResizer,
     shareSheet,
     camera,
+    DatePicker: NativeDatePicker,
     clipboard,
     haptics,
     system,
