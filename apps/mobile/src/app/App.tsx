@@ -7,8 +7,7 @@ import { SessionManager } from '../connection/SessionManager.ts';
 import type { PlatformServices } from '../platform/PlatformServices.ts';
 import { PlatformServicesContext } from '../platform/usePlatformServices.ts';
 import { createThemedStyles } from '../ui/theme.ts';
-import { ToastHost } from '../ui/toast/ToastHost.tsx';
-import { createToastStore, ToastStoreContext } from '../ui/toast/toastStore.ts';
+import { ToastProvider } from '../ui/toast/ToastProvider.tsx';
 import { RootNavigator } from './RootNavigator.tsx';
 
 interface AppProps {
@@ -19,7 +18,6 @@ interface AppProps {
 export function App({ platformServices, config }: AppProps): ReactElement {
   const styles = useStyles();
   const [sessionManager] = useState(() => new SessionManager(platformServices, config));
-  const [toastStore] = useState(createToastStore);
   useEffect(() => {
     void sessionManager.restoreSession();
   }, [sessionManager]);
@@ -29,12 +27,11 @@ export function App({ platformServices, config }: AppProps): ReactElement {
       <StatusBar barStyle={useColorScheme() === 'dark' ? 'light-content' : 'dark-content'} />
       <PlatformServicesContext value={platformServices}>
         <SessionManagerContext value={sessionManager}>
-          <ToastStoreContext value={toastStore}>
+          <ToastProvider>
             <View testID="app" style={styles.root}>
               <RootNavigator />
-              <ToastHost />
             </View>
-          </ToastStoreContext>
+          </ToastProvider>
         </SessionManagerContext>
       </PlatformServicesContext>
     </SafeAreaProvider>

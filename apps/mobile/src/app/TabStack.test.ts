@@ -1,7 +1,14 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { createPaidOrder } from '../../test/customer.ts';
-import { fillField, openOrder, openTab, pressButton, pressSheetButton } from '../../test/owner.ts';
+import {
+  fillField,
+  openOrder,
+  openTab,
+  pressButton,
+  pressControl,
+  pressSheetButton,
+} from '../../test/owner.ts';
 import { renderApp, TABLET_WINDOW } from '../../test/renderApp.tsx';
 import { startOpenShop } from '../../test/startTestShop.ts';
 
@@ -14,6 +21,13 @@ async function renderProductsOnTablet() {
   await renderApp(shop, { window: TABLET_WINDOW });
   await openTab('Products');
   return shop;
+}
+
+async function renderOrderOnTablet() {
+  const shop = await startOpenShop();
+  const order = await createPaidOrder(shop);
+  await renderApp(shop, { window: TABLET_WINDOW });
+  return order;
 }
 
 async function editProductOnTablet() {
@@ -68,16 +82,57 @@ test.each([
   ['Mark fulfilled', 'Tracking (optional)'],
   ['Export orders', 'First day'],
 ])('keeps the text in the sheet of %s through a rotation', async (buttonName, fieldLabel) => {
-  const shop = await startOpenShop();
-  const order = await createPaidOrder(shop);
-  await renderApp(shop, { window: TABLET_WINDOW });
-  await openOrder(order);
+  await openOrder(await renderOrderOnTablet());
   await pressButton(buttonName);
   await fillField(fieldLabel, '2020');
 
   await resizeWindow(PORTRAIT_WINDOW);
 
   expect(screen.getByLabelText(fieldLabel)).toHaveDisplayValue('2020');
+});
+
+test.each([
+  ['Orders', 'Order number or customer', /To fulfil/],
+  ['Products', 'Search products', /Low stock/],
+])('keeps the search and filter of %s through a rotation', async (tabName, searchLabel, filter) => {
+  await renderOrderOnTablet();
+  await openTab(tabName);
+  await pressControl('radio', filter);
+  await fillField(searchLabel, 't');
+
+  await resizeWindow(PORTRAIT_WINDOW);
+  await resizeWindow(TABLET_WINDOW);
+
+  expect(screen.getByLabelText(searchLabel)).toHaveDisplayValue('t');
+  expect(screen.getByRole('radio', { name: filter })).toBeChecked();
+});
+
+test('does not apply the filter that Home requested again after a rotation', async () => {
+  await renderOrderOnTablet();
+  await pressButton('1 To fulfil');
+  await pressControl('radio', 'All');
+
+  await resizeWindow(PORTRAIT_WINDOW);
+  await resizeWindow(TABLET_WINDOW);
+
+  expect(screen.getByRole('radio', { name: 'All' })).toBeChecked();
+});
+
+test('selects the first order when the split layout opens', async () => {
+  await renderOrderOnTablet();
+
+  await openTab('Orders');
+
+  expect(await screen.findByRole('button', { name: /#1001/, selected: true })).toBeOnTheScreen();
+});
+
+test('keeps the selected record through a rotation', async () => {
+  await editProductOnTablet();
+
+  await resizeWindow(PORTRAIT_WINDOW);
+  await resizeWindow(TABLET_WINDOW);
+
+  expect(screen.getByRole('button', { name: /Test Oil/ })).toBeSelected();
 });
 
 test('keeps an edited form while another tab is open', async () => {

@@ -9,7 +9,6 @@ import { Dimensions } from 'react-native';
 import { EmptyState } from '../ui/EmptyState.tsx';
 import { useWindowLayout } from '../ui/layout.ts';
 import { IsPaneRootContext } from '../ui/ScreenHeader.tsx';
-import { ToastHost } from '../ui/toast/ToastHost.tsx';
 import { DETAIL_SCREENS } from './detailScreens.ts';
 import { TabBarLayout } from './TabBarLayout.tsx';
 import { TABS, type TabName } from './tabs.ts';
@@ -69,8 +68,12 @@ export function TabStack({
   const editorOptions = getEditorOptions();
 
   function renderFirstScreen(): ReactElement {
-    if (!isWide) return <TabBarLayout tabName={tabName}>{list}</TabBarLayout>;
-    return placeholder ? <EmptyState icon={icon} tone="neutral" {...placeholder} /> : list;
+    if (isSplit) return <EmptyState icon={icon} tone="neutral" {...placeholder} />;
+    return (
+      <TabBarLayout tabName={tabName} isTabBarVisible={!isWide}>
+        {list}
+      </TabBarLayout>
+    );
   }
 
   return (
@@ -102,7 +105,6 @@ export function TabStack({
           layout={({ route, children }) => (
             <DetailScreenLayout routeKey={route.key} isSplit={isSplit}>
               {children}
-              {editorOptions.presentation && <ToastHost />}
             </DetailScreenLayout>
           )}
         />

@@ -6,9 +6,10 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { isEqual } from 'es-toolkit/predicate';
-import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { DetailNavigationContext, type DetailRoute } from '../navigation/useDetailNavigation.ts';
+import { TabStateContext } from '../navigation/useTabState.ts';
 import { useWindowLayout } from '../ui/layout.ts';
 import { createThemedStyles } from '../ui/theme.ts';
 import { Sidebar } from './Sidebar.tsx';
@@ -48,6 +49,7 @@ export function TabStackLayout({
 }: TabStackLayoutProps): ReactElement {
   const styles = useStyles();
   const { isSplit, hasSidebar } = useWindowLayout();
+  const [tabState] = useState(() => new Map<string, unknown>());
   const selectedRoute = list ? (stackState.routes[1] as DetailRoute | undefined) : undefined;
   const openDetail = useCallback(
     (route: DetailRoute) =>
@@ -66,13 +68,15 @@ export function TabStackLayout({
   return (
     <DetailNavigationContext value={detailNavigation}>
       <PopToTabRootContext value={popToTabRoot}>
-        <TabBarLayout tabName={tabName} isTabBarVisible={isSplit && !hasSidebar}>
-          <View style={styles.panes}>
-            {hasSidebar && <Sidebar tabName={tabName} />}
-            {list && <View style={styles.listPane}>{list}</View>}
-            <View style={styles.detailPane}>{children}</View>
-          </View>
-        </TabBarLayout>
+        <TabStateContext value={tabState}>
+          <TabBarLayout tabName={tabName} isTabBarVisible={isSplit && !hasSidebar}>
+            <View style={styles.panes}>
+              {hasSidebar && <Sidebar tabName={tabName} />}
+              {list && <View style={styles.listPane}>{list}</View>}
+              <View style={styles.detailPane}>{children}</View>
+            </View>
+          </TabBarLayout>
+        </TabStateContext>
       </PopToTabRootContext>
     </DetailNavigationContext>
   );

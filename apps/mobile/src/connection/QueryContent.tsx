@@ -8,8 +8,13 @@ import { describeError } from './describeError.ts';
 import type { QueryState } from './SessionCache.ts';
 import { useRefreshQueries } from './sessionContext.ts';
 
-function LoadError({ error }: { error: Error }): ReactElement {
-  const retry = useAsyncAction(useRefreshQueries());
+interface LoadErrorProps {
+  error: unknown;
+  onRetry: () => void;
+  isRetrying?: boolean;
+}
+
+export function LoadError({ error, onRetry, isRetrying }: LoadErrorProps): ReactElement {
   return (
     <EmptyState
       icon={CloudAlert}
@@ -17,7 +22,7 @@ function LoadError({ error }: { error: Error }): ReactElement {
       title="We couldn’t load this"
       message={describeError(error)}
     >
-      <Button label="Try again" onPress={retry.run} isBusy={retry.isPending} />
+      <Button label="Try again" onPress={onRetry} isBusy={isRetrying} />
     </EmptyState>
   );
 }
@@ -34,6 +39,8 @@ export function QueryContent<Data>({
   skeleton = <Skeleton />,
   children,
 }: QueryContentProps<Data>): ReactNode {
+  const retry = useAsyncAction(useRefreshQueries());
   if (query.data !== undefined) return children(query.data);
-  return query.error ? <LoadError error={query.error} /> : skeleton;
+  if (!query.error) return skeleton;
+  return <LoadError error={query.error} onRetry={retry.run} isRetrying={retry.isPending} />;
 }

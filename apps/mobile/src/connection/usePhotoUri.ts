@@ -38,6 +38,6 @@ export function usePhotoUri(photoId: string | null): string | null {
     };
   }, [client, fileStore, photoId, isOffline]);
 
-  // A recycled list row must not show the photo of the row that it was before.
+  // After `photoId` changes, the previous photo must not show while the new one loads.
   return loadedPhoto?.photoId === photoId ? loadedPhoto.uri : null;
 }

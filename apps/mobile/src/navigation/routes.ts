@@ -67,7 +67,7 @@ export type DetailParamList = {
 
 export type TabParamList = {
   Home: undefined;
-  Orders: { filter: OrderFilter } | undefined;
+  Orders: { filter?: OrderFilter } | undefined;
   Products: undefined;
   Inbox: { segment: InboxSegmentName } | undefined;
   Shop: undefined;

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import {
   ActivityIndicator,
   FlatList,
@@ -7,9 +7,10 @@ import {
   type ListRenderItemInfo,
 } from 'react-native';
 import { Card } from './Card.tsx';
-import { useBottomInset, useContentColumnStyle } from './Screen.tsx';
+import { useScrollContentStyle } from './Screen.tsx';
 import { SectionHeader } from './Section.tsx';
 import { spacing, useColors } from './theme.ts';
+import { useCurrentTimeMs } from './useCurrentTimeMs.ts';
 import { useRefreshControl } from './useRefreshControl.tsx';
 
 /** Fills the tallest tablet, so the first frame has no blank area. */
@@ -22,16 +23,18 @@ type Entry<Item> =
   | { kind: 'header'; key: string; title: string }
   | { kind: 'row'; key: string; item: Item; isFirst: boolean; isLast: boolean };
 
-interface CardListProps<Item> {
+export interface CardListProps<Item> {
   items: readonly Item[];
   /** Keep its identity stable, or every row renders again. */
   renderRow: (item: Item) => ReactElement;
   /** Consecutive items with the same title share a card under that heading. */
-  getSectionTitle?: (item: Item) => string;
+  getSectionTitle?: (item: Item, nowMs: number) => string;
   /** Gives each item a card of its own. */
   hasCardPerItem?: boolean;
   header?: ReactElement;
   footer?: ReactElement;
+  /** Identifies the search and filter. The list scrolls to its top when this changes. */
+  scrollResetKey?: string;
   onRefresh?: () => Promise<void>;
   /** Set while there is a next page. */
   onLoadMore?: () => void;
@@ -39,43 +42,55 @@ interface CardListProps<Item> {
 
 function buildEntries<Item extends { id: string }>(
   items: readonly Item[],
-  getSectionTitle?: (item: Item) => string,
+  getSectionTitle: (item: Item) => string,
 ): Entry<Item>[] {
-  const titles = items.map((item) => getSectionTitle?.(item) ?? '');
+  const titles = items.map(getSectionTitle);
   return items.flatMap((item, index): Entry<Item>[] => {
     const title = titles[index];
     const isFirst = title !== titles[index - 1];
-    const row = {
-      kind: 'row',
-      key: item.id,
-      item,
-      isFirst,
-      isLast: title !== titles[index + 1],
-    } as const;
+    const isLast = title !== titles[index + 1];
+    const row = { kind: 'row', key: item.id, item, isFirst, isLast } as const;
     return isFirst && title ? [{ kind: 'header', key: `header:${item.id}`, title }, row] : [row];
   });
 }
 
+function NextPageIndicator(): ReactElement {
+  const { accent } = useColors();
+  return <ActivityIndicator aria-label="Loading more" color={accent} style={styles.indicator} />;
+}
+
 /** A virtualized list whose rows are drawn as cards. */
-export function CardList<Item extends { id: string }>(props: CardListProps<Item>): ReactElement {
-  const {
-    items,
-    renderRow,
-    getSectionTitle,
-    hasCardPerItem,
-    header,
-    footer,
-    onRefresh,
-    onLoadMore,
-  } = props;
-  const colors = useColors();
-  const paddingBottom = useBottomInset() + spacing.xl;
-  const entries = useMemo(() => buildEntries(items, getSectionTitle), [items, getSectionTitle]);
+export function CardList<Item extends { id: string }>({
+  items,
+  renderRow,
+  getSectionTitle,
+  hasCardPerItem,
+  header,
+  footer,
+  scrollResetKey,
+  onRefresh,
+  onLoadMore,
+}: CardListProps<Item>): ReactElement {
+  const listRef = useRef<FlatList<Entry<Item>>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
+
+  const nowMs = useCurrentTimeMs();
+  const entries = useMemo(
+    () => buildEntries(items, (item) => getSectionTitle?.(item, nowMs) ?? ''),
+    [items, getSectionTitle, nowMs],
+  );
   const renderEntry = useCallback(
-    ({ item: entry }: ListRenderItemInfo<Entry<Item>>) =>
-      entry.kind === 'header' ? (
-        <SectionHeader title={entry.title} />
-      ) : hasCardPerItem ? (
+    ({ item: entry, index }: ListRenderItemInfo<Entry<Item>>) => {
+      if (entry.kind === 'header') {
+        return (
+          <View style={index > 0 && styles.spacedHeader}>
+            <SectionHeader title={entry.title} />
+          </View>
+        );
+      }
+      return hasCardPerItem ? (
         <View style={!entry.isLast && styles.spacedCard}>
           <Card>{renderRow(entry.item)}</Card>
         </View>
@@ -83,42 +98,34 @@ export function CardList<Item extends { id: string }>(props: CardListProps<Item>
         <Card isFirstSlice={entry.isFirst} isLastSlice={entry.isLast}>
           {renderRow(entry.item)}
         </Card>
-      ),
+      );
+    },
     [renderRow, hasCardPerItem],
   );
 
   return (
-    <View style={[useContentColumnStyle(), styles.container]}>
-      <FlatList
-        data={entries}
-        renderItem={renderEntry}
-        initialNumToRender={INITIAL_ENTRY_COUNT}
-        windowSize={WINDOW_SIZE}
-        contentContainerStyle={{ paddingBottom }}
-        showsVerticalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        refreshControl={useRefreshControl(onRefresh)}
-        onEndReached={onLoadMore}
-        ListHeaderComponent={header}
-        ListFooterComponent={
-          onLoadMore ? (
-            <ActivityIndicator
-              aria-label="Loading more"
-              color={colors.accent}
-              style={styles.footer}
-            />
-          ) : (
-            footer
-          )
-        }
-      />
-    </View>
+    <FlatList
+      ref={listRef}
+      testID="card-list"
+      data={entries}
+      renderItem={renderEntry}
+      // Without it, each render of the list renders every row, as on a keystroke in a search.
+      strictMode
+      initialNumToRender={INITIAL_ENTRY_COUNT}
+      windowSize={WINDOW_SIZE}
+      contentContainerStyle={useScrollContentStyle()}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      refreshControl={useRefreshControl(onRefresh)}
+      onEndReached={onLoadMore}
+      ListHeaderComponent={header}
+      ListFooterComponent={onLoadMore ? <NextPageIndicator /> : footer}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
+  spacedHeader: { paddingTop: spacing.sm },
   spacedCard: { paddingBottom: spacing.md },
-  footer: { padding: spacing.lg },
+  indicator: { padding: spacing.lg },
 });

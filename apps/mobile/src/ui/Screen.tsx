@@ -1,11 +1,25 @@
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { noop } from 'es-toolkit/function';
+import {
+  createContext,
+  useContext,
+  useLayoutEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, type ContentWidth } from './layout.ts';
 import { createThemedStyles, spacing } from './theme.ts';
+import { ToastHost } from './toast/ToastHost.tsx';
 import { useRefreshControl } from './useRefreshControl.tsx';
 
+/** Leaves room for a toast below the last row. */
+const SCROLL_END_PADDING = 64;
+
 const ContentWidthContext = createContext<ContentWidth>('page');
+const SetFooterHeightContext = createContext<(height: number) => void>(noop);
 
 /** True where a tab bar below the screen already covers the bottom safe area. */
 export const HasTabBarContext = createContext(false);
@@ -21,7 +35,14 @@ export function useContentColumnStyle(): ViewStyle {
   return { width: '100%', maxWidth, alignSelf: 'center', paddingHorizontal: spacing.lg };
 }
 
-/** The root of every screen: background, top safe area and keyboard avoidance. */
+export function useScrollContentStyle(): ViewStyle {
+  return { ...useContentColumnStyle(), paddingBottom: useBottomInset() + SCROLL_END_PADDING };
+}
+
+/**
+ * The root of every screen: background, top safe area and keyboard avoidance. It shows toasts above
+ * its footer, the tab bar and the keyboard.
+ */
 export function Screen({
   children,
   width = 'page',
@@ -31,12 +52,20 @@ export function Screen({
 }): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const toastOffset = Math.max(footerHeight, useBottomInset()) + spacing.md;
   return (
     <KeyboardAvoidingView
       behavior="padding"
       style={[styles.screen, { paddingTop: Math.max(top, spacing.sm) }]}
     >
-      <ContentWidthContext value={width}>{children}</ContentWidthContext>
+      <View style={styles.content}>
+        <ContentWidthContext value={width}>
+          <SetFooterHeightContext value={setFooterHeight}>{children}</SetFooterHeightContext>
+        </ContentWidthContext>
+        {isFocused && <ToastHost position={{ bottom: toastOffset }} />}
+      </View>
     </KeyboardAvoidingView>
   );
 }
@@ -53,10 +82,9 @@ interface ScrollContentProps {
 }
 
 export function ScrollContent({ children, onRefresh }: ScrollContentProps): ReactElement {
-  const paddingBottom = useBottomInset() + spacing.xl;
   return (
     <ScrollView
-      contentContainerStyle={[useContentColumnStyle(), useStyles().column, { paddingBottom }]}
+      contentContainerStyle={[useStyles().column, useScrollContentStyle()]}
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(onRefresh)}
     >
@@ -75,8 +103,13 @@ export function ScreenFooter({
 }): ReactElement {
   const styles = useStyles();
   const paddingBottom = Math.max(useBottomInset(), spacing.md);
+  const setFooterHeight = useContext(SetFooterHeightContext);
+  useLayoutEffect(() => () => setFooterHeight(0), [setFooterHeight]);
   return (
-    <View style={!isPlain && styles.footerSurface}>
+    <View
+      style={!isPlain && styles.footerSurface}
+      onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+    >
       <View style={[useContentColumnStyle(), styles.footer, { paddingBottom }]}>{children}</View>
     </View>
   );
@@ -84,6 +117,7 @@ export function ScreenFooter({
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  content: { flex: 1 },
   column: { gap: spacing.md, paddingBottom: spacing.sm },
   footer: { gap: spacing.sm, paddingTop: spacing.md },
   footerSurface: {

@@ -87,7 +87,7 @@ export function Sheet({ title, message, onClose, children, footer }: SheetProps)
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
-      <ToastHost />
+      <ToastHost position={{ top: top + spacing.sm }} />
     </Modal>
   );
 }

@@ -3,6 +3,7 @@ import type { OrderSummary } from '@shop/core/api/orders';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useCallback, type ReactElement } from 'react';
+import { formatTimeOrDate } from '../../format/dates.ts';
 import { useDetailNavigation } from '../../navigation/useDetailNavigation.ts';
 import { Card } from '../../ui/Card.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
@@ -51,7 +52,12 @@ export function RecentOrders({ orders }: { orders: OrderSummary[] }): ReactEleme
           />
         )}
         {orders.map((order) => (
-          <OrderRow key={order.id} order={order} hasDate onPress={handleOpenOrder} />
+          <OrderRow
+            key={order.id}
+            order={order}
+            timeText={formatTimeOrDate(order.createdAt)}
+            onPress={handleOpenOrder}
+          />
         ))}
       </Card>
     </Section>

@@ -3,7 +3,6 @@ import { formatMoney } from '@shop/core/money/formatMoney';
 import { isEqual } from 'es-toolkit/predicate';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatTime, formatTimeOrDate } from '../../format/dates.ts';
 import { useIsLargeText, useIsNarrowWindow } from '../../ui/layout.ts';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Monogram } from '../../ui/Monogram.tsx';
@@ -13,26 +12,24 @@ import { OrderStateBadge } from './OrderStateBadge.tsx';
 
 interface OrderRowProps {
   order: OrderSummary;
-  /** For lists without day headings. */
-  hasDate?: boolean;
+  timeText: string;
   isSelected?: boolean;
   onPress: (orderId: string) => void;
 }
 
 export const OrderRow = memo(function OrderRow({
   order,
-  hasDate,
+  timeText,
   isSelected,
   onPress,
 }: OrderRowProps): ReactElement {
   const hasMonogram = !useIsNarrowWindow();
-  const time = hasDate ? formatTimeOrDate(order.createdAt) : formatTime(order.createdAt);
   return (
     <ListRow
       leading={hasMonogram && <Monogram name={getCustomerName(order)} />}
       title={getCustomerName(order)}
       titleLineCount={1}
-      subtitle={`#${order.number} · ${time}`}
+      subtitle={`#${order.number} · ${timeText}`}
       trailing={
         <View style={[styles.trailing, useIsLargeText() && styles.stacked]}>
           <Text variant="button" isTabular>

@@ -1,13 +1,8 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import type { OrderSummary } from '@shop/core/api/orders';
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, type ReactElement } from 'react';
 import { OfflineBanner } from '../../connection/OfflineBanner.tsx';
-import { QueryContent } from '../../connection/QueryContent.tsx';
-import { useRefreshQueries } from '../../connection/sessionContext.ts';
-import { formatDay } from '../../format/dates.ts';
 import type { OrderFilter, TabParamList } from '../../navigation/routes.ts';
-import { useDetailNavigation } from '../../navigation/useDetailNavigation.ts';
-import { CardList } from '../../ui/CardList.tsx';
+import { useTabState } from '../../navigation/useTabState.ts';
 import { FilterChips } from '../../ui/FilterChips.tsx';
 import { NoMatches } from '../../ui/NoMatches.tsx';
 import { ContentColumn, Screen } from '../../ui/Screen.tsx';
@@ -18,59 +13,33 @@ import { ExportOrdersButton } from '../exports/ExportOrdersButton.tsx';
 import { useHomeSummaryQuery } from '../home/queries.ts';
 import { NoOrders } from './NoOrders.tsx';
 import { getFilterParameters, listFilterChoices } from './orderFilters.ts';
-import { OrderRow } from './OrderRow.tsx';
+import { OrderList } from './OrderList.tsx';
 import { useOrderListQuery } from './queries.ts';
-
-function getOrderDay(order: OrderSummary): string {
-  return formatDay(order.createdAt);
-}
-
-function OrderList({
-  orders,
-  onLoadMore,
-}: {
-  orders: OrderSummary[];
-  onLoadMore?: () => void;
-}): ReactElement {
-  const { openDetail, selectedRoute } = useDetailNavigation();
-  const selectedId = selectedRoute?.name === 'OrderDetail' ? selectedRoute.params.orderId : null;
-  const handleOpenOrder = useCallback(
-    (orderId: string) => openDetail({ name: 'OrderDetail', params: { orderId } }),
-    [openDetail],
-  );
-  const renderRow = useCallback(
-    (order: OrderSummary) => (
-      <OrderRow order={order} isSelected={order.id === selectedId} onPress={handleOpenOrder} />
-    ),
-    [selectedId, handleOpenOrder],
-  );
-  return (
-    <CardList
-      items={orders}
-      renderRow={renderRow}
-      getSectionTitle={getOrderDay}
-      onRefresh={useRefreshQueries()}
-      onLoadMore={onLoadMore}
-    />
-  );
-}
 
 export function OrdersScreen({
   route,
+  navigation,
 }: BottomTabScreenProps<TabParamList, 'Orders'>): ReactElement {
-  const [filter, setFilter] = useState<OrderFilter>(route.params?.filter ?? 'all');
-  const [searchText, setSearchText] = useState('');
+  const requestedFilter = route.params?.filter;
+  const [filter, setFilter] = useTabState('filter', requestedFilter ?? 'all');
+  const [searchText, setSearchText] = useTabState('searchText', '');
   const query = useDebouncedValue(searchText.trim());
   const listQuery = useOrderListQuery({ ...getFilterParameters(filter), query });
   const summary = useHomeSummaryQuery().data;
 
-  const resetList = useCallback((nextFilter: OrderFilter) => {
-    setFilter(nextFilter);
-    setSearchText('');
-  }, []);
+  const resetList = useCallback(
+    (nextFilter: OrderFilter) => {
+      setFilter(nextFilter);
+      setSearchText('');
+    },
+    [setFilter, setSearchText],
+  );
+  // Home requests a filter through the route. Clearing the parameter applies it only once.
   useEffect(() => {
-    if (route.params) resetList(route.params.filter);
-  }, [route.params, resetList]);
+    if (!requestedFilter) return;
+    resetList(requestedFilter);
+    navigation.setParams({ filter: undefined });
+  }, [requestedFilter, resetList, navigation]);
 
   if (summary?.recentOrders.length === 0 && listQuery.data?.items.length === 0) {
     return (
@@ -99,19 +68,17 @@ export function OrdersScreen({
         value={filter}
         onChange={setFilter}
       />
-      <QueryContent query={listQuery}>
-        {({ items }) =>
-          items.length === 0 ? (
-            <NoMatches
-              pluralName="orders"
-              message="Try another name, number or filter."
-              onShowAll={() => resetList('all')}
-            />
-          ) : (
-            <OrderList key={filter} orders={items} onLoadMore={listQuery.loadNextPage} />
-          )
+      <OrderList
+        query={listQuery}
+        scrollResetKey={`${filter}/${query}`}
+        emptyState={
+          <NoMatches
+            pluralName="orders"
+            message="Try another name, number or filter."
+            onShowAll={() => resetList('all')}
+          />
         }
-      </QueryContent>
+      />
     </Screen>
   );
 }

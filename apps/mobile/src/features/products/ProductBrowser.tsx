@@ -1,8 +1,10 @@
 import type { Product } from '@shop/core/api/products';
 import { filterByWords } from '@shop/core/text/filterByWords';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { useRefreshQueries } from '../../connection/sessionContext.ts';
 import { useDetailNavigation } from '../../navigation/useDetailNavigation.ts';
+import { useInitialDetail } from '../../navigation/useInitialDetail.ts';
+import { useTabState } from '../../navigation/useTabState.ts';
 import { CardList } from '../../ui/CardList.tsx';
 import { FilterChips, type Choice } from '../../ui/FilterChips.tsx';
 import { NoMatches } from '../../ui/NoMatches.tsx';
@@ -36,8 +38,8 @@ function getSearchableText(product: Product): string {
 /** The catalogue with its search and filters. */
 export function ProductBrowser({ products }: { products: Product[] }): ReactElement {
   const refreshQueries = useRefreshQueries();
-  const [filter, setFilter] = useState<ProductFilter>('all');
-  const [searchText, setSearchText] = useState('');
+  const [filter, setFilter] = useTabState<ProductFilter>('filter', 'all');
+  const [searchText, setSearchText] = useTabState('searchText', '');
   const query = useDebouncedValue(searchText);
   const choices = useMemo(() => listFilterChoices(products), [products]);
   const matches = useMemo(
@@ -46,6 +48,7 @@ export function ProductBrowser({ products }: { products: Product[] }): ReactElem
   );
 
   const { openDetail, selectedRoute } = useDetailNavigation();
+  useInitialDetail(matches[0] && { name: 'ProductEditor', params: { productId: matches[0].id } });
   const selectedId =
     selectedRoute?.name === 'ProductEditor' ? selectedRoute.params.productId : null;
   const handleOpenProduct = useCallback(
@@ -83,7 +86,12 @@ export function ProductBrowser({ products }: { products: Product[] }): ReactElem
           onShowAll={handleShowAll}
         />
       ) : (
-        <CardList key={filter} items={matches} renderRow={renderRow} onRefresh={refreshQueries} />
+        <CardList
+          items={matches}
+          renderRow={renderRow}
+          scrollResetKey={`${filter}/${query}`}
+          onRefresh={refreshQueries}
+        />
       )}
     </>
   );

@@ -3,6 +3,7 @@ import type { OpenOrderCounts } from '@shop/core/api/home';
 import Check from 'lucide-react-native/icons/check';
 import { useCallback, type ReactElement } from 'react';
 import { QueryContent } from '../../connection/QueryContent.tsx';
+import { formatTimeOrDate } from '../../format/dates.ts';
 import { Card } from '../../ui/Card.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
@@ -24,7 +25,12 @@ function OrderRows({ state }: { state: keyof OpenOrderCounts }): ReactElement {
       <QueryContent query={query} skeleton={<SkeletonRows rowCount={1} />}>
         {({ items }) =>
           items.map((order) => (
-            <OrderRow key={order.id} order={order} hasDate onPress={handlePress} />
+            <OrderRow
+              key={order.id}
+              order={order}
+              timeText={formatTimeOrDate(order.createdAt)}
+              onPress={handlePress}
+            />
           ))
         }
       </QueryContent>

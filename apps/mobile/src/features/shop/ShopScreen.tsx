@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { OfflineBanner } from '../../connection/OfflineBanner.tsx';
 import { useRefreshQueries } from '../../connection/sessionContext.ts';
 import { useDetailNavigation } from '../../navigation/useDetailNavigation.ts';
+import { useInitialDetail } from '../../navigation/useInitialDetail.ts';
 import { Card } from '../../ui/Card.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { Screen, ScrollContent } from '../../ui/Screen.tsx';
@@ -24,6 +25,7 @@ import { ShopMenuRow } from './ShopMenuRow.tsx';
 /** The menu works without data, so that Settings stays reachable while the server is not. */
 export function ShopScreen(): ReactElement {
   const { openDetail } = useDetailNavigation();
+  useInitialDetail({ name: 'ShopProfile' });
   const { data: profile, error } = useProfileQuery();
   return (
     <Screen>

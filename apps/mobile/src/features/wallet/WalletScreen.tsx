@@ -1,7 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { lazy, Suspense, useCallback, type ReactElement } from 'react';
 import type { RootStackParamList } from '../../navigation/routes.ts';
-import { ToastHost } from '../../ui/toast/ToastHost.tsx';
 import { WalletSkeleton } from './WalletSkeleton.tsx';
 
 // viem is large, so nothing that the app loads at start may import the navigator's modules.
@@ -18,7 +17,6 @@ export function WalletScreen({
   return (
     <Suspense fallback={<WalletSkeleton />}>
       <WalletNavigator onWalletReady={route.params?.isModal && closeScreen} />
-      <ToastHost />
     </Suspense>
   );
 }

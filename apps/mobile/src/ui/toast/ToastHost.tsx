@@ -2,24 +2,24 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, useId, type ReactElement } from 'react';
 import { Animated, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSnapshot } from 'valtio';
 import { Text } from '../Text.tsx';
-import { createThemedStyles, HEADER_HEIGHT, radii, spacing, useColors } from '../theme.ts';
+import { createThemedStyles, radii, spacing, useColors } from '../theme.ts';
 import { useEntranceProgress } from '../useEntranceProgress.ts';
 import { useToastStore, type Toast } from './toastStore.ts';
 
-const DURATION_MS_BY_KIND = { success: 2_500, error: 6_000 };
+interface ToastHostProps {
+  /** The toast's distance from an edge of the host's parent. */
+  position: { top: number } | { bottom: number };
+}
 
-// Below the header, the toast hides no button, and neither the keyboard nor a sheet covers it.
-function ToastView({ kind, message }: Toast): ReactElement {
+function ToastView({ kind, message, position }: Toast & ToastHostProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const top = Math.max(useSafeAreaInsets().top, spacing.sm) + HEADER_HEIGHT;
   const Icon = kind === 'success' ? CircleCheck : CircleAlert;
   const contentColor = kind === 'success' ? 'background' : 'onCritical';
   return (
-    <Animated.View style={[styles.container, { top, opacity: useEntranceProgress() }]}>
+    <Animated.View style={[styles.container, position, { opacity: useEntranceProgress() }]}>
       <View style={[styles.toast, styles[kind]]}>
         <View>
           <Icon size={20} color={colors[contentColor]} />
@@ -32,7 +32,8 @@ function ToastView({ kind, message }: Toast): ReactElement {
   );
 }
 
-export function ToastHost(): ReactElement | null {
+/** Draws the current toast. Each focused `Screen` and each `Sheet` has a host. */
+export function ToastHost({ position }: ToastHostProps): ReactElement | null {
   const store = useToastStore();
   const hostId = useId();
   const { toast, hostIds } = useSnapshot(store);
@@ -44,15 +45,7 @@ export function ToastHost(): ReactElement | null {
     };
   }, [store, hostId]);
 
-  useEffect(() => {
-    if (!toast) return undefined;
-    const timer = setTimeout(() => {
-      store.toast = null;
-    }, DURATION_MS_BY_KIND[toast.kind]);
-    return () => clearTimeout(timer);
-  }, [store, toast, toast?.message]);
-
-  return toast && hostIds.at(-1) === hostId ? <ToastView {...toast} /> : null;
+  return toast && hostIds.at(-1) === hostId ? <ToastView {...toast} position={position} /> : null;
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -1,5 +1,4 @@
 import { createContext } from 'react';
-import { proxy } from 'valtio';
 import { useRequiredContext } from '../useRequiredContext.ts';
 
 export interface Toast {
@@ -7,14 +6,11 @@ export interface Toast {
   message: string;
 }
 
+/** A valtio proxy. */
 export interface ToastStore {
   toast: Toast | null;
-  /** Mounted hosts, oldest first. A native modal covers earlier hosts, so only the last one draws. */
+  /** The mounted hosts, oldest first. Only the last one draws the toast. */
   hostIds: string[];
-}
-
-export function createToastStore(): ToastStore {
-  return proxy<ToastStore>({ toast: null, hostIds: [] });
 }
 
 export const ToastStoreContext = createContext<ToastStore | null>(null);

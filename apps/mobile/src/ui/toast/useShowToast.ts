@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { ref } from 'valtio';
 import { usePlatformServices } from '../../platform/usePlatformServices.ts';
 import { useToastStore, type Toast } from './toastStore.ts';
 
@@ -9,7 +10,8 @@ export function useShowToast(): (kind: Toast['kind'], message: string) => void {
   const { haptics } = usePlatformServices();
   return useCallback(
     (kind, message) => {
-      store.toast = { kind, message };
+      // As a ref, a repeated toast is a new value and restarts the timer.
+      store.toast = ref({ kind, message });
       haptics.playFeedback(kind);
       AccessibilityInfo.announceForAccessibility(message);
     },
