@@ -429,6 +429,7 @@ CREATE TABLE `orders` (
 	`address` text,
 	`payment_method` text,
 	`is_test_payment` integer DEFAULT false NOT NULL,
+	`received_minor` integer DEFAULT 0 NOT NULL,
 	`refunded_minor` integer DEFAULT 0 NOT NULL,
 	`is_fully_refunded` integer DEFAULT false NOT NULL,
 	`tracking_text` text,
@@ -447,8 +448,8 @@ CREATE TABLE `orders` (
 CREATE UNIQUE INDEX `orders_id_unique` ON `orders` (`id`);--> statement-breakpoint
 CREATE INDEX `orders_state` ON `orders` (`state`);--> statement-breakpoint
 CREATE INDEX `orders_fully_refunded` ON `orders` (`state`) WHERE is_fully_refunded;--> statement-breakpoint
-CREATE INDEX `orders_customer` ON `orders` (`customer_id`,`number`,`state`,`paid_at`,`total_minor`,`refunded_minor`,`is_test_payment`);--> statement-breakpoint
-CREATE INDEX `orders_paid_totals` ON `orders` (`paid_at`,`total_minor`,`refunded_minor`) WHERE paid_at is not null and not is_test_payment;--> statement-breakpoint
+CREATE INDEX `orders_customer` ON `orders` (`customer_id`,`number`,`state`,`received_minor`,`refunded_minor`,`is_test_payment`);--> statement-breakpoint
+CREATE INDEX `orders_paid_totals` ON `orders` (`paid_at`,`received_minor`,`refunded_minor`) WHERE paid_at is not null and not is_test_payment;--> statement-breakpoint
 CREATE TABLE `certificates` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`certificate_pem` text NOT NULL,
@@ -469,14 +470,6 @@ CREATE TABLE `pairing_codes` (
 	`expires_at` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE TABLE `order_settlements` (
-	`order_id` text PRIMARY KEY NOT NULL,
-	`payment_id` integer NOT NULL,
-	`amount_minor` integer NOT NULL,
-	FOREIGN KEY (`order_id`) REFERENCES `orders`(`id`) ON UPDATE no action ON DELETE no action,
-	FOREIGN KEY (`payment_id`) REFERENCES `payments`(`id`) ON UPDATE no action ON DELETE no action
-);
---> statement-breakpoint
 CREATE TABLE `payment_exceptions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`order_id` text NOT NULL,
@@ -491,7 +484,7 @@ CREATE TABLE `payment_exceptions` (
 	FOREIGN KEY (`payment_id`) REFERENCES `payments`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
-CREATE INDEX `payment_exceptions_order` ON `payment_exceptions` (`order_id`);--> statement-breakpoint
+CREATE INDEX `payment_exceptions_order` ON `payment_exceptions` (`order_id`,`state`);--> statement-breakpoint
 CREATE INDEX `payment_exceptions_state` ON `payment_exceptions` (`state`);--> statement-breakpoint
 CREATE TABLE `payment_settings` (
 	`id` integer PRIMARY KEY NOT NULL,
@@ -513,6 +506,7 @@ CREATE TABLE `payments` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`reference` text NOT NULL,
 	`order_id` text NOT NULL,
+	`method` text NOT NULL,
 	`amount_minor` integer NOT NULL,
 	`currency` text NOT NULL,
 	`token_amount` text,

@@ -190,7 +190,7 @@ export const scenes: Scene[] = [
       await openOrder(app, shop, (order) => order.paymentMethod === 'card');
       await app.pressButton(/^Refund/);
       await app.page.getByRole('switch', { name: 'Put items back in stock' }).click();
-      await app.scrollToText('I already refunded it in Stripe');
+      await app.scrollToText('Put items back in stock');
     },
   },
   {

@@ -6,10 +6,10 @@ import type {
   CustomerSummary,
 } from '@shop/core/api/customers';
 import { splitWords } from '@shop/core/text/normalizeText';
-import { and, count, eq, isNotNull, sql } from 'drizzle-orm';
-import { buildNameCondition } from '../customers/nameSearch.ts';
+import { count, eq, sql } from 'drizzle-orm';
 import { getCustomer } from '../customers/customers.ts';
 import { listCustomerRows } from '../customers/listCustomerRows.ts';
+import { buildNameCondition } from '../customers/nameSearch.ts';
 import { mapPage } from '../db/createPage.ts';
 import { cachePreparedQuery } from '../db/Database.ts';
 import { customers, type CustomerRow } from '../db/schema/customers.ts';
@@ -19,14 +19,13 @@ import { getProfile } from '../profile/profile.ts';
 import { formatTimestamp } from '../runtime/formatTimestamp.ts';
 import { hasUnsettledOrder } from './hasUnsettledOrder.ts';
 
-const netMinor = sql`${orders.totalMinor} - ${orders.refundedMinor}`;
-const isPaidWithMoney = and(isNotNull(orders.paidAt), eq(orders.isTestPayment, false));
+const netMinor = sql`${orders.receivedMinor} - ${orders.refundedMinor}`;
 
 const getOrderTotalsQuery = cachePreparedQuery((database) =>
   database
     .select({
       orderCount: count(),
-      spentMinor: sql<number | null>`sum(${netMinor}) filter (where ${isPaidWithMoney})`,
+      spentMinor: sql<number | null>`sum(${netMinor}) filter (where not ${orders.isTestPayment})`,
     })
     .from(orders)
     .where(eq(orders.customerId, sql.placeholder('customerId')))

@@ -12,7 +12,6 @@ import {
 } from '../../test/shop.ts';
 import { runRequestedCompaction } from '../db/compaction.ts';
 import { getDatabasePath } from '../db/openDatabase.ts';
-import { recordPayment } from '../payments/ledger/recordPayment.ts';
 import { eraseCustomer } from './eraseCustomer.ts';
 
 async function createFulfilledOrder(shop) {
@@ -26,15 +25,6 @@ async function createFulfilledOrder(shop) {
 
 async function createCancelledOrder(shop) {
   return shop.client.cancelOrder((await createManualOrder(shop)).id);
-}
-
-function recordLatePayment({ context }, { id, totalMinor, currency }) {
-  recordPayment(context, {
-    reference: 'late-payment',
-    orderId: id,
-    amountMinor: totalMinor,
-    currency,
-  });
 }
 
 test('leaves no personal data in any database page', async () => {
@@ -128,7 +118,7 @@ test.each([
 test('rejects erasure while a payment exception is open', async () => {
   const shop = await createOpenShop();
   const order = await createCancelledOrder(shop);
-  recordLatePayment(shop, order);
+  await shop.client.recordManualPayment(order.id, { amountMinor: order.totalMinor });
 
   await expect(shop.client.eraseCustomer(order.customerId)).rejects.toMatchObject({
     code: 'customer_has_unsettled_order',
@@ -140,7 +130,7 @@ test('raises a payment that arrives after erasure', async () => {
   const order = await createCancelledOrder(shop);
   await shop.client.eraseCustomer(order.customerId);
 
-  recordLatePayment(shop, order);
+  await shop.client.recordManualPayment(order.id, { amountMinor: order.totalMinor });
 
   expect((await shop.client.getOrderPayments(order.id)).exceptions).toMatchObject([
     { kind: 'late', state: 'open' },

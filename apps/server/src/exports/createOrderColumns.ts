@@ -6,13 +6,12 @@ import type { ExportedOrder } from './listExportedOrders.ts';
 
 type CellFormatter = (item: ExportedOrder) => string;
 
-function getPaidMinor({ order, settledMinor }: ExportedOrder): number {
-  return order.paidAt === null || order.isTestPayment ? 0 : (settledMinor ?? order.totalMinor);
+function getPaidMinor({ order }: ExportedOrder): number {
+  return order.isTestPayment ? 0 : order.receivedMinor;
 }
 
-/** After a full refund, `refundedMinor` also covers an accepted shortfall that was never paid. */
-function getRefundedMinor(item: ExportedOrder): number {
-  return Math.min(item.order.refundedMinor, getPaidMinor(item));
+function getRefundedMinor({ order }: ExportedOrder): number {
+  return order.isTestPayment ? 0 : order.refundedMinor;
 }
 
 function createMoneyColumn(getAmountMinor: (item: ExportedOrder) => number): CellFormatter {

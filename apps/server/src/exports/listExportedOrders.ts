@@ -3,15 +3,12 @@ import { groupBy } from 'es-toolkit/array';
 import { cachePreparedQuery } from '../db/Database.ts';
 import { customers } from '../db/schema/customers.ts';
 import { orderLines, orders, type OrderLineRow, type OrderRow } from '../db/schema/orders.ts';
-import { orderSettlements } from '../db/schema/payments.ts';
 import { refunds, type RefundRow } from '../db/schema/refunds.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
 
 export interface ExportedOrder {
   order: OrderRow;
   customerName: string;
-  /** The card or crypto amount that paid the order; null for any other order. */
-  settledMinor: number | null;
   lines: Pick<OrderLineRow, 'nameSnapshot' | 'qty'>[];
   refunds: Pick<RefundRow, 'amountMinor' | 'reason' | 'createdAt'>[];
 }
@@ -35,14 +32,9 @@ const isInRange = and(
 
 const getOrdersQuery = cachePreparedQuery((database) =>
   database
-    .select({
-      order: orders,
-      customerName: customers.displayName,
-      settledMinor: orderSettlements.amountMinor,
-    })
+    .select({ order: orders, customerName: customers.displayName })
     .from(orders)
     .innerJoin(customers, eq(customers.id, orders.customerId))
-    .leftJoin(orderSettlements, eq(orderSettlements.orderId, orders.id))
     .where(isInRange)
     .orderBy(orders.number)
     .prepare(),

@@ -18,7 +18,10 @@ import { recordOrderEvent, type NoticeBuilder } from './recordOrderEvent.ts';
 interface TransitionRequest {
   name: OrderTransitionName;
   changes?: Partial<
-    Pick<OrderRow, 'paymentMethod' | 'isTestPayment' | 'trackingText' | 'cancelReason'>
+    Pick<
+      OrderRow,
+      'paymentMethod' | 'isTestPayment' | 'receivedMinor' | 'trackingText' | 'cancelReason'
+    >
   >;
   buildNotice: NoticeBuilder;
 }

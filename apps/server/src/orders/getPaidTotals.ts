@@ -12,7 +12,9 @@ const LONGEST_PERIOD_DAYS = 30;
 
 const getPaidSumQuery = cachePreparedQuery((database) =>
   database
-    .select({ totalMinor: sql<number | null>`sum(${orders.totalMinor} - ${orders.refundedMinor})` })
+    .select({
+      totalMinor: sql<number | null>`sum(${orders.receivedMinor} - ${orders.refundedMinor})`,
+    })
     .from(orders)
     .where(
       and(
@@ -50,7 +52,7 @@ function sumPeriod(dailyTotals: DailyTotal[], dayCount: number): PeriodTotal {
   };
 }
 
-/** A refund lowers the total of the day on which its order was paid. Test payments are omitted. */
+/** Sums what orders have received less their refunds, by payment day. Test payments are omitted. */
 export function getPaidTotals(context: ShopContext): PaidTotals {
   const { currency, timeZone } = getProfile(context);
   const dailyTotals = listDailyTotals(context, timeZone, 2 * LONGEST_PERIOD_DAYS);

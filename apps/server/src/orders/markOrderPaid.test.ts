@@ -89,3 +89,13 @@ test('rejects markOrderPaid when paymentMethod is card', async () => {
     `Order is not awaiting a manual payment: orderId=${order.id}, state=awaiting_payment, paymentMethod=card`,
   );
 });
+
+test('rejects markOrderPaid while a payment exception is open', async () => {
+  const shop = await createOpenShop();
+  const order = await createManualOrder(shop);
+  await shop.client.recordManualPayment(order.id, { amountMinor: 1000 });
+
+  await expect(shop.client.markOrderPaid(order.id)).rejects.toThrow(
+    `Order has an open payment exception: orderId=${order.id}`,
+  );
+});

@@ -3,7 +3,7 @@ import type { OrderMessages } from '@shop/core/messages/orders/OrderMessages';
 import type { OrderRow } from '../db/schema/orders.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
 import type { MessageContent } from '../messaging/outbox.ts';
-import { findCurrentAccount } from './card/cardAccounts.ts';
+import { isCardOutage } from './card/cardAccounts.ts';
 import { isChargeableAmount } from './card/stripeAmounts.ts';
 import { listEnabledPaymentMethods } from './paymentSettings.ts';
 
@@ -13,7 +13,7 @@ export function listAvailablePaymentMethods(
   order: OrderRow,
 ): PaymentMethod[] {
   const canChargeCard =
-    findCurrentAccount(context)?.state === 'connected' &&
+    !isCardOutage(context) &&
     isChargeableAmount({ amountMinor: order.totalMinor, currency: order.currency });
   return listEnabledPaymentMethods(context).filter((method) => method !== 'card' || canChargeCard);
 }

@@ -13,13 +13,13 @@ import { expireUnpaidOrders } from './expireUnpaidOrders.ts';
 
 function runExpiryAfterHours(shop, hourCount) {
   shop.clock.advanceTime(hourCount * HOUR_MS);
-  return expireUnpaidOrders(shop.context);
+  expireUnpaidOrders(shop.context);
 }
 
 async function createShopWithRemindedOrder(hourCount = 20) {
   const shop = await createOpenShop();
   await createConfirmedOrder(shop);
-  await runExpiryAfterHours(shop, hourCount);
+  runExpiryAfterHours(shop, hourCount);
   await listSentTexts(shop);
   return shop;
 }
@@ -27,7 +27,7 @@ async function createShopWithRemindedOrder(hourCount = 20) {
 test('sends one reminder before expiry', async () => {
   const shop = await createShopWithRemindedOrder();
 
-  await runExpiryAfterHours(shop, 1);
+  runExpiryAfterHours(shop, 1);
 
   expect(await countSentTexts(shop, '4 more hours')).toBe(1);
 });
@@ -35,7 +35,7 @@ test('sends one reminder before expiry', async () => {
 test('cancels an unpaid order after 24 hours', async () => {
   const shop = await createShopWithRemindedOrder();
 
-  await runExpiryAfterHours(shop, 4);
+  runExpiryAfterHours(shop, 4);
 
   expect(await getLatestOrder(shop)).toMatchObject({ state: 'cancelled', cancelReason: 'expired' });
 });
@@ -43,7 +43,7 @@ test('cancels an unpaid order after 24 hours', async () => {
 test('postpones expiry after a late reminder', async () => {
   const shop = await createShopWithRemindedOrder(48);
 
-  await runExpiryAfterHours(shop, 3);
+  runExpiryAfterHours(shop, 3);
 
   expect((await getLatestOrder(shop)).state).toBe('confirmed');
 });
@@ -52,7 +52,7 @@ test('does not expire an order while the messenger is disconnected', async () =>
   const shop = await createShopWithRemindedOrder();
   shop.messenger.status = { ...shop.messenger.status, state: 'disconnected' };
 
-  await runExpiryAfterHours(shop, 10);
+  runExpiryAfterHours(shop, 10);
 
   expect((await getLatestOrder(shop)).state).toBe('confirmed');
 });
@@ -61,7 +61,7 @@ test('does not expire an order while its customer has an unhandled message', asy
   const shop = await createShopWithRemindedOrder();
   shop.messenger.receiveMessage({ ...MARTA, text: '1' });
 
-  await runExpiryAfterHours(shop, 10);
+  runExpiryAfterHours(shop, 10);
 
   await listSentTexts(shop);
   expect((await getLatestOrder(shop)).state).toBe('awaiting_payment');
@@ -71,9 +71,9 @@ test('does not expire an order while its reminder is undelivered', async () => {
   const shop = await createOpenShop();
   await createConfirmedOrder(shop);
   shop.messenger.sendErrorByRecipientId.set(MARTA.senderId, new SendError('unavailable'));
-  await runExpiryAfterHours(shop, 20);
+  runExpiryAfterHours(shop, 20);
 
-  await runExpiryAfterHours(shop, 10);
+  runExpiryAfterHours(shop, 10);
 
   expect((await getLatestOrder(shop)).state).toBe('confirmed');
 });
@@ -82,7 +82,7 @@ test('marks a manual order overdue instead of expiring it', async () => {
   const shop = await createOpenShop();
   await createManualOrder(shop);
 
-  await runExpiryAfterHours(shop, 72);
+  runExpiryAfterHours(shop, 72);
 
   expect(await getLatestOrder(shop)).toMatchObject({ state: 'awaiting_payment', isOverdue: true });
 });
@@ -91,19 +91,29 @@ test('sends one reminder for an overdue manual order', async () => {
   const shop = await createOpenShop();
   await createManualOrder(shop);
 
-  await runExpiryAfterHours(shop, 72);
-  await runExpiryAfterHours(shop, 72);
+  runExpiryAfterHours(shop, 72);
+  runExpiryAfterHours(shop, 72);
 
   expect(await countSentTexts(shop, 'haven’t seen your payment')).toBe(1);
+});
+
+test('sends no overdue reminder while a payment exception is open', async () => {
+  const shop = await createOpenShop();
+  const order = await createManualOrder(shop);
+  await shop.client.recordManualPayment(order.id, { amountMinor: 1700 });
+
+  runExpiryAfterHours(shop, 72);
+
+  expect(await countSentTexts(shop, 'haven’t seen your payment')).toBe(0);
 });
 
 test('does not expire an order whose reminder is withheld', async () => {
   const shop = await createOpenShop();
   await createConfirmedOrder(shop);
   shop.messenger.changeIdentity(MARTA.senderId);
-  await runExpiryAfterHours(shop, 20);
+  runExpiryAfterHours(shop, 20);
 
-  await runExpiryAfterHours(shop, 48);
+  runExpiryAfterHours(shop, 48);
 
   expect((await getLatestOrder(shop)).state).toBe('confirmed');
 });

@@ -23,6 +23,7 @@ const REMINDER_LEAD_FRACTION = 1 / 6;
 
 function remindIfOverdue(context: MessagingContext, order: OrderRow): void {
   if (order.remindedAt !== null || !isOrderOverdue(order, context.clock.getTime())) return;
+  if (hasUnsettledPayment(context, order.id)) return;
   const { manualText } = getPaymentSettings(context);
   sendOrderReminder(context, order, (messages, reference) => ({
     text: messages.formatOverdueReminder(reference, manualText),

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { listSentTexts } from '../../test/chat.ts';
+import { listSentTexts, sendCustomerMessage } from '../../test/chat.ts';
 import {
   createCardOrder,
   createCardShop,
@@ -31,6 +31,13 @@ async function createRemindedOrder(createShop, createOrder) {
   const order = await createOrder(shop);
   await runWorkersAfterHours(shop, 20);
   return { shop, order };
+}
+
+async function createCardOrderWithoutLink(shop) {
+  const order = await createConfirmedOrder(shop);
+  shop.stripeApi.failureMode = 'outage';
+  await sendCustomerMessage(shop, '2');
+  return order;
 }
 
 test('expires a card order after a poll shows no payment', async () => {
@@ -103,6 +110,23 @@ test('does not expire an order whose only payment method is hidden by a Stripe o
   await runWorkersAfterHours(shop, 5);
 
   expect(await getOrderState(shop, order)).toBe('confirmed');
+});
+
+test('expires a card order without a link while another method is available', async () => {
+  const { shop, order } = await createRemindedOrder(createCardShop, createCardOrderWithoutLink);
+
+  await runWorkersAfterHours(shop, 5);
+
+  expect(await getOrderState(shop, order)).toBe('cancelled');
+});
+
+test('does not expire a card order without a link while no method is available', async () => {
+  const { shop, order } = await createRemindedOrder(createCardShop, createCardOrderWithoutLink);
+  await updateTestPaymentSettings(shop, { manualEnabled: false });
+
+  await runWorkersAfterHours(shop, 5);
+
+  expect(await getOrderState(shop, order)).toBe('awaiting_payment');
 });
 
 test('does not expire an order while the assistant is paused for its customer', async () => {

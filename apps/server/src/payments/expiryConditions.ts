@@ -6,12 +6,12 @@ import type { OrderRow } from '../db/schema/orders.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
 import { findNextUnhandledMessage } from '../messaging/incomingQueue.ts';
 import { hasUnsentMessage } from '../messaging/undeliveredMessages.ts';
+import { hasOpenPaymentException } from '../orders/hasOpenPaymentException.ts';
 import { MINUTE_MS } from '../runtime/Clock.ts';
-import { findCurrentAccount, getCardAccount } from './card/cardAccounts.ts';
+import { getCardAccount, isCardOutage } from './card/cardAccounts.ts';
 import { isLinkWatched, listOrderLinks } from './card/cardLinks.ts';
 import { findChainStatus } from './crypto/chainStatuses.ts';
 import { findInvoice, getInvoiceStatus } from './crypto/invoices.ts';
-import { listOpenExceptionRows } from './ledger/paymentExceptions.ts';
 import { listEnabledPaymentMethods } from './paymentSettings.ts';
 
 // Longer than the expiry worker's interval, so that one of its passes follows every read.
@@ -35,18 +35,15 @@ export function isChatStalled(context: ShopContext, customerId: string): boolean
 /** True while card is the only way to pay for the order and the processor cannot be used. */
 export function isBlockedByCardOutage(context: ShopContext, order: OrderRow): boolean {
   return (
-    order.state === 'confirmed' &&
+    (order.state === 'confirmed' || order.paymentMethod === 'card') &&
     isEqual(listEnabledPaymentMethods(context), ['card']) &&
-    findCurrentAccount(context)?.state !== 'connected'
+    isCardOutage(context)
   );
 }
 
 /** True while money for the order awaits the chain's confirmation or the owner's decision. */
 export function hasUnsettledPayment(context: ShopContext, orderId: string): boolean {
-  return (
-    getInvoiceStatus(context, orderId) === 'seen' ||
-    listOpenExceptionRows(context, orderId).length > 0
-  );
+  return getInvoiceStatus(context, orderId) === 'seen' || hasOpenPaymentException(context, orderId);
 }
 
 /** True when every card account and chain on which the order can be paid has just been read. */

@@ -7,7 +7,8 @@ import { findOpenLink } from './card/cardLinks.ts';
 import { findInvoice, serializeInvoice } from './crypto/invoices.ts';
 import { listOrderExceptions } from './ledger/paymentExceptions.ts';
 import { listPaymentRows } from './ledger/paymentRows.ts';
-import { getRefundLimits, listRefundRows, serializeRefund } from './refunds/refundRows.ts';
+import { getRefundLimits } from './refunds/getRefundLimits.ts';
+import { listRefundRows, serializeRefund } from './refunds/refundRows.ts';
 
 export function getOrderPayments(context: ShopContext, orderId: string): OrderPayments {
   const order = getOrderRow(context, orderId);

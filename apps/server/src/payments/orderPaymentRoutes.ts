@@ -3,6 +3,7 @@ import {
   acceptExceptionSchema,
   orderPaymentsSchema,
   paymentExceptionSchema,
+  recordManualPaymentSchema,
   refundExceptionSchema,
   refundOrderSchema,
   refundSchema,
@@ -12,6 +13,7 @@ import type { CardContext } from './card/CardProcessor.ts';
 import { getOrderPayments } from './getOrderPayments.ts';
 import { acceptPaymentException } from './ledger/acceptPaymentException.ts';
 import { listOpenExceptions } from './ledger/paymentExceptions.ts';
+import { recordManualPayment } from './recordManualPayment.ts';
 import { createExceptionRefund, createOrderRefund } from './refunds/createRefund.ts';
 import { executeRefund } from './refunds/executeRefund.ts';
 
@@ -22,6 +24,15 @@ export function registerOrderPaymentRoutes(app: HttpApp, context: CardContext): 
 
   app.get('/orders/:id/payments', { schema: { params, response: paymentsResponse } }, (request) =>
     getOrderPayments(context, request.params.id),
+  );
+
+  app.post(
+    '/orders/:id/payments',
+    { schema: { params, body: recordManualPaymentSchema, response: paymentsResponse } },
+    (request) => {
+      recordManualPayment(context, request.params.id, request.body);
+      return getOrderPayments(context, request.params.id);
+    },
   );
 
   app.post(
@@ -41,8 +52,8 @@ export function registerOrderPaymentRoutes(app: HttpApp, context: CardContext): 
     '/payment-exceptions/:id/accept',
     { schema: { params, body: acceptExceptionSchema.nullish(), response: paymentsResponse } },
     (request) => {
-      const order = acceptPaymentException(context, request.params.id, request.body ?? {});
-      return getOrderPayments(context, order.id);
+      const orderId = acceptPaymentException(context, request.params.id, request.body ?? {});
+      return getOrderPayments(context, orderId);
     },
   );
 

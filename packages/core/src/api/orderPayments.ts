@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { MAX_PRICE_MINOR } from '../money/limits.ts';
 import { createTextSchema, idSchema, timestampSchema, versionSchema } from './common.ts';
 import { chainNameSchema, cryptoInvoiceSchema } from './cryptoPayments.ts';
+import { PAYMENT_METHODS } from './payments.ts';
 
 export const MAX_REFUND_REASON_LENGTH = 500;
 
@@ -17,12 +19,16 @@ export type TokenAmount = z.infer<typeof tokenAmountSchema>;
 const receivedMoneySchema = z.object({
   amountMinor: z.number(),
   currency: z.string(),
-  /** Null for a card payment. */
+  /** Null unless the money is crypto. */
   tokenAmount: tokenAmountSchema.nullable(),
 });
 export type ReceivedMoney = z.infer<typeof receivedMoneySchema>;
 
-const paymentSchema = receivedMoneySchema.extend({ id: z.number(), receivedAt: timestampSchema });
+const paymentSchema = receivedMoneySchema.extend({
+  id: z.number(),
+  method: z.enum(PAYMENT_METHODS),
+  receivedAt: timestampSchema,
+});
 export type Payment = z.infer<typeof paymentSchema>;
 
 export const PAYMENT_EXCEPTION_KINDS = [
@@ -32,6 +38,7 @@ export const PAYMENT_EXCEPTION_KINDS = [
   'duplicate',
   'wrong_chain',
   'wrong_amount',
+  'wrong_method',
   'refund_refused',
 ] as const;
 export type PaymentExceptionKind = (typeof PAYMENT_EXCEPTION_KINDS)[number];
@@ -44,6 +51,7 @@ export const paymentExceptionSchema = receivedMoneySchema.extend({
   orderId: z.string(),
   orderNumber: z.string(),
   customerName: z.string(),
+  method: z.enum(PAYMENT_METHODS),
   kind: z.enum(PAYMENT_EXCEPTION_KINDS),
   state: z.enum(PAYMENT_EXCEPTION_STATES),
   createdAt: timestampSchema,
@@ -75,7 +83,10 @@ export const orderPaymentsSchema = z.object({
   payments: z.array(paymentSchema),
   exceptions: z.array(paymentExceptionSchema),
   refunds: z.array(refundSchema),
+  /** The most that the next refund can return. */
   refundableMinor: z.number(),
+  /** The card processor sends a `card` refund. The owner sends any other. */
+  refundMethod: z.enum(PAYMENT_METHODS),
   /** The units that the order has taken from stock and that no refund has put back. */
   restockableItems: restockItemsSchema,
 });
@@ -93,10 +104,19 @@ export const acceptExceptionSchema = z.strictObject({
 });
 export type AcceptExceptionInput = z.infer<typeof acceptExceptionSchema>;
 
+const amountMinorSchema = z.int().positive('Enter an amount above zero.');
+
+export const recordManualPaymentSchema = z.strictObject({
+  /** Chosen by the client, so that a repeated request is recorded once. */
+  id: idSchema.optional(),
+  amountMinor: amountMinorSchema.max(MAX_PRICE_MINOR),
+});
+export type RecordManualPaymentInput = z.infer<typeof recordManualPaymentSchema>;
+
 export const refundOrderSchema = refundExceptionSchema.extend({
   /** Chosen by the client, so that a repeated request refunds once. */
   id: idSchema.optional(),
-  amountMinor: z.int().positive('Enter an amount above zero.'),
+  amountMinor: amountMinorSchema,
   /** The customer receives it. */
   reason: createTextSchema(MAX_REFUND_REASON_LENGTH).optional(),
   /** The units to put back in stock, out of `restockableItems`. */

@@ -10,6 +10,7 @@ import type {
   AcceptExceptionInput,
   OrderPayments,
   PaymentException,
+  RecordManualPaymentInput,
   Refund,
   RefundExceptionInput,
   RefundOrderInput,
@@ -38,6 +39,7 @@ export interface PaymentsResource {
   /** Call it before the sweep transaction is sent. */
   registerSweep(input: RegisterSweepInput): Promise<void>;
   getOrderPayments(orderId: string): Promise<OrderPayments>;
+  recordManualPayment(orderId: string, input: RecordManualPaymentInput): Promise<OrderPayments>;
   refundOrder(orderId: string, input: RefundOrderInput): Promise<Refund>;
   listOpenPaymentExceptions(): Promise<Page<PaymentException>>;
   acceptPaymentException(id: string, input?: AcceptExceptionInput): Promise<OrderPayments>;
@@ -57,6 +59,7 @@ export function createPaymentsResource(http: HttpClient): PaymentsResource {
     listFundedAddresses: (query) => http.get('/payments/funded-addresses', query),
     registerSweep: (input) => http.post('/payments/sweeps', input),
     getOrderPayments: (orderId) => http.get(`/orders/${orderId}/payments`),
+    recordManualPayment: (orderId, input) => http.post(`/orders/${orderId}/payments`, input),
     refundOrder: (orderId, input) =>
       http.post(`/orders/${orderId}/refunds`, input, CARD_PROCESSOR_TIMEOUT_MS),
     listOpenPaymentExceptions: () => http.get('/payment-exceptions'),

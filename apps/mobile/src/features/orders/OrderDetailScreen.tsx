@@ -1,3 +1,4 @@
+import type { OrderPayments } from '@shop/core/api/orderPayments';
 import type { Order } from '@shop/core/api/orders';
 import { formatMoney } from '@shop/core/money/formatMoney';
 import { isAwaitingManualPayment } from '@shop/core/orders/isAwaitingManualPayment';
@@ -16,7 +17,9 @@ import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { Skeleton, SkeletonBlock, SkeletonRows } from '../../ui/Skeleton.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/theme.ts';
+import { hasOpenException } from '../payments/exceptions/hasOpenException.ts';
 import { OrderPaymentNotices } from '../payments/OrderPaymentNotices.tsx';
+import { useOrderPaymentsQuery } from '../payments/queries.ts';
 import { CancelOrderButton } from './CancelOrderButton.tsx';
 import { MarkFulfilledButton } from './MarkFulfilledButton.tsx';
 import { MarkPaidButton } from './MarkPaidButton.tsx';
@@ -39,8 +42,9 @@ const ORDER_SKELETON = (
   </Skeleton>
 );
 
-function renderMainAction(order: Order): ReactElement | null {
-  if (isAwaitingManualPayment(order)) return <MarkPaidButton order={order} />;
+function renderMainAction(order: Order, payments: OrderPayments | undefined): ReactElement | null {
+  if (isAwaitingManualPayment(order) && !hasOpenException(payments))
+    return <MarkPaidButton order={order} />;
   if (order.isFullyRefunded) return null;
   return canApplyTransition(order.state, 'fulfil') ? <MarkFulfilledButton order={order} /> : null;
 }
@@ -78,8 +82,9 @@ function OrderContent({ order }: { order: Order }): ReactElement {
 
 export function OrderDetailScreen({ route }: DetailScreenProps<'OrderDetail'>): ReactElement {
   const query = useOrderQuery(route.params.orderId);
+  const payments = useOrderPaymentsQuery(route.params.orderId).data;
   const { isSplit } = useWindowLayout();
-  const mainAction = query.data && renderMainAction(query.data);
+  const mainAction = query.data && renderMainAction(query.data, payments);
   return (
     <Screen>
       <ScreenHeader title={query.data ? `Order #${query.data.number}` : 'Order'}>

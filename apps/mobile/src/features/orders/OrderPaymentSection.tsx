@@ -14,6 +14,7 @@ import { Card } from '../../ui/Card.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Section } from '../../ui/Section.tsx';
+import { hasOpenException } from '../payments/exceptions/hasOpenException.ts';
 import { OrderPaymentRows } from '../payments/OrderPaymentRows.tsx';
 import { formatInvoiceAmount } from '../payments/paymentLabels.ts';
 import { useOrderPaymentsQuery } from '../payments/queries.ts';
@@ -37,9 +38,12 @@ function describePaymentStatus(order: Order, details: OrderPayments | undefined)
   if (order.paidAt) return `Paid · ${formatDayAndTime(order.paidAt)}`;
   if (details?.cryptoInvoice?.status === 'seen')
     return 'Seen. Waiting for the network to confirm it.';
-  if (details?.exceptions.some(({ state }) => state === 'open')) return 'Not settled yet';
+  if (hasOpenException(details)) return 'Waiting for your decision';
   if (order.state === 'cancelled') return 'Not paid';
   if (order.isOverdue) return 'Not received after 3 days';
+  if (order.paymentMethod === 'card' && details?.cardLinkUrl === null) {
+    return 'No payment link yet. The customer can choose again in the chat.';
+  }
   return order.paymentMethod ? 'Not received yet' : 'The customer chooses in the chat.';
 }
 

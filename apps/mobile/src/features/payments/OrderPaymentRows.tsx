@@ -10,6 +10,7 @@ import { IconTile } from '../../ui/IconTile.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { useCopyText } from '../../ui/useCopyText.ts';
 import { AddressBlock } from './crypto/AddressBlock.tsx';
+import { RecordPaymentRow } from './manual/RecordPaymentRow.tsx';
 import { formatMoneyWithSource } from './paymentLabels.ts';
 import { RefundOrderRow } from './refunds/RefundOrderRow.tsx';
 import { RefundRow } from './refunds/RefundRow.tsx';
@@ -66,6 +67,7 @@ export function OrderPaymentRows({
         <ListRow title="Rate" value={`1 ${order.currency} = ${cryptoInvoice.usdRate} USD`} />
       )}
       {details.refundableMinor > 0 && <RefundOrderRow order={order} details={details} />}
+      <RecordPaymentRow order={order} />
     </>
   );
 }

@@ -6,7 +6,7 @@ import { FormScreen } from '../../forms/FormScreen.tsx';
 import { useProfileQuery } from '../profile/queries.ts';
 import { CardMethodFields } from './card/CardMethodFields.tsx';
 import { CryptoMethodFields } from './crypto/CryptoMethodFields.tsx';
-import { ManualMethodFields } from './ManualMethodFields.tsx';
+import { ManualMethodFields } from './manual/ManualMethodFields.tsx';
 import { usePaymentSettingsQuery } from './queries.ts';
 import { usePaymentsForm } from './usePaymentsForm.ts';
 

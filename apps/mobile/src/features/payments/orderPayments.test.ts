@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createPaidOrder, getLastChatText } from '../../../test/customer.ts';
+import { createManualOrder, createPaidOrder, getLastChatText } from '../../../test/customer.ts';
 import {
   fillField,
   openOrder,
@@ -31,6 +31,20 @@ test('refunds part of a card payment', async () => {
 
   expect(await screen.findByText('$5.00 refunded')).toBeOnTheScreen();
   expect(await getLastChatText(shop)).toContain('refunded $5.00 for order #1001 to your card');
+});
+
+test('records a dashboard refund without refunding the card', async () => {
+  const shop = await startCardShop();
+  const order = await createPaidCardOrder(shop);
+  await openRefundSheet(shop, order);
+
+  await setSwitch('Already returned in Stripe', true);
+  await pressSheetButton('Record refund');
+  await screen.findByText('Refund recorded');
+
+  expect((await shop.client.getOrderPayments(order.id)).refunds).toMatchObject([
+    { amountMinor: 1750, isCardRefund: false },
+  ]);
 });
 
 test('restocks the chosen units with a refund', async () => {
@@ -75,4 +89,31 @@ test('accepts a partial crypto payment from Needs you', async () => {
   await screen.findByText('Marked as paid');
 
   expect((await shop.client.getOrder(order.id)).state).toBe('paid');
+});
+
+test('pays a cancelled order with a manual payment that the owner records and accepts', async () => {
+  const shop = await startOpenShop();
+  const order = await shop.client.cancelOrder((await createManualOrder(shop)).id);
+  await renderApp(shop);
+  await openOrder(order);
+
+  await pressButton('Record a manual payment');
+  await pressSheetButton('Record payment');
+  await pressButton('Accept it');
+  await pressSheetButton('Accept');
+  await screen.findByText('Marked as paid');
+
+  expect((await shop.client.getOrder(order.id)).state).toBe('paid');
+});
+
+test('hides Mark paid while a payment exception is open', async () => {
+  const shop = await startOpenShop();
+  const order = await createManualOrder(shop);
+  await shop.client.recordManualPayment(order.id, { amountMinor: 1700 });
+  await renderApp(shop);
+
+  await openOrder(order);
+  await screen.findByText('Wrong amount');
+
+  expect(screen.queryByRole('button', { name: 'Mark paid' })).toBeNull();
 });

@@ -1,5 +1,5 @@
 import type { CryptoInvoice } from '@shop/core/api/cryptoPayments';
-import type { ReceivedMoney } from '@shop/core/api/orderPayments';
+import type { Payment, ReceivedMoney } from '@shop/core/api/orderPayments';
 import { CHAINS } from '@shop/core/chains/chains';
 import { formatTokenAmount } from '@shop/core/chains/tokenAmounts';
 import { getTokenContract } from '@shop/core/chains/tokens';
@@ -17,8 +17,9 @@ export function formatInvoiceAmount(invoice: CryptoInvoice): string {
   return `${formatTokenAmount(BigInt(invoice.amountMinor), decimals)} ${invoice.token}`;
 }
 
-/** `12.50 USDC on Base` or `$12.50 by card` */
-export function formatMoneyWithSource(money: ReceivedMoney): string {
-  const source = money.tokenAmount ? `on ${CHAINS[money.tokenAmount.chain].label}` : 'by card';
-  return `${formatReceivedMoney(money)} ${source}`;
+/** `12.50 USDC on Base`, `$12.50 by card` or `$12.50 directly to you` */
+export function formatMoneyWithSource(money: ReceivedMoney & Pick<Payment, 'method'>): string {
+  const amount = formatReceivedMoney(money);
+  if (money.tokenAmount) return `${amount} on ${CHAINS[money.tokenAmount.chain].label}`;
+  return money.method === 'card' ? `${amount} by card` : `${amount} directly to you`;
 }

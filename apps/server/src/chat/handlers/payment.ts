@@ -1,26 +1,33 @@
 import type { PaymentMethod } from '@shop/core/api/payments';
 import { CHAINS } from '@shop/core/chains/chains';
 import type { CryptoPair } from '@shop/core/chains/tokens';
-import { formatNumberedList, joinParagraphs } from '@shop/core/messages/markup';
+import { formatNumberedList } from '@shop/core/messages/markup';
 import { getPaymentMessages } from '@shop/core/messages/payments/getPaymentMessages';
 import { canApplyTransition } from '@shop/core/orders/transitions';
 import { isSameAsset } from '@shop/core/payments/isSameAsset';
 import type { OrderRow } from '../../db/schema/orders.ts';
 import { getOrderRow } from '../../orders/orderRows.ts';
-import { sendOrderNotice } from '../../orders/recordOrderEvent.ts';
-import {
-  buildPaymentMethodPrompt,
-  listAvailablePaymentMethods,
-} from '../../payments/buildPaymentMethodPrompt.ts';
+import { listAvailablePaymentMethods } from '../../payments/buildPaymentMethodPrompt.ts';
+import { isCardOutage } from '../../payments/card/cardAccounts.ts';
 import { findOpenLink } from '../../payments/card/cardLinks.ts';
 import { createCardLink, selectCardPayment } from '../../payments/card/selectCardPayment.ts';
 import { allocateAddress } from '../../payments/crypto/allocateAddress.ts';
 import { findInvoice } from '../../payments/crypto/invoices.ts';
 import { selectCryptoPayment } from '../../payments/crypto/selectCryptoPayment.ts';
 import { getPaymentSettings } from '../../payments/paymentSettings.ts';
+import { reportUnavailableMethod } from '../../payments/reportUnavailableMethod.ts';
 import { selectManualPayment } from '../../payments/selectManualPayment.ts';
 import { deferTurn, sendReply, type ChatTurn } from '../ChatTurn.ts';
 import { startOrderAction } from './orders.ts';
+
+function reportUnavailable(turn: ChatTurn, orderId: string, method: 'card' | 'crypto'): void {
+  const order = getOrderRow(turn.context, orderId);
+  if (canApplyTransition(order.state, 'select_payment_method')) {
+    reportUnavailableMethod(turn.context, order, method);
+  } else {
+    startOrderAction(turn, 'pay', orderId);
+  }
+}
 
 /** Runs `selectMethod` if the order can still be paid with `method`, and otherwise asks again. */
 function runIfPayable(
@@ -34,27 +41,9 @@ function runIfPayable(
     canApplyTransition(order.state, 'select_payment_method') &&
     listAvailablePaymentMethods(turn.context, order).includes(method);
   if (isPayable) selectMethod(order);
+  else if (method === 'card' && isCardOutage(turn.context))
+    reportUnavailable(turn, orderId, method);
   else startOrderAction(turn, 'pay', orderId);
-}
-
-/** Explains a service's failure and lists the methods again. Crypto stays, for its other networks. */
-function reportUnavailable(turn: ChatTurn, orderId: string, method: 'card' | 'crypto'): void {
-  const order = getOrderRow(turn.context, orderId);
-  if (!canApplyTransition(order.state, 'select_payment_method')) {
-    startOrderAction(turn, 'pay', orderId);
-    return;
-  }
-  const explanation = getPaymentMessages(turn.language)[`${method}Unavailable`];
-  const excludedMethod = method === 'card' ? method : undefined;
-  sendOrderNotice(turn.context, order, (messages) => {
-    const { text, prompt } = buildPaymentMethodPrompt(
-      turn.context,
-      order,
-      messages,
-      excludedMethod,
-    );
-    return { text: joinParagraphs(explanation, text), prompt };
-  });
 }
 
 function sendCardLink(turn: ChatTurn, order: OrderRow): void {

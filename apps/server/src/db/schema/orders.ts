@@ -25,6 +25,8 @@ export const orders = sqliteTable(
     paymentMethod: text({ enum: PAYMENT_METHODS }),
     /** True when the card link or payment is in the processor's test mode, so no money moves. */
     isTestPayment: integer({ mode: 'boolean' }).notNull().default(false),
+    /** Differs from `totalMinor` on a paid order once the owner has accepted less or kept more. */
+    receivedMinor: integer().notNull().default(0),
     refundedMinor: integer().notNull().default(0),
     isFullyRefunded: integer({ mode: 'boolean' }).notNull().default(false),
     trackingText: text(),
@@ -49,13 +51,12 @@ export const orders = sqliteTable(
       table.customerId,
       table.number,
       table.state,
-      table.paidAt,
-      table.totalMinor,
+      table.receivedMinor,
       table.refundedMinor,
       table.isTestPayment,
     ),
     index('orders_paid_totals')
-      .on(table.paidAt, table.totalMinor, table.refundedMinor)
+      .on(table.paidAt, table.receivedMinor, table.refundedMinor)
       .where(sql`paid_at is not null and not is_test_payment`),
   ],
 );

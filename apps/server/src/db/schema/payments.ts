@@ -3,6 +3,7 @@ import {
   PAYMENT_EXCEPTION_STATES,
   type TokenAmount,
 } from '@shop/core/api/orderPayments';
+import { PAYMENT_METHODS } from '@shop/core/api/payments';
 import type { CryptoPair } from '@shop/core/chains/tokens';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { cardAccounts } from './cardPayments.ts';
@@ -29,7 +30,7 @@ export const paymentSettings = sqliteTable('payment_settings', {
 });
 export type PaymentSettingsRow = typeof paymentSettings.$inferSelect;
 
-/** Every card payment and confirmed crypto amount. Rows are never changed. */
+/** Every payment but those of `markOrderPaid`. Rows are never changed. */
 export const payments = sqliteTable(
   'payments',
   {
@@ -39,6 +40,7 @@ export const payments = sqliteTable(
     orderId: text()
       .notNull()
       .references(() => orders.id),
+    method: text({ enum: PAYMENT_METHODS }).notNull(),
     amountMinor: integer().notNull(),
     currency: text().notNull(),
     /** Set for a crypto payment. */
@@ -51,20 +53,6 @@ export const payments = sqliteTable(
   (table) => [index('payments_order').on(table.orderId)],
 );
 export type PaymentRow = typeof payments.$inferSelect;
-
-/** The card or crypto money that has made an order paid. A manual payment has no row. */
-export const orderSettlements = sqliteTable('order_settlements', {
-  orderId: text()
-    .primaryKey()
-    .references(() => orders.id),
-  /** The last payment, when several transfers have added up. */
-  paymentId: integer()
-    .notNull()
-    .references(() => payments.id),
-  /** Less than the order's total when the owner has accepted a shortfall. */
-  amountMinor: integer().notNull(),
-});
-export type OrderSettlementRow = typeof orderSettlements.$inferSelect;
 
 /** Received money that does not fit its order. Only `state` changes. */
 export const paymentExceptions = sqliteTable(
@@ -86,7 +74,7 @@ export const paymentExceptions = sqliteTable(
     createdAt: integer().notNull(),
   },
   (table) => [
-    index('payment_exceptions_order').on(table.orderId),
+    index('payment_exceptions_order').on(table.orderId, table.state),
     index('payment_exceptions_state').on(table.state),
   ],
 );

@@ -33,6 +33,12 @@ export function findCurrentAccount(context: ShopContext): ActiveCardAccount | nu
   return isActiveAccount(cardAccount) ? cardAccount : null;
 }
 
+/** True while card is switched on and the processor is unreachable or refuses the key. */
+export function isCardOutage(context: ShopContext): boolean {
+  const { settings, cardAccount } = getPaymentConfiguration(context);
+  return settings.cardEnabled && cardAccount?.state !== 'connected';
+}
+
 export function getCurrentAccount(context: ShopContext): ActiveCardAccount {
   return requireRecord(findCurrentAccount(context) ?? undefined, 'Card account', 'current');
 }

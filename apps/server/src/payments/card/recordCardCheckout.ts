@@ -16,6 +16,7 @@ export function recordCardCheckout(context: ShopContext, { payment }: CardChecko
   const isExpectedAmount = amountMinor === order.totalMinor && currency === order.currency;
   const isNewPayment = recordPayment(context, {
     reference: payment.id,
+    method: 'card',
     orderId: order.id,
     amountMinor,
     currency,

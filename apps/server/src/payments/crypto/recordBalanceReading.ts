@@ -42,6 +42,7 @@ function creditIncrease(
   recordPayment(context, {
     ...convertTokensToMoney(context, getOrderRow(context, orderId), { chain, token, amountCents }),
     reference: `${chain}:${token}:${ownerAddress}:${next.creditedUnits}`,
+    method: 'crypto',
     orderId,
     mismatchKind: isIssuedAsset(getInvoice(context, orderId), query) ? null : 'wrong_chain',
   });

@@ -4,7 +4,7 @@ import { and, count, eq, ne, type SQL } from 'drizzle-orm';
 import { cachePreparedQuery } from '../../db/Database.ts';
 import { customers } from '../../db/schema/customers.ts';
 import { orders } from '../../db/schema/orders.ts';
-import { paymentExceptions, type PaymentExceptionRow } from '../../db/schema/payments.ts';
+import { paymentExceptions, payments, type PaymentExceptionRow } from '../../db/schema/payments.ts';
 import type { ShopContext } from '../../db/ShopContext.ts';
 import { getProfile } from '../../profile/profile.ts';
 import { DomainError, requireRecord } from '../../runtime/errors.ts';
@@ -20,15 +20,22 @@ export function countOpenExceptions({ database }: ShopContext): number {
   return getOpenCountQuery(database).get()?.exceptionCount ?? 0;
 }
 
-export function listOpenExceptionRows(
+export function listExceptionRows(
   { database }: ShopContext,
   orderId: string,
 ): PaymentExceptionRow[] {
   return database
     .select()
     .from(paymentExceptions)
-    .where(and(eq(paymentExceptions.orderId, orderId), isOpen))
+    .where(eq(paymentExceptions.orderId, orderId))
     .all();
+}
+
+export function listOpenExceptionRows(
+  context: ShopContext,
+  orderId: string,
+): PaymentExceptionRow[] {
+  return listExceptionRows(context, orderId).filter(({ state }) => state === 'open');
 }
 
 export function insertException(
@@ -83,17 +90,20 @@ function listExceptions(context: ShopContext, condition: SQL | undefined): Payme
   return context.database
     .select({
       exception: paymentExceptions,
+      method: payments.method,
       orderNumber: orders.number,
       customerName: customers.displayName,
     })
     .from(paymentExceptions)
+    .innerJoin(payments, eq(payments.id, paymentExceptions.paymentId))
     .innerJoin(orders, eq(orders.id, paymentExceptions.orderId))
     .innerJoin(customers, eq(customers.id, orders.customerId))
     .where(condition)
     .orderBy(paymentExceptions.paymentId, paymentExceptions.createdAt)
     .all()
-    .map(({ exception, orderNumber, customerName }) => ({
+    .map(({ exception, method, orderNumber, customerName }) => ({
       ...exception,
+      method,
       orderNumber: String(orderNumber),
       customerName,
       createdAt: formatTimestamp(exception.createdAt, timeZone),

@@ -1,10 +1,5 @@
 import { eq } from 'drizzle-orm';
-import {
-  orderSettlements,
-  payments,
-  type OrderSettlementRow,
-  type PaymentRow,
-} from '../../db/schema/payments.ts';
+import { payments, type PaymentRow } from '../../db/schema/payments.ts';
 import type { ShopContext } from '../../db/ShopContext.ts';
 import { requireRecord } from '../../runtime/errors.ts';
 
@@ -20,15 +15,4 @@ export function listPaymentRows({ database }: ShopContext, orderId: string): Pay
     .where(eq(payments.orderId, orderId))
     .orderBy(payments.id)
     .all();
-}
-
-export function findSettlement(
-  { database }: ShopContext,
-  orderId: string,
-): OrderSettlementRow | undefined {
-  return database
-    .select()
-    .from(orderSettlements)
-    .where(eq(orderSettlements.orderId, orderId))
-    .get();
 }

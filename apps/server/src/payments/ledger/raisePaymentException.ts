@@ -34,6 +34,7 @@ function formatNotice(
     case 'duplicate':
       return messages.formatDuplicate(reference, amount);
     case 'wrong_amount':
+    case 'wrong_method':
     case 'wrong_chain': {
       const network = money.tokenAmount && CHAINS[money.tokenAmount.chain].label;
       return messages.formatMismatch(

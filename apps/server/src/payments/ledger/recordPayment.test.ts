@@ -18,7 +18,6 @@ const PAYMENT_WRITES = [
   'UPDATE ON products',
   'INSERT ON outgoing_messages',
   'INSERT ON order_events',
-  'INSERT ON order_settlements',
 ];
 
 async function runWithFailingWrite({ context }, write, operation) {

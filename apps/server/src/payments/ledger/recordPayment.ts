@@ -12,7 +12,7 @@ import { convertTokensToMoney } from './tokenValue.ts';
 
 export interface PaymentReport extends Omit<typeof payments.$inferInsert, 'id' | 'receivedAt'> {
   /** Set when the money is not what the customer was asked for, so only the owner can accept it. */
-  mismatchKind: 'wrong_chain' | 'wrong_amount' | null;
+  mismatchKind: 'wrong_chain' | 'wrong_amount' | 'wrong_method' | null;
 }
 
 /** Adds a transfer to the earlier ones that have not paid the order, and closes their exception. */
@@ -46,9 +46,9 @@ function applyPayment(context: ShopContext, order: OrderRow, payment: PaymentRow
 }
 
 /**
- * Every report of a card or crypto payment ends here. The payment either pays its order or raises
- * an exception, in the transaction that stores it, and a repeated `reference` changes nothing.
- * Returns false for such a repeat.
+ * Polls, webhooks, chain scans and the owner's own records all end here. The payment either pays
+ * its order or raises an exception, in the transaction that stores it. A repeated `reference`
+ * changes nothing and returns false.
  */
 export function recordPayment(
   context: ShopContext,

@@ -9,9 +9,10 @@ import type { ShopContext } from '../../db/ShopContext.ts';
 import { getOrderRow } from '../../orders/orderRows.ts';
 import { DomainError } from '../../runtime/errors.ts';
 import { listOpenExceptionRows, resolveException } from '../ledger/paymentExceptions.ts';
-import { findSettlement, getPaymentRow } from '../ledger/paymentRows.ts';
+import { getPaymentRow } from '../ledger/paymentRows.ts';
 import { completeRefund } from './finishRefund.ts';
-import { findRefundRow, getRefundLimits, listRefundRows } from './refundRows.ts';
+import { getRefundLimits } from './getRefundLimits.ts';
+import { findRefundRow, listRefundRows } from './refundRows.ts';
 import { assertRestockable, limitRestockItems } from './restockItems.ts';
 import { getRefundingAccount } from './submitCardRefund.ts';
 
@@ -24,23 +25,16 @@ type RefundValues = Omit<typeof refunds.$inferInsert, 'cardPaymentId' | 'state' 
 function insertRefund(
   context: ShopContext,
   values: RefundValues,
-  paymentId: number | undefined,
+  cardPaymentId: number | null,
 ): void {
-  const isCardRefund =
-    paymentId !== undefined && getPaymentRow(context, paymentId).cardAccountId !== null;
-  // Refuses now what would otherwise stay pending for want of a key.
-  if (isCardRefund) getRefundingAccount(context, paymentId);
+  // Throws when the account has no usable key, which would leave the refund pending.
+  if (cardPaymentId !== null) getRefundingAccount(context, cardPaymentId);
   const refund = context.database
     .insert(refunds)
-    .values({
-      ...values,
-      cardPaymentId: isCardRefund ? paymentId : null,
-      state: 'pending',
-      createdAt: context.clock.getTime(),
-    })
+    .values({ ...values, cardPaymentId, state: 'pending', createdAt: context.clock.getTime() })
     .returning()
     .get();
-  if (!isCardRefund) completeRefund(context, refund);
+  if (cardPaymentId === null) completeRefund(context, refund);
 }
 
 function assertRefundable(order: OrderRow, amountMinor: number, refundableMinor: number): void {
@@ -73,13 +67,13 @@ function insertOrderRefund(
   { isRecordOnly, ...values }: RefundOrderInput & Pick<RefundValues, 'id' | 'exceptionId'>,
 ): void {
   const order = getOrderRow(context, orderId);
-  const { refundableMinor, restockableItems } = getRefundLimits(context, order);
+  const { refundableMinor, restockableItems, cardPaymentId } = getRefundLimits(context, order);
   assertRefundable(order, values.amountMinor, refundableMinor);
   assertRestockable(values.restockItems ?? [], restockableItems);
   insertRefund(
     context,
     { ...values, orderId, currency: order.currency },
-    isRecordOnly ? undefined : findSettlement(context, orderId)?.paymentId,
+    isRecordOnly ? null : cardPaymentId,
   );
 }
 
@@ -140,15 +134,16 @@ export function createExceptionRefund(
   const id = randomUUID();
   runInTransaction(context.database, () => {
     const exception = resolveException(context, exceptionId, 'refunded');
-    const { orderId, amountMinor, currency, tokenAmount } = exception;
+    const { orderId, paymentId, amountMinor, currency, tokenAmount } = exception;
     if (exception.kind === 'refund_refused') {
       const values = getRetryValues(context, orderId, amountMinor);
       return insertOrderRefund(context, orderId, { ...values, id, exceptionId, isRecordOnly });
     }
+    const isCardRefund = !isRecordOnly && getPaymentRow(context, paymentId).method === 'card';
     insertRefund(
       context,
       { id, orderId, exceptionId, amountMinor, currency, tokenAmount, isOrderRefund: false },
-      isRecordOnly ? undefined : exception.paymentId,
+      isCardRefund ? paymentId : null,
     );
   });
   return id;

@@ -39,6 +39,14 @@ test('applies the refund of a refund_refused exception to the totals and the sto
   expect((await client.getProduct(product.id)).stock).toBe(10);
 });
 
+test('does not count the money of a refused refund again when the owner keeps it', async () => {
+  const { client, order, exception } = await createShopWithRefusedRefund();
+
+  await client.acceptPaymentException(exception.id);
+
+  expect((await client.getCustomer(order.customerId)).totalSpentMinor).toBe(1750);
+});
+
 test('keeps one exception open when Stripe refuses again', async () => {
   const shop = await createShopWithRefusedRefund();
 

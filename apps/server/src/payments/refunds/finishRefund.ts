@@ -4,13 +4,13 @@ import { formatReceivedMoney } from '@shop/core/payments/tokenCents';
 import { and, eq } from 'drizzle-orm';
 import { incrementStock } from '../../catalogue/stock.ts';
 import { runInTransaction } from '../../db/Database.ts';
-import { orders, type OrderRow } from '../../db/schema/orders.ts';
+import type { OrderRow } from '../../db/schema/orders.ts';
 import { refunds, type RefundRow } from '../../db/schema/refunds.ts';
 import type { ShopContext } from '../../db/ShopContext.ts';
+import { addOrderAmounts } from '../../orders/addOrderAmounts.ts';
 import { getOrderRow } from '../../orders/orderRows.ts';
 import { recordOrderEvent } from '../../orders/recordOrderEvent.ts';
 import { insertException, setExceptionState } from '../ledger/paymentExceptions.ts';
-import { getSettledMinor } from './refundRows.ts';
 
 /** Returns false when the refund is no longer pending, because another attempt has finished it. */
 function leavePendingState(
@@ -23,18 +23,7 @@ function leavePendingState(
 }
 
 function applyRefundToOrder(context: ShopContext, order: OrderRow, refund: RefundRow): void {
-  const refundedMinor = order.refundedMinor + refund.amountMinor;
-  const isFullyRefunded = refundedMinor >= getSettledMinor(context, order);
-  context.database
-    .update(orders)
-    .set({
-      // An accepted shortfall was never received, so a full refund leaves none of it in the totals.
-      refundedMinor: isFullyRefunded ? order.totalMinor : refundedMinor,
-      isFullyRefunded,
-      version: order.version + 1,
-    })
-    .where(eq(orders.number, order.number))
-    .run();
+  addOrderAmounts(context, order, { refundedMinor: refund.amountMinor });
   for (const item of refund.restockItems) incrementStock(context, item);
 }
 

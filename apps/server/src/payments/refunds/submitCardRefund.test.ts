@@ -80,6 +80,17 @@ test('records a refund that Stripe refuses because the dashboard has made it', a
   ]);
 });
 
+test('records a partial dashboard refund without sending a second one', async () => {
+  const shop = await createCardShop();
+  const order = await createPaidCardOrder(shop);
+  createDashboardRefund(shop, 500);
+
+  await shop.client.refundOrder(order.id, { amountMinor: 500, isRecordOnly: true });
+
+  expect((await shop.client.getOrder(order.id)).refundedMinor).toBe(500);
+  expect(shop.stripe.state.refunds).toHaveLength(1);
+});
+
 test('refunds the money of an exception without changing its order', async () => {
   const shop = await createShopWithCardException();
 

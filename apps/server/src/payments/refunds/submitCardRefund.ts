@@ -29,9 +29,9 @@ export async function submitCardRefund(
   { isQueued = false } = {},
 ): Promise<void> {
   const { cardPaymentId, amountMinor, currency } = refund;
+  if (cardPaymentId === null || refund.state !== 'pending') return;
   // A corrected refund keeps the id of the refused one, and must not replay its outcome.
   const refundId = `${refund.id}:${refund.createdAt}`;
-  if (cardPaymentId === null || refund.state !== 'pending') return;
   const { secretKey } = getRefundingAccount(context, cardPaymentId);
   const paymentId = getPaymentRow(context, cardPaymentId).reference;
   try {

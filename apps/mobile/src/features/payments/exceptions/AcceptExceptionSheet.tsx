@@ -7,6 +7,16 @@ import { getButtonState, useMutation } from '../../../connection/useMutation.ts'
 import { ConfirmSheet } from '../../../ui/ConfirmSheet.tsx';
 import { getCustomerFirstName } from '../../orders/orderLabels.ts';
 
+function describeAcceptance(order: Order, { kind }: PaymentException): string {
+  if (order.paidAt === null) {
+    const total = formatMoney(order.totalMinor, order.currency);
+    return `Order #${order.number} (${total}) becomes paid, and ${getCustomerFirstName(order)} is told. This can’t be undone.`;
+  }
+  return kind === 'refund_refused'
+    ? 'The order and your totals stay as they are, and no message is sent.'
+    : 'It counts as money received for this order, and no message is sent.';
+}
+
 interface AcceptExceptionSheetProps {
   order: Order;
   exception: PaymentException;
@@ -29,11 +39,7 @@ export function AcceptExceptionSheet({
   return (
     <ConfirmSheet
       title={isPaid ? `Keep ${amount}?` : `Accept ${amount} as payment?`}
-      message={
-        isPaid
-          ? 'The order and your totals stay as they are, and no message is sent.'
-          : `Order #${order.number} (${formatMoney(order.totalMinor, order.currency)}) becomes paid, and ${getCustomerFirstName(order)} is told. This can’t be undone.`
-      }
+      message={describeAcceptance(order, exception)}
       confirmButton={{
         label: isPaid ? 'Keep it' : 'Accept',
         onPress: acceptance.run,

@@ -20,7 +20,7 @@ export function RefundExceptionSheet({
   onClose,
 }: RefundExceptionSheetProps): ReactElement {
   const [isRecordOnly, setIsRecordOnly] = useState(false);
-  const method = exception.tokenAmount ? 'crypto' : 'card';
+  const { method } = exception;
   const { label, message } = describeRefundAction(order, method, isRecordOnly);
   const refund = useMutation({
     sendRequest: (client) => client.refundPaymentException(exception.id, { isRecordOnly }),

@@ -10,6 +10,7 @@ export const EXCEPTION_TITLES: Record<PaymentExceptionKind, string> = {
   duplicate: 'Extra payment',
   wrong_chain: 'Wrong network or coin',
   wrong_amount: 'Wrong amount',
+  wrong_method: 'Paid another way',
   refund_refused: 'Refund refused',
 };
 
@@ -20,6 +21,7 @@ const EXPLANATIONS: Record<Exclude<PaymentExceptionKind, 'refund_refused'>, stri
   duplicate: ' after the order was already paid.',
   wrong_chain: ', which isn’t what the shop asked for.',
   wrong_amount: ', which isn’t the order’s total.',
+  wrong_method: ', but the order isn’t set to manual payment.',
 };
 
 export function describeException(

@@ -2,5 +2,11 @@ import type { ReactElement } from 'react';
 import { SwitchRow, type SwitchRowProps } from '../../../ui/SwitchRow.tsx';
 
 export function RecordOnlyRow(props: Pick<SwitchRowProps, 'value' | 'onChange'>): ReactElement {
-  return <SwitchRow {...props} title="I already refunded it in Stripe" />;
+  return (
+    <SwitchRow
+      {...props}
+      title="Already returned in Stripe"
+      subtitle="By a refund there, or a lost dispute."
+    />
+  );
 }

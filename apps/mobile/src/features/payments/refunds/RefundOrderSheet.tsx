@@ -12,11 +12,11 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { getButtonState, useMutation } from '../../../connection/useMutation.ts';
-import { createPriceInputSchema } from '../../../forms/createPriceInputSchema.ts';
 import { FormTextField } from '../../../forms/fields.tsx';
 import { useRecordId } from '../../../forms/useRecordId.ts';
 import { Card } from '../../../ui/Card.tsx';
 import { ConfirmSheet } from '../../../ui/ConfirmSheet.tsx';
+import { createAmountInputSchema } from '../createAmountInputSchema.ts';
 import { RecordOnlyRow } from './RecordOnlyRow.tsx';
 import { describeRefundAction, describeRefundOutcome } from './refundLabels.ts';
 import { RestockRows } from './RestockRows.tsx';
@@ -30,16 +30,12 @@ function createFormSchema(
   refundableMinor: number,
   currency: string,
 ): z.ZodType<RefundOrderInput, RefundValues> {
-  const { amountMinor, reason } = refundOrderSchema.shape;
-  const limitMessage = `You can refund up to ${formatMoney(refundableMinor, currency)}.`;
   return z.object({
-    amountMinor: z
-      .string()
-      .trim()
-      .min(1, 'Enter an amount.')
-      .pipe(createPriceInputSchema(currency))
-      .pipe(amountMinor.max(refundableMinor, limitMessage)),
-    reason: reason.unwrap(),
+    amountMinor: createAmountInputSchema(currency).refine(
+      (amountMinor) => amountMinor <= refundableMinor,
+      `You can refund up to ${formatMoney(refundableMinor, currency)}.`,
+    ),
+    reason: refundOrderSchema.shape.reason.unwrap(),
   });
 }
 
@@ -50,8 +46,8 @@ interface RefundOrderSheetProps {
 }
 
 export function RefundOrderSheet({ order, details, onClose }: RefundOrderSheetProps): ReactElement {
-  const { refundableMinor, restockableItems } = details;
-  const isCardOrder = order.paymentMethod === 'card';
+  const { refundableMinor, refundMethod, restockableItems } = details;
+  const isCardRefund = refundMethod === 'card';
   const id = useRecordId(null);
   const [isRecordOnly, setIsRecordOnly] = useState(false);
   const [restockItems, setRestockItems] = useState<CartItem[]>([]);
@@ -75,7 +71,7 @@ export function RefundOrderSheet({ order, details, onClose }: RefundOrderSheetPr
     onSuccess: onClose,
   });
   const submitForm = handleSubmit((input) => refund.run(input));
-  const { label, message } = describeRefundAction(order, order.paymentMethod, isRecordOnly);
+  const { label, message } = describeRefundAction(order, refundMethod, isRecordOnly);
 
   return (
     <ConfirmSheet
@@ -104,8 +100,9 @@ export function RefundOrderSheet({ order, details, onClose }: RefundOrderSheetPr
         lengthLimit={MAX_REFUND_REASON_LENGTH}
         enterKeyHint="done"
       />
-      {(canRestock || isCardOrder) && (
+      {(canRestock || isCardRefund) && (
         <Card>
+          {isCardRefund && <RecordOnlyRow value={isRecordOnly} onChange={setIsRecordOnly} />}
           {canRestock && (
             <RestockRows
               lines={order.lines}
@@ -114,7 +111,6 @@ export function RefundOrderSheet({ order, details, onClose }: RefundOrderSheetPr
               onChange={setRestockItems}
             />
           )}
-          {isCardOrder && <RecordOnlyRow value={isRecordOnly} onChange={setIsRecordOnly} />}
         </Card>
       )}
     </ConfirmSheet>

@@ -6,11 +6,17 @@ import { getCustomerFirstName } from '../../orders/orderLabels.ts';
 /** Says whether the shop moves the money or only records that the owner has. */
 export function describeRefundAction(
   order: Order,
-  method: PaymentMethod | null,
+  method: PaymentMethod,
   isRecordOnly: boolean,
 ): { label: string; message: string } {
   const name = getCustomerFirstName(order);
-  if (method === 'card' && !isRecordOnly) {
+  if (method === 'card' && isRecordOnly) {
+    return {
+      label: 'Record refund',
+      message: `No more money is sent. This updates your totals, and ${name} is told.`,
+    };
+  }
+  if (method === 'card') {
     return {
       label: 'Refund card',
       message: `Stripe returns the money to the card, and ${name} is told. This can’t be undone.`,

@@ -2,11 +2,11 @@ import { MAX_MANUAL_TEXT_LENGTH } from '@shop/core/api/payments';
 import Banknote from 'lucide-react-native/icons/banknote';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { FormSwitchRow, FormTextField } from '../../forms/fields.tsx';
-import { Card, CardBlock } from '../../ui/Card.tsx';
-import { IconTile } from '../../ui/IconTile.tsx';
-import { useEnableOnSetup } from './useEnableOnSetup.ts';
-import type { PaymentsControl } from './usePaymentsForm.ts';
+import { FormSwitchRow, FormTextField } from '../../../forms/fields.tsx';
+import { Card, CardBlock } from '../../../ui/Card.tsx';
+import { IconTile } from '../../../ui/IconTile.tsx';
+import { useEnableOnSetup } from '../useEnableOnSetup.ts';
+import type { PaymentsControl } from '../usePaymentsForm.ts';
 
 export function ManualMethodFields({ control }: { control: PaymentsControl }): ReactElement {
   const hasInstructions = useWatch({ control, name: 'manualText' }) !== '';
