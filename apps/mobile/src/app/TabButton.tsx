@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { createContext, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useInboxCount } from '../features/inbox/useInboxChoices.ts';
+import { useDetailNavigation } from '../navigation/useDetailNavigation.ts';
 import { PRESSED_OPACITY } from '../ui/theme.ts';
-import { useRequiredContext } from '../ui/useRequiredContext.ts';
 import type { TabName } from './tabs.ts';
 
 interface TabButtonProps {
@@ -13,13 +13,10 @@ interface TabButtonProps {
   children: ReactNode;
 }
 
-/** Closes the detail screens of the current tab. */
-export const PopToTabRootContext = createContext<(() => void) | null>(null);
-
 /** Opens a tab, or returns to its first screen when it is already open. */
 export function TabButton({ name, isSelected, style, children }: TabButtonProps): ReactElement {
   const navigation = useNavigation();
-  const popToTabRoot = useRequiredContext(PopToTabRootContext, 'PopToTabRootContext');
+  const { closeDetail } = useDetailNavigation();
   const inboxCount = useInboxCount();
   return (
     <Pressable
@@ -27,7 +24,7 @@ export function TabButton({ name, isSelected, style, children }: TabButtonProps)
       aria-label={name}
       aria-selected={isSelected}
       aria-valuetext={name === 'Inbox' && inboxCount > 0 ? `${inboxCount} waiting` : undefined}
-      onPress={() => (isSelected ? popToTabRoot() : navigation.navigate(name))}
+      onPress={() => (isSelected ? closeDetail() : navigation.navigate(name))}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     >
       {children}

@@ -14,7 +14,6 @@ import { useWindowLayout } from '../ui/layout.ts';
 import { createThemedStyles } from '../ui/theme.ts';
 import { Sidebar } from './Sidebar.tsx';
 import { TabBarLayout } from './TabBarLayout.tsx';
-import { PopToTabRootContext } from './TabButton.tsx';
 import type { TabName } from './tabs.ts';
 
 interface TabStackLayoutProps {
@@ -56,28 +55,25 @@ export function TabStackLayout({
       stackNavigation.dispatch((state) => createOpenDetailAction(state, route)),
     [stackNavigation],
   );
-  const hasDetail = stackState.index > 0;
-  const popToTabRoot = useCallback(() => {
-    if (hasDetail) stackNavigation.dispatch(StackActions.popToTop());
-  }, [hasDetail, stackNavigation]);
+  const closeDetail = useCallback(() => {
+    if (stackNavigation.getState().index > 0) stackNavigation.dispatch(StackActions.popToTop());
+  }, [stackNavigation]);
   const detailNavigation = useMemo(
-    () => ({ openDetail, selectedRoute }),
-    [openDetail, selectedRoute],
+    () => ({ openDetail, closeDetail, selectedRoute }),
+    [openDetail, closeDetail, selectedRoute],
   );
 
   return (
     <DetailNavigationContext value={detailNavigation}>
-      <PopToTabRootContext value={popToTabRoot}>
-        <TabStateContext value={tabState}>
-          <TabBarLayout tabName={tabName} isTabBarVisible={isSplit && !hasSidebar}>
-            <View style={styles.panes}>
-              {hasSidebar && <Sidebar tabName={tabName} />}
-              {list && <View style={styles.listPane}>{list}</View>}
-              <View style={styles.detailPane}>{children}</View>
-            </View>
-          </TabBarLayout>
-        </TabStateContext>
-      </PopToTabRootContext>
+      <TabStateContext value={tabState}>
+        <TabBarLayout tabName={tabName} isTabBarVisible={isSplit && !hasSidebar}>
+          <View style={styles.panes}>
+            {hasSidebar && <Sidebar tabName={tabName} />}
+            {list && <View style={styles.listPane}>{list}</View>}
+            <View style={styles.detailPane}>{children}</View>
+          </View>
+        </TabBarLayout>
+      </TabStateContext>
     </DetailNavigationContext>
   );
 }

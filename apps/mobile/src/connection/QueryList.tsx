@@ -11,17 +11,19 @@ interface QueryListProps<Item> extends Omit<
   query: QueryState<{ items: readonly Item[] }> & { loadNextPage?: () => void };
   /** Replaces a list without items. */
   emptyState?: ReactElement;
+  skeleton?: ReactElement;
 }
 
 /** A query's items as a `CardList`, with its skeleton, error, pull to refresh and paging. */
 export function QueryList<Item extends { id: string }>({
   query,
   emptyState,
+  skeleton,
   ...listProps
 }: QueryListProps<Item>): ReactElement {
   const refreshQueries = useRefreshQueries();
   return (
-    <QueryContent query={query}>
+    <QueryContent query={query} skeleton={skeleton}>
       {({ items }) =>
         items.length === 0 && emptyState ? (
           emptyState

@@ -33,7 +33,7 @@ export function TextPromptSheet({
 
   function handleSubmit(): void {
     setWasSubmitted(true);
-    if (errorMessage === undefined) mutation.run(text);
+    if (errorMessage === undefined && !mutation.isDisabled) mutation.run(text);
   }
 
   return (
@@ -45,6 +45,7 @@ export function TextPromptSheet({
         {...field}
         value={text}
         onChangeText={setText}
+        onSubmitEditing={field.multiline ? undefined : handleSubmit}
         error={wasSubmitted ? errorMessage : undefined}
       />
     </ConfirmSheet>

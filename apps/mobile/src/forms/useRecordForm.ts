@@ -3,6 +3,7 @@ import { ApiError, type ShopClient } from '@shop/client';
 import { isEqual } from 'es-toolkit/predicate';
 import { useContext, useState } from 'react';
 import { useForm, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 import { describeError } from '../connection/describeError.ts';
 import { useMutation, type Mutation } from '../connection/useMutation.ts';
@@ -16,7 +17,10 @@ interface RecordFormOptions<Values, Fields, StoredRecord> {
   record: StoredRecord | null;
   schema: z.ZodType<Fields, Values>;
   getValues: (record: StoredRecord | null) => Values;
-  /** Must be idempotent, because the owner may save again after a timeout. */
+  /**
+   * Must be idempotent, because the owner may save again after a timeout. Omit it for a record that
+   * always exists.
+   */
   createRecord?: (client: ShopClient, fields: Fields) => Promise<StoredRecord>;
   fetchRecord: (client: ShopClient) => Promise<StoredRecord>;
   updateRecord: (
@@ -127,7 +131,11 @@ export function useRecordForm<
     onSuccess: handleOutcome,
     onError: handleError,
   });
-  const submitForm = form.handleSubmit((fields) => mutation.run(fields));
+  const submitForm = form.handleSubmit((fields) => {
+    // Above the keyboard, the outcome's toast would cover the focused field.
+    Keyboard.dismiss();
+    mutation.run(fields);
+  });
   return {
     form,
     save: { ...mutation, run: () => void submitForm() },

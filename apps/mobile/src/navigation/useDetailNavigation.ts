@@ -11,13 +11,15 @@ export type DetailRoute = {
 export interface DetailNavigation {
   /** Pushes the screen on a phone, and replaces the detail pane on a tablet. */
   openDetail: (route: DetailRoute) => void;
+  /** Closes every detail screen of the tab. */
+  closeDetail: () => void;
   /** The route in the detail pane; always undefined on a phone. */
   selectedRoute: DetailRoute | undefined;
 }
 
 export const DetailNavigationContext = createContext<DetailNavigation | null>(null);
 
-/** For a tab's first screen. Detail screens use `useNavigation`. */
+/** Opens the first detail screen of a tab. Further screens are pushed with `useNavigation`. */
 export function useDetailNavigation(): DetailNavigation {
   return useRequiredContext(DetailNavigationContext, 'DetailNavigationContext');
 }

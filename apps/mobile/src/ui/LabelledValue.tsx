@@ -32,6 +32,11 @@ export function LabelledValue({
 
 const styles = StyleSheet.create({
   // A value that does not fit beside its label moves below it.
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
   label: { flexGrow: 1, flexShrink: 1 },
 });

@@ -55,7 +55,7 @@ function RowContent(props: ListRowProps): ReactElement {
   const isStacked = isLargeText || props.isStacked === true;
   return (
     <>
-      {leading && <View style={styles.leading}>{leading}</View>}
+      {leading && <View style={isLargeText ? styles.topLeading : styles.leading}>{leading}</View>}
       <View style={styles.body}>
         <View style={isStacked ? styles.stackedContent : styles.inlineContent}>
           <View style={isStacked ? styles.stackedTexts : styles.inlineTexts}>
@@ -126,6 +126,7 @@ const useStyles = createThemedStyles((colors) => ({
   pressed: { backgroundColor: colors.surfaceMuted },
   disabled: { opacity: DISABLED_OPACITY },
   leading: { justifyContent: 'center', paddingVertical: spacing.md },
+  topLeading: { paddingVertical: spacing.lg },
   body: {
     flex: 1,
     minHeight: 54,

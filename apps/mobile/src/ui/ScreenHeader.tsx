@@ -8,7 +8,7 @@ import { useWindowLayout } from './layout.ts';
 import { useContentColumnStyle } from './Screen.tsx';
 import { Text } from './Text.tsx';
 import { MAX_TEXT_BUTTON_FONT_SCALE, TextButton } from './TextButton.tsx';
-import { HEADER_HEIGHT, MIN_TOUCH_SIZE, spacing } from './theme.ts';
+import { MIN_TOUCH_SIZE, spacing } from './theme.ts';
 
 const CANCEL_BUTTON_WIDTH = 62;
 
@@ -106,7 +106,7 @@ export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: HEADER_HEIGHT,
+    minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

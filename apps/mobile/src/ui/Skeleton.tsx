@@ -31,6 +31,15 @@ export function SkeletonRows({ rowCount }: { rowCount: number }): ReactElement {
   );
 }
 
+export function SkeletonSection({ rowCount }: { rowCount: number }): ReactElement {
+  return (
+    <View style={useStyles().section}>
+      <SkeletonBlock width={110} height={16} />
+      <SkeletonRows rowCount={rowCount} />
+    </View>
+  );
+}
+
 /** The loading state of a screen. By default it has the shape of a list. */
 export function Skeleton({
   children = <SkeletonRows rowCount={6} />,
@@ -48,5 +57,6 @@ const useStyles = createThemedStyles((colors) => ({
   container: { flex: 1, overflow: 'hidden' },
   block: { backgroundColor: colors.surfaceMuted, borderRadius: radii.hero },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
+  section: { gap: spacing.md, paddingTop: spacing.md },
   lines: { flex: 1, gap: spacing.sm },
 }));

@@ -14,6 +14,8 @@ export const MAX_TEXT_BUTTON_FONT_SCALE = 1.5;
 
 export interface TextButtonProps {
   label: string;
+  /** Replaces `label` for screen readers, where several buttons share one label. */
+  accessibilityLabel?: string;
   onPress: () => void;
   color?: ColorName;
   variant?: 'button' | 'body' | 'secondaryStrong';
@@ -23,6 +25,7 @@ export interface TextButtonProps {
 
 export function TextButton({
   label,
+  accessibilityLabel = label,
   onPress,
   color = 'accent',
   variant = 'button',
@@ -33,7 +36,7 @@ export function TextButton({
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}

@@ -81,7 +81,6 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 export const radii = { tile: 10, control: 14, card: 18, hero: 22, full: 999 } as const;
 
 export const MIN_TOUCH_SIZE = 44;
-export const HEADER_HEIGHT = 56;
 export const PRESSED_OPACITY = 0.65;
 export const DISABLED_OPACITY = 0.4;
 

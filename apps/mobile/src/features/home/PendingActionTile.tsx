@@ -37,7 +37,9 @@ export function PendingActionTile({
         pressed && styles.pressed,
       ]}
     >
-      <IconTile icon={icon} tone={tone} />
+      <View style={styles.icon}>
+        <IconTile icon={icon} tone={tone} />
+      </View>
       <View style={styles.texts}>
         <Text variant="title">{count.toLocaleString('en')}</Text>
         <Text variant="secondary" color="textSecondary" style={styles.caption}>
@@ -53,7 +55,6 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 1,
     flexBasis: '40%',
     flexDirection: 'row',
-    alignItems: 'center',
     gap: 10,
     padding: spacing.md,
     paddingRight: spacing.xs,
@@ -62,6 +63,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   fullWidth: { flexBasis: '100%' },
   pressed: { backgroundColor: colors.surfaceMuted },
+  icon: { paddingTop: 7 },
   caption: { letterSpacing: -0.3 },
   texts: { flex: 1 },
 }));

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { PendingActionCounts } from '@shop/core/api/home';
+import type { HomeSummary, PendingActionCounts } from '@shop/core/api/home';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Bot from 'lucide-react-native/icons/bot';
 import Check from 'lucide-react-native/icons/check';
@@ -17,6 +17,7 @@ import { ListRow } from '../../ui/ListRow.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { spacing } from '../../ui/theme.ts';
 import { RecoveryKeyReminder } from '../backups/RecoveryKeyReminder.tsx';
+import { useCanCustomersOrder } from '../profile/useCanCustomersOrder.ts';
 import { PendingActionTile, type PendingAction } from './PendingActionTile.tsx';
 
 function usePendingActions(counts: PendingActionCounts): PendingAction[] {
@@ -88,16 +89,16 @@ function usePendingActions(counts: PendingActionCounts): PendingAction[] {
   ];
 }
 
-interface PendingActionsProps {
-  counts: PendingActionCounts;
-  isRecoveryKeyStored: boolean;
-}
+export function PendingActions({ summary }: { summary: HomeSummary }): ReactElement | null {
+  const { pendingActionCounts, isRecoveryKeyStored, recentOrders } = summary;
+  const actions = usePendingActions(pendingActionCounts).filter((action) => action.count > 0);
+  const isEmpty = actions.length === 0 && isRecoveryKeyStored;
+  const isBeingSetUp = !useCanCustomersOrder() && recentOrders.length === 0;
+  if (isEmpty && isBeingSetUp) return null;
 
-export function PendingActions({ counts, isRecoveryKeyStored }: PendingActionsProps): ReactElement {
-  const actions = usePendingActions(counts).filter((action) => action.count > 0);
   return (
     <Section title="Needs you">
-      {actions.length === 0 && isRecoveryKeyStored && (
+      {isEmpty && (
         <Card>
           <ListRow
             leading={<IconTile icon={Check} tone="success" />}

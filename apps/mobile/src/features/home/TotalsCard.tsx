@@ -1,15 +1,15 @@
 import type { PaidTotals, PeriodTotal } from '@shop/core/api/home';
 import { formatMoney } from '@shop/core/money/formatMoney';
-import TrendingDown from 'lucide-react-native/icons/trending-down';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useTabState } from '../../navigation/useTabState.ts';
 import { Amount } from '../../ui/Amount.tsx';
 import type { Choice } from '../../ui/FilterChips.tsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { createThemedStyles, radii, spacing, useColors } from '../../ui/theme.ts';
+import { createThemedStyles, radii, spacing } from '../../ui/theme.ts';
 import { TotalsChart } from './TotalsChart.tsx';
+import { TrendBadge } from './TrendBadge.tsx';
 
 const PERIODS = {
   today: { caption: 'Paid today', comparison: 'yesterday', chartDayCount: 7 },
@@ -32,51 +32,26 @@ const PERIOD_CHOICES: Choice<Period>[] = [
   { value: 'last30Days', label: '30 days' },
 ];
 
-function TrendBadge({
-  total,
-  comparison,
-}: {
-  total: PeriodTotal;
-  comparison: string;
-}): ReactElement | null {
-  const styles = useStyles();
-  const colors = useColors();
-  if (total.previousTotalMinor <= 0) return null;
-
-  const percentChange = Math.round((total.totalMinor / total.previousTotalMinor - 1) * 100);
-  const isUp = percentChange >= 0;
-  const Icon = isUp ? TrendingUp : TrendingDown;
-  const color = isUp ? 'heroHighlight' : 'heroTextSecondary';
-  const label = `${Math.abs(percentChange).toLocaleString('en')}%`;
-  return (
-    <View
-      accessible
-      aria-label={`${isUp ? 'Up' : 'Down'} ${label} on ${comparison}`}
-      style={styles.trend}
-    >
-      <Icon size={14} color={colors[color]} />
-      <Text variant="captionStrong" color={color}>
-        {label}
-      </Text>
-    </View>
-  );
-}
-
 export function TotalsCard({ totals }: { totals: PaidTotals }): ReactElement {
   const styles = useStyles();
   const hasPayments = totals.days.some((day) => day.totalMinor !== 0);
-  const [period, setPeriod] = useState<Period>(hasPayments ? 'last7Days' : 'today');
+  const [period, setPeriod] = useTabState<Period>('period', hasPayments ? 'last7Days' : 'today');
   const { caption, comparison, chartDayCount } = PERIODS[period];
   return (
     <View style={styles.card}>
       <View>
-        <Text variant="secondary" color="heroTextSecondary">
-          {caption}
-        </Text>
-        <View style={styles.amountRow}>
-          <Amount text={formatMoney(totals[period].totalMinor, totals.currency)} color="heroText" />
+        <View style={styles.captionRow}>
+          <Text
+            variant="secondary"
+            color="heroTextSecondary"
+            maxFontSizeMultiplier={1.4}
+            style={styles.caption}
+          >
+            {caption}
+          </Text>
           <TrendBadge total={totals[period]} comparison={comparison} />
         </View>
+        <Amount text={formatMoney(totals[period].totalMinor, totals.currency)} color="heroText" />
       </View>
       {hasPayments && (
         <TotalsChart days={totals.days.slice(-chartDayCount)} currency={totals.currency} />
@@ -98,20 +73,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.hero,
     backgroundColor: colors.hero,
   },
-  amountRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
-  trend: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.full,
-    backgroundColor: colors.heroMuted,
-  },
+  captionRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  caption: { flex: 1 },
 }));

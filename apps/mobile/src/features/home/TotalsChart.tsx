@@ -3,11 +3,9 @@ import { formatMoney } from '@shop/core/money/formatMoney';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatShortDate, formatWeekday } from '../../format/dates.ts';
+import { useWindowLayout } from '../../ui/layout.ts';
 import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles, spacing } from '../../ui/theme.ts';
-
-const MAX_BAR_HEIGHT = 68;
-const MIN_BAR_HEIGHT = 3;
 
 /** One bar for each day, ending with today. */
 export function TotalsChart({
@@ -18,6 +16,7 @@ export function TotalsChart({
   currency: string;
 }): ReactElement {
   const styles = useStyles();
+  const { isSplit } = useWindowLayout();
   const maxTotalMinor = Math.max(1, ...days.map((day) => day.totalMinor));
   const isWeek = days.length <= 7;
   const labelledDays = isWeek
@@ -29,16 +28,14 @@ export function TotalsChart({
 
   return (
     <View accessible role="img" aria-label={`Paid by day. ${description}`} style={styles.chart}>
-      <View style={[styles.bars, isWeek && styles.weekGap]}>
+      <View style={[styles.bars, isSplit && styles.tallBars, isWeek && styles.weekGap]}>
         {days.map((day, index) => (
           <View
             key={day.date}
             style={[
               styles.bar,
               index === days.length - 1 && styles.todayBar,
-              {
-                height: Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * day.totalMinor) / maxTotalMinor),
-              },
+              { height: `${(100 * Math.max(0, day.totalMinor)) / maxTotalMinor}%` },
             ]}
           />
         ))}
@@ -63,9 +60,10 @@ export function TotalsChart({
 
 const useStyles = createThemedStyles((colors) => ({
   chart: { gap: spacing.xs },
-  bars: { height: MAX_BAR_HEIGHT, flexDirection: 'row', alignItems: 'flex-end', gap: 3 },
+  bars: { height: 68, flexDirection: 'row', alignItems: 'flex-end', gap: 3 },
+  tallBars: { height: 136 },
   weekGap: { gap: spacing.sm },
-  bar: { flex: 1, borderRadius: 7, backgroundColor: colors.heroBar },
+  bar: { flex: 1, minHeight: 3, borderRadius: 7, backgroundColor: colors.heroBar },
   todayBar: { backgroundColor: colors.heroHighlight },
   labels: { flexDirection: 'row', justifyContent: 'space-between' },
   weekLabel: { flex: 1 },

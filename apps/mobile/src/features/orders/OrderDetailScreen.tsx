@@ -23,6 +23,7 @@ import { useOrderPaymentsQuery } from '../payments/queries.ts';
 import { CancelOrderButton } from './CancelOrderButton.tsx';
 import { MarkFulfilledButton } from './MarkFulfilledButton.tsx';
 import { MarkPaidButton } from './MarkPaidButton.tsx';
+import { OrderChecksNotice } from './OrderChecksNotice.tsx';
 import { OrderDeliverySection } from './OrderDeliverySection.tsx';
 import { OrderItemsSection } from './OrderItemsSection.tsx';
 import { CANCEL_REASON_LABELS, getCustomerName } from './orderLabels.ts';
@@ -62,6 +63,7 @@ function OrderContent({ order }: { order: Order }): ReactElement {
         </Text>
       </View>
       <OrderPaymentNotices order={order} />
+      {order.state === 'awaiting_checks' && <OrderChecksNotice order={order} />}
       {order.cancelReason ? (
         <Notice
           tone="neutral"

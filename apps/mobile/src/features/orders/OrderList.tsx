@@ -5,7 +5,15 @@ import type { PagedQueryState } from '../../connection/usePagedQuery.ts';
 import { formatDay, formatTime } from '../../format/dates.ts';
 import { useDetailNavigation } from '../../navigation/useDetailNavigation.ts';
 import { useInitialDetail } from '../../navigation/useInitialDetail.ts';
+import { Skeleton, SkeletonSection } from '../../ui/Skeleton.tsx';
 import { OrderRow } from './OrderRow.tsx';
+
+const ORDER_LIST_SKELETON = (
+  <Skeleton>
+    <SkeletonSection rowCount={3} />
+    <SkeletonSection rowCount={4} />
+  </Skeleton>
+);
 
 interface OrderListProps {
   query: PagedQueryState<OrderSummary>;
@@ -38,5 +46,12 @@ export function OrderList(props: OrderListProps): ReactElement {
     ),
     [selectedId, handleOpenOrder],
   );
-  return <QueryList {...props} renderRow={renderRow} getSectionTitle={getOrderDay} />;
+  return (
+    <QueryList
+      {...props}
+      renderRow={renderRow}
+      getSectionTitle={getOrderDay}
+      skeleton={ORDER_LIST_SKELETON}
+    />
+  );
 }

@@ -15,6 +15,11 @@ function getPaidLabel({ paidAt, paymentMethod }: Order): string {
   return paidAt && hasNamedMethod ? `Paid by ${paymentMethod}` : 'Paid';
 }
 
+function formatStepTime(completedAt: string | null, isNextStep: boolean): string {
+  if (completedAt) return formatTimeOrDate(completedAt);
+  return isNextStep ? 'Next' : 'Later';
+}
+
 export function OrderProgress({ order }: { order: Order }): ReactElement {
   const styles = useStyles();
   const isNarrow = useIsNarrowWindow();
@@ -43,11 +48,7 @@ export function OrderProgress({ order }: { order: Order }): ReactElement {
               color="textSecondary"
               maxFontSizeMultiplier={MAX_STEP_FONT_SCALE}
             >
-              {completedAt
-                ? formatTimeOrDate(completedAt)
-                : index === nextStepIndex
-                  ? 'Next'
-                  : 'Later'}
+              {formatStepTime(completedAt, index === nextStepIndex)}
             </Text>
           </View>
         ))}

@@ -1,8 +1,5 @@
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useCallback, useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { OfflineBanner } from '../../connection/OfflineBanner.tsx';
-import type { OrderFilter, TabParamList } from '../../navigation/routes.ts';
-import { useTabState } from '../../navigation/useTabState.ts';
 import { FilterChips } from '../../ui/FilterChips.tsx';
 import { NoMatches } from '../../ui/NoMatches.tsx';
 import { ContentColumn, Screen } from '../../ui/Screen.tsx';
@@ -15,31 +12,13 @@ import { NoOrders } from './NoOrders.tsx';
 import { getFilterParameters, listFilterChoices } from './orderFilters.ts';
 import { OrderList } from './OrderList.tsx';
 import { useOrderListQuery } from './queries.ts';
+import { useOrderCriteria, type OrdersScreenProps } from './useOrderCriteria.ts';
 
-export function OrdersScreen({
-  route,
-  navigation,
-}: BottomTabScreenProps<TabParamList, 'Orders'>): ReactElement {
-  const requestedFilter = route.params?.filter;
-  const [filter, setFilter] = useTabState('filter', requestedFilter ?? 'all');
-  const [searchText, setSearchText] = useTabState('searchText', '');
+export function OrdersScreen(props: OrdersScreenProps): ReactElement {
+  const [{ filter, searchText }, setCriteria] = useOrderCriteria(props);
   const query = useDebouncedValue(searchText.trim());
   const listQuery = useOrderListQuery({ ...getFilterParameters(filter), query });
   const summary = useHomeSummaryQuery().data;
-
-  const resetList = useCallback(
-    (nextFilter: OrderFilter) => {
-      setFilter(nextFilter);
-      setSearchText('');
-    },
-    [setFilter, setSearchText],
-  );
-  // Home requests a filter through the route. Clearing the parameter applies it only once.
-  useEffect(() => {
-    if (!requestedFilter) return;
-    resetList(requestedFilter);
-    navigation.setParams({ filter: undefined });
-  }, [requestedFilter, resetList, navigation]);
 
   if (summary?.recentOrders.length === 0 && listQuery.data?.items.length === 0) {
     return (
@@ -60,13 +39,13 @@ export function OrdersScreen({
         <SearchField
           placeholder="Order number or customer"
           value={searchText}
-          onChange={setSearchText}
+          onChange={(text) => setCriteria({ filter, searchText: text })}
         />
       </ContentColumn>
       <FilterChips
         choices={listFilterChoices(filter, summary)}
         value={filter}
-        onChange={setFilter}
+        onChange={(value) => setCriteria({ filter: value, searchText })}
       />
       <OrderList
         query={listQuery}
@@ -75,7 +54,7 @@ export function OrdersScreen({
           <NoMatches
             pluralName="orders"
             message="Try another name, number or filter."
-            onShowAll={() => resetList('all')}
+            onShowAll={() => setCriteria({ filter: 'all', searchText: '' })}
           />
         }
       />
