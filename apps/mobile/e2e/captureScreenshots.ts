@@ -30,7 +30,6 @@ async function capturePictures(app: AppPage, scene: Scene, devices: Device[]) {
       await app.waitUntilSettled();
       await app.page.screenshot({
         path: path.join(OUTPUT_DIRECTORY, `${device.name}-${colorScheme}`, `${scene.name}.png`),
-        scale: options['low-resolution'] ? 'css' : 'device',
         animations: 'disabled',
       });
     }
@@ -55,7 +54,11 @@ function createRuns(scene: Scene): SceneRun[] {
 try {
   const namePattern = new RegExp(positionals[0] ?? '');
   const scenes = (await loadScenes()).filter((scene) => namePattern.test(scene.name));
-  const runScenes = limitAsync(await startSceneRunner(), MAX_CONCURRENT_BATCH_COUNT);
+  const deviceScaleFactor = options['low-resolution'] ? 1 : 2;
+  const runScenes = limitAsync(
+    await startSceneRunner({ deviceScaleFactor }),
+    MAX_CONCURRENT_BATCH_COUNT,
+  );
   await Promise.all(
     createSceneBatches(scenes).map(async (batch) => {
       for (const message of await runScenes(batch.startShop, batch.scenes.flatMap(createRuns))) {

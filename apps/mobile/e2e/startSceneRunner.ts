@@ -20,18 +20,19 @@ interface SceneEnvironment {
   browser: Browser;
   shop: TestShop;
   previewUrl: string;
+  deviceScaleFactor: number;
 }
 
 /** Returns a message for each error in the page or in the scene's steps. */
 async function runScene(
-  { browser, shop, previewUrl }: SceneEnvironment,
+  { browser, shop, previewUrl, deviceScaleFactor }: SceneEnvironment,
   { scene, device = PHONE, inspectApp }: SceneRun,
 ) {
   const { width, height, fontScale = 1 } = device;
   const page = await browser.newPage({
     viewport: { width, height },
     screen: { width, height },
-    deviceScaleFactor: 2,
+    deviceScaleFactor,
     reducedMotion: 'reduce',
     permissions: ['clipboard-read', 'clipboard-write'],
   });
@@ -54,17 +55,18 @@ async function runScene(
  * Returns a function that starts a shop, runs scenes on it in order, stops it, and returns the
  * error messages. `runCleanups` closes the browser.
  */
-export async function startSceneRunner() {
+export async function startSceneRunner({ deviceScaleFactor = 1 } = {}) {
   const [buildDirectory, browser] = await Promise.all([buildPreview(), launchBrowser()]);
   addCleanup(() => browser.close());
 
   return async function runScenes(startShop: () => Promise<TestShop>, runs: SceneRun[]) {
     const shop = await startShop();
     const preview = await startPreview(shop, { port: 0, buildDirectory });
+    const environment = { browser, shop, previewUrl: preview.url, deviceScaleFactor };
     const errorMessages: string[] = [];
     try {
       for (const run of runs) {
-        errorMessages.push(...(await runScene({ browser, shop, previewUrl: preview.url }, run)));
+        errorMessages.push(...(await runScene(environment, run)));
       }
     } finally {
       await preview.stop();
