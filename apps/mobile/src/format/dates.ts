@@ -12,13 +12,18 @@ export function formatTime(timestamp: string): string {
   return parseTimestamp(timestamp).toFormat('H:mm');
 }
 
+/** `4 Jan 2025`, from a timestamp or a `YYYY-MM-DD` date. */
+export function formatFullDate(timestamp: string): string {
+  return parseTimestamp(timestamp).toFormat('d LLL yyyy');
+}
+
 /** `Today`, `Yesterday`, `Mon 4 Jan`, or `4 Jan 2025` in another year. */
 export function formatDay(timestamp: string, nowMs = Date.now()): string {
   const dateTime = parseTimestamp(timestamp);
   const now = DateTime.fromMillis(nowMs, { zone: dateTime.zone });
   if (dateTime.hasSame(now, 'day')) return 'Today';
   if (dateTime.hasSame(now.minus({ days: 1 }), 'day')) return 'Yesterday';
-  return dateTime.toFormat(dateTime.hasSame(now, 'year') ? 'ccc d LLL' : 'd LLL yyyy');
+  return dateTime.hasSame(now, 'year') ? dateTime.toFormat('ccc d LLL') : formatFullDate(timestamp);
 }
 
 /** `Today 9:32` */
@@ -36,7 +41,10 @@ export function formatWeekday(timestamp: string): string {
   return parseTimestamp(timestamp).toFormat('ccc');
 }
 
-/** The time for today, and the date for any other day. */
-export function formatTimeOrDate(timestamp: string): string {
-  return formatDay(timestamp) === 'Today' ? formatTime(timestamp) : formatShortDate(timestamp);
+/** `9:32` today, `4 Jan` this year, and `4 Jan 2025` in another year. */
+export function formatTimeOrDate(timestamp: string, nowMs = Date.now()): string {
+  const dateTime = parseTimestamp(timestamp);
+  const now = DateTime.fromMillis(nowMs, { zone: dateTime.zone });
+  if (dateTime.hasSame(now, 'day')) return formatTime(timestamp);
+  return dateTime.hasSame(now, 'year') ? formatShortDate(timestamp) : formatFullDate(timestamp);
 }

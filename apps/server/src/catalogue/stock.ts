@@ -18,11 +18,11 @@ const getAdjustReservedQuery = cachePreparedQuery((database) =>
 );
 
 // A sale increments `version`, so an editor that still shows the old stock cannot write it back.
-const getDecrementStockQuery = cachePreparedQuery((database) =>
+const getAdjustStockQuery = cachePreparedQuery((database) =>
   database
     .update(products)
     .set({
-      stock: sql`max(0, ${products.stock} - ${sql.placeholder('qty')})`,
+      stock: sql`max(0, ${products.stock} + ${sql.placeholder('qtyDelta')})`,
       version: sql`${products.version} + 1`,
     })
     .where(isProduct)
@@ -47,13 +47,13 @@ export function releaseStock({ database }: ShopContext, { productId, qty }: Cart
 
 /** Puts refunded units back in stock. A deleted or untracked product is left unchanged. */
 export function incrementStock({ database }: ShopContext, { productId, qty }: CartItem): void {
-  getDecrementStockQuery(database).run({ productId, qty: -qty });
+  getAdjustStockQuery(database).run({ productId, qtyDelta: qty });
 }
 
 /** Takes sold units out of stock, stopping at 0, and returns the number of units that were missing. */
 export function decrementStock(context: ShopContext, { productId, qty }: CartItem): number {
   const stock = findProductRow(context, productId)?.stock ?? null;
   if (stock === null) return 0;
-  getDecrementStockQuery(context.database).run({ productId, qty });
+  getAdjustStockQuery(context.database).run({ productId, qtyDelta: -qty });
   return Math.max(0, qty - stock);
 }

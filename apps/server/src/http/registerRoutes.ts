@@ -27,10 +27,10 @@ import type { ServerContext } from './ServerContext.ts';
 export function registerRoutes(app: HttpApp, context: ServerContext): void {
   interceptAgentRequests(app, context);
   registerAgentRoutes(app, context);
+  registerAlertRoutes(app, context);
   registerApprovalRoutes(app, context);
   registerBackupRoutes(app, context);
   registerCheckRoutes(app, context);
-  registerAlertRoutes(app, context);
   registerCustomerRoutes(app, context);
   registerDeliveryRoutes(app, context);
   registerDeviceRoutes(app, context);

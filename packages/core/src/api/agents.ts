@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { agentChangeSchema } from './agentChanges.ts';
-import { createTextSchema, pageLimitSchema, timestampSchema } from './common.ts';
+import { createLineSchema, pageLimitSchema, timestampSchema } from './common.ts';
 
 export const MAX_AGENT_NAME_LENGTH = 60;
 
 export const createAgentTokenSchema = z.strictObject({
-  name: createTextSchema(MAX_AGENT_NAME_LENGTH).min(1, 'Give this agent a name.'),
+  name: createLineSchema(MAX_AGENT_NAME_LENGTH).min(1, 'Give this agent a name.'),
 });
 export type CreateAgentTokenInput = z.infer<typeof createAgentTokenSchema>;
 

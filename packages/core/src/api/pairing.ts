@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, timestampSchema } from './common.ts';
+import { createLineSchema, timestampSchema } from './common.ts';
 
 /** A DNS name, an IPv4 address, or an IPv6 address without brackets. */
 export const hostSchema = z.string().regex(/^[A-Za-z0-9._:-]{1,253}$/);
@@ -19,7 +19,7 @@ export type PairingPayload = z.infer<typeof pairingPayloadSchema>;
 
 export const pairRequestSchema = z.strictObject({
   code: pairingCodeSchema,
-  deviceName: createTextSchema(80).min(1),
+  deviceName: createLineSchema(80).min(1),
 });
 export type PairRequest = z.infer<typeof pairRequestSchema>;
 

@@ -2,6 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { DateTime } from 'luxon';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { formatFullDate } from '../../format/dates.ts';
 import { TextButton } from '../../ui/TextButton.tsx';
 import { useColors } from '../../ui/theme.ts';
 import type { DatePicker, DatePickerProps } from '../DatePicker.ts';
@@ -33,7 +34,7 @@ function IosDatePicker(props: DatePickerProps): ReactElement {
 function AndroidDatePicker(props: DatePickerProps): ReactElement {
   return (
     <TextButton
-      label={DateTime.fromISO(props.isoDate).toLocaleString(DateTime.DATE_MED)}
+      label={formatFullDate(props.isoDate)}
       onPress={() => DateTimePickerAndroid.open(createPickerOptions(props))}
     />
   );
