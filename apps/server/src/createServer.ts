@@ -5,7 +5,7 @@ import { createHttpApp } from './http/createHttpApp.ts';
 import type { ServerContext } from './http/ServerContext.ts';
 import { getCertificateFingerprint, loadCertificate } from './pairing/certificate.ts';
 import { getAdvertisedHost } from './pairing/getAdvertisedHost.ts';
-import { hasErrorCode, StartupError } from './runtime/errors.ts';
+import { CommandError, hasErrorCode } from './runtime/errors.ts';
 import { WakeSignal } from './runtime/WakeSignal.ts';
 
 // A stalled upload or a kept-alive connection must not hold up a shutdown.
@@ -36,7 +36,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Sh
         await app.listen({ host, port });
       } catch (error) {
         if (!hasErrorCode(error, 'EADDRINUSE')) throw error;
-        throw new StartupError(
+        throw new CommandError(
           `Port ${port} is in use. Stop the program that uses it, or set SHOP_PORT.`,
         );
       }

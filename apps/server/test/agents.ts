@@ -1,14 +1,11 @@
 import { execFile } from 'node:child_process';
-import { fileURLToPath } from 'node:url';
 import { HttpClient } from '@shop/client';
 import { writeListenAddress } from '../src/runtime/listenAddressFile.ts';
 import type { TestServer } from './createTestServer.ts';
+import { LAUNCHER_PATH } from './entryProcesses.ts';
 import { createOpenShop } from './shop.ts';
 
-export const SHOP_CLI_ARGUMENTS = [
-  fileURLToPath(new URL('../run.js', import.meta.url)),
-  'src/cli/shop/main.ts',
-];
+export const SHOP_CLI_ARGUMENTS = [LAUNCHER_PATH, 'src/cli/shop/main.ts'];
 
 /** Returns `server` with a new agent token, and with `agent`, a client that sends this token. */
 export async function addTestAgent<Server extends TestServer>(server: Server) {

@@ -25,7 +25,7 @@ export async function createTestBackup({ context }: TestServer) {
   expect(result).toEqual({ filePath: expect.any(String) });
   return {
     backupPath: result.filePath,
-    databaseKey: getDatabaseKey(context.database),
+    readDatabaseKey: async () => getDatabaseKey(context.database),
     createContext: (database) => ({ ...context, database }),
   };
 }

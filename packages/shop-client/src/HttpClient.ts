@@ -68,11 +68,16 @@ export class HttpClient {
     });
   }
 
-  downloadFile(path: string, downloadPath: string, query: QueryParameters = {}): Promise<void> {
+  downloadFile(
+    path: string,
+    downloadPath: string,
+    query: QueryParameters = {},
+    timeoutMs = FILE_TRANSFER_TIMEOUT_MS,
+  ): Promise<void> {
     return this.sendRequest(path + formatQueryString(query), {
       method: 'GET',
       downloadPath,
-      timeoutMs: FILE_TRANSFER_TIMEOUT_MS,
+      timeoutMs,
     });
   }
 

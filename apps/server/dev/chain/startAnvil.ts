@@ -6,7 +6,7 @@ import { createInterface } from 'node:readline';
 const LAUNCHER_PATH = createRequire(import.meta.url).resolve('@foundry-rs/anvil/bin.mjs');
 const PRELOAD_URL = new URL('./exitWithParent.js', import.meta.url).href;
 
-export interface AnvilProcess {
+interface AnvilProcess {
   url: string;
   stop: () => Promise<void>;
 }

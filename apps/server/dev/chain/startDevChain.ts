@@ -7,7 +7,7 @@ import { startLocalChain, type LocalChain } from './startLocalChain.ts';
 
 const FINALITY_INTERVAL_MS = 2_000;
 
-export interface DevChain extends LocalChain {
+interface DevChain extends LocalChain {
   faucetUrl: string;
 }
 

@@ -72,8 +72,9 @@ export class DemoPayer {
     await setReceivingKey(this.context, DEMO_RECEIVING_KEY);
     savePaymentSettings(this.context, { cardEnabled: true, cryptoEnabled: true });
     for (const { method } of RECENT_PLANS) {
-      if (method === 'crypto')
+      if (method === 'crypto') {
         this.unusedAddresses.push(await allocateAddress(this.context, 'base'));
+      }
     }
   }
 

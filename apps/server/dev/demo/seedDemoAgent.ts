@@ -1,10 +1,15 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { authenticateAgentToken, createAgentToken } from '../../src/agents/agentTokens.ts';
+import {
+  createAgentToken,
+  findAgentTokenId,
+  recordAgentTokenUse,
+} from '../../src/agents/agentTokens.ts';
 import { serveAgentRequest } from '../../src/agents/serveAgentRequest.ts';
 import { getProduct } from '../../src/catalogue/productQueries.ts';
 import type { ShopContext } from '../../src/db/ShopContext.ts';
 import { MINUTE_MS } from '../../src/runtime/Clock.ts';
+import { createContextAt } from './createContextAt.ts';
 import { findDemoProductIds } from './findDemoProductIds.ts';
 
 const DEMO_EDITS = [
@@ -21,7 +26,7 @@ const DEMO_EDITS = [
 async function seedEdits(context: ShopContext, tokenId: string): Promise<void> {
   for (const { productName, ageMinutes, values } of DEMO_EDITS) {
     const timeMs = context.clock.getTime() - ageMinutes * MINUTE_MS;
-    const pastContext = { ...context, clock: { getTime: () => timeMs } };
+    const pastContext = createContextAt(context, timeMs);
     for (const id of findDemoProductIds(context, productName)) {
       const input = { ...values, version: getProduct(context, id).version };
       await serveAgentRequest(pastContext, 'POST /products/:id', { tokenId, id, input });
@@ -36,12 +41,11 @@ async function seedEdits(context: ShopContext, tokenId: string): Promise<void> {
 export async function seedDemoAgent(context: ShopContext, dataDirectory: string): Promise<string> {
   const tokenPath = path.join(dataDirectory, 'dev-agent-token');
   const isFirstStart = !existsSync(tokenPath);
-  if (isFirstStart || !authenticateAgentToken(context, readFileSync(tokenPath, 'utf8'))) {
+  if (isFirstStart || !findAgentTokenId(context, readFileSync(tokenPath, 'utf8'))) {
     const { id, token } = createAgentToken(context, { name: 'Catalogue agent' });
     writeFileSync(tokenPath, token, { mode: 0o600 });
     if (isFirstStart) {
-      // Sets the token's `lastUsedAt`.
-      authenticateAgentToken(context, token);
+      recordAgentTokenUse(context, id);
       await seedEdits(context, id);
     }
   }

@@ -9,7 +9,7 @@ import { sendOwnerReply, updateConversation } from '../../src/inbox/conversation
 import { enqueueMessage } from '../../src/messaging/outbox.ts';
 import { listOrderLines } from '../../src/orders/orderRows.ts';
 import { HOUR_MS, MINUTE_MS } from '../../src/runtime/Clock.ts';
-import { createContextAt } from './seedDemoOrders.ts';
+import { createContextAt } from './createContextAt.ts';
 
 type MessageContent = Pick<IncomingMessageRow, 'text'> &
   Partial<Pick<IncomingMessageRow, 'attachmentKind'>>;

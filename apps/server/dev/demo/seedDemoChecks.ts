@@ -16,8 +16,8 @@ import { requireRecord } from '../../src/runtime/errors.ts';
 import { advanceChecks } from '../../src/shop/advanceChecks.ts';
 import { createCheck } from '../../src/shop/checkCommands.ts';
 import { placeOrder } from '../../src/shop/placeOrder.ts';
+import { createContextAt } from './createContextAt.ts';
 import { findDemoProductIds } from './findDemoProductIds.ts';
-import { createContextAt } from './seedDemoOrders.ts';
 
 const TINCTURE = 'Bitter orange tincture';
 const CLINIC_OIL = 'Clinic massage oil';

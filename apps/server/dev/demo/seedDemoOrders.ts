@@ -11,6 +11,7 @@ import { fulfilOrder } from '../../src/orders/fulfilOrder.ts';
 import { confirmOrder } from '../../src/payments/confirmOrder.ts';
 import { selectManualPayment } from '../../src/payments/selectManualPayment.ts';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/runtime/Clock.ts';
+import { createContextAt } from './createContextAt.ts';
 import { DEMO_ADDRESSES } from './demoAddresses.ts';
 import type { DemoPayer } from './DemoPayer.ts';
 import { SeededRandom } from './SeededRandom.ts';
@@ -65,10 +66,6 @@ function pickOrderRequest(context: ServerContext, random: SeededRandom): OrderRe
     ),
     address: deliveryOption.isPickup ? null : address,
   };
-}
-
-export function createContextAt(context: ServerContext, timeMs: number): ServerContext {
-  return { ...context, clock: { getTime: () => timeMs } };
 }
 
 /** Takes one order through the real use cases until it is in the planned state. */

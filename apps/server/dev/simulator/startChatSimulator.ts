@@ -17,7 +17,7 @@ const messageSchema = senderSchema.extend({
   text: z.string(),
 });
 
-export interface ChatSimulator {
+interface ChatSimulator {
   url: string;
   stop(): Promise<void>;
 }

@@ -16,7 +16,7 @@ export interface FakePaymentLink extends StripeObject {
   inactive_message: string;
 }
 
-export interface FakeSession extends StripeObject {
+interface FakeSession extends StripeObject {
   created: number;
   livemode: boolean;
   status: 'open' | 'complete' | 'expired';
@@ -27,7 +27,7 @@ export interface FakeSession extends StripeObject {
   currency: string;
 }
 
-export interface FakeRefund extends StripeObject {
+interface FakeRefund extends StripeObject {
   payment_intent: string;
   amount: number;
   status: 'succeeded';
@@ -107,8 +107,9 @@ export class FakeStripe {
   /** A page that is already open stays payable when its link is deactivated: the worst case. */
   paySession(sessionId: string, overrides: Partial<FakeSession> = {}): FakeSession {
     const session = this.getOpenSession(sessionId);
-    if (session.payment_link)
+    if (session.payment_link) {
       getStripeObject(this.state.links, session.payment_link).active = false;
+    }
     const payment = {
       status: 'complete',
       payment_status: 'paid',

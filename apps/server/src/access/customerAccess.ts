@@ -12,7 +12,7 @@ import { findCustomerInvite } from './invites.ts';
  * - `revoked`: may follow, pay and cancel existing orders, but not place new ones.
  * - `uninvited`: gets only the neutral reply.
  */
-export type CustomerAccess = 'admitted' | 'revoked' | 'uninvited';
+type CustomerAccess = 'admitted' | 'revoked' | 'uninvited';
 
 const getCustomerOrderQuery = cachePreparedQuery((database) =>
   database

@@ -10,7 +10,7 @@ const MAX_CANDIDATE_COUNT = 200;
 // The lookahead lets matches overlap, as they do in `hello K7M2P 9QXRT`.
 const CODE_PATTERN = /(?<![a-z0-9])(?=(([a-z0-9]{5})[\p{Pd} ]?([a-z0-9]{5}))(?![a-z0-9]))/giu;
 
-export interface CodeCandidate {
+interface CodeCandidate {
   /** In the format of `generateMessageCode`. */
   code: string;
   sourceText: string;

@@ -98,7 +98,7 @@ async function readGuardedState({ client }) {
     orders: await client.listOrders(),
     closedApprovals: await client.listApprovals({ state: 'closed' }),
     agentSettings: await client.getAgentSettings(),
-    agentTokens: await client.listAgentTokens(),
+    agentTokenIds: (await client.listAgentTokens()).items.map(({ id }) => id),
   };
 }
 

@@ -24,7 +24,14 @@ test('lists a token with its last use and without its secret', async () => {
 
   await agent.get('/products');
 
-  expect((await client.listAgentTokens()).items).toEqual([
-    { id, name, createdAt, lastUsedAt: expect.any(String) },
-  ]);
+  await expect
+    .poll(async () => (await client.listAgentTokens()).items)
+    .toEqual([{ id, name, createdAt, lastUsedAt: expect.any(String) }]);
+});
+
+test('serves a read while the database is unwritable', async () => {
+  const { context, agent } = await createShopWithAgent();
+  context.database.$client.pragma('query_only = true');
+
+  expect((await agent.get('/products')).items).toHaveLength(1);
 });

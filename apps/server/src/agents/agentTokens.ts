@@ -5,7 +5,6 @@ import { cachePreparedQuery, runInTransaction } from '../db/Database.ts';
 import { agentTokens, type AgentTokenRow } from '../db/schema/agents.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
 import { getProfile } from '../profile/profile.ts';
-import { MINUTE_MS } from '../runtime/Clock.ts';
 import { DomainError, requireRecord } from '../runtime/errors.ts';
 import { formatOptionalTimestamp, formatTimestamp } from '../runtime/formatTimestamp.ts';
 import { hashSecret } from '../runtime/secrets.ts';
@@ -53,17 +52,13 @@ export function listAgentTokens(context: ShopContext): AgentToken[] {
   return rows.map((row) => serializeAgentToken(context, row));
 }
 
-/** Returns the id of a valid token, and records its use at most once a minute. */
-export function authenticateAgentToken(
-  { database, clock }: ShopContext,
-  token: string,
-): string | undefined {
-  const row = getTokenByHashQuery(database).get({ tokenHash: hashSecret(token) });
-  const nowMs = clock.getTime();
-  if (row && nowMs - (row.lastUsedAt ?? 0) >= MINUTE_MS) {
-    database.update(agentTokens).set({ lastUsedAt: nowMs }).where(eq(agentTokens.id, row.id)).run();
-  }
-  return row?.id;
+export function findAgentTokenId({ database }: ShopContext, token: string): string | undefined {
+  return getTokenByHashQuery(database).get({ tokenHash: hashSecret(token) })?.id;
+}
+
+export function recordAgentTokenUse({ database, clock }: ShopContext, tokenId: string): void {
+  const lastUsedAt = clock.getTime();
+  database.update(agentTokens).set({ lastUsedAt }).where(eq(agentTokens.id, tokenId)).run();
 }
 
 /** Throws for a token that was revoked while its request was being received. */

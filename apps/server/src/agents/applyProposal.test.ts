@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   approveProposal,
   createShopWithAgent,
@@ -48,6 +48,14 @@ test('the agent reads the reason of a decline', async () => {
   await shop.client.decideApproval(approvalId, decision);
 
   expect(await shop.agent.get(`/approvals/${approvalId}`)).toMatchObject(decision);
+});
+
+test('a decline leaves the record unchanged', async () => {
+  const shop = await createShopWithAgent();
+  const { approvalId } = await updateProductAsAgent(shop);
+
+  await shop.client.decideApproval(approvalId, { state: 'declined', reason: 'Too expensive.' });
+
   expect(await getTestProduct(shop)).toMatchObject({ priceMinor: 1250 });
 });
 
@@ -155,19 +163,32 @@ test.each([
   expect(await shop.agent.get(path)).toMatchObject(changes);
 });
 
-test.each([
+describe.each([
   ['/products', { name: 'Balm', priceMinor: 0 }],
   ['/delivery', { name: 'Courier', priceMinor: 900 }],
   ['/checks', ID_CHECK],
   ['/invites', { label: 'Dana' }],
-])('approvals create and then delete a record of %s', async (path, input) => {
-  const shop = await createShopWithAgent();
-  const listIds = async () => (await shop.agent.get(path)).items.map(({ id }) => id);
-  const proposal = await shop.agent.post(path, input);
+])('a record of %s', (path, input) => {
+  const listIds = async ({ agent }) => (await agent.get(path)).items.map(({ id }) => id);
 
-  await approveProposal(shop, proposal);
-  expect(await listIds()).toContain(proposal.recordId);
+  async function createShopWithApprovedRecord() {
+    const shop = await createShopWithAgent();
+    const proposal = await shop.agent.post(path, input);
+    await approveProposal(shop, proposal);
+    return { ...shop, recordId: proposal.recordId };
+  }
 
-  await approveProposal(shop, await shop.agent.delete(`${path}/${proposal.recordId}`));
-  expect(await listIds()).not.toContain(proposal.recordId);
+  test('is created by an approval', async () => {
+    const shop = await createShopWithApprovedRecord();
+
+    expect(await listIds(shop)).toContain(shop.recordId);
+  });
+
+  test('is deleted by an approval', async () => {
+    const shop = await createShopWithApprovedRecord();
+
+    await approveProposal(shop, await shop.agent.delete(`${path}/${shop.recordId}`));
+
+    expect(await listIds(shop)).not.toContain(shop.recordId);
+  });
 });

@@ -10,15 +10,23 @@ import {
 import { createPageSchema, idParamsSchema } from '@shop/core/api/common';
 import type { ShopContext } from '../db/ShopContext.ts';
 import type { HttpApp } from '../runtime/HttpApp.ts';
+import { trackPrincipalActivity } from '../runtime/trackPrincipalActivity.ts';
 import { listAgentActivity } from './agentActivity.ts';
 import { getAgentSettings, updateAgentSettings } from './agentSettings.ts';
-import { createAgentToken, listAgentTokens, revokeAgentToken } from './agentTokens.ts';
+import {
+  createAgentToken,
+  listAgentTokens,
+  recordAgentTokenUse,
+  revokeAgentToken,
+} from './agentTokens.ts';
 import { listImportRows } from './proposalQueries.ts';
 
 /** The owner's routes for controlling agents. `agentPolicy.ts` lists those that agents may call. */
 export function registerAgentRoutes(app: HttpApp, context: ShopContext): void {
   const params = idParamsSchema;
   const querystring = pageQuerySchema;
+
+  trackPrincipalActivity(app, context.clock, 'agent', (id) => recordAgentTokenUse(context, id));
 
   app.get(
     '/agent-tokens',

@@ -33,7 +33,7 @@ test('logs the previous and new value of a direct edit', async () => {
   ]);
 });
 
-test('holds the whole edit when one of its fields is guarded', async () => {
+test('proposes the whole edit when one of its fields is guarded', async () => {
   const shop = await createShopWithAgent();
 
   const result = await updateProductAsAgent(shop, { priceMinor: 1500, name: 'Renamed' });
@@ -51,7 +51,7 @@ test('needs no approval for a guarded field that keeps its value', async () => {
 });
 
 test.each([{ access: 'invite' }, { currency: 'EUR' }, { username: 'other_shop' }])(
-  'holds the profile change %o',
+  'requires approval for the profile change %o',
   async (changes) => {
     const shop = await createShopWithAgent();
 

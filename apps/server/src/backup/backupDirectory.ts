@@ -4,7 +4,7 @@ import path from 'node:path';
 import { describeBackupFailure } from '@shop/core/backup/describeBackupFailure';
 import { getDataDirectory } from '../db/openDatabase.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
-import { StartupError } from '../runtime/errors.ts';
+import { CommandError } from '../runtime/errors.ts';
 import { BackupError, getFailureCode } from './BackupError.ts';
 import { getBackupDirectory, getBackupState, updateBackupState } from './backupState.ts';
 
@@ -33,16 +33,16 @@ export async function prepareBackupDirectory(context: ShopContext): Promise<stri
 /** `directory` is an absolute path. */
 export function setBackupDirectory(context: ShopContext, directory: string): void {
   if (!statSync(directory, { throwIfNoEntry: false })?.isDirectory()) {
-    throw new StartupError(`There is no folder at ${directory}. Plug in its drive, or create it.`);
+    throw new CommandError(`There is no folder at ${directory}. Plug in its drive, or create it.`);
   }
   const dataDirectory = getDataDirectory(context.database);
   if (path.join(directory, path.sep).startsWith(path.join(dataDirectory, path.sep))) {
-    throw new StartupError(`Choose a folder outside the data directory ${dataDirectory}.`);
+    throw new CommandError(`Choose a folder outside the data directory ${dataDirectory}.`);
   }
   try {
     writeFileSync(path.join(directory, MARKER_FILE_NAME), '');
   } catch (error) {
-    throw new StartupError(describeBackupFailure(getFailureCode(error)), { cause: error });
+    throw new CommandError(describeBackupFailure(getFailureCode(error)), { cause: error });
   }
   updateBackupState(context, { directory });
 }

@@ -22,7 +22,7 @@ export interface BackupContext extends ShopContext {
   messenger?: Messenger;
 }
 
-export type BackupResult = { filePath: string } | { failureCode: BackupFailureCode };
+type BackupResult = { filePath: string } | { failureCode: BackupFailureCode };
 
 /** The server and an admin command can both start a backup, and they share the staging directory. */
 async function waitForBackupLock(dataDirectory: string): Promise<FileLock> {

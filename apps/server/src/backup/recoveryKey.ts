@@ -1,6 +1,6 @@
 import { chunk } from 'es-toolkit/array';
 import { isWellFormedKey, KEY_DIGIT_COUNT } from '../db/databaseKey.ts';
-import { StartupError } from '../runtime/errors.ts';
+import { CommandError } from '../runtime/errors.ts';
 
 const GROUP_LENGTH = 4;
 
@@ -19,13 +19,13 @@ export function parseRecoveryKey(text: string): string {
     .replace(/o/g, '0')
     .replace(/[il]/g, '1');
   if (databaseKey.length !== KEY_DIGIT_COUNT) {
-    throw new StartupError(
+    throw new CommandError(
       `A recovery key has ${KEY_DIGIT_COUNT} letters and digits, and this one has ${databaseKey.length}. Check it and try again.`,
     );
   }
   if (!isWellFormedKey(databaseKey)) {
     const groupNumber = Math.floor(databaseKey.search(/[^0-9a-f]/) / GROUP_LENGTH) + 1;
-    throw new StartupError(
+    throw new CommandError(
       `A recovery key has only digits and the letters A to F. Check group ${groupNumber} and try again.`,
     );
   }

@@ -6,7 +6,7 @@ import { BackupError } from './BackupError.ts';
 import { runSqlInThread } from './runSqlInThread.ts';
 
 /** What a snapshot holds besides the shop's own tables. */
-export interface SnapshotExtras {
+interface SnapshotExtras {
   createdAt: number;
   accountFiles: AccountFile[];
 }

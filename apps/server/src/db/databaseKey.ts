@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { StartupError } from '../runtime/errors.ts';
+import { CommandError } from '../runtime/errors.ts';
 import type { KeyStore } from './KeyStore.ts';
 
 export const KEY_DIGIT_COUNT = 64;
@@ -13,7 +13,7 @@ export function isWellFormedKey(key: string): boolean {
 export async function storeKey(keyStore: KeyStore, key: string): Promise<void> {
   await keyStore.writeKey(key);
   if ((await keyStore.readKey()) !== key) {
-    throw new StartupError(
+    throw new CommandError(
       `The database key could not be read back from ${keyStore.location}. Set SHOP_KEY_FILE to keep the key in a file.`,
     );
   }
@@ -24,12 +24,12 @@ export async function loadKey(databasePath: string, keyStore: KeyStore): Promise
   const storedKey = await keyStore.readKey();
   if (storedKey !== null && isWellFormedKey(storedKey)) return storedKey;
   if (storedKey !== null) {
-    throw new StartupError(
+    throw new CommandError(
       `The database key in ${keyStore.location} is not ${KEY_DIGIT_COUNT} hexadecimal digits. Run "npm run admin -- restore-key" to enter the recovery key. Nothing was changed.`,
     );
   }
   if (existsSync(databasePath)) {
-    throw new StartupError(
+    throw new CommandError(
       `The shop database ${databasePath} exists, but its key is missing from ${keyStore.location}. Run "npm run admin -- restore-key" to enter the recovery key, or set SHOP_KEY_FILE to the key file. Nothing was changed.`,
     );
   }

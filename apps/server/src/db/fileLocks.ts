@@ -1,7 +1,7 @@
 import { existsSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { hasErrorCode, StartupError } from '../runtime/errors.ts';
+import { CommandError, hasErrorCode } from '../runtime/errors.ts';
 
 // Outlasts the moment for which `isDataDirectoryLocked` holds the lock.
 const DATA_DIRECTORY_LOCK_TIMEOUT_MS = 500;
@@ -36,7 +36,7 @@ export function lockDataDirectory(dataDirectory: string): FileLock {
   mkdirSync(dataDirectory, { recursive: true, mode: 0o700 });
   const lock = tryAcquireFileLock(getLockPath(dataDirectory), DATA_DIRECTORY_LOCK_TIMEOUT_MS);
   if (!lock) {
-    throw new StartupError(
+    throw new CommandError(
       `A shop server or a restore is already running in ${dataDirectory}. Stop it first.`,
     );
   }

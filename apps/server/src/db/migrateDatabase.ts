@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
 import { readMigrationFiles, type MigrationConfig } from 'drizzle-orm/migrator';
 import { classifyStorageError } from '../runtime/classifyStorageError.ts';
-import { StartupError } from '../runtime/errors.ts';
+import { CommandError } from '../runtime/errors.ts';
 import type { Database } from './Database.ts';
 
 export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
@@ -29,7 +29,7 @@ function applyPendingMigrations(database: Database, config: MigrationConfig): vo
   } catch (error) {
     if (!(error instanceof Error) || classifyStorageError(error)) throw error;
     const { message } = error.cause instanceof Error ? error.cause : error;
-    throw new StartupError(
+    throw new CommandError(
       `The shop’s data could not be updated for this release (${message}). Nothing was changed, so the previous release still runs it.`,
     );
   } finally {
@@ -48,12 +48,12 @@ export function migrateDatabase(
   const releaseVersion = readMigrationFiles(config).at(-1)?.folderMillis ?? 0;
   if (schemaVersion === releaseVersion) return;
   if (schemaVersion > releaseVersion) {
-    throw new StartupError(
+    throw new CommandError(
       'This shop’s data is from a newer release of the shop server. Update the server, then try again. Nothing was changed.',
     );
   }
   if (!canMigrate) {
-    throw new StartupError(
+    throw new CommandError(
       'An older release of the shop server is still running. Restart it, then try again.',
     );
   }

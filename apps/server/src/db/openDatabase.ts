@@ -2,7 +2,7 @@ import { existsSync, mkdirSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { drizzle } from 'drizzle-orm/better-sqlite3';
-import { hasErrorCode, StartupError } from '../runtime/errors.ts';
+import { CommandError, hasErrorCode } from '../runtime/errors.ts';
 import type { Database } from './Database.ts';
 import { listEncryptionPragmas, loadKey } from './databaseKey.ts';
 import type { KeyStore } from './KeyStore.ts';
@@ -44,7 +44,7 @@ export function assertDatabaseNotLost(dataDirectory: string): void {
   const databasePath = getDatabasePath(dataDirectory);
   const sizeBytes = statSync(databasePath, { throwIfNoEntry: false })?.size ?? 0;
   if (sizeBytes === 0 && existsSync(path.join(dataDirectory, MARKER_FILE_NAME))) {
-    throw new StartupError(
+    throw new CommandError(
       `The shop database ${databasePath} is missing or empty, but this directory has held a shop. Put the file back, or run "npm run admin -- restore BACKUP_FILE". For a new shop, set SHOP_DATA_DIRECTORY to another directory.`,
     );
   }
@@ -93,7 +93,7 @@ export async function openDatabase(
 
   const database = tryOpenDatabaseFile(databasePath, key, options);
   if (!database) {
-    throw new StartupError(
+    throw new CommandError(
       `The key in ${keyStore.location} does not open the shop database ${databasePath}. If it is another shop’s key, run "npm run admin -- restore-key". If the file is damaged, restore a backup. Nothing was changed.`,
     );
   }

@@ -2,7 +2,7 @@ import { isPlainObject } from 'es-toolkit/predicate';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { AgentRequest } from '../agents/AgentRoute.ts';
-import { authenticateAgentToken } from '../agents/agentTokens.ts';
+import { findAgentTokenId } from '../agents/agentTokens.ts';
 import { getAgentRoute, serveAgentRequest } from '../agents/serveAgentRequest.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
 import { findDeviceIdByToken } from '../pairing/devices.ts';
@@ -14,7 +14,7 @@ const optionalIdSchema = z.object({ id: z.string().default('') });
 function findPrincipal(context: ShopContext, token: string): Principal | undefined {
   const deviceId = findDeviceIdByToken(context, token);
   if (deviceId) return { kind: 'device', id: deviceId };
-  const tokenId = authenticateAgentToken(context, token);
+  const tokenId = findAgentTokenId(context, token);
   return tokenId ? { kind: 'agent', id: tokenId } : undefined;
 }
 

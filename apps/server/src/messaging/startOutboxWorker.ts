@@ -74,8 +74,9 @@ function markMessageSent(
 async function sendNextMessage(context: MessagingContext, recipientId: string): Promise<boolean> {
   flushSendOutcome(context, recipientId);
   const message = findNextUnsentMessage(context, recipientId);
-  if (!message || isPeriodRunning(context.clock, message.retryAt ?? 0, message.retryDelayMs))
+  if (!message || isPeriodRunning(context.clock, message.retryAt ?? 0, message.retryDelayMs)) {
     return false;
+  }
 
   const { text, boldRanges } = message;
   const attachments = message.attachments.flatMap((file) => loadAttachment(context, file) ?? []);

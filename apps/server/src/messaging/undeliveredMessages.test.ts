@@ -83,8 +83,9 @@ test('suspends a message that is rejected repeatedly', async () => {
 
 test('pages the undelivered messages, oldest first', async () => {
   const { context, client } = await createTestServer();
-  for (const text of ['a', 'b', 'c'])
+  for (const text of ['a', 'b', 'c']) {
     enqueueMessage(context, MARTA.senderId, { text, isWithheld: true });
+  }
 
   const { nextCursor } = await client.listUndeliveredMessages({ limit: 2 });
 

@@ -37,6 +37,11 @@ export function findDeviceIdByToken({ database }: ShopContext, token: string): s
   return getDeviceByTokenQuery(database).get({ tokenHash: hashSecret(token) })?.id;
 }
 
+export function recordDeviceUse({ database, clock }: ShopContext, deviceId: string): void {
+  const lastSeenAt = clock.getTime();
+  database.update(devices).set({ lastSeenAt }).where(eq(devices.id, deviceId)).run();
+}
+
 export function hasPairedDevice({ database }: ShopContext): boolean {
   return database.select({ id: devices.id }).from(devices).get() !== undefined;
 }

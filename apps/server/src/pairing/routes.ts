@@ -7,9 +7,9 @@ import {
 import type { ShopContext } from '../db/ShopContext.ts';
 import { MINUTE_MS } from '../runtime/Clock.ts';
 import type { HttpApp } from '../runtime/HttpApp.ts';
-import { pairDevice, revokeDevice } from './devices.ts';
+import { trackPrincipalActivity } from '../runtime/trackPrincipalActivity.ts';
+import { pairDevice, recordDeviceUse, revokeDevice } from './devices.ts';
 import type { LocalHostNameContext } from './getLocalHostName.ts';
-import { trackDeviceActivity } from './trackDeviceActivity.ts';
 
 const PAIRING_RATE_LIMIT = { max: 10, timeWindow: MINUTE_MS };
 
@@ -17,7 +17,7 @@ export function registerPairingRoutes(
   app: HttpApp,
   context: ShopContext & LocalHostNameContext,
 ): void {
-  trackDeviceActivity(app, context);
+  trackPrincipalActivity(app, context.clock, 'device', (id) => recordDeviceUse(context, id));
 
   app.get(
     '/health',

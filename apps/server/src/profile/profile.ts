@@ -31,8 +31,9 @@ export function saveProfile(
       timeZone: 'Choose a time zone from the list.',
     });
   }
-  if (changes.photoId !== undefined)
+  if (changes.photoId !== undefined) {
     replacePhotoReference(context, profile.photoId, changes.photoId);
+  }
   context.database
     .update(shopProfile)
     .set({ ...changes, version: version + 1 })

@@ -136,8 +136,9 @@ test('expires an order one expiry period after the clock was set back', async ()
   const shop = await createOpenShop();
   const order = await createConfirmedOrder(shop);
 
-  for (const jumpMs of [-YEAR_MS, 20 * HOUR_MS, 5 * HOUR_MS])
+  for (const jumpMs of [-YEAR_MS, 20 * HOUR_MS, 5 * HOUR_MS]) {
     await runExpiryAfterClockJump(shop, jumpMs);
+  }
 
   expect(await getOrderState(shop, order)).toBe('cancelled');
 });

@@ -13,9 +13,9 @@ export class DomainError extends Error {
   }
 }
 
-/** A failure that stops a command. Its message tells the owner what to do, without a stack trace. */
-export class StartupError extends Error {
-  override readonly name = 'StartupError';
+/** A failure that stops a command. Its message tells the user what to do, without a stack trace. */
+export class CommandError extends Error {
+  override readonly name = 'CommandError';
 }
 
 /** A failure of an external service. Its message is logged, so it holds no customer data or secret. */

@@ -1,7 +1,8 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { serverAddressSchema, type ServerAddress } from '@shop/core/api/pairing';
-import { StartupError } from './errors.ts';
+import { attempt } from 'es-toolkit/util';
+import { CommandError } from './errors.ts';
 
 // The file tells commands on this computer where the server listens. It holds no secret.
 function getFilePath(dataDirectory: string): string {
@@ -16,9 +17,12 @@ export function writeListenAddress(dataDirectory: string, address: ServerAddress
 export function readListenAddress(dataDirectory: string): ServerAddress {
   const filePath = getFilePath(dataDirectory);
   if (!existsSync(filePath)) {
-    throw new StartupError(
+    throw new CommandError(
       `No shop server has run in ${dataDirectory}. Run "npm start" first, or set SHOP_DATA_DIRECTORY.`,
     );
   }
-  return serverAddressSchema.parse(JSON.parse(readFileSync(filePath, 'utf8')));
+  const json = readFileSync(filePath, 'utf8');
+  const [, address] = attempt(() => serverAddressSchema.parse(JSON.parse(json)));
+  if (!address) throw new CommandError(`${filePath} is damaged. Restart the server to rewrite it.`);
+  return address;
 }

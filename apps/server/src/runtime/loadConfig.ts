@@ -3,7 +3,7 @@ import path from 'node:path';
 import envPaths from 'env-paths';
 import { pickBy } from 'es-toolkit/object';
 import { z } from 'zod';
-import { StartupError } from './errors.ts';
+import { CommandError } from './errors.ts';
 
 export const portSchema = z.coerce.number().int().min(0).max(65_535);
 
@@ -35,7 +35,7 @@ function getDefaultKeyFile(): string | null {
 export function loadConfig(environment: NodeJS.ProcessEnv): Config {
   const result = environmentSchema.safeParse(pickBy(environment, Boolean));
   if (!result.success) {
-    throw new StartupError(`An environment variable is invalid.\n${z.prettifyError(result.error)}`);
+    throw new CommandError(`An environment variable is invalid.\n${z.prettifyError(result.error)}`);
   }
   const variables = result.data;
   return {

@@ -1,17 +1,19 @@
 import { classifyStorageError, type StorageFault } from './classifyStorageError.ts';
-import { StartupError } from './errors.ts';
+import { CommandError } from './errors.ts';
 
 const ADVICE_BY_STORAGE_FAULT: Record<StorageFault, string> = {
   unwritable:
     'The shop’s data can’t be saved, because the disk is full, read-only or failing. Free some space, then try again.',
   damaged:
-    'The shop database is damaged. Run "npm run admin -- restore BACKUP_FILE" with your latest backup.',
+    'The shop database is damaged. Run "npm run admin -- restore BACKUP_FILE --replace" with your latest backup.',
 };
 
 function findAdvice(error: unknown): string | null {
-  if (error instanceof StartupError) return error.message;
+  if (error instanceof CommandError) return error.message;
   const storageFault = classifyStorageError(error);
-  return storageFault && ADVICE_BY_STORAGE_FAULT[storageFault];
+  if (storageFault) return ADVICE_BY_STORAGE_FAULT[storageFault];
+  if (!(error instanceof Error && 'syscall' in error)) return null;
+  return `The operating system reported "${error.message}". Check the permissions, and the SHOP_ variable that names this path or address.`;
 }
 
 /** Runs the body of an entry point. A failure that the owner can remedy prints no stack trace. */

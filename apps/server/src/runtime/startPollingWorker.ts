@@ -25,7 +25,7 @@ export function startPollingWorker(options: PollingWorkerOptions): Worker {
 
   async function runLoop(): Promise<void> {
     while (!isStopped) {
-      const woken = new Promise<void>((resolve) => {
+      const nextPassDue = new Promise<void>((resolve) => {
         wakeLoop = () => setImmediate(resolve);
       });
       try {
@@ -34,7 +34,7 @@ export function startPollingWorker(options: PollingWorkerOptions): Worker {
         logger.error({ err: error, worker: name }, 'Worker pass failed');
       }
       const timer = setTimeout(wakeLoop, intervalMs);
-      await woken;
+      await nextPassDue;
       clearTimeout(timer);
     }
   }

@@ -50,8 +50,9 @@ test.each(HTTP_FAULT_NAMES)(
     stripe.fault = rpc.fault = null;
     await waitForPaymentServices(shop, 'connected');
 
-    for (const order of orders)
+    for (const order of orders) {
       await expect.poll(() => getOrderState(shop.server, order)).toBe('paid');
+    }
     await expectCleanShutdown(shop);
   },
 );
@@ -89,7 +90,7 @@ test.each(HTTP_FAULT_NAMES)(
 test.each([
   ['hangs', omitResponse],
   ['fails', createErrorHandler(-3, `Failed to send to ${CUSTOMER_NAME}`)],
-  ['answers nonsense', () => CUSTOMER_NAME],
+  ['returns malformed results', () => CUSTOMER_NAME],
 ])('sends a notice that was queued while signal-cli %s', async (_description, handleRequest) => {
   const shop = await startShopWithShortTimeout();
   const { handlers } = shop.signal.signalCli;
@@ -121,8 +122,9 @@ test.each([-400, 400])(
     for (const { instructions } of orders) await payAsInstructed(shop, instructions);
     await waitForPaymentServices(shop, 'connected');
 
-    for (const order of orders)
+    for (const order of orders) {
       await expect.poll(() => getOrderState(shop.server, order)).toBe('paid');
+    }
     await expectCleanShutdown(shop);
   },
 );

@@ -3,11 +3,11 @@ import { readFileSync, truncateSync, writeFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { getDatabasePath } from '../../src/db/openDatabase.ts';
 import { MINUTE_MS } from '../../src/runtime/Clock.ts';
+import { LAUNCHER_PATH } from '../entryProcesses.ts';
 import { getOrderState } from '../payments.ts';
 import { ADDRESS_TEXT, createCustomer, exchangeMessages, placeOrder } from './harness/customers.ts';
 import { listBackupPaths, queryDatabase } from './harness/databaseFiles.ts';
 import { listPlaintextLeaks } from './harness/listPlaintextLeaks.ts';
-import { LAUNCHER_PATH } from './harness/ServerProcess.ts';
 import { payAsInstructed, startShopProcess, waitForStatus } from './harness/startShopProcess.ts';
 
 const PAGE_SIZE_BYTES = 4096;
@@ -83,8 +83,9 @@ describe.runIf(process.platform === 'linux')('a full disk', () => {
     const shop = await startShopProcess();
     const { server, signal } = shop;
     const customers = [createCustomer(), createCustomer()];
-    for (const customer of customers)
+    for (const customer of customers) {
       await exchangeMessages(shop, customer, ['1 test oil', 'checkout', ADDRESS_TEXT]);
+    }
 
     setFileSizeLimit(server, 0);
     const deliveredMessage = signal.acceptMessage(customers[0], 'yes');

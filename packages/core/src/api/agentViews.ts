@@ -12,8 +12,7 @@ import { productSchema } from './products.ts';
 import { shopProfileSchema } from './profile.ts';
 
 // Each view names the fields that an agent may read, so a field that is added to the owner's
-// response stays withheld. Text fields drop their input patterns, which reject emoji when an MCP
-// client evaluates them as JSON Schema.
+// response stays withheld.
 
 export const productViewSchema = productSchema.pick({
   id: true,
@@ -33,8 +32,8 @@ export const productViewSchema = productSchema.pick({
 });
 
 export const deliveryOptionViewSchema = deliveryOptionSchema
-  .pick({ id: true, priceMinor: true, isPickup: true, version: true })
-  .extend({ name: z.string(), currency: z.string() });
+  .pick({ id: true, name: true, priceMinor: true, isPickup: true, version: true })
+  .extend({ currency: z.string() });
 
 export const checkViewSchema = checkSchema.pick({
   id: true,
@@ -58,29 +57,28 @@ export const documentViewSchema = documentSchema.pick({
 
 export const uploadViewSchema = z.object({ id: z.string() });
 
-export const profileViewSchema = z.object({
-  name: z.string(),
-  about: z.string(),
-  username: z.string(),
-  welcome: z.string(),
-  deliveryPolicy: z.string(),
-  returnsPolicy: z.string(),
-  ...shopProfileSchema.pick({
-    photoId: true,
-    access: true,
-    currency: true,
-    isCurrencyLocked: true,
-    timeZone: true,
-    isOpen: true,
-    orderExpiryHours: true,
-    language: true,
-    version: true,
-  }).shape,
+export const profileViewSchema = shopProfileSchema.pick({
+  name: true,
+  about: true,
+  username: true,
+  welcome: true,
+  deliveryPolicy: true,
+  returnsPolicy: true,
+  photoId: true,
+  access: true,
+  currency: true,
+  isCurrencyLocked: true,
+  timeZone: true,
+  isOpen: true,
+  orderExpiryHours: true,
+  language: true,
+  version: true,
 });
 
 export const paymentsViewSchema = paymentSettingsSchema
   .pick({
     manualEnabled: true,
+    manualText: true,
     cardEnabled: true,
     cardConnected: true,
     cryptoEnabled: true,
@@ -88,7 +86,7 @@ export const paymentsViewSchema = paymentSettingsSchema
     usdRate: true,
     version: true,
   })
-  .extend({ manualText: z.string(), hasReceivingKey: z.boolean() });
+  .extend({ hasReceivingKey: z.boolean() });
 
 const WITHHELD_DESCRIPTION = 'Absent unless the owner shares delivery details with agents.';
 

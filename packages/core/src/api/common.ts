@@ -12,7 +12,8 @@ export const versionSchema = z.int().positive();
 export const priceMinorSchema = z.int().min(0).max(MAX_PRICE_MINOR);
 
 // Matches text without control characters other than tab, line feed and carriage return.
-const PRINTABLE_TEXT_PATTERN = /^[\t\n\r -~\u00a0-\uffff]*$/;
+// eslint-disable-next-line no-control-regex -- JSON Schema validators in other languages lack `\p{Cc}`.
+const PRINTABLE_TEXT_PATTERN = /^[^\x00-\x08\x0b\x0c\x0e-\x1f\x7f-\x9f]*$/;
 
 /** Trimmed text that the owner types. The messages are shown beside the form field. */
 export function createTextSchema(maxLength: number): z.ZodString {

@@ -8,9 +8,6 @@ import type {
 } from '@shop/core/api/customers';
 import type { HttpClient } from '../HttpClient.ts';
 
-// An erasure rewrites the database file.
-const ERASURE_TIMEOUT_MS = 120_000;
-
 export interface CustomersResource {
   listCustomers(query?: CustomerListInput): Promise<Page<CustomerSummary>>;
   countCustomers(): Promise<CustomerCount>;
@@ -25,6 +22,6 @@ export function createCustomersResource(http: HttpClient): CustomersResource {
     countCustomers: () => http.get('/customers/count'),
     getCustomer: (id) => http.get(`/customers/${id}`),
     updateCustomer: (id, input) => http.post(`/customers/${id}`, input),
-    eraseCustomer: (id) => http.post(`/customers/${id}/erase`, {}, ERASURE_TIMEOUT_MS),
+    eraseCustomer: (id) => http.post(`/customers/${id}/erase`),
   };
 }

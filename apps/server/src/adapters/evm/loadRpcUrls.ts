@@ -1,6 +1,6 @@
 import { CHAIN_NAMES, CHAINS, type ChainName } from '@shop/core/chains/chains';
 import { z } from 'zod';
-import { StartupError } from '../../runtime/errors.ts';
+import { CommandError } from '../../runtime/errors.ts';
 import type { RpcUrlsByChain } from './EvmChainReader.ts';
 
 const urlListSchema = z.array(z.url({ protocol: /^https?$/ }));
@@ -11,7 +11,7 @@ function loadChainUrls(environment: NodeJS.ProcessEnv, chain: ChainName): readon
   if (!value) return CHAINS[chain].defaultRpcUrls;
   const result = urlListSchema.safeParse(value.split(',').map((url) => url.trim()));
   if (result.success) return result.data;
-  throw new StartupError(`${variableName} must be one or more http(s) URLs, separated by commas.`);
+  throw new CommandError(`${variableName} must be one or more http(s) URLs, separated by commas.`);
 }
 
 /** Returns each chain's public endpoints, unless a variable such as `SHOP_RPC_URLS_BASE` is set. */

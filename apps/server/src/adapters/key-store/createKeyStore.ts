@@ -1,6 +1,6 @@
 import path from 'node:path';
 import type { KeyStore } from '../../db/KeyStore.ts';
-import { StartupError } from '../../runtime/errors.ts';
+import { CommandError } from '../../runtime/errors.ts';
 import type { Config } from '../../runtime/loadConfig.ts';
 import { CredentialKeyStore } from './CredentialKeyStore.ts';
 import { FileKeyStore } from './FileKeyStore.ts';
@@ -11,7 +11,7 @@ export function createKeyStore({
 }: Pick<Config, 'keyFile' | 'dataDirectory'>): KeyStore {
   if (keyFile === null) return new CredentialKeyStore();
   if (keyFile.startsWith(path.join(dataDirectory, path.sep))) {
-    throw new StartupError(
+    throw new CommandError(
       `The key file ${keyFile} is inside the data directory ${dataDirectory}. Set SHOP_KEY_FILE to a path outside it.`,
     );
   }

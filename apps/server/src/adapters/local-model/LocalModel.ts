@@ -25,7 +25,7 @@ const completionSchema = z.object({
   ]),
 });
 
-export interface LocalModelOptions {
+interface LocalModelOptions {
   /** A loopback URL. */
   baseUrl: string;
   /** Ollama needs it. llama.cpp serves one model and ignores it. */

@@ -1,7 +1,7 @@
 import { pickBy } from 'es-toolkit/object';
 import { z } from 'zod';
 import type { LanguageModel } from '../../chat/model/LanguageModel.ts';
-import { StartupError } from '../../runtime/errors.ts';
+import { CommandError } from '../../runtime/errors.ts';
 import { LocalModel } from './LocalModel.ts';
 
 const OLLAMA_URL = 'http://127.0.0.1:11434';
@@ -22,7 +22,7 @@ const environmentSchema = z.object({
 export function createLocalModel(environment: NodeJS.ProcessEnv): LanguageModel | undefined {
   const result = environmentSchema.safeParse(pickBy(environment, Boolean));
   if (!result.success) {
-    throw new StartupError(`A local model setting is invalid.\n${z.prettifyError(result.error)}`);
+    throw new CommandError(`A local model setting is invalid.\n${z.prettifyError(result.error)}`);
   }
   const { SHOP_MODEL_URL, SHOP_MODEL_NAME, SHOP_MODEL_TIMEOUT_MS } = result.data;
   if (SHOP_MODEL_URL === undefined && SHOP_MODEL_NAME === undefined) return undefined;

@@ -60,8 +60,9 @@ test.each([
 test('is connected once the number is verified', async () => {
   const { signalCli, messenger } = await startUnregisteredMessenger();
   signalCli.handlers.verify = ({ account, verificationCode }) => {
-    if (verificationCode === '123456')
+    if (verificationCode === '123456') {
       signalCli.handlers.listAccounts = () => [{ number: account }];
+    }
   };
 
   await messenger.account.verifyPhoneNumber(VERIFICATION);

@@ -21,7 +21,7 @@ interface SignalCliProcessOptions {
   onVersionRefusal: () => void;
 }
 
-export interface ProcessExit {
+interface ProcessExit {
   exitCode: number | null;
   exitSignal: NodeJS.Signals | null;
   /** The last Java exception class that the process named on stderr. */

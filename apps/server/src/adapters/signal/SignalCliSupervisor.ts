@@ -65,8 +65,9 @@ export class SignalCliSupervisor {
   }
 
   async sendRequest(method: string, params: object = {}, extraTimeoutMs = 0): Promise<unknown> {
-    if (!this.process)
+    if (!this.process) {
       throw new JSONRPCErrorException('signal-cli is not running', ERROR_CODES.noResponse);
+    }
     return this.process.sendRequest(method, params, this.timings.requestTimeoutMs + extraTimeoutMs);
   }
 

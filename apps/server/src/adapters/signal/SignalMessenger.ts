@@ -109,8 +109,9 @@ export class SignalMessenger implements Messenger {
       if (!(error instanceof JSONRPCErrorException)) throw error;
       const token = findSendResult(error)?.token;
       if (token) this.account.challenge = { token, recipientId };
-      if (error.code === ERROR_CODES.untrustedIdentity)
+      if (error.code === ERROR_CODES.untrustedIdentity) {
         await this.handleIdentityChange(recipientId);
+      }
       throw convertToSendError(error);
     }
     if (this.account.challenge?.recipientId === recipientId) this.account.challenge = null;

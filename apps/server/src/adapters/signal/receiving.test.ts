@@ -152,7 +152,7 @@ test('keeps a message whose server timestamp is impossible', async () => {
   expect(await listReceivedMessages()).toMatchObject([{ text: 'hi', deliveryDelayMs: 0 }]);
 });
 
-test('reports an unstored message once more on stop', async () => {
+test('retries an unstored message on stop', async () => {
   const { signalCli, messenger, listener, waitForState } = await startSignalMessenger({
     timings: { firstRestartDelayMs: 60_000 },
   });

@@ -187,12 +187,12 @@ test('refuses a locked data directory', async () => {
   ).rejects.toThrow('already running');
 });
 
-test('stores no key when databaseKey is wrong', async () => {
+test('stores no key when the entered key is wrong', async () => {
   const backup = await createTestBackup(await createTestServer());
   const directory = createTemporaryDirectory();
 
   await expect(
-    restoreTestBackup(backup, directory, { databaseKey: 'ab'.repeat(32) }),
+    restoreTestBackup(backup, directory, { readDatabaseKey: async () => 'ab'.repeat(32) }),
   ).rejects.toThrow('The recovery key does not open');
   expect(readdirSync(directory)).toEqual(['data']);
 });

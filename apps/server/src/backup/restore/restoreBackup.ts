@@ -1,11 +1,11 @@
-import { existsSync, mkdirSync, renameSync, rmSync } from 'node:fs';
+import { existsSync, mkdirSync, renameSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
-import { storeKey } from '../../db/databaseKey.ts';
 import { lockDataDirectory } from '../../db/fileLocks.ts';
 import type { KeyStore } from '../../db/KeyStore.ts';
 import { DATABASE_FILE_NAME, getDatabasePath, writeShopMarker } from '../../db/openDatabase.ts';
-import { StartupError } from '../../runtime/errors.ts';
+import { CommandError } from '../../runtime/errors.ts';
 import { ACCOUNT_DIRECTORY_NAME } from '../accountFiles.ts';
+import { createArchiveName, installKey } from './installKey.ts';
 import { stageBackup, type BackupSource } from './stageBackup.ts';
 
 // A write-ahead log that stayed behind would be applied to the restored database.
@@ -16,7 +16,11 @@ const SHOP_ENTRY_NAMES = [
   ACCOUNT_DIRECTORY_NAME,
 ];
 
-interface RestoreRequest extends BackupSource {
+const REPLACE_REMEDY = 'Add --replace to set it aside and restore the backup. Nothing was changed.';
+
+interface RestoreRequest extends Omit<BackupSource, 'databaseKey'> {
+  /** Called after the checks that need no key, because the owner types it. */
+  readDatabaseKey: () => Promise<string>;
   dataDirectory: string;
   keyStore: KeyStore;
   /** Allows archiving an existing shop and its key. */
@@ -28,31 +32,24 @@ interface RestoreResult {
   archiveDirectory: string | null;
 }
 
-export function createArchiveName(): string {
-  return `replaced-${Date.now()}`;
-}
-
-/** Stores `databaseKey`. A different stored key is archived, since it may open another shop. */
-export async function installKey(
-  keyStore: KeyStore,
-  databaseKey: string,
-  archiveName: string,
-): Promise<void> {
-  const storedKey = await keyStore.readKey();
-  if (storedKey?.toLowerCase() === databaseKey) return;
-  if (storedKey !== null) await keyStore.archiveKey(archiveName);
-  await storeKey(keyStore, databaseKey);
-}
-
-async function assertNothingToReplace(request: RestoreRequest): Promise<void> {
-  const { dataDirectory, keyStore, databaseKey } = request;
-  const remedy = 'Add --replace to set it aside and restore the backup. Nothing was changed.';
-  if (existsSync(getDatabasePath(dataDirectory))) {
-    throw new StartupError(`There is already a shop in ${dataDirectory}. ${remedy}`);
+function assertBackupFileExists(backupPath: string): void {
+  if (!statSync(backupPath, { throwIfNoEntry: false })?.isFile()) {
+    throw new CommandError(`There is no file at ${backupPath}. Name a file that ends in .backup.`);
   }
+}
+
+function assertNoShop(dataDirectory: string): void {
+  if (existsSync(getDatabasePath(dataDirectory))) {
+    throw new CommandError(`There is already a shop in ${dataDirectory}. ${REPLACE_REMEDY}`);
+  }
+}
+
+async function assertNoOtherKey(keyStore: KeyStore, databaseKey: string): Promise<void> {
   const storedKey = await keyStore.readKey();
   if (storedKey !== null && storedKey.toLowerCase() !== databaseKey) {
-    throw new StartupError(`The key in ${keyStore.location} is not the one you entered. ${remedy}`);
+    throw new CommandError(
+      `The key in ${keyStore.location} is not the one you entered. ${REPLACE_REMEDY}`,
+    );
   }
 }
 
@@ -65,7 +62,8 @@ function moveEntries(names: string[], sourceDirectory: string, targetDirectory: 
 
 /** The database leaves first and arrives last, so no server starts on an interrupted restore. */
 async function installStagedShop(
-  { dataDirectory, keyStore, databaseKey }: RestoreRequest,
+  { dataDirectory, keyStore }: RestoreRequest,
+  databaseKey: string,
   stagingDirectory: string,
 ): Promise<RestoreResult> {
   const archiveName = createArchiveName();
@@ -83,14 +81,18 @@ async function installStagedShop(
 
 /** Restores a backup as a paused shop. It deletes nothing, and moves nothing before verifying. */
 export async function restoreBackup(request: RestoreRequest): Promise<RestoreResult> {
-  const lock = lockDataDirectory(request.dataDirectory);
-  const stagingDirectory = path.join(request.dataDirectory, 'restore.partial');
+  const { backupPath, dataDirectory, keyStore, shouldReplace, createContext } = request;
+  assertBackupFileExists(backupPath);
+  const lock = lockDataDirectory(dataDirectory);
+  const stagingDirectory = path.join(dataDirectory, 'restore.partial');
   try {
-    if (!request.shouldReplace) await assertNothingToReplace(request);
+    if (!shouldReplace) assertNoShop(dataDirectory);
+    const databaseKey = await request.readDatabaseKey();
+    if (!shouldReplace) await assertNoOtherKey(keyStore, databaseKey);
     rmSync(stagingDirectory, { recursive: true, force: true });
     mkdirSync(stagingDirectory, { mode: 0o700 });
-    await stageBackup(request, stagingDirectory);
-    return await installStagedShop(request, stagingDirectory);
+    await stageBackup({ backupPath, databaseKey, createContext }, stagingDirectory);
+    return await installStagedShop(request, databaseKey, stagingDirectory);
   } finally {
     rmSync(stagingDirectory, { recursive: true, force: true });
     lock.release();

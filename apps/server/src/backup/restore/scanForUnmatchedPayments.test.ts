@@ -106,6 +106,14 @@ test('raises a payment that reaches an unknown link days after the review', asyn
   expect((await scanAfterDelay(shop, 5 * DAY_MS)).unmatchedPayments).toMatchObject([
     { method: 'card', amountMinor: 1750, currency: 'USD' },
   ]);
+});
+
+test('counts an unmatched payment in pendingActionCounts', async () => {
+  const shop = await restoreWithLostOrder(await createCardShop(), createCardOrder);
+  shop.stripe.payLink(shop.lostOrder.linkId);
+
+  await scanAfterDelay(shop);
+
   expect((await shop.client.getHomeSummary()).pendingActionCounts.unmatchedPayments).toBe(1);
 });
 

@@ -1,10 +1,10 @@
-import { statSync } from 'node:fs';
 import type { Database } from '../../db/Database.ts';
 import { getDatabasePath, tryOpenDatabaseFile } from '../../db/openDatabase.ts';
 import type { ShopContext } from '../../db/ShopContext.ts';
-import { hasErrorCode, StartupError } from '../../runtime/errors.ts';
+import { CommandError } from '../../runtime/errors.ts';
 import { writeAccountFiles } from '../accountFiles.ts';
 import { copyFileContent } from '../copyFileAtomically.ts';
+import { isDatabaseIntact } from '../isDatabaseIntact.ts';
 import { extractSnapshotExtras } from '../snapshot.ts';
 import { recordRestore } from './recordRestore.ts';
 
@@ -14,36 +14,23 @@ export interface BackupSource {
   createContext: (database: Database) => ShopContext;
 }
 
-/** Reads every page, each of which carries an authentication tag. */
-export function isDatabaseIntact({ $client: connection }: Database): boolean {
-  try {
-    return connection.pragma('integrity_check', { simple: true }) === 'ok';
-  } catch (error) {
-    if (hasErrorCode(error, 'SQLITE_CORRUPT')) return false;
-    throw error;
-  }
-}
-
 /** Builds a complete, paused data directory from a backup. The backup file is only read. */
 export async function stageBackup(
   { backupPath, databaseKey, createContext }: BackupSource,
   stagingDirectory: string,
 ): Promise<void> {
-  if (!statSync(backupPath, { throwIfNoEntry: false })?.isFile()) {
-    throw new StartupError(`There is no file at ${backupPath}. Name a file that ends in .backup.`);
-  }
   const databasePath = getDatabasePath(stagingDirectory);
   await copyFileContent(backupPath, databasePath);
   const database = tryOpenDatabaseFile(databasePath, databaseKey);
   if (!database) {
-    throw new StartupError(
+    throw new CommandError(
       `The recovery key does not open ${backupPath}. Check the key. If it is right, the file is damaged: try an earlier backup. Nothing was changed.`,
     );
   }
   try {
     const extras = isDatabaseIntact(database) ? extractSnapshotExtras(database) : null;
     if (!extras) {
-      throw new StartupError(
+      throw new CommandError(
         `${backupPath} is damaged or is not a backup. Try an earlier backup. Nothing was changed.`,
       );
     }

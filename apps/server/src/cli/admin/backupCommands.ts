@@ -4,7 +4,7 @@ import { getBackupDirectory } from '../../backup/backupState.ts';
 import { createBackup } from '../../backup/createBackup.ts';
 import { formatRecoveryKey } from '../../backup/recoveryKey.ts';
 import { getDatabaseKey } from '../../db/openDatabase.ts';
-import { StartupError } from '../../runtime/errors.ts';
+import { CommandError } from '../../runtime/errors.ts';
 import type { Config } from '../../runtime/loadConfig.ts';
 import { runWithExistingShop } from './existingShop.ts';
 
@@ -17,7 +17,7 @@ export function runBackupCommand(config: Config, directory?: string): Promise<vo
     }
     const result = await createBackup(context);
     if ('failureCode' in result) {
-      throw new StartupError(
+      throw new CommandError(
         `The backup to ${getBackupDirectory(context)} failed. ${describeBackupFailure(result.failureCode)}`,
       );
     }
@@ -29,7 +29,7 @@ export function runShowRecoveryKeyCommand(config: Config): Promise<void> {
   return runWithExistingShop(config, ({ database }) => {
     // Only the key goes to stdout, so that redirected output is valid input for `restore`.
     console.error(
-      'This key opens your shop and all its backups, and no backup can be restored without it.\nKeep it on paper or in a password manager, away from this computer and from the backups.\nThen confirm it in the app, under Settings > Backups.\n',
+      'This key opens your shop and all its backups, and no backup can be restored without it.\nKeep it on paper or in a password manager, away from this computer and from the backups.\nThen confirm it in the app, under Shop > Settings > Backups.\n',
     );
     console.log(formatRecoveryKey(getDatabaseKey(database)));
   });

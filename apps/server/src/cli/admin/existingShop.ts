@@ -6,7 +6,7 @@ import { assertDatabaseNotLost, getDatabasePath, openDatabase } from '../../db/o
 import type { ShopContext } from '../../db/ShopContext.ts';
 import { systemClock } from '../../runtime/Clock.ts';
 import { createLogger } from '../../runtime/createLogger.ts';
-import { StartupError } from '../../runtime/errors.ts';
+import { CommandError } from '../../runtime/errors.ts';
 import type { Config } from '../../runtime/loadConfig.ts';
 import { WakeSignal } from '../../runtime/WakeSignal.ts';
 
@@ -17,7 +17,7 @@ export function createAdminContext(database: Database): ShopContext {
 export function assertShopExists(dataDirectory: string): void {
   assertDatabaseNotLost(dataDirectory);
   if (!existsSync(getDatabasePath(dataDirectory))) {
-    throw new StartupError(
+    throw new CommandError(
       `There is no shop in ${dataDirectory}. Run "npm start" first, or set SHOP_DATA_DIRECTORY.`,
     );
   }

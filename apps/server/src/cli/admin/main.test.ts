@@ -74,6 +74,30 @@ test('backup refuses a directory that does not exist', async () => {
   });
 });
 
+test('restore reports a missing file before it reads the recovery key', async () => {
+  const directory = createTemporaryDirectory();
+
+  const { stderr } = await runAdmin(directory, ['restore', `${directory}/missing.backup`]);
+
+  expect(stderr).toContain('There is no file');
+});
+
+test('pair refuses while the server is stopped', async () => {
+  const directory = createTemporaryDirectory();
+  await (await startServerProcess(directory)).killProcess();
+
+  expect((await runAdmin(directory, ['pair'])).stderr).toContain('isn’t running');
+});
+
+test('reports an unusable SHOP_DATA_DIRECTORY without a stack trace', async () => {
+  const directory = createTemporaryDirectory();
+  writeFileSync(path.join(directory, 'data'), '');
+
+  const { stderr } = await runEntry(directory, ['src/main.ts']);
+
+  expect(stderr).toMatch(/^The operating system reported "E\w+/);
+});
+
 test('restore-key reopens a shop whose key file is lost', async () => {
   const { directory, keyFile } = await createTestServer();
   const { stdout: recoveryKey } = await runAdmin(directory, ['show-recovery-key']);
@@ -126,6 +150,14 @@ test('diagnose gives the remedy for a missing key', async () => {
   rmSync(keyFile);
 
   expect((await runAdmin(directory, ['diagnose'])).stdout).toContain('admin -- restore-key');
+});
+
+test('diagnose reports an invalid model setting as one of its findings', async () => {
+  const overrides = { SHOP_MODEL_URL: 'not a URL' };
+
+  const { stdout } = await runAdmin(createTemporaryDirectory(), ['diagnose'], { overrides });
+
+  expect(stdout).toMatch(/^PROBLEM {2}Model:.*SHOP_MODEL_URL/ms);
 });
 
 test('diagnose reports a port that another program uses', async () => {

@@ -1,16 +1,11 @@
-import path from 'node:path';
 import { Command } from 'commander';
 import { loadConfig, type Config } from '../../runtime/loadConfig.ts';
 import { runCommand } from '../../runtime/runCommand.ts';
+import { resolveCallerPath } from '../resolveCallerPath.ts';
 import { runBackupCommand, runShowRecoveryKeyCommand } from './backupCommands.ts';
 import { runDiagnoseCommand } from './diagnose/runDiagnoseCommand.ts';
 import { runRestoreCommand, runRestoreKeyCommand } from './restoreCommands.ts';
 import { runPairCommand } from './runPairCommand.ts';
-
-/** npm runs scripts in the repository root, and keeps the caller's directory in `INIT_CWD`. */
-function resolvePath(argument: string): string {
-  return path.resolve(process.env.INIT_CWD ?? '.', argument);
-}
 
 function createProgram(config: Config): Command {
   const program = new Command('admin').description(
@@ -26,7 +21,7 @@ function createProgram(config: Config): Command {
   program
     .command('backup')
     .description('write an encrypted backup now')
-    .option('--directory <directory>', 'keep this and all later backups there', resolvePath)
+    .option('--directory <directory>', 'keep this and all later backups there', resolveCallerPath)
     .action((options: { directory?: string }) => runBackupCommand(config, options.directory));
 
   program
@@ -37,7 +32,7 @@ function createProgram(config: Config): Command {
   program
     .command('restore')
     .description('restore a backup; asks for the recovery key')
-    .argument('<backup-file>', 'a file that ends in .backup', resolvePath)
+    .argument('<backup-file>', 'a file that ends in .backup', resolveCallerPath)
     .option('--replace', 'set aside the shop and the key that are already here', false)
     .action((backupPath: string, options: { replace: boolean }) =>
       runRestoreCommand(config, backupPath, options.replace),

@@ -2,22 +2,19 @@ import { createInterface } from 'node:readline';
 import { text as readText } from 'node:stream/consumers';
 import { createKeyStore } from '../../adapters/key-store/createKeyStore.ts';
 import { parseRecoveryKey } from '../../backup/recoveryKey.ts';
-import {
-  createArchiveName,
-  installKey,
-  restoreBackup,
-} from '../../backup/restore/restoreBackup.ts';
+import { createArchiveName, installKey } from '../../backup/restore/installKey.ts';
+import { restoreBackup } from '../../backup/restore/restoreBackup.ts';
 import { isDataDirectoryLocked } from '../../db/fileLocks.ts';
 import { getDatabasePath, tryOpenDatabaseFile } from '../../db/openDatabase.ts';
-import { StartupError } from '../../runtime/errors.ts';
+import { CommandError } from '../../runtime/errors.ts';
 import type { Config } from '../../runtime/loadConfig.ts';
 import { assertShopExists, createAdminContext } from './existingShop.ts';
 
 const NEXT_STEPS = `
 Next:
 1. Make sure that the shop server no longer runs on the old computer.
-2. Run "npm start". It prints this computer's address.
-3. If the app can't reach the shop, enter that address under Shop > Settings > Address.
+2. Run "npm start". It prints this computer’s address.
+3. If the app can’t reach the shop, enter that address under Shop > Settings > Address.
 4. Finish the review on the app's Home screen. The shop is paused until then.
 5. Check where backups go, under Shop > Settings > Backups.`;
 
@@ -26,7 +23,7 @@ async function promptForLine(prompt: string): Promise<string> {
   terminal.prompt();
   try {
     for await (const line of terminal) return line;
-    throw new StartupError('Cancelled. Nothing was changed.');
+    throw new CommandError('Cancelled. Nothing was changed.');
   } finally {
     terminal.close();
   }
@@ -49,7 +46,7 @@ export async function runRestoreCommand(
     dataDirectory,
     shouldReplace,
     keyStore: createKeyStore(config),
-    databaseKey: await readRecoveryKey(),
+    readDatabaseKey: readRecoveryKey,
     createContext: createAdminContext,
   });
   console.log(`Restored the shop into ${dataDirectory}`);
@@ -66,7 +63,7 @@ export async function runRestoreKeyCommand(config: Config): Promise<void> {
     canMigrate: !isDataDirectoryLocked(dataDirectory),
   });
   if (!database) {
-    throw new StartupError(
+    throw new CommandError(
       `The recovery key does not open the shop in ${dataDirectory}. Nothing was changed.`,
     );
   }

@@ -1,7 +1,7 @@
 import type { HttpClient } from '@shop/client';
 import type { z } from 'zod';
-import { StartupError } from '../../runtime/errors.ts';
 import { createAgentClient, translateClientError } from './agentClient.ts';
+import { parseInput } from './parseInput.ts';
 
 /** One thing that an agent can do. It becomes both a CLI command and an MCP tool. */
 export interface Operation {
@@ -11,7 +11,7 @@ export interface Operation {
   effect: 'read' | 'create' | 'update' | 'delete';
   inputSchema: z.ZodObject;
   outputSchema: z.ZodObject;
-  /** Throws every expected failure as a `StartupError`. */
+  /** Throws every expected failure as a `CommandError`. */
   run(input: unknown): Promise<{ output: Record<string, unknown>; formatText: () => string }>;
 }
 
@@ -25,10 +25,6 @@ interface OperationDefinition<Input extends z.ZodObject, Output extends z.ZodObj
   formatText: (output: z.output<Output>) => string;
 }
 
-function formatIssues({ issues }: z.ZodError): string {
-  return issues.map(({ path, message }) => `${path.join('.')}: ${message}`).join('\n');
-}
-
 export function defineOperation<Input extends z.ZodObject, Output extends z.ZodObject>({
   sendRequests,
   formatText,
@@ -37,9 +33,8 @@ export function defineOperation<Input extends z.ZodObject, Output extends z.ZodO
   return {
     ...definition,
     async run(input) {
-      const result = definition.inputSchema.safeParse(input);
-      if (!result.success) throw new StartupError(formatIssues(result.error));
-      const response = await sendRequests(createAgentClient(), result.data).catch(
+      const parsedInput = parseInput(definition.inputSchema, input);
+      const response = await sendRequests(createAgentClient(), parsedInput).catch(
         translateClientError,
       );
       const output = definition.outputSchema.parse(response);

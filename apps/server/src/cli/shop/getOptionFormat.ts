@@ -34,11 +34,12 @@ export function getOptionFormat(schema: z.core.$ZodType): OptionFormat {
   }
   if (schema instanceof z.ZodArray) {
     return schema.element instanceof z.ZodUUID
-      ? { placeholder: 'id,id', parseText: (text) => text.split(',').filter(Boolean) }
+      ? { placeholder: 'id,id', parseText: (text) => text.split(/[\s,]+/).filter(Boolean) }
       : { placeholder: 'json', parseText: parseJsonValue };
   }
-  if (schema instanceof z.ZodBoolean)
+  if (schema instanceof z.ZodBoolean) {
     return { placeholder: 'true|false', parseText: parseJsonValue };
+  }
   if (schema instanceof z.ZodNumber) return { placeholder: 'integer', parseText: parseInteger };
   const placeholder = schema instanceof z.ZodEnum ? schema.options.join('|') : 'text';
   return { placeholder, parseText: String };

@@ -6,30 +6,30 @@ import { assertImportSize, PriceListError } from '@shop/core/import/PriceListErr
 import { reviewRows, type ReviewedRow } from '@shop/core/import/reviewRows';
 import { isCurrencyCode } from '@shop/core/money/currencies';
 import type { DecimalMark } from '@shop/core/money/parseMoney';
-import { StartupError } from '../../runtime/errors.ts';
+import { CommandError } from '../../runtime/errors.ts';
 import { resolveInputFile } from './resolveInputFile.ts';
 import { sanitizeText } from './terminalText.ts';
 
 export interface PriceListOptions {
+  file: string;
   currency?: string;
   decimalMark?: DecimalMark;
 }
 
 interface PriceListSource extends PriceListOptions {
-  file: string;
   currency: string;
 }
 
 async function readPriceList({ file, currency, decimalMark }: PriceListSource): Promise<PriceList> {
   if (!isCurrencyCode(currency)) {
-    throw new StartupError(`${currency} isn’t a currency. Use a code such as USD or EUR.`);
+    throw new CommandError(`${currency} isn’t a currency. Use a code such as USD or EUR.`);
   }
   const { filePath, sizeBytes } = await resolveInputFile(file);
   try {
     assertImportSize(sizeBytes);
     return parsePriceList(readPriceListFile(await readFile(filePath)), currency, { decimalMark });
   } catch (error) {
-    throw error instanceof PriceListError ? new StartupError(sanitizeText(error.message)) : error;
+    throw error instanceof PriceListError ? new CommandError(sanitizeText(error.message)) : error;
   }
 }
 
@@ -58,7 +58,7 @@ export function listRowErrors({ draft, errors }: ReviewedRow): string[] {
   return errors.map(({ message }) => `Row ${draft.rowNumber}: ${message}`);
 }
 
-/** Reads a price list and matches its rows to `products`. A refusal is thrown as a `StartupError`. */
+/** Reads a price list and matches its rows to `products`. A refusal is thrown as a `CommandError`. */
 export async function loadPriceList(
   source: PriceListSource,
   products: Product[],

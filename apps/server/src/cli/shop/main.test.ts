@@ -1,5 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { MAX_PHOTO_SIZE_BYTES } from '@shop/core/api/photos';
 import { expect, test } from 'vitest';
 import {
   addTestAgent,
@@ -62,22 +63,29 @@ test('adds a document from a file', async () => {
   ]);
 });
 
-test('refuses a decimal price, and names the field on stderr', async () => {
+test.each([
+  ['--price-minor', '15.00', 'priceMinor: Use a whole number. In minor units'],
+  ['--is-hidden', 'yes', 'isHidden: Use true or false.'],
+  ['--check-ids', 'age', 'checkIds.0: Use an id from the ID column'],
+])('refuses %s %s, and names the field on stderr', async (option, value, expectedMessage) => {
   const shop = await createShopWithAgent();
 
-  const result = await runShopCli(shop, [
-    'products',
-    'update',
-    shop.product.id,
-    '--price-minor',
-    '15.00',
-  ]);
+  const result = await runShopCli(shop, ['products', 'update', shop.product.id, option, value]);
 
   expect(result).toEqual({
     exitCode: 1,
     stdout: '',
-    stderr: expect.stringContaining('priceMinor: '),
+    stderr: expect.stringContaining(expectedMessage),
   });
+});
+
+test('names the size limit of an oversized upload', async () => {
+  const shop = await createShopWithAgent();
+  writeFileSync(path.join(shop.directory, 'photo.png'), Buffer.alloc(MAX_PHOTO_SIZE_BYTES + 1));
+
+  const { stderr } = await runShopCli(shop, ['photos', 'upload', 'photo.png']);
+
+  expect(stderr).toContain('file: Use a file of up to 5 MB.');
 });
 
 test('refuses a device token', async () => {

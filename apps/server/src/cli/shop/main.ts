@@ -1,12 +1,13 @@
 import { Command } from 'commander';
 import { runCommand } from '../../runtime/runCommand.ts';
 import { addOperationCommand, runOperation } from './operationCommands.ts';
-import { importOperation } from './operations/importOperation.ts';
+import { importInputSchema, importOperation } from './operations/importOperation.ts';
 import { OPERATION_GROUPS } from './operations/operationGroups.ts';
+import { parseInput } from './parseInput.ts';
 
 const HELP_FOOTER = `
 Environment:
-  SHOP_AGENT_TOKEN     the token from Settings > Agents in the owner's app
+  SHOP_AGENT_TOKEN     the token from Shop > Settings > Agents in the owner's app
   SHOP_DATA_DIRECTORY  the server's data directory, if it is not the default
 
 Changes to prices, payments, access and checks wait for the owner's approval.
@@ -37,7 +38,7 @@ addOperationCommand(program, importOperation)
   .action(async (file: string, { dryRun }: { dryRun?: true }, command: Command) => {
     if (!dryRun) return runOperation(importOperation, command);
     const { runImportDryRun } = await import('./runImportDryRun.ts');
-    await runImportDryRun(file, command.opts());
+    await runImportDryRun(parseInput(importInputSchema, { ...command.opts(), file }));
   });
 
 program

@@ -4,7 +4,7 @@ import type { Page } from '@shop/core/api/common';
 import type { ImportResult } from '@shop/core/api/import';
 import type { Product } from '@shop/core/api/products';
 import { buildImportCommit } from '@shop/core/import/buildImportCommit';
-import { StartupError } from '../../runtime/errors.ts';
+import { CommandError } from '../../runtime/errors.ts';
 import { listRowErrors, loadPriceList, type PriceListOptions } from './loadPriceList.ts';
 import { sanitizeText } from './terminalText.ts';
 
@@ -19,7 +19,7 @@ function truncateNotes(notes: string[]): string[] {
 /** Sends the valid rows of a price list as one proposal. */
 export async function proposePriceList(
   http: HttpClient,
-  input: PriceListOptions & { file: string },
+  input: PriceListOptions,
 ): Promise<EditResult & ImportResult & { invalidCount: number; notes: string[] }> {
   const currency =
     input.currency?.toUpperCase() ?? (await http.get<{ currency: string }>('/profile')).currency;
@@ -28,7 +28,7 @@ export async function proposePriceList(
   const notes = truncateNotes([...rows.flatMap(listRowErrors), ...warnings]);
   const invalidCount = rows.filter(({ status }) => status === 'invalid').length;
   if (invalidCount === rows.length) {
-    throw new StartupError(['No row can be imported.', ...notes.map(sanitizeText)].join('\n'));
+    throw new CommandError(['No row can be imported.', ...notes.map(sanitizeText)].join('\n'));
   }
 
   const commit = buildImportCommit(rows, currency);

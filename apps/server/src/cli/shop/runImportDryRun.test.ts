@@ -5,10 +5,10 @@ import { expect, test } from 'vitest';
 import { SHOP_CLI_ARGUMENTS } from '../../../test/agents.ts';
 import { createTemporaryDirectory } from '../../../test/createTemporaryDirectory.ts';
 
-function runDryRun(content: string | null, currency = 'USD') {
+function runDryRun(content: string | null, options: string[] = []) {
   const filePath = path.join(createTemporaryDirectory(), 'prices.csv');
   if (content !== null) writeFileSync(filePath, content);
-  const commandArguments = ['import', filePath, '--dry-run', '--currency', currency];
+  const commandArguments = ['import', filePath, '--dry-run', '--currency', 'USD', ...options];
   return spawnSync(process.execPath, [...SHOP_CLI_ARGUMENTS, ...commandArguments], {
     encoding: 'utf8',
   });
@@ -32,11 +32,12 @@ test('prints the rows as JSON without a server', () => {
 });
 
 test.each([
-  ['a workbook', 'PK\x03\x04', 'USD', 'save it as CSV'],
-  ['a missing file', null, 'USD', 'There is no readable file'],
-  ['an unknown currency', 'Oil,1', 'dollars', 'isn’t a currency'],
-])('exits with a message for %s', (_name, content, currency, message) => {
-  expect(runDryRun(content, currency)).toMatchObject({
+  ['a workbook', 'PK\x03\x04', [], 'save it as CSV'],
+  ['a missing file', null, [], 'There is no readable file'],
+  ['an unknown currency', 'Oil,1', ['--currency', 'dollars'], 'isn’t a currency'],
+  ['an unknown decimal mark', 'Oil,1', ['--decimal-mark', 'x'], 'decimalMark: '],
+])('exits with a message for %s', (_name, content, options, message) => {
+  expect(runDryRun(content, options)).toMatchObject({
     status: 1,
     stdout: '',
     stderr: expect.stringContaining(message),

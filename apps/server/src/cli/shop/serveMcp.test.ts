@@ -65,3 +65,11 @@ test.each([
     content: [{ text: expect.stringContaining(expectedText) }],
   });
 });
+
+test('publishes a text pattern that accepts emoji in a Unicode-aware validator', async () => {
+  const client = await connectMcpClient(await createShopWithAgent());
+
+  const tool = (await client.listTools()).tools.find(({ name }) => name === 'update_profile');
+
+  expect('Hello 🌿').toMatch(new RegExp(tool.inputSchema.properties.welcome.pattern, 'u'));
+});

@@ -2,14 +2,13 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { closeSync, mkdirSync, openSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { createShopClient } from '@shop/client';
 import { createPinnedTransport } from '@shop/client/node';
 import { JSONRPCClient } from 'json-rpc-2.0';
 import { onTestFinished } from 'vitest';
 import { createTemporaryDirectory } from '../../createTemporaryDirectory.ts';
+import { LAUNCHER_PATH } from '../../entryProcesses.ts';
 
-export const LAUNCHER_PATH = fileURLToPath(new URL('../../../run.js', import.meta.url));
 export const HEAP_LIMIT_FLAG = '--max-old-space-size=512';
 
 /** Runs `main.ts` as a child process, again and again on the same data. */
@@ -74,8 +73,9 @@ export class ServerProcess {
     });
 
     const startMessage = await Promise.race([once(this.child, 'message'), this.exit]);
-    if (!startMessage)
+    if (!startMessage) {
       throw new Error(`Server process exited during its start:\n${this.readLog()}`);
+    }
     [this.address] = startMessage;
     this.child.on('message', (response) => this.rpcClient.receive(response));
     this.isRunning = true;

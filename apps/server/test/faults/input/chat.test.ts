@@ -63,8 +63,9 @@ async function startShopWithEveryPrompt() {
     category: 'Home',
   }));
   await client.commitImport({ currency: 'USD', newProducts, updates: [] });
-  for (const label of ['Certificate A', 'Certificate B'])
+  for (const label of ['Certificate A', 'Certificate B']) {
     await createTestDocument(shop.server, { label });
+  }
   return shop;
 }
 

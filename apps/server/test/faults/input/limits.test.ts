@@ -84,8 +84,9 @@ test('limits the rate of the routes that need no token', async () => {
 
   for (const path of ['/pair', '/webhooks/stripe']) {
     const statuses = new Set();
-    for (let index = 0; index < 700; index++)
+    for (let index = 0; index < 700; index++) {
       statuses.add((await sendRawRequest(server, 'POST', path, { body: '{}' })).status);
+    }
     expect([...statuses], path).toEqual([400, 429]);
   }
 });

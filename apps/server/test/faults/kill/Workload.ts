@@ -9,7 +9,7 @@ import { SEED } from '../harness/settings.ts';
 import { payAsInstructed } from '../harness/startShopProcess.ts';
 
 export const IMPORT_ROW_COUNT = 100;
-export const REFUND_MINOR = 100;
+const REFUND_MINOR = 100;
 
 /** Customers and an owner who keep working while the server is killed, and record what it confirmed. */
 export class Workload {
@@ -111,8 +111,9 @@ export class Workload {
   private async buyProduct(method, qty: number) {
     const customer = createCustomer();
     let replies = '';
-    for (const step of listOrderSteps(method, qty))
+    for (const step of listOrderSteps(method, qty)) {
       replies = await this.runChatStep(customer, step);
+    }
     const [query, number] = /#(\d+)/.exec(replies);
     const { items } = await this.repeatRequest('read', (client) => client.listOrders({ query }));
     const { id } = items.find((order) => order.number === number);

@@ -23,8 +23,9 @@ async function killRepeatedly(shop, workload: Workload) {
     await server.stop('SIGKILL');
 
     invariants.expectConsistentStock(shop);
-    for (const backupPath of listBackupPaths(server))
+    for (const backupPath of listBackupPaths(server)) {
       invariants.expectIntactFile(server, backupPath);
+    }
     expect(listPlaintextLeaks(server)).toEqual([]);
 
     // Makes a card poll due in each process.

@@ -1,7 +1,11 @@
 import type { LanguageModelStatus } from '@shop/core/api/languageModel';
+import { createLocalModel } from '../../../adapters/local-model/createLocalModel.ts';
 import { getLanguageModelStatus, type LanguageModel } from '../../../chat/model/LanguageModel.ts';
 import { MINUTE_MS } from '../../../runtime/Clock.ts';
+import { CommandError } from '../../../runtime/errors.ts';
 import type { Finding } from './Finding.ts';
+
+const subject = 'Model';
 
 const FINDING_BY_STATE: Record<LanguageModelStatus['state'], Omit<Finding, 'subject'>> = {
   off: { summary: 'None is set up; the chat works without one' },
@@ -25,9 +29,22 @@ const FINDING_BY_STATE: Record<LanguageModelStatus['state'], Omit<Finding, 'subj
   },
 };
 
-export async function diagnoseModel(languageModel: LanguageModel | undefined): Promise<Finding> {
+async function probeModel(languageModel: LanguageModel | undefined): Promise<Finding> {
   await languageModel?.refreshStatus(AbortSignal.timeout(MINUTE_MS));
   const { state, modelName } = getLanguageModelStatus({ languageModel });
   const { summary, remedy } = FINDING_BY_STATE[state];
-  return { subject: 'Model', summary: modelName ? `${summary} (${modelName})` : summary, remedy };
+  return { subject, summary: modelName ? `${summary} (${modelName})` : summary, remedy };
+}
+
+export async function diagnoseModel(environment: NodeJS.ProcessEnv): Promise<Finding> {
+  try {
+    return await probeModel(createLocalModel(environment));
+  } catch (error) {
+    if (!(error instanceof CommandError)) throw error;
+    return {
+      subject,
+      summary: 'The server does not start with its settings',
+      remedy: error.message,
+    };
+  }
 }

@@ -3,12 +3,12 @@ import { describeBackupFailure } from '@shop/core/backup/describeBackupFailure';
 import { DateTime } from 'luxon';
 import { createKeyStore } from '../../../adapters/key-store/createKeyStore.ts';
 import { getBackupDirectory, getBackupState } from '../../../backup/backupState.ts';
-import { isDatabaseIntact } from '../../../backup/restore/stageBackup.ts';
+import { isDatabaseIntact } from '../../../backup/isDatabaseIntact.ts';
 import { isPausedAfterRestore } from '../../../db/isPausedAfterRestore.ts';
 import type { ShopContext } from '../../../db/ShopContext.ts';
 import { getCertificateFingerprint, loadCertificate } from '../../../pairing/certificate.ts';
 import { DAY_MS } from '../../../runtime/Clock.ts';
-import { StartupError } from '../../../runtime/errors.ts';
+import { CommandError } from '../../../runtime/errors.ts';
 import type { Config } from '../../../runtime/loadConfig.ts';
 import { runWithExistingShop } from '../existingShop.ts';
 import type { Finding } from './Finding.ts';
@@ -45,8 +45,9 @@ function diagnoseBackup(context: ShopContext): Finding {
 
 function diagnoseRecoveryKey(context: ShopContext): Finding {
   const subject = 'Recovery key';
-  if (getBackupState(context).isRecoveryKeyStored)
+  if (getBackupState(context).isRecoveryKeyStored) {
     return { subject, summary: 'Confirmed as stored' };
+  }
   return {
     subject,
     summary: 'Not confirmed as stored',
@@ -77,7 +78,7 @@ export async function diagnoseShop(config: Config): Promise<Finding[]> {
     const findings = await runWithExistingShop(config, diagnoseRecords);
     return [{ subject, summary: `In ${createKeyStore(config).location}` }, ...findings];
   } catch (error) {
-    if (!(error instanceof StartupError)) throw error;
+    if (!(error instanceof CommandError)) throw error;
     const summary = 'The shop does not open, so its certificate and backups were not checked';
     return [{ subject, summary, remedy: error.message }];
   }

@@ -1,4 +1,3 @@
-import { createLocalModel } from '../../../adapters/local-model/createLocalModel.ts';
 import type { Config } from '../../../runtime/loadConfig.ts';
 import { diagnoseModel } from './diagnoseModel.ts';
 import { diagnosePort } from './diagnosePort.ts';
@@ -9,7 +8,7 @@ import type { Finding } from './Finding.ts';
 function formatFinding({ subject, summary, remedy }: Finding): string {
   return remedy === undefined
     ? `ok       ${subject}: ${summary}`
-    : `PROBLEM  ${subject}: ${summary}\n         ${remedy}`;
+    : `PROBLEM  ${subject}: ${summary}\n${remedy}`.replaceAll('\n', '\n         ');
 }
 
 /** Prints every finding, and sets exit code 1 when one is a problem. */
@@ -18,7 +17,7 @@ export async function runDiagnoseCommand(config: Config): Promise<void> {
     ...(await diagnoseShop(config)),
     await diagnosePort(config),
     diagnoseSignalCli(config.signalCliCommand),
-    await diagnoseModel(createLocalModel(process.env)),
+    await diagnoseModel(process.env),
   ];
   console.log(findings.map(formatFinding).join('\n'));
   if (findings.some(({ remedy }) => remedy !== undefined)) process.exitCode = 1;

@@ -1,7 +1,13 @@
 import type { HttpClient } from '@shop/client';
 import { documentViewSchema, uploadViewSchema } from '@shop/core/api/agentViews';
-import { createDocumentSchema, documentFieldsSchema } from '@shop/core/api/documents';
+import {
+  createDocumentSchema,
+  documentFieldsSchema,
+  MAX_DOCUMENT_SIZE_BYTES,
+} from '@shop/core/api/documents';
+import { MAX_PHOTO_SIZE_BYTES } from '@shop/core/api/photos';
 import { z } from 'zod';
+import { CommandError } from '../../../runtime/errors.ts';
 import { defineOperation } from '../Operation.ts';
 import { resolveInputFile } from '../resolveInputFile.ts';
 import { formatRecord } from '../terminalText.ts';
@@ -15,8 +21,16 @@ import {
 
 const DOCUMENT = { noun: 'document', path: '/documents', viewSchema: documentViewSchema };
 
-async function uploadFile(http: HttpClient, path: string, file: string): Promise<{ id: string }> {
-  const { filePath } = await resolveInputFile(file);
+async function uploadFile(
+  http: HttpClient,
+  path: string,
+  file: string,
+  maxSizeBytes: number,
+): Promise<{ id: string }> {
+  const { filePath, sizeBytes } = await resolveInputFile(file);
+  if (sizeBytes > maxSizeBytes) {
+    throw new CommandError(`file: Use a file of up to ${maxSizeBytes / 1024 ** 2} MB.`);
+  }
   return http.uploadFile(path, filePath);
 }
 
@@ -38,7 +52,7 @@ export const documentOperations = [
       .pick({ label: true, productIds: true })
       .extend({ file: z.string().describe('The path of a PDF, PNG or JPEG file of up to 20 MB.') }),
     async sendRequests(http, { file, ...fields }) {
-      const upload = await uploadFile(http, '/document-files', file);
+      const upload = await uploadFile(http, '/document-files', file, MAX_DOCUMENT_SIZE_BYTES);
       return http.post(DOCUMENT.path, { ...fields, fileId: upload.id });
     },
   }),
@@ -61,7 +75,7 @@ export const photoOperations = [
       file: z.string().describe('The path of a PNG or JPEG file of up to 5 MB.'),
     }),
     outputSchema: uploadViewSchema,
-    sendRequests: (http, { file }) => uploadFile(http, '/photos', file),
+    sendRequests: (http, { file }) => uploadFile(http, '/photos', file, MAX_PHOTO_SIZE_BYTES),
     formatText: formatRecord,
   }),
 ];

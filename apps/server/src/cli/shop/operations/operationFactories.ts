@@ -25,6 +25,8 @@ const FIELD_DESCRIPTIONS: Partial<Record<string, string>> = {
   documentIds: 'Replaces the documents of the product.',
   productIds: 'Replaces the linked products.',
   isPickup: 'Whether the customer picks up, and so gives no address.',
+  scope: 'Whether the check applies to every order, or only to its linked products.',
+  access: 'With invite, only invited people and earlier customers can order.',
   message: 'What the customer is asked.',
   providerUrl: 'The https link of the ID provider, for the type id_link.',
   username: 'The shop’s Signal username.',
@@ -52,8 +54,9 @@ export function formatEditResult({
   changedFields,
 }: EditResult): string {
   if (state === 'unchanged') return 'Nothing to change.';
-  if (state === 'applied')
+  if (state === 'applied') {
     return `Applied${recordId ? ` to ${recordId}` : ''}: ${changedFields.join(', ')}`;
+  }
   return `Waiting for the owner’s approval. Nothing has changed yet.\nRead the outcome with: shop proposals get ${approvalId}`;
 }
 

@@ -82,6 +82,8 @@ export const proposalOperations = [
       ID: proposal.id,
       STATE: proposal.state,
       CHANGE: `${proposal.action} ${proposal.subject}`,
+      CREATED: proposal.createdAt,
+      FIELDS: proposal.changedFields.join(','),
       REASON: proposal.reason ?? proposal.obsoleteCause,
     }),
     { state: z.enum(APPROVAL_STATES).optional(), ...PAGE_SHAPE },
