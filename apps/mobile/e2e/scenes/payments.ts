@@ -1,65 +1,25 @@
-import { TOM } from '../../test/customer.ts';
-import {
-  createCardOrder,
-  createFundedCryptoOrder,
-  createPaidCardOrder,
-  RECEIVING_KEY,
-  startCardShop,
-  startCryptoShop,
-} from '../../test/payments.ts';
+import { RECEIVING_KEY, startCryptoShop } from '../../test/payments.ts';
 import { startTestShop } from '../../test/startTestShop.ts';
 import { TEST_PHRASE } from '../../test/walletFixtures.ts';
+import { createQueryStateScenes } from '../createQueryStateScenes.ts';
+import { startEuroShopWithPartialPayment, startTestModeShop } from '../paymentShops.ts';
 import type { Scene } from '../Scene.ts';
+import { openFromShopTab, overrideServerStatus } from '../sceneSteps.ts';
 
-async function openPayments(app, rowName?: RegExp) {
-  await app.openTab('Shop');
-  await app.pressButton(/^Payments/);
-  await app.waitForText('Instructions');
-  if (rowName) await app.pressButton(rowName);
-}
-
-async function openOrder(app, shop, isMatch) {
-  const order = (await shop.client.listOrders()).items.find(isMatch);
-  await app.openTab('Orders');
-  await app.fillField('Order number or customer', order.number);
-  await app.pressButton(new RegExp(`#${order.number}`));
-  await app.waitForText('Timeline');
-}
-
-async function openException(app) {
-  await app.pressButton(/Payment problem/);
-  await app.pressButton(/USDC/);
-  await app.waitForText('Refund it');
-}
-
-async function startTestModeShop() {
-  const shop = await startCardShop('sk_test_demo');
-  await createPaidCardOrder(shop);
-  await createCardOrder(shop, { sender: TOM });
-  return shop;
-}
-
-async function startEuroShopWithPartialPayment() {
-  const shop = await startCryptoShop();
-  const { client } = shop;
-  await client.updateProfile({ version: (await client.getProfile()).version, currency: 'EUR' });
-  const { version, cryptoPairs } = await client.getPaymentSettings();
-  await client.updatePaymentSettings({
-    version,
-    usdRate: '1.08',
-    cryptoPairs: [...cryptoPairs, { chain: 'polygon', token: 'USDC' }],
-  });
-  await createFundedCryptoOrder(shop, '18.00');
-  return shop;
-}
+const openPayments = openFromShopTab([/^Payments/], 'Instructions');
 
 export const scenes: Scene[] = [
-  { name: 'payments', showState: (app) => openPayments(app) },
+  { name: 'payments', showState: openPayments },
+  ...createQueryStateScenes({
+    name: 'payments',
+    buttonNames: [/^Payments/],
+    request: /^GET \/payments$/,
+  }),
   {
     name: 'payments-incomplete',
     startShop: startTestShop,
-    async showState(app) {
-      await openPayments(app);
+    async showState(app, shop) {
+      await openPayments(app, shop);
       await app.pressControl('switch', 'Manual payment');
       await app.pressButton('Save');
       await app.waitForText('Add instructions');
@@ -68,39 +28,36 @@ export const scenes: Scene[] = [
   {
     name: 'payments-networks',
     startShop: startEuroShopWithPartialPayment,
-    async showState(app) {
-      await openPayments(app);
+    async showState(app, shop) {
+      await openPayments(app, shop);
       await app.scrollToText('US dollars for 1 EUR');
     },
   },
   {
     name: 'payments-card-connect',
     startShop: startTestShop,
-    async showState(app) {
-      await openPayments(app, /^Stripe account/);
-      await app.waitForText('Open your Stripe dashboard');
-    },
+    showState: openFromShopTab([/^Payments/, /^Stripe account/], 'Open your Stripe dashboard'),
   },
   {
     name: 'payments-card-test-mode',
     startShop: startTestModeShop,
-    async showState(app) {
-      await openPayments(app, /^Stripe account/);
-      await app.waitForText('Test connection');
-    },
+    showState: openFromShopTab([/^Payments/, /^Stripe account/], 'Test connection'),
+  },
+  {
+    name: 'payments-card-webhook',
+    startShop: startTestModeShop,
+    showState: openFromShopTab([/^Payments/, /^Stripe account/, /^Webhook/], 'Save secret'),
   },
   {
     name: 'payments-receiving-key',
-    async showState(app) {
-      await openPayments(app, /^Receiving key/);
-      await app.waitForText('First address');
-    },
+    showState: openFromShopTab([/^Payments/, /^Receiving key/], 'First address'),
   },
   {
     name: 'payments-receiving-key-preview',
     startShop: startTestShop,
-    async showState(app) {
-      await openPayments(app, /^Receiving key/);
+    async showState(app, shop) {
+      await openPayments(app, shop);
+      await app.pressButton(/^Receiving key/);
       await app.fillField('Extended public key', RECEIVING_KEY);
       await app.pressButton('Check key');
       await app.waitForText('Is this your address?');
@@ -109,8 +66,8 @@ export const scenes: Scene[] = [
   {
     name: 'payments-receiving-key-from-wallet',
     startShop: startTestShop,
-    async showState(app) {
-      await openPayments(app);
+    async showState(app, shop) {
+      await openPayments(app, shop);
       await app.pressControl('switch', 'Crypto');
       await app.pressButton('Use this wallet');
       await app.pressButton('Restore a wallet');
@@ -121,90 +78,29 @@ export const scenes: Scene[] = [
   },
   {
     name: 'payments-funded-address',
-    async showState(app) {
-      await openPayments(app, /^Funded addresses/);
+    async showState(app, shop) {
+      await openPayments(app, shop);
+      await app.pressButton(/^Funded addresses/);
       await app.pressFirstRow(/\d USDC on Base/);
       await app.waitForText('Payment address');
     },
   },
   {
-    name: 'payments-exceptions',
-    async showState(app) {
-      await app.pressButton(/Payment problem/);
-      await app.waitForText('Paid too much');
-    },
-  },
-  {
-    name: 'payments-exception-partial',
-    startShop: startEuroShopWithPartialPayment,
-    showState: openException,
-  },
-  {
-    name: 'payments-exception-refund',
-    async showState(app) {
-      await openException(app);
-      await app.pressButton('Refund it');
-      await app.waitForText('Record refund');
-    },
-  },
-  {
-    name: 'payments-order-crypto',
-    async showState(app) {
-      await openException(app);
-      await app.scrollToText(/^Payment$/);
-    },
-  },
-  {
-    name: 'payments-order-test-mode',
-    startShop: startTestModeShop,
-    showState: (app, shop) => openOrder(app, shop, (order) => order.state === 'paid'),
-  },
-  {
-    name: 'payments-order-card-link',
-    startShop: startTestModeShop,
-    async showState(app, shop) {
-      await openOrder(app, shop, (order) => order.state === 'awaiting_payment');
-      await app.waitForText('Payment link');
-      await app.scrollToText(/^Payment$/);
-    },
-  },
-  {
-    name: 'payments-order-refunded',
-    async showState(app, shop) {
-      await openOrder(app, shop, (order) => order.refundedMinor > 0);
-      await app.waitForText('$5.00 refunded');
-      await app.scrollToText(/^Payment$/);
-    },
-  },
-  {
-    name: 'payments-refund',
-    async showState(app, shop) {
-      await openOrder(app, shop, (order) => order.paymentMethod === 'card');
-      await app.pressButton(/^Refund/);
-      await app.waitForText('Refund card');
-    },
-  },
-  {
-    name: 'payments-refund-restock',
-    async showState(app, shop) {
-      await openOrder(app, shop, (order) => order.paymentMethod === 'card');
-      await app.pressButton(/^Refund/);
-      await app.page.getByRole('switch', { name: 'Put items back in stock' }).click();
-      await app.scrollToText('Put items back in stock');
-    },
+    name: 'payments-funded-addresses-empty',
+    startShop: startCryptoShop,
+    showState: openFromShopTab([/^Payments/, /^Funded addresses/], 'Nothing to collect'),
   },
   {
     name: 'payments-services-down',
-    async preparePage(app, shop) {
-      const status = await shop.client.getServerStatus();
-      const payments = {
-        card: { ...status.payments.card, state: 'key_rejected' },
+    preparePage: overrideServerStatus({
+      payments: {
+        card: { state: 'key_rejected' },
         chains: [{ chain: 'base', state: 'unreachable' }],
-      };
-      await app.interceptRequests(/^GET \/status$/, { status: 200, body: { ...status, payments } });
-    },
+      },
+    }),
     async showState(app) {
-      await app.pressButton('Review');
+      await app.openTab('Shop');
+      await app.pressButton(/^Shop server/);
       await app.scrollToText('Replace key');
     },
   },

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { listSentTexts } from '../../test/chat.ts';
+import { createCardOrder, createCardShop } from '../../test/payments.ts';
 import {
   createConfirmedOrder,
   createManualOrder,
@@ -7,7 +8,6 @@ import {
   createPaidOrder,
   updateTestProduct,
 } from '../../test/shop.ts';
-import { applyOrderTransition } from './applyOrderTransition.ts';
 
 test('moves a manual order from awaiting_payment to paid', async () => {
   const shop = await createOpenShop();
@@ -77,13 +77,8 @@ test('rejects markOrderPaid before a payment method is chosen', async () => {
 });
 
 test('rejects markOrderPaid when paymentMethod is card', async () => {
-  const shop = await createOpenShop();
-  const order = await createConfirmedOrder(shop);
-  applyOrderTransition(shop.context, order.id, {
-    name: 'select_payment_method',
-    changes: { paymentMethod: 'card' },
-    buildNotice: () => ({ text: 'Payment link' }),
-  });
+  const shop = await createCardShop();
+  const order = await createCardOrder(shop);
 
   await expect(shop.client.markOrderPaid(order.id)).rejects.toThrow(
     `Order is not awaiting a manual payment: orderId=${order.id}, state=awaiting_payment, paymentMethod=card`,

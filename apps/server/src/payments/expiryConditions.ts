@@ -49,8 +49,8 @@ export function hasUnsettledPayment(context: ShopContext, orderId: string): bool
 /** True when every card account and chain on which the order can be paid has just been read. */
 export function hasRecentPaymentReads(context: ShopContext, orderId: string): boolean {
   const pollTimes = listOrderLinks(context, orderId).flatMap((link) => {
-    const account = getCardAccount(context, link.accountId);
-    return isLinkWatched(link, account) ? account.polledAt : [];
+    const { polledAt } = getCardAccount(context, link.accountId);
+    return isLinkWatched(link, polledAt) ? polledAt : [];
   });
   const scanTimes = (findInvoice(context, orderId)?.issuedPairs ?? []).map(
     ({ chain }) => findChainStatus(context, chain)?.scannedAt ?? 0,

@@ -24,6 +24,7 @@ export function getOrderPayments(context: ShopContext, orderId: string): OrderPa
     })),
     exceptions: listOrderExceptions(context, orderId),
     refunds: listRefundRows(context, orderId).map((refund) => serializeRefund(context, refund)),
+    receivedMinor: order.receivedMinor,
     ...getRefundLimits(context, order),
   };
 }

@@ -19,7 +19,7 @@ import { getProfile } from '../profile/profile.ts';
 import { assertCurrentVersion, DomainError } from '../runtime/errors.ts';
 
 /** The settings row with the card account and receiving key that it selects. */
-export interface PaymentConfiguration {
+interface PaymentConfiguration {
   settings: PaymentSettingsRow;
   cardAccount: CardAccountRow | null;
   receivingKey: ReceivingKeyRow | null;

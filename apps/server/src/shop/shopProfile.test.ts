@@ -16,7 +16,7 @@ test('keeps the face value of prices when the currency changes', async () => {
   expect((await shop.client.getDeliveryOption(shop.deliveryOption.id)).priceMinor).toBe(5);
 });
 
-test('refuses a currency in which a price does not fit', async () => {
+test('rejects a currency in which a price does not fit', async () => {
   const shop = await createOpenShop();
 
   await expect(updateTestProfile(shop, { currency: 'JPY' })).rejects.toMatchObject({
@@ -25,7 +25,7 @@ test('refuses a currency in which a price does not fit', async () => {
   expect((await shop.client.getProfile()).currency).toBe('USD');
 });
 
-test('refuses a currency change after the first order', async () => {
+test('rejects a currency change after the first order', async () => {
   const shop = await createOpenShop();
   await createConfirmedOrder(shop);
 

@@ -83,6 +83,8 @@ export const orderPaymentsSchema = z.object({
   payments: z.array(paymentSchema),
   exceptions: z.array(paymentExceptionSchema),
   refunds: z.array(refundSchema),
+  /** What counts as received for the order, before refunds. */
+  receivedMinor: z.number(),
   /** The most that the next refund can return. */
   refundableMinor: z.number(),
   /** The card processor sends a `card` refund. The owner sends any other. */

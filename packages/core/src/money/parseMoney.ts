@@ -6,7 +6,7 @@ export type DecimalMark = '.' | ',';
 export type MoneyErrorCode =
   'empty' | 'not_a_number' | 'negative' | 'ambiguous' | 'too_many_decimals' | 'too_large';
 
-export type ParsedMoney =
+type ParsedMoney =
   { isValid: true; amountMinor: number } | { isValid: false; errorCode: MoneyErrorCode };
 
 interface DecimalDigits {

@@ -3,6 +3,7 @@ import type { OrderPayments } from '@shop/core/api/orderPayments';
 import type { Order } from '@shop/core/api/orders';
 import type { PaymentMethod } from '@shop/core/api/payments';
 import { CHAINS } from '@shop/core/chains/chains';
+import { formatMoney } from '@shop/core/money/formatMoney';
 import type { LucideIcon } from 'lucide-react-native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Coins from 'lucide-react-native/icons/coins';
@@ -34,8 +35,14 @@ function describePaymentMethod(order: Order, invoice: CryptoInvoice | null | und
   return order.totalMinor === 0 ? 'Nothing to pay' : 'No method chosen';
 }
 
+function describePaidAmount(order: Order, details: OrderPayments | undefined): string {
+  if (!details || details.receivedMinor === order.totalMinor) return 'Paid';
+  return `Paid ${formatMoney(details.receivedMinor, order.currency)}`;
+}
+
 function describePaymentStatus(order: Order, details: OrderPayments | undefined): string {
-  if (order.paidAt) return `Paid · ${formatDayAndTime(order.paidAt)}`;
+  if (order.paidAt)
+    return `${describePaidAmount(order, details)} · ${formatDayAndTime(order.paidAt)}`;
   if (details?.cryptoInvoice?.status === 'seen')
     return 'Seen. Waiting for the network to confirm it.';
   if (hasOpenException(details)) return 'Waiting for your decision';

@@ -117,3 +117,15 @@ test('hides Mark paid while a payment exception is open', async () => {
 
   expect(screen.queryByRole('button', { name: 'Mark paid' })).toBeNull();
 });
+
+test('shows the received amount of an accepted shortfall', async () => {
+  const shop = await startOpenShop();
+  const order = await createManualOrder(shop);
+  const { exceptions } = await shop.client.recordManualPayment(order.id, { amountMinor: 1700 });
+  await shop.client.acceptPaymentException(exceptions[0].id);
+  await renderApp(shop);
+
+  await openOrder(order);
+
+  expect(await screen.findByText(/^Paid \$17\.00 · /)).toBeOnTheScreen();
+});

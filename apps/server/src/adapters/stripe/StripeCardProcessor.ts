@@ -3,7 +3,6 @@ import { z } from 'zod';
 import {
   CardProcessorError,
   type CardCheckout,
-  type CardErrorCode,
   type CardLink,
   type CardLinkRequest,
   type CardProcessor,
@@ -14,6 +13,7 @@ import { convertToStripeAmount } from '../../payments/card/stripeAmounts.ts';
 import { hasErrorCode } from '../../runtime/errors.ts';
 import { fetchJsonObject } from './fetchJsonObject.ts';
 import { parseCheckoutSession } from './parseCheckoutSession.ts';
+import { convertStripeError, getStripeErrorType } from './stripeErrors.ts';
 
 export const STRIPE_API_URL = 'https://api.stripe.com';
 
@@ -24,32 +24,9 @@ const PAYMENT_EVENT_TYPES = [
   'checkout.session.async_payment_succeeded',
 ];
 
-// Any other failure, including an answer that cannot be parsed, leaves the outcome unknown.
-const ERROR_CODE_BY_STRIPE_TYPE: Record<string, CardErrorCode> = {
-  StripeAuthenticationError: 'key_rejected',
-  StripePermissionError: 'key_rejected',
-  StripeInvalidRequestError: 'request_rejected',
-  StripeCardError: 'request_rejected',
-};
-
 const resourceSchema = z.object({ id: z.string() });
 const linkSchema = z.object({ id: z.string(), url: z.url() });
 const refundSchema = z.object({ status: z.string() });
-const stripeErrorSchema = z.object({ type: z.string(), code: z.string().optional() });
-
-function getStripeErrorType(error: unknown): string | undefined {
-  return stripeErrorSchema.safeParse(error).data?.type;
-}
-
-/** Drops Stripe's message, which can quote a part of the key. */
-function convertError(error: unknown): CardProcessorError {
-  if (error instanceof CardProcessorError) return error;
-  const { type = 'InvalidResponse', code = 'none' } = stripeErrorSchema.safeParse(error).data ?? {};
-  return new CardProcessorError(
-    ERROR_CODE_BY_STRIPE_TYPE[type] ?? 'unreachable',
-    `Stripe request failed: type=${type}, code=${code}`,
-  );
-}
 
 /** The SDK is imported on first use, so that a shop without cards never loads it. */
 async function loadStripe(): Promise<typeof Stripe> {
@@ -218,7 +195,7 @@ export class StripeCardProcessor implements CardProcessor {
     try {
       return await sendRequests(new StripeClient(secretKey, { ...this.config, httpClient }));
     } catch (error) {
-      throw convertError(error);
+      throw convertStripeError(error);
     }
   }
 }

@@ -4,6 +4,7 @@ import {
   FAKE_LIVE_KEY,
   FAKE_TEST_KEY,
 } from '../../../dev/stripe/FakeStripeApi.ts';
+import { advanceUptime } from '../../../test/advanceUptime.ts';
 import {
   createCardOrder,
   createCardShop,
@@ -18,6 +19,14 @@ import { pollCardAccounts } from './pollCardAccounts.ts';
 
 function listStoredKeys(shop) {
   return listCardAccounts(shop.context).flatMap((account) => account.secretKey ?? []);
+}
+
+async function createDisconnectedShopWithClosedLink() {
+  const shop = await createCardShop();
+  const order = await createPaidCardOrder(shop);
+  await shop.client.disconnectCard();
+  await expect.poll(() => findCardLink(shop.context, order.linkId).state).toBe('closed');
+  return shop;
 }
 
 test('never returns the secret key', async () => {
@@ -88,15 +97,22 @@ test('watches an open link after disconnection', async () => {
 });
 
 test('erases a disconnected key once its links are no longer watched', async () => {
-  const shop = await createCardShop();
-  const order = await createPaidCardOrder(shop);
-  await shop.client.disconnectCard();
-  await expect.poll(() => findCardLink(shop.context, order.linkId).state).toBe('closed');
+  const shop = await createDisconnectedShopWithClosedLink();
+
+  advanceUptime(shop, 26 * HOUR_MS);
+  await pollCardAccounts(shop.context);
+
+  expect(listStoredKeys(shop)).toEqual([]);
+});
+
+test('keeps a disconnected key when the clock jumps ahead', async () => {
+  const shop = await createDisconnectedShopWithClosedLink();
+  advanceUptime(shop, HOUR_MS);
 
   shop.clock.advanceTime(26 * HOUR_MS);
   await pollCardAccounts(shop.context);
 
-  expect(listStoredKeys(shop)).toEqual([]);
+  expect(listStoredKeys(shop)).toEqual([FAKE_LIVE_KEY]);
 });
 
 test('closes test-mode links when a live key is connected', async () => {

@@ -52,7 +52,7 @@ async function findKnownAccountId(context: CardContext, secretKey: string): Prom
 
 function selectAccount(context: ShopContext, cardAccountId: number | null): PaymentSettings {
   const previousAccount = findCurrentAccount(context);
-  // A test link takes no money, so it must not outlive the test. Live links stay payable.
+  // A test-mode link would pay its order without money, so it closes. Live links stay payable.
   if (previousAccount?.isTestMode && previousAccount.id !== cardAccountId) {
     markAccountLinksClosing(context, previousAccount.id);
   }

@@ -1,13 +1,11 @@
 import { and, desc, eq, inArray, ne, or, sql } from 'drizzle-orm';
 import { cachePreparedQuery } from '../../db/Database.ts';
-import { cardLinks, type CardAccountRow, type CardLinkRow } from '../../db/schema/cardPayments.ts';
+import { cardLinks, type CardLinkRow } from '../../db/schema/cardPayments.ts';
 import { orders } from '../../db/schema/orders.ts';
 import type { ShopContext } from '../../db/ShopContext.ts';
 import { getCardAccount, recordReads } from './cardAccounts.ts';
 import type { CardContext } from './CardProcessor.ts';
 import { MAX_CHECKOUT_DURATION_MS } from './pollSchedule.ts';
-
-const isOpen = eq(cardLinks.state, 'open');
 
 const getLatestLinkQuery = cachePreparedQuery((database) =>
   database
@@ -69,16 +67,16 @@ export function findOpenLink(context: ShopContext, orderId: string): CardLinkRow
   return listOrderLinks(context, orderId).find((link) => link.state === 'open');
 }
 
-/** A link is watched until a poll has outlasted every payment page that it can have opened. */
-export function isLinkWatched(link: CardLinkRow, account: CardAccountRow): boolean {
-  return link.state !== 'closed' || account.polledAt < link.updatedAt + MAX_CHECKOUT_DURATION_MS;
+/** A link is watched until a poll has run after the last possible expiry of its payment pages. */
+export function isLinkWatched(link: CardLinkRow, polledAt: number): boolean {
+  return link.state !== 'closed' || polledAt < link.updatedAt + MAX_CHECKOUT_DURATION_MS;
 }
 
 export function markAccountLinksClosing({ database }: ShopContext, accountId: number): void {
   database
     .update(cardLinks)
     .set({ state: 'closing' })
-    .where(and(isOpen, eq(cardLinks.accountId, accountId)))
+    .where(and(eq(cardLinks.state, 'open'), eq(cardLinks.accountId, accountId)))
     .run();
 }
 

@@ -1,5 +1,6 @@
 import { CARD_LINK_STATES } from '../../db/schema/cardPayments.ts';
 import type { ShopContext } from '../../db/ShopContext.ts';
+import { getVerifiedTime } from '../../db/verifiedTime.ts';
 import { listPendingRefunds } from '../refunds/refundRows.ts';
 import {
   findCurrentAccount,
@@ -15,8 +16,10 @@ function isKeyNeeded(context: ShopContext, account: ActiveCardAccount): boolean 
   const latestLinks = CARD_LINK_STATES.flatMap(
     (state) => findLatestLink(context, account.id, state) ?? [],
   );
+  // Erasure is irreversible, so a poll made while the clock is ahead must not end a watch.
+  const polledAt = Math.min(account.polledAt, getVerifiedTime(context));
   return (
-    latestLinks.some((link) => isLinkWatched(link, account)) ||
+    latestLinks.some((link) => isLinkWatched(link, polledAt)) ||
     listPendingRefunds(context).length > 0
   );
 }

@@ -8,6 +8,7 @@ import {
   listOpenExceptions,
   payCardLink,
 } from '../../../test/payments.ts';
+import { updateTestProfile } from '../../../test/shop.ts';
 import { DAY_MS, HOUR_MS, systemClock } from '../../runtime/Clock.ts';
 import { pollCardAccounts } from './pollCardAccounts.ts';
 
@@ -20,6 +21,16 @@ test('marks the order paid', async () => {
     state: 'paid',
     paymentMethod: 'card',
   });
+});
+
+test('records a payment while the shop is closed', async () => {
+  const shop = await createCardShop();
+  const order = await createCardOrder(shop);
+  await updateTestProfile(shop, { isOpen: false });
+
+  await payCardLink(shop, order.linkId);
+
+  expect(await getOrderState(shop, order)).toBe('paid');
 });
 
 test('ignores a complete checkout that is unpaid', async () => {
@@ -117,7 +128,7 @@ test('pays the order by card when the payment preceded a change of method', asyn
   });
 });
 
-test('polls without a caller once the interval has passed', async () => {
+test('polls from the card worker once the interval has passed', async () => {
   const shop = await createCardShop();
   const order = await createCardOrder(shop);
 

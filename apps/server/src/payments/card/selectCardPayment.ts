@@ -16,7 +16,7 @@ import {
 } from './cardAccounts.ts';
 import type { CardContext } from './CardProcessor.ts';
 
-export type OrderCardLink = Pick<CardLinkRow, 'id' | 'url' | 'accountId' | 'orderId'>;
+type OrderCardLink = Pick<CardLinkRow, 'id' | 'url' | 'accountId' | 'orderId'>;
 
 /**
  * Creates a link at the processor, or returns null when that fails. Nobody can pay the link until

@@ -10,7 +10,7 @@ import { isPollDue } from './pollSchedule.ts';
 
 // A pass reads only the database unless a request is due.
 const INTERVAL_MS = 1_000;
-// This also leaves the owner's own request time to finish a new refund.
+// Longer than the first attempt at a refund, which `executeRefund` makes during the HTTP request.
 const FIRST_RETRY_DELAY_MS = MINUTE_MS;
 const MAX_RETRY_DELAY_MS = 30 * MINUTE_MS;
 

@@ -6,7 +6,7 @@ import { DomainError } from '../../runtime/errors.ts';
 const HARDENED_OFFSET = 0x8000_0000;
 const ACCOUNT_DEPTH = 3;
 
-export interface DerivedAddress {
+interface DerivedAddress {
   address: EvmAddress;
   /** The derivation path without the address index. */
   parentPath: string;

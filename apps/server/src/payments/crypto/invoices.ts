@@ -15,14 +15,20 @@ import type { ShopContext } from '../../db/ShopContext.ts';
 import { requireRecord } from '../../runtime/errors.ts';
 import { getCreditedCents, getUnconfirmedCents } from './advanceBalance.ts';
 
-const orderId = sql.placeholder('orderId');
-
 const getInvoiceQuery = cachePreparedQuery((database) =>
-  database.select().from(cryptoInvoices).where(eq(cryptoInvoices.orderId, orderId)).prepare(),
+  database
+    .select()
+    .from(cryptoInvoices)
+    .where(eq(cryptoInvoices.orderId, sql.placeholder('orderId')))
+    .prepare(),
 );
 
 const getBalancesQuery = cachePreparedQuery((database) =>
-  database.select().from(invoiceBalances).where(eq(invoiceBalances.orderId, orderId)).prepare(),
+  database
+    .select()
+    .from(invoiceBalances)
+    .where(eq(invoiceBalances.orderId, sql.placeholder('orderId')))
+    .prepare(),
 );
 
 export function findInvoice(

@@ -67,8 +67,8 @@ async function scanInvoices(
 }
 
 /**
- * Looks for payments to the active invoices or to all watched ones, and returns their number. A
- * reachable chain without such an invoice is not contacted.
+ * Looks for payments to the active invoices or to all watched ones, and returns the invoice count.
+ * A reachable chain without such an invoice is not contacted.
  */
 export async function scanChain(
   context: CryptoContext,
@@ -81,8 +81,9 @@ export async function scanChain(
     scope === 'active' ? listActiveInvoices(context, chain) : listWatchedInvoices(context, chain);
 
   if (invoices.length === 0) {
-    const isStatusFailing = findChainStatus(context, chain)?.isReachable === false;
-    if (isStatusFailing && scope === 'watched') await readChain(context, chain, []);
+    const isUnreachable = findChainStatus(context, chain)?.isReachable === false;
+    // An empty read lets the status recover.
+    if (isUnreachable && scope === 'watched') await readChain(context, chain, []);
   } else if (await scanInvoices(context, chain, invoices)) {
     const fullyScannedAt = scope === 'watched' ? scannedAt : undefined;
     saveChainStatus(context, { chain, isReachable: true, scannedAt, fullyScannedAt });

@@ -1,7 +1,7 @@
 import type { ChainName, EvmAddress } from '@shop/core/chains/chains';
 import { TOKEN_CONTRACTS } from '@shop/core/chains/tokens';
 
-export interface WatchedToken {
+interface WatchedToken {
   symbol: string;
   address: EvmAddress;
   decimals: number;

@@ -28,15 +28,20 @@ test('tells the customer the amount and reason', async () => {
   );
 });
 
-test('subtracts a partial refund from the totals and keeps the order to fulfil', async () => {
+test('subtracts a partial refund from the totals', async () => {
   const shop = await createShopWithPaidOrder();
 
   await shop.refundOrder({ amountMinor: 500 });
 
-  expect(await shop.client.getHomeSummary()).toMatchObject({
-    totals: { last7Days: { totalMinor: 1250 } },
-    pendingActionCounts: { ordersToFulfil: 1 },
-  });
+  expect((await shop.client.getHomeSummary()).totals.last7Days.totalMinor).toBe(1250);
+});
+
+test('keeps a partly refunded order in the orders to fulfil', async () => {
+  const shop = await createShopWithPaidOrder();
+
+  await shop.refundOrder({ amountMinor: 500 });
+
+  expect((await shop.client.getHomeSummary()).pendingActionCounts.ordersToFulfil).toBe(1);
 });
 
 test('removes a fully refunded order from the orders to fulfil', async () => {

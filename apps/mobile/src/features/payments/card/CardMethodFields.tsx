@@ -26,7 +26,7 @@ export function CardMethodFields({ control, connection }: CardMethodFieldsProps)
         onAddKey={openAccount}
         leading={<IconTile icon={CreditCard} tone="info" />}
         title="Card"
-        subtitle="A payment link for each order, on your own Stripe account."
+        subtitle="A Stripe link for each order"
       />
       <ListRow
         title="Stripe account"

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { CardBlock } from '../../../ui/Card.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
 import { Text } from '../../../ui/Text.tsx';
+import { spacing } from '../../../ui/theme.ts';
 import { useCopyText } from '../../../ui/useCopyText.ts';
 import { FullAddress } from '../../wallet/FullAddress.tsx';
 
@@ -39,6 +40,7 @@ export function AddressBlock({ title, address, derivationPath }: AddressBlockPro
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center' },
+  // The negative margin offsets the padding of the button's touch target.
+  header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
   titles: { flex: 1 },
 });

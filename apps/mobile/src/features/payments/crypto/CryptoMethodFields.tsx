@@ -35,7 +35,7 @@ export function CryptoMethodFields({
           onAddKey={openReceivingKey}
           leading={<IconTile icon={Coins} tone="review" />}
           title="Crypto"
-          subtitle="USDC or USDT, to a fresh address of yours for each order."
+          subtitle="USDC or USDT to your wallet"
         />
         <ListRow
           title="Receiving key"

@@ -4,11 +4,9 @@ import { convertUnitsToCents, formatTokenCents } from '@shop/core/payments/token
 import Coins from 'lucide-react-native/icons/coins';
 import { useCallback, useState, type ReactElement } from 'react';
 import { OfflineBanner } from '../../../connection/OfflineBanner.tsx';
-import { QueryContent } from '../../../connection/QueryContent.tsx';
-import { useRefreshQueries } from '../../../connection/sessionContext.ts';
+import { QueryList } from '../../../connection/QueryList.tsx';
 import { Button } from '../../../ui/Button.tsx';
 import { Card } from '../../../ui/Card.tsx';
-import { CardList } from '../../../ui/CardList.tsx';
 import { EmptyState } from '../../../ui/EmptyState.tsx';
 import { IconTile } from '../../../ui/IconTile.tsx';
 import { ListRow } from '../../../ui/ListRow.tsx';
@@ -59,7 +57,6 @@ function FundedAddressSheet({
 
 export function FundedAddressesScreen(): ReactElement {
   const query = useFundedAddressListQuery();
-  const refreshQueries = useRefreshQueries();
   const [selectedItem, setSelectedItem] = useState<FundedAddress | null>(null);
   const renderRow = useCallback(
     (item: FundedAddress) => (
@@ -77,25 +74,18 @@ export function FundedAddressesScreen(): ReactElement {
     <Screen width="form">
       <ScreenHeader title="Funded addresses" />
       <OfflineBanner />
-      <QueryContent query={query}>
-        {({ items }) =>
-          items.length === 0 ? (
-            <EmptyState
-              icon={Coins}
-              tone="review"
-              title="Nothing to collect"
-              message="Crypto payments show here until you move them from their order’s address."
-            />
-          ) : (
-            <CardList
-              items={items}
-              renderRow={renderRow}
-              onRefresh={refreshQueries}
-              onLoadMore={query.loadNextPage}
-            />
-          )
+      <QueryList
+        query={query}
+        renderRow={renderRow}
+        emptyState={
+          <EmptyState
+            icon={Coins}
+            tone="review"
+            title="Nothing to collect"
+            message="Crypto payments show here until you move them from their order’s address."
+          />
         }
-      </QueryContent>
+      />
       {selectedItem && (
         <FundedAddressSheet item={selectedItem} onClose={() => setSelectedItem(null)} />
       )}

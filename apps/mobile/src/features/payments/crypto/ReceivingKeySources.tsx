@@ -44,7 +44,7 @@ export function ReceivingKeySources({ isReplacement }: { isReplacement: boolean 
 
   return (
     <>
-      <Section title="From this app’s wallet">
+      <Section title={isReplacement ? 'Change to this app’s wallet' : 'From this app’s wallet'}>
         <Card isPadded>
           <Text variant="secondary" color="textSecondary">
             The easiest way: you collect your takings on Base with one tap.
@@ -56,7 +56,7 @@ export function ReceivingKeySources({ isReplacement }: { isReplacement: boolean 
           />
         </Card>
       </Section>
-      <Section title="From another wallet">
+      <Section title={isReplacement ? 'Change to another wallet' : 'From another wallet'}>
         <Card isPadded>
           <TextField
             {...fieldProps}

@@ -27,14 +27,14 @@ export function PaymentExceptionCard({
   const [openSheet, setOpenSheet] = useState<'accept' | 'refund' | null>(null);
   const isOffline = useIsOffline();
   const sheetProps = { order, exception, onClose: () => setOpenSheet(null) };
-  const isRestExpected = exception.kind === 'partial' && isUnpaidState(order.state);
-  const advice = isRestExpected ? ' The shop has asked for the rest, so you can also wait.' : '';
+  const isRemainderExpected = exception.kind === 'partial' && isUnpaidState(order.state);
+  const hint = isRemainderExpected ? ' The shop has asked for the rest, so you can also wait.' : '';
   return (
     <Card>
       <ListRow
         leading={<IconTile icon={TriangleAlert} tone="critical" />}
         title={EXCEPTION_TITLES[exception.kind]}
-        subtitle={describeException(exception, invoice) + advice}
+        subtitle={describeException(exception, invoice) + hint}
       />
       <CardBlock>
         <ButtonRow>
@@ -46,6 +46,7 @@ export function PaymentExceptionCard({
           />
           <Button
             label={order.paidAt ? 'Keep it' : 'Accept it'}
+            variant={order.paidAt ? 'secondary' : 'primary'}
             isDisabled={isOffline}
             onPress={() => setOpenSheet('accept')}
           />

@@ -4,16 +4,15 @@ import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useCallback, type ReactElement } from 'react';
 import { OfflineBanner } from '../../../connection/OfflineBanner.tsx';
-import { QueryContent } from '../../../connection/QueryContent.tsx';
-import { useRefreshQueries } from '../../../connection/sessionContext.ts';
-import { formatTimeOrDate } from '../../../format/dates.ts';
+import { QueryList } from '../../../connection/QueryList.tsx';
 import type { DetailScreenProps } from '../../../navigation/routes.ts';
-import { CardList } from '../../../ui/CardList.tsx';
 import { EmptyState } from '../../../ui/EmptyState.tsx';
 import { IconTile } from '../../../ui/IconTile.tsx';
 import { ListRow } from '../../../ui/ListRow.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
 import { ScreenHeader } from '../../../ui/ScreenHeader.tsx';
+import { Footnote } from '../../../ui/Section.tsx';
+import { Text } from '../../../ui/Text.tsx';
 import { getCustomerName } from '../../orders/orderLabels.ts';
 import { useOpenExceptionListQuery } from '../queries.ts';
 import { EXCEPTION_TITLES } from './exceptionLabels.ts';
@@ -21,13 +20,17 @@ import { EXCEPTION_TITLES } from './exceptionLabels.ts';
 export function PaymentExceptionsScreen({
   navigation,
 }: DetailScreenProps<'PaymentExceptions'>): ReactElement {
-  const refreshQueries = useRefreshQueries();
   const renderRow = useCallback(
     (exception: PaymentException) => (
       <ListRow
         leading={<IconTile icon={TriangleAlert} tone="critical" />}
-        title={`${EXCEPTION_TITLES[exception.kind]} · ${formatReceivedMoney(exception)}`}
-        subtitle={`#${exception.orderNumber} · ${getCustomerName(exception)} · ${formatTimeOrDate(exception.createdAt)}`}
+        title={EXCEPTION_TITLES[exception.kind]}
+        subtitle={`#${exception.orderNumber} · ${getCustomerName(exception)}`}
+        trailing={
+          <Text variant="button" isTabular>
+            {formatReceivedMoney(exception)}
+          </Text>
+        }
         hasChevron
         onPress={() => navigation.navigate('OrderDetail', { orderId: exception.orderId })}
       />
@@ -38,19 +41,18 @@ export function PaymentExceptionsScreen({
     <Screen width="form">
       <ScreenHeader title="Payment problems" />
       <OfflineBanner />
-      <QueryContent query={useOpenExceptionListQuery()}>
-        {({ items }) =>
-          items.length === 0 ? (
-            <EmptyState
-              icon={Check}
-              title="Every payment adds up"
-              message="If a customer pays too little, too much or too late, you decide here what happens."
-            />
-          ) : (
-            <CardList items={items} renderRow={renderRow} onRefresh={refreshQueries} />
-          )
+      <QueryList
+        query={useOpenExceptionListQuery()}
+        renderRow={renderRow}
+        footer={<Footnote>Open each one to keep the money or refund it.</Footnote>}
+        emptyState={
+          <EmptyState
+            icon={Check}
+            title="Every payment adds up"
+            message="If a customer pays too little, too much or too late, you decide here what happens."
+          />
         }
-      </QueryContent>
+      />
     </Screen>
   );
 }

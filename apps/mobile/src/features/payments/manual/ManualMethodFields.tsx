@@ -18,7 +18,7 @@ export function ManualMethodFields({ control }: { control: PaymentsControl }): R
         name="manualEnabled"
         leading={<IconTile icon={Banknote} tone="success" />}
         title="Manual payment"
-        subtitle="Bank transfer or cash. You mark each order paid."
+        subtitle="Bank transfer or cash"
       />
       <CardBlock>
         <FormTextField
@@ -26,7 +26,7 @@ export function ManualMethodFields({ control }: { control: PaymentsControl }): R
           name="manualText"
           label="Instructions"
           placeholder="For example, your bank details"
-          hint="The shop adds the order number and total."
+          hint="The shop adds the order number and total. You mark each order paid."
           lengthLimit={MAX_MANUAL_TEXT_LENGTH}
           multiline
         />

@@ -26,12 +26,16 @@ function describeRefund(refund: Refund): { title: string; subtitle: string; tone
       };
     case 'succeeded': {
       const restockedQty = sumBy(refund.restockItems, (item) => item.qty);
-      const facts = [
+      const subtitleParts = [
         formatDayAndTime(refund.createdAt),
         restockedQty > 0 && `${restockedQty} back in stock`,
         refund.reason,
       ];
-      return { title: `${amount} refunded`, subtitle: compact(facts).join(' · '), tone: 'neutral' };
+      return {
+        title: `${amount} refunded`,
+        subtitle: compact(subtitleParts).join(' · '),
+        tone: 'neutral',
+      };
     }
   }
 }
