@@ -3,22 +3,25 @@ import { startOpenShop } from '../../test/startTestShop.ts';
 import type { Scene } from '../Scene.ts';
 import { openFromShopTab, pressButtons } from '../sceneSteps.ts';
 
-async function startShopWithBackup() {
+async function startShopWithStoredKey() {
   const shop = await startOpenShop();
   await shop.client.createBackup();
+  await shop.client.confirmRecoveryKeyStored();
   return shop;
 }
 
 export const scenes: Scene[] = [
-  { name: 'backups', showState: openFromShopTab(['Settings', /^Backups/], 'Last backup') },
+  {
+    name: 'backups',
+    startShop: startShopWithStoredKey,
+    showState: openFromShopTab(['Settings', /^Backups/], 'Last backup'),
+  },
   {
     name: 'backups-key-not-stored',
-    startShop: startShopWithBackup,
     showState: pressButtons([/Store your recovery key/], 'Not stored'),
   },
   {
     name: 'backups-confirm-key',
-    startShop: startShopWithBackup,
     showState: pressButtons([/Store your recovery key/, 'I’ve stored the key'], 'Not yet'),
   },
   {

@@ -8,7 +8,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'devices-remove',
-    showState: openFromShopTab(['Settings', /^Devices/, /^Remove/], 'Keep device'),
+    showState: openFromShopTab(['Settings', /^Devices/, 'Remove Test tablet'], 'Keep device'),
   },
   { name: 'server-address', showState: openFromShopTab(['Settings', /^Address/], 'Computer name') },
   {

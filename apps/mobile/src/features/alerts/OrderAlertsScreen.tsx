@@ -11,10 +11,18 @@ import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
+import { Skeleton, SkeletonBlock } from '../../ui/Skeleton.tsx';
 import { isMessengerSetUp } from '../server/messengerStatus.ts';
 import { useServerStatusQuery } from '../server/queries.ts';
 import { LinkCodeStep } from './LinkCodeStep.tsx';
 import { useAlertSettingsQuery, useCreateAlertLinkCode, useUnlinkAlertAccount } from './queries.ts';
+
+const ALERTS_SKELETON = (
+  <Skeleton>
+    <SkeletonBlock height={280} />
+    <SkeletonBlock height={52} />
+  </Skeleton>
+);
 
 function UnlinkedState({ hasMessenger }: { hasMessenger: boolean }): ReactElement {
   const navigation = useNavigation();
@@ -67,7 +75,7 @@ export function OrderAlertsScreen(): ReactElement {
     <Screen width="form">
       <ScreenHeader title="Order alerts" />
       <OfflineBanner />
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={ALERTS_SKELETON}>
         {([{ linkedAccount, linkCode }, { messenger }]) => {
           if (linkedAccount) return <LinkedState displayName={linkedAccount.displayName} />;
           if (linkCode) return <LinkCodeStep code={linkCode} />;

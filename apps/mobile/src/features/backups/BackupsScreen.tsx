@@ -16,11 +16,20 @@ import { ListRow } from '../../ui/ListRow.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { Screen, ScrollContent } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
+import { Skeleton, SkeletonBlock } from '../../ui/Skeleton.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { formatFileSize } from '../documents/documentLabels.ts';
 import { formatLastBackupTime } from './formatLastBackupTime.ts';
 import { useBackupStatusQuery, useCreateBackup } from './queries.ts';
 import { RecoveryKeyCard } from './RecoveryKeyCard.tsx';
+
+const BACKUPS_SKELETON = (
+  <Skeleton>
+    <SkeletonBlock height={184} />
+    <SkeletonBlock height={248} />
+    <SkeletonBlock height={212} />
+  </Skeleton>
+);
 
 function LastBackupCard({ status }: { status: BackupStatus }): ReactElement {
   const { lastBackup, failureCode } = status;
@@ -79,7 +88,7 @@ export function BackupsScreen(): ReactElement {
     <Screen width="form">
       <ScreenHeader title="Backups" />
       <OfflineBanner />
-      <QueryContent query={useBackupStatusQuery()}>
+      <QueryContent query={useBackupStatusQuery()} skeleton={BACKUPS_SKELETON}>
         {(status) => (
           <ScrollContent onRefresh={refreshQueries}>
             {status.failureCode && (

@@ -15,7 +15,7 @@ test('revokes another device and stays paired', async () => {
   await pressButton('Settings');
   await pressButton(/^Devices/);
 
-  await pressButton('Remove');
+  await pressButton('Remove Test tablet');
   await pressSheetButton('Remove device');
 
   await waitForTextToDisappear('Test tablet');

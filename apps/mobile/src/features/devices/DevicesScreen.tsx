@@ -6,10 +6,18 @@ import { Card } from '../../ui/Card.tsx';
 import { CommandBlock } from '../../ui/CommandBlock.tsx';
 import { Screen, ScrollContent } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
+import { Skeleton, SkeletonBlock, SkeletonRows } from '../../ui/Skeleton.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { DeviceList } from './DeviceList.tsx';
 import { useDeviceListQuery } from './queries.ts';
+
+const DEVICES_SKELETON = (
+  <Skeleton>
+    <SkeletonRows rowCount={2} />
+    <SkeletonBlock height={128} />
+  </Skeleton>
+);
 
 export function DevicesScreen(): ReactElement {
   const refreshQueries = useRefreshQueries();
@@ -17,7 +25,7 @@ export function DevicesScreen(): ReactElement {
     <Screen width="form">
       <ScreenHeader title="Devices" />
       <OfflineBanner />
-      <QueryContent query={useDeviceListQuery()}>
+      <QueryContent query={useDeviceListQuery()} skeleton={DEVICES_SKELETON}>
         {({ items }) => (
           <ScrollContent onRefresh={refreshQueries}>
             <DeviceList devices={items} />

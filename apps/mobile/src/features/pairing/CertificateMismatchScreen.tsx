@@ -4,9 +4,10 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
 import { describeError } from '../../connection/describeError.ts';
 import { useSession } from '../../connection/sessionContext.ts';
-import { Button, ButtonRow } from '../../ui/Button.tsx';
+import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Screen, ScreenFooter } from '../../ui/Screen.tsx';
+import { TextButton } from '../../ui/TextButton.tsx';
 import { useShowToast } from '../../ui/toast/useShowToast.ts';
 import { useAsyncAction } from '../../ui/useAsyncAction.ts';
 import { EnterAddressButton } from '../server-address/EnterAddressButton.tsx';
@@ -25,23 +26,18 @@ export function CertificateMismatchScreen(): ReactElement {
         tone="critical"
         title="We can’t verify this server"
         message="Its certificate has changed, so nothing was sent. If you reinstalled the shop server, pair again. If not, check which network you’re on."
-      />
-      <ScreenFooter isPlain>
+      >
         <Button label="Pair again" icon={ScanLine} onPress={() => navigation.navigate('Pairing')} />
+        <Button
+          label="Try again"
+          variant="secondary"
+          onPress={verification.run}
+          isBusy={verification.isPending}
+        />
         <EnterAddressButton label="Enter another address" variant="secondary" />
-        <ButtonRow>
-          <Button
-            label="Try again"
-            variant="secondary"
-            onPress={verification.run}
-            isBusy={verification.isPending}
-          />
-          <Button
-            label="Open wallet"
-            variant="secondary"
-            onPress={() => navigation.navigate('Wallet')}
-          />
-        </ButtonRow>
+      </EmptyState>
+      <ScreenFooter isPlain>
+        <TextButton label="Open wallet" onPress={() => navigation.navigate('Wallet')} />
       </ScreenFooter>
     </Screen>
   );

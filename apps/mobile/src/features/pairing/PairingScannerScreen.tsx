@@ -5,6 +5,7 @@ import { QrScanner } from '../../ui/camera/QrScanner.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { Screen, ScreenFooter } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
+import { Text } from '../../ui/Text.tsx';
 import { PasteCodeButton } from './PasteCodeButton.tsx';
 import { usePairing, type Pairing } from './usePairing.ts';
 
@@ -17,8 +18,13 @@ function PairingNotice({ pairing, onRetry }: PairingNoticeProps): ReactElement {
   const { system } = usePlatformServices();
   const { isPending, failure } = pairing;
   if (isPending) return <Notice tone="info" message="Connecting to your shop…" />;
-  if (!failure)
-    return <Notice tone="neutral" message="Point the camera at the QR on your computer." />;
+  if (!failure) {
+    return (
+      <Text variant="secondary" color="textSecondary" align="center">
+        Point the camera at the QR on your computer.
+      </Text>
+    );
+  }
   const actionByRemedy = {
     retry: { label: 'Retry', onPress: onRetry },
     openSettings: { label: 'Settings', onPress: () => void system.openAppSettings() },

@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSnapshot } from 'valtio';
 import { useSessionManager } from '../../connection/sessionContext.ts';
 import { Button, ButtonRow } from '../../ui/Button.tsx';
-import { useIsShortWindow } from '../../ui/layout.ts';
+import { CommandBlock } from '../../ui/CommandBlock.tsx';
+import { useIsShortWindow, useWindowLayout } from '../../ui/layout.ts';
 import { Notice } from '../../ui/Notice.tsx';
 import { Screen, ScreenFooter, ScrollContent } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
@@ -23,60 +24,68 @@ const STEPS = [
   { title: 'Scan the code', subtitle: 'It works once, for 10 minutes.' },
 ];
 
+function PairingInstructions(): ReactElement {
+  const { wasRevoked } = useSnapshot(useSessionManager().state);
+  const isShortWindow = useIsShortWindow();
+  return (
+    <ScrollContent>
+      {wasRevoked && (
+        <Notice
+          tone="attention"
+          title="This device is no longer paired"
+          message="Your shop is safe on your computer. Pair again to continue."
+        />
+      )}
+      {!wasRevoked && !isShortWindow && <PairingIllustration />}
+      <View style={styles.introduction}>
+        <Text role="heading" variant={isShortWindow ? 'title' : 'largeTitle'}>
+          Connect to your shop
+        </Text>
+        <Text variant={isShortWindow ? 'secondary' : 'body'} color="textSecondary">
+          No account, no cloud. Your shop’s data goes only to your own computer.
+        </Text>
+      </View>
+      <StepList steps={STEPS} />
+      <Footnote>No code? Run this on your computer:</Footnote>
+      <CommandBlock command="npm run admin -- pair" />
+    </ScrollContent>
+  );
+}
+
 export function PairingScreen(): ReactElement {
   const navigation = useNavigation();
   const sessionManager = useSessionManager();
-  const { wasRevoked } = useSnapshot(sessionManager.state);
+  const { isSplit } = useWindowLayout();
   const isFirstScreen = useNavigationState((state) => state.routes[0]?.name === 'Pairing');
   const enableWalletOnly = useWalletAction(() => sessionManager.enableWalletOnly());
-  const hasIllustration = !useIsShortWindow();
   return (
     <Screen width="form">
       {!isFirstScreen && <ScreenHeader title="Pairing" />}
-      <ScrollContent>
-        {hasIllustration && (
-          <View style={styles.illustration}>
-            <PairingIllustration />
-          </View>
-        )}
-        {wasRevoked && (
-          <Notice
-            tone="attention"
-            title="This device is no longer paired"
-            message="Your shop is safe on your computer. Pair again to continue."
+      <View style={[styles.content, isSplit && styles.tabletContent]}>
+        <PairingInstructions />
+        <ScreenFooter isPlain>
+          <Button
+            label="Scan pairing QR"
+            icon={ScanLine}
+            onPress={() => navigation.navigate('PairingScanner')}
           />
-        )}
-        <View style={styles.introduction}>
-          <Text role="heading" variant="largeTitle">
-            Connect to your shop
-          </Text>
-          <Text color="textSecondary">
-            No account, no cloud. Your shop’s data goes only to your own computer.
-          </Text>
-        </View>
-        <StepList steps={STEPS} />
-        <Footnote>{'No code on your computer? Run this there:\nnpm run admin -- pair'}</Footnote>
-      </ScrollContent>
-      <ScreenFooter isPlain>
-        <Button
-          label="Scan pairing QR"
-          icon={ScanLine}
-          onPress={() => navigation.navigate('PairingScanner')}
-        />
-        {isFirstScreen ? (
-          <ButtonRow>
+          {isFirstScreen ? (
+            <ButtonRow>
+              <PasteCodeButton />
+              <Button label="Wallet only" variant="secondary" onPress={enableWalletOnly.run} />
+            </ButtonRow>
+          ) : (
             <PasteCodeButton />
-            <Button label="Wallet only" variant="secondary" onPress={enableWalletOnly.run} />
-          </ButtonRow>
-        ) : (
-          <PasteCodeButton />
-        )}
-      </ScreenFooter>
+          )}
+        </ScreenFooter>
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  illustration: { marginTop: spacing.sm },
-  introduction: { gap: spacing.sm, paddingHorizontal: spacing.xs, paddingTop: spacing.sm },
+  content: { flex: 1, paddingTop: spacing.sm },
+  // Keeps the buttons near the instructions in a tall window.
+  tabletContent: { maxHeight: 780, marginVertical: 'auto' },
+  introduction: { gap: spacing.sm, padding: spacing.xs },
 });

@@ -33,8 +33,7 @@ const PIN_MISMATCH_FAILURE: PairingFailure = {
 };
 
 const UNREACHABLE_FAILURE: PairingFailure = {
-  message:
-    'We can’t reach your computer. Check that both are on the same Wi-Fi and that this app may use the local network.',
+  message: 'We can’t reach your computer. Join its Wi-Fi, and let this app use the local network.',
   remedy: 'retry',
 };
 

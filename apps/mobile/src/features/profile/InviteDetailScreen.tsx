@@ -22,7 +22,7 @@ import { useShopChatLink } from './useShopChatLink.ts';
 function describeInvite({ used, isRevoked }: Invite): string {
   if (isRevoked) return 'They can’t place new orders. A new invite lets them back in.';
   if (used) return 'They’ve joined your shop. Nobody else can use this code.';
-  return 'They send this code to your shop on Signal. It works once.';
+  return 'They send this code to your shop on Signal. It works once, for the first person who sends it.';
 }
 
 function ShareInviteButton({ code }: { code: string }): ReactElement {

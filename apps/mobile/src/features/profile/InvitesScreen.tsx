@@ -3,25 +3,37 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import Plus from 'lucide-react-native/icons/plus';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { OfflineBanner } from '../../connection/OfflineBanner.tsx';
-import { QueryContent } from '../../connection/QueryContent.tsx';
-import { useIsOffline, useRefreshQueries } from '../../connection/sessionContext.ts';
+import { QueryList } from '../../connection/QueryList.tsx';
+import { useIsOffline } from '../../connection/sessionContext.ts';
 import type { DetailScreenProps } from '../../navigation/routes.ts';
 import { Button } from '../../ui/Button.tsx';
-import { CardList } from '../../ui/CardList.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Monogram } from '../../ui/Monogram.tsx';
 import { Notice } from '../../ui/Notice.tsx';
-import { ContentColumn, Screen } from '../../ui/Screen.tsx';
+import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
+import { spacing } from '../../ui/theme.ts';
 import { InviteBadge } from './InviteBadge.tsx';
 import { NewInviteSheet } from './NewInviteSheet.tsx';
 import { useInviteListQuery, useProfileQuery } from './queries.ts';
 
+function OpenAccessNotice(): ReactElement {
+  return (
+    <View style={styles.notice}>
+      <Notice
+        tone="info"
+        icon={LockOpen}
+        message="Your shop is open to all, so nobody needs an invite."
+      />
+    </View>
+  );
+}
+
 export function InvitesScreen({ navigation }: DetailScreenProps<'Invites'>): ReactElement {
-  const refreshQueries = useRefreshQueries();
   const isOpenToAnyone = useProfileQuery().data?.access === 'open';
   const [isAdding, setIsAdding] = useState(false);
   const addButton = {
@@ -54,32 +66,24 @@ export function InvitesScreen({ navigation }: DetailScreenProps<'Invites'>): Rea
         <IconButton {...addButton} icon={Plus} variant="plain" />
       </ScreenHeader>
       <OfflineBanner />
-      {isOpenToAnyone && (
-        <ContentColumn>
-          <Notice
-            tone="info"
-            icon={LockOpen}
-            message="Your shop is open to anyone with the link, so nobody needs an invite yet."
-          />
-        </ContentColumn>
-      )}
-      <QueryContent query={useInviteListQuery()}>
-        {({ items }) =>
-          items.length === 0 ? (
-            <EmptyState
-              icon={Ticket}
-              tone="attention"
-              title="No invites yet"
-              message="Each invite is a code that lets one person into your shop."
-            >
-              <Button {...addButton} />
-            </EmptyState>
-          ) : (
-            <CardList items={items} renderRow={renderRow} onRefresh={refreshQueries} />
-          )
+      <QueryList
+        query={useInviteListQuery()}
+        renderRow={renderRow}
+        header={isOpenToAnyone ? <OpenAccessNotice /> : undefined}
+        emptyState={
+          <EmptyState
+            icon={Ticket}
+            tone="attention"
+            title="No invites yet"
+            message="Each invite is a code that lets one person in while your shop is invite only."
+          >
+            <Button {...addButton} />
+          </EmptyState>
         }
-      </QueryContent>
+      />
       {isAdding && <NewInviteSheet onCreate={handleCreate} onClose={() => setIsAdding(false)} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ notice: { marginBottom: spacing.md } });

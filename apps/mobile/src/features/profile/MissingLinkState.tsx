@@ -6,6 +6,7 @@ import { useIsOffline } from '../../connection/sessionContext.ts';
 import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { useIsMessengerConnected } from '../server/queries.ts';
+import { suggestUsername } from './suggestUsername.ts';
 import { UsernameSheet } from './UsernameSheet.tsx';
 
 /** Says what the shop still needs before it has a link to share. */
@@ -45,7 +46,10 @@ export function MissingLinkState({ profile }: { profile: ShopProfile }): ReactEl
     >
       <Button label="Choose a username" isDisabled={isOffline} onPress={() => setIsEditing(true)} />
       {isEditing && (
-        <UsernameSheet initialUsername={profile.username} onClose={() => setIsEditing(false)} />
+        <UsernameSheet
+          initialUsername={profile.username || suggestUsername(profile.name)}
+          onClose={() => setIsEditing(false)}
+        />
       )}
     </EmptyState>
   );

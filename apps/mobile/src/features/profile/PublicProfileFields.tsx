@@ -1,4 +1,8 @@
-import { MAX_SHOP_ABOUT_LENGTH, MAX_SHOP_NAME_LENGTH } from '@shop/core/api/profile';
+import {
+  MAX_SHOP_ABOUT_LENGTH,
+  MAX_SHOP_NAME_LENGTH,
+  type ShopProfile,
+} from '@shop/core/api/profile';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { FormTextField } from '../../forms/fields.tsx';
@@ -6,11 +10,18 @@ import { PhotoField } from '../../forms/PhotoField.tsx';
 import { Card } from '../../ui/Card.tsx';
 import { ShopPhoto } from './ShopAvatar.tsx';
 import type { ShopDetailsController } from './useShopDetailsForm.ts';
+import { useUsernameSuggestion } from './useUsernameSuggestion.ts';
+
+interface PublicProfileFieldsProps extends Pick<ShopDetailsController, 'form'> {
+  profile: ShopProfile;
+}
 
 /** The fields that customers see in Signal. */
-export function PublicProfileFields({ form }: Pick<ShopDetailsController, 'form'>): ReactElement {
+export function PublicProfileFields({ form, profile }: PublicProfileFieldsProps): ReactElement {
   const { control } = form;
   const photoField = useController({ control, name: 'photoId' }).field;
+  const isFirstSetup = profile.name === '';
+  useUsernameSuggestion(form, isFirstSetup);
   return (
     <Card isPadded>
       <PhotoField photoId={photoField.value} onChange={photoField.onChange}>
@@ -22,6 +33,7 @@ export function PublicProfileFields({ form }: Pick<ShopDetailsController, 'form'
         label="Shop name"
         lengthLimit={MAX_SHOP_NAME_LENGTH}
         autoCapitalize="words"
+        autoFocus={isFirstSetup}
         onNext={() => form.setFocus('about')}
       />
       <FormTextField
@@ -37,7 +49,11 @@ export function PublicProfileFields({ form }: Pick<ShopDetailsController, 'form'
         control={control}
         name="username"
         label="Signal username"
-        hint="Signal adds a number to it. After a change, share your QR code and link again."
+        hint={
+          profile.messengerProfile.link
+            ? 'After a change, share your QR code and link again.'
+            : 'Your QR code and link use it. Signal adds a number to it.'
+        }
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="done"

@@ -32,7 +32,7 @@ function ShopDetailsForm({ profile }: { profile: ShopProfile }): ReactElement {
   const { control } = controller.form;
   return (
     <FormScreen title={TITLE} controller={controller}>
-      <PublicProfileFields form={controller.form} />
+      <PublicProfileFields form={controller.form} profile={profile} />
       <Card>
         {profile.isCurrencyLocked ? (
           <ListRow

@@ -15,6 +15,7 @@ import { ListRow } from '../../ui/ListRow.tsx';
 import { QrCode } from '../../ui/QrCode.tsx';
 import { Screen, ScrollContent } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
+import { Skeleton, SkeletonBlock, SkeletonRows } from '../../ui/Skeleton.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { TextButton } from '../../ui/TextButton.tsx';
@@ -24,6 +25,14 @@ import { formatTimeZone, getShopName } from './profileLabels.ts';
 import { ProfileSyncNotice } from './ProfileSyncNotice.tsx';
 import { useSyncingProfileQuery } from './queries.ts';
 import { ShopAvatar } from './ShopAvatar.tsx';
+
+const PROFILE_SKELETON = (
+  <Skeleton>
+    <SkeletonBlock height={288} />
+    <SkeletonRows rowCount={2} />
+    <SkeletonRows rowCount={2} />
+  </Skeleton>
+);
 
 function PublicProfileCard({ profile }: { profile: ShopProfile }): ReactElement {
   const navigation = useNavigation();
@@ -64,7 +73,7 @@ export function ShopProfileScreen(): ReactElement {
         <TextButton label="Edit" onPress={openShopDetails} />
       </ScreenHeader>
       <OfflineBanner />
-      <QueryContent query={useSyncingProfileQuery()}>
+      <QueryContent query={useSyncingProfileQuery()} skeleton={PROFILE_SKELETON}>
         {(profile) => (
           <ScrollContent onRefresh={refreshQueries}>
             <ProfileSyncNotice profile={profile} />

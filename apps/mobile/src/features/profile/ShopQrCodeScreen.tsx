@@ -11,7 +11,7 @@ import { usePlatformServices } from '../../platform/usePlatformServices.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { QrCode } from '../../ui/QrCode.tsx';
-import { Screen, ScreenFooter, ScrollContent } from '../../ui/Screen.tsx';
+import { Screen, ScrollContent } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { Skeleton, SkeletonBlock } from '../../ui/Skeleton.tsx';
 import { Text } from '../../ui/Text.tsx';
@@ -44,42 +44,38 @@ function ShopQrContent({ profile, link }: { profile: ShopProfile; link: string }
   });
 
   return (
-    <>
-      <ScrollContent>
-        <ProfileSyncNotice profile={profile} />
-        <View style={styles.card}>
-          <View style={styles.qrFrame}>
-            <QrCode text={link} size={qrSize} label="QR code that opens a chat with your shop" />
-          </View>
-          <Text role="heading" variant="title" color="heroText" align="center">
-            {getShopName(profile)}
-          </Text>
-          <Text variant="bodyMedium" color="heroHighlight" align="center" selectable>
-            {profile.messengerProfile.username}
-          </Text>
-          <Text variant="secondary" color="heroTextSecondary" align="center">
-            Scan to browse and order on Signal
-          </Text>
+    <ScrollContent>
+      <ProfileSyncNotice profile={profile} />
+      <View style={styles.card}>
+        <View style={styles.qrFrame}>
+          <QrCode text={link} size={qrSize} label="QR code that opens a chat with your shop" />
         </View>
-        {profile.access === 'invite' && (
-          <Notice
-            tone="review"
-            icon={Lock}
-            message="New customers also need an invite code."
-            action={{ label: 'Invites', onPress: () => navigation.navigate('Invites') }}
-          />
-        )}
-      </ScrollContent>
-      <ScreenFooter isPlain>
-        <Button
-          label="Share QR code"
-          icon={Share}
-          onPress={shareImage.run}
-          isBusy={shareImage.isPending}
+        <Text role="heading" variant="title" color="heroText" align="center">
+          {getShopName(profile)}
+        </Text>
+        <Text variant="bodyMedium" color="heroHighlight" align="center" selectable>
+          {profile.messengerProfile.username}
+        </Text>
+        <Text variant="secondary" color="heroTextSecondary" align="center">
+          Scan to browse and order on Signal
+        </Text>
+      </View>
+      {profile.access === 'invite' && (
+        <Notice
+          tone="review"
+          icon={Lock}
+          message="New customers also need an invite code."
+          action={{ label: 'Invites', onPress: () => navigation.navigate('Invites') }}
         />
-        <Button label="Share link" icon={Link} variant="secondary" onPress={shareLink.run} />
-      </ScreenFooter>
-    </>
+      )}
+      <Button
+        label="Share QR code"
+        icon={Share}
+        onPress={shareImage.run}
+        isBusy={shareImage.isPending}
+      />
+      <Button label="Share link" icon={Link} variant="secondary" onPress={shareLink.run} />
+    </ScrollContent>
   );
 }
 

@@ -14,6 +14,7 @@ import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { Screen, ScreenFooter, ScrollContent } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
+import { Skeleton, SkeletonBlock, SkeletonRows } from '../../ui/Skeleton.tsx';
 import { Footnote, Section } from '../../ui/Section.tsx';
 import { DeviceList } from '../devices/DeviceList.tsx';
 import { useDeviceListQuery } from '../devices/queries.ts';
@@ -22,6 +23,15 @@ import { OpenOrdersCard } from './OpenOrdersCard.tsx';
 import { PaymentScanRow } from './PaymentScanRow.tsx';
 import { useCompleteRestoreReview, useRestoreReviewQuery } from './queries.ts';
 import { RevertedChangesCard } from './RevertedChangesCard.tsx';
+
+const REVIEW_SKELETON = (
+  <Skeleton>
+    <SkeletonBlock height={80} />
+    <SkeletonRows rowCount={1} />
+    <SkeletonRows rowCount={2} />
+    <SkeletonRows rowCount={3} />
+  </Skeleton>
+);
 
 function ResumeFooter(): ReactElement {
   return (
@@ -63,7 +73,7 @@ export function RestoreReviewScreen(): ReactElement {
     <Screen width="form">
       <ScreenHeader title="Review restore" />
       <OfflineBanner />
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={REVIEW_SKELETON}>
         {([{ restore, unmatchedPayments }, [summary, devices]]) =>
           !restore || restore.isReviewed ? (
             <ResumedState />

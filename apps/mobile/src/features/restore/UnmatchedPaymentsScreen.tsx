@@ -7,9 +7,17 @@ import { useRefreshQueries } from '../../connection/sessionContext.ts';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Screen, ScrollContent } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
+import { Skeleton, SkeletonBlock } from '../../ui/Skeleton.tsx';
 import { Footnote } from '../../ui/Section.tsx';
 import { useRestoreReviewQuery } from './queries.ts';
 import { UnmatchedPaymentCard } from './UnmatchedPaymentCard.tsx';
+
+const PAYMENTS_SKELETON = (
+  <Skeleton>
+    <SkeletonBlock height={220} />
+    <SkeletonBlock height={220} />
+  </Skeleton>
+);
 
 function PaymentList({ payments }: { payments: UnmatchedPayment[] }): ReactElement {
   const refreshQueries = useRefreshQueries();
@@ -40,7 +48,7 @@ export function UnmatchedPaymentsScreen(): ReactElement {
     <Screen width="form">
       <ScreenHeader title="Unmatched payments" />
       <OfflineBanner />
-      <QueryContent query={useRestoreReviewQuery()}>
+      <QueryContent query={useRestoreReviewQuery()} skeleton={PAYMENTS_SKELETON}>
         {({ unmatchedPayments }) => <PaymentList payments={unmatchedPayments} />}
       </QueryContent>
     </Screen>
