@@ -2,6 +2,7 @@ import { startShopWithAgent, updateAsAgent } from '../../test/agent.ts';
 import { startTestShop } from '../../test/startTestShop.ts';
 import { TEST_RECEIVING_KEY } from '../../test/walletFixtures.ts';
 import type { Scene } from '../Scene.ts';
+import { openFromShopTab } from '../sceneSteps.ts';
 
 const ICON_DIRECTORY = 'ios/PrivateShop/Images.xcassets/AppIcon.appiconset';
 
@@ -59,15 +60,6 @@ async function openSettings(app) {
   await app.scrollToText('AI agents');
 }
 
-/** Opens Settings, presses the buttons in order, and waits for `expectedText`. */
-function createSettingsSteps(buttonNames, expectedText) {
-  return async (app) => {
-    await openSettings(app);
-    for (const name of buttonNames) await app.pressButton(name);
-    await app.waitForText(expectedText);
-  };
-}
-
 export const scenes: Scene[] = [
   { name: 'agent-inbox', showState: (app) => openAgentInbox(app, '$15.00') },
   {
@@ -106,7 +98,7 @@ export const scenes: Scene[] = [
     startShop: startShopWithCatalogueProposals,
     async showState(app) {
       await openAgentInbox(app, 'Price list import');
-      await app.pressButton('See 3 rows');
+      await app.pressButton('See 3 products');
       await app.waitForText('Nettle tea');
     },
   },
@@ -120,35 +112,42 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'agent-settings', showState: openSettings },
-  { name: 'agent-activity', showState: createSettingsSteps([/^Agent activity/], 'Jojoba oil') },
+  {
+    name: 'agent-activity',
+    showState: openFromShopTab(['Settings', /^Agent activity/], 'Jojoba oil'),
+  },
   {
     name: 'agent-activity-photo',
     startShop: startShopWithPhotoEdits,
-    async showState(app) {
-      await createSettingsSteps([/^Agent activity/], 'Old photo')(app);
+    async showState(app, shop) {
+      await openFromShopTab(['Settings', /^Agent activity/], 'Old photo')(app, shop);
       await app.page.getByTestId('changed-photo').nth(2).waitFor({ state: 'attached' });
     },
   },
   {
     name: 'agent-activity-empty',
     startShop: startTestShop,
-    showState: createSettingsSteps([/^Agent activity/], 'No edits yet'),
+    showState: openFromShopTab(['Settings', /^Agent activity/], 'No edits yet'),
   },
-  { name: 'agent-tokens', showState: createSettingsSteps([/^Agents/], 'Last used') },
+  { name: 'agent-tokens', showState: openFromShopTab(['Settings', /^Agents/], 'Last used') },
   {
     name: 'agent-tokens-empty',
     startShop: startTestShop,
-    showState: createSettingsSteps([/^Agents/], 'No agents yet'),
+    showState: openFromShopTab(['Settings', /^Agents/], 'No agents yet'),
   },
   {
     name: 'agent-revoke',
-    showState: createSettingsSteps([/^Agents/, 'Revoke Catalogue agent'], 'Keep agent'),
+    showState: openFromShopTab(['Settings', /^Agents/, 'Revoke Catalogue agent'], 'Keep agent'),
+  },
+  {
+    name: 'agent-add-error',
+    showState: openFromShopTab(['Settings', /^Agents/, 'Add agent', 'Create token'], /name\.$/),
   },
   {
     name: 'agent-new-token',
     startShop: startShopWithAgent,
-    async showState(app) {
-      await createSettingsSteps([/^Agents/, 'Add agent'], 'Create token')(app);
+    async showState(app, shop) {
+      await openFromShopTab(['Settings', /^Agents/, 'Add agent'], 'Create token')(app, shop);
       await app.fillField('Name', 'Stock agent');
       await app.pressButton('Create token');
       await app.waitForText('Copy token');

@@ -1,6 +1,7 @@
 import { ID_CHECK, LICENCE_CHECK } from '../../test/checkFixtures.ts';
 import { createConfirmedOrder, sendCustomerMessages } from '../../test/customer.ts';
 import { startOpenShop, startTestShop } from '../../test/startTestShop.ts';
+import { createQueryStateScenes } from '../createQueryStateScenes.ts';
 import type { Scene } from '../Scene.ts';
 
 const UNUSUAL_SUBMISSIONS = [
@@ -43,7 +44,6 @@ export const scenes: Scene[] = [
     name: 'approvals-decided',
     async showState(app) {
       await openApprovals(app);
-      await app.scrollToText('Result link');
       await app.scrollToText('Your reason');
     },
   },
@@ -75,8 +75,35 @@ export const scenes: Scene[] = [
     startShop: startShopWithUnusualSubmissions,
     async showState(app) {
       await openApprovals(app, 'Lookup unavailable');
-      for (const [name] of UNUSUAL_SUBMISSIONS.toReversed()) await app.scrollToText(name);
       await app.scrollToText('Noah Kim');
     },
   },
+  {
+    name: 'approvals-none-pending',
+    async preparePage(app, { client }) {
+      const { items } = await client.listApprovals({ kind: 'customer_check', state: 'pending' });
+      const approvedItems = items.map((item) => ({
+        ...item,
+        state: 'approved',
+        decidedAt: item.createdAt,
+      }));
+      const body = { items: approvedItems, nextCursor: null };
+      await app.interceptRequests(/^GET \/approvals$/, { status: 200, body });
+    },
+    showState: (app) => openApprovals(app, 'No customer is waiting'),
+  },
+  {
+    name: 'approvals-offline',
+    async showState(app) {
+      await openApprovals(app);
+      await app.interceptRequests(/./, 'timeout');
+      await app.waitForText('Shop server not reachable');
+    },
+  },
+  ...createQueryStateScenes({
+    name: 'approvals',
+    tabName: 'Inbox',
+    buttonNames: [],
+    request: /^GET \/approvals$/,
+  }),
 ];

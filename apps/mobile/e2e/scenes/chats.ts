@@ -1,4 +1,5 @@
 import { startTestShop } from '../../test/startTestShop.ts';
+import { createQueryStateScenes } from '../createQueryStateScenes.ts';
 import type { Scene } from '../Scene.ts';
 import { startLongContentShop } from '../startLongContentShop.ts';
 
@@ -30,10 +31,15 @@ async function interceptUndeliveredReply(app, { client }) {
     status: 200,
     body: { items: [reply, ...items], nextCursor: null },
   });
-  await app.interceptRequests(/^GET \/conversations\/[^/]+$/, {
-    status: 200,
-    body: { ...conversation, isEscalated: false, isAssistantPaused: true },
-  });
+}
+
+/** Returns a `preparePage` that merges `changes` into the first conversation. */
+function overrideConversation(changes) {
+  return async (app, { client }) => {
+    const [conversation] = (await client.listConversations()).items;
+    const body = { ...conversation, isEscalated: false, ...changes };
+    await app.interceptRequests(/^GET \/conversations\/[^/]+$/, { status: 200, body });
+  };
 }
 
 export const scenes: Scene[] = [
@@ -67,9 +73,43 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'chat-paused',
+    preparePage: overrideConversation({ isAssistantPaused: true }),
+    async showState(app) {
+      await openConversation(app, /gift wrap two/);
+      await app.fillField('Your reply', 'Of course. What should the card say?');
+    },
+  },
+  {
+    name: 'chat-blocked',
+    preparePage: overrideConversation({ isBlocked: true }),
+    showState: (app) => openConversation(app, /gift wrap two/),
+  },
+  {
+    name: 'chat-erased',
+    preparePage: overrideConversation({ isErased: true, customerName: 'Anonymous' }),
+    showState: (app) => openConversation(app, /gift wrap two/, 'This chat was erased'),
+  },
+  {
+    name: 'chat-history',
+    async showState(app) {
+      await openConversation(app, /gift wrap two/);
+      await app.page.getByTestId('transcript').evaluate((list) => list.scrollBy(0, 600));
+      await app.page.getByLabel('Go to latest message').waitFor();
+    },
+  },
+  {
+    name: 'chat-offline',
+    async showState(app) {
+      await openConversation(app, /gift wrap two/);
+      await app.interceptRequests(/./, 'timeout');
+      await app.waitForText('Shop server not reachable');
+    },
+  },
+  {
     name: 'chat-loading',
     preparePage: (app) => app.interceptRequests(/\/messages$/, 'pending'),
-    showState: (app) => openConversation(app, /gift wrap two/, 'Waiting for your reply'),
+    showState: (app) => openConversation(app, /gift wrap two/, 'Mark handled'),
   },
   {
     name: 'chat-error',
@@ -91,4 +131,10 @@ export const scenes: Scene[] = [
       await app.waitForText('older than 30 days');
     },
   },
+  ...createQueryStateScenes({
+    name: 'chats',
+    tabName: 'Home',
+    buttonNames: [/^\d+ Chats/],
+    request: /^GET \/conversations$/,
+  }),
 ];

@@ -1,4 +1,5 @@
 import { startTestShop } from '../../test/startTestShop.ts';
+import { createQueryStateScenes } from '../createQueryStateScenes.ts';
 import type { Scene } from '../Scene.ts';
 
 async function openDocuments(app, expectedText = 'batch 2041') {
@@ -35,6 +36,14 @@ export const scenes: Scene[] = [
     name: 'documents-empty',
     startShop: startTestShop,
     showState: (app) => openDocuments(app, 'No documents yet'),
+  },
+  {
+    name: 'documents-no-results',
+    async showState(app) {
+      await openDocuments(app);
+      await app.fillField('Search documents', 'zzz');
+      await app.waitForText('No matching documents');
+    },
   },
   {
     name: 'documents-uploading',
@@ -75,4 +84,9 @@ export const scenes: Scene[] = [
     search: 'camera-denied',
     showState: (app) => openScanner(app, 'Camera access is off'),
   },
+  ...createQueryStateScenes({
+    name: 'documents',
+    buttonNames: [/^Documents/],
+    request: /^GET \/documents$/,
+  }),
 ];

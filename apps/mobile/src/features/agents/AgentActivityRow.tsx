@@ -3,13 +3,19 @@ import type { ReactElement } from 'react';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 
-export function AgentActivityRow({ onPress }: { onPress: () => void }): ReactElement {
+interface AgentActivityRowProps {
+  isSelected?: boolean;
+  onPress: () => void;
+}
+
+export function AgentActivityRow({ isSelected, onPress }: AgentActivityRowProps): ReactElement {
   return (
     <ListRow
       leading={<IconTile icon={ScrollText} />}
       title="Agent activity"
       subtitle="Edits that needed no approval"
       hasChevron
+      isSelected={isSelected}
       onPress={onPress}
     />
   );

@@ -1,5 +1,4 @@
 import type { AgentApproval } from '@shop/core/api/approvals';
-import Info from 'lucide-react-native/icons/info';
 import List from 'lucide-react-native/icons/list';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
@@ -35,7 +34,7 @@ function ImportSummary({
         <DetailLine label="Changes">{formatCount(updatedCount, 'product')}</DetailLine>
       )}
       <Button
-        label={`See ${formatCount(createdCount + updatedCount, 'row')}`}
+        label={`See ${formatCount(createdCount + updatedCount, 'product')}`}
         icon={List}
         variant="secondary"
         onPress={() => openDetail({ name: 'ProposedImport', params })}
@@ -51,12 +50,14 @@ interface AgentApprovalCardProps {
 
 export function AgentApprovalCard({ approval, onDecline }: AgentApprovalCardProps): ReactElement {
   const { id, state, createdAt, payload: change } = approval;
+  const { openDetail } = useDetailNavigation();
   const warning = state === 'pending' && findChangeWarning(change);
   return (
     <ChangeCard
       change={change}
       timeText={formatTimeOrDate(createdAt)}
       isDiscarded={state === 'declined' || state === 'obsolete'}
+      onOpenRecord={openDetail}
     >
       {change.importCounts && (
         <ImportSummary {...change.importCounts} approvalId={id} currency={change.currency} />
@@ -65,7 +66,6 @@ export function AgentApprovalCard({ approval, onDecline }: AgentApprovalCardProp
       {change.conflict ? (
         <Notice
           tone="neutral"
-          icon={Info}
           title="Not applied"
           message={describeConflict(change.conflict, change)}
         />

@@ -2,58 +2,72 @@ import type { AgentApproval } from '@shop/core/api/approvals';
 import Bot from 'lucide-react-native/icons/bot';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useDetailNavigation } from '../../navigation/useDetailNavigation.ts';
+import { useInitialDetail } from '../../navigation/useInitialDetail.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { SectionHeader } from '../../ui/Section.tsx';
 import { ApprovalList } from '../approvals/ApprovalList.tsx';
-import { DeclineSheet } from '../approvals/DeclineSheet.tsx';
+import { useApprovalListQuery } from '../approvals/queries.ts';
 import { AgentActivityRow } from './AgentActivityRow.tsx';
 import { AgentApprovalCard } from './AgentApprovalCard.tsx';
-import { describeDecline } from './describeChange.ts';
+import { DeclineChangeSheet } from './DeclineChangeSheet.tsx';
+import { useAgentTokenListQuery } from './queries.ts';
+
+function EmptyAgentApprovalList(): ReactElement {
+  const { openDetail } = useDetailNavigation();
+  const hasNoAgents = useAgentTokenListQuery().data?.items.length === 0;
+  return (
+    <EmptyState
+      icon={Bot}
+      tone="info"
+      title="No agent changes"
+      message="When an AI agent wants to change prices, payments or access, it waits here for you."
+    >
+      <Button
+        label={hasNoAgents ? 'Set up an agent' : 'See agent activity'}
+        variant="secondary"
+        onPress={() => openDetail({ name: hasNoAgents ? 'Agents' : 'AgentActivity' })}
+      />
+    </EmptyState>
+  );
+}
 
 /** The Agent segment of the Inbox. */
 export function AgentApprovalList(): ReactElement {
-  const { openDetail } = useDetailNavigation();
+  const query = useApprovalListQuery('agent_change');
+  const { openDetail, selectedRoute } = useDetailNavigation();
   const [approvalToDecline, setApprovalToDecline] = useState<AgentApproval | null>(null);
   const renderRow = useCallback(
     (approval: AgentApproval) => (
-      <AgentApprovalCard key={approval.id} approval={approval} onDecline={setApprovalToDecline} />
+      <AgentApprovalCard approval={approval} onDecline={setApprovalToDecline} />
     ),
     [],
   );
-  const openActivity = (): void => openDetail({ name: 'AgentActivity' });
+  useInitialDetail(query.data?.items[0] && { name: 'AgentActivity' });
 
   return (
     <>
       <ApprovalList
-        kind="agent_change"
+        query={query}
         renderRow={renderRow}
         nothingPendingText="No agent is waiting for you."
-        emptyState={
-          <EmptyState
-            icon={Bot}
-            tone="info"
-            title="No agent changes"
-            message="When an AI agent wants to change prices, payments or access, it waits here for you."
-          >
-            <Button label="See agent activity" variant="secondary" onPress={openActivity} />
-          </EmptyState>
-        }
+        emptyState={<EmptyAgentApprovalList />}
         footer={
           <>
             <SectionHeader title="Other edits" />
             <Card>
-              <AgentActivityRow onPress={openActivity} />
+              <AgentActivityRow
+                isSelected={selectedRoute?.name === 'AgentActivity'}
+                onPress={() => openDetail({ name: 'AgentActivity' })}
+              />
             </Card>
           </>
         }
       />
       {approvalToDecline && (
-        <DeclineSheet
-          approvalId={approvalToDecline.id}
-          title="Decline this change?"
-          message={describeDecline(approvalToDecline.payload)}
+        <DeclineChangeSheet
+          approval={approvalToDecline}
           onClose={() => setApprovalToDecline(null)}
         />
       )}

@@ -10,7 +10,7 @@ import { SectionHeader } from '../../ui/Section.tsx';
 export function AgentPermissions(): ReactElement {
   return (
     <>
-      <SectionHeader title="What a token allows" />
+      <SectionHeader title="What an agent can do" />
       <Card>
         <ListRow
           leading={<IconTile icon={Pencil} tone="success" />}

@@ -32,7 +32,7 @@ export function AgentsSection(): ReactElement {
         <ListRow
           leading={<IconTile icon={Bot} />}
           title="Agents"
-          value={tokens && String(tokens.length || 'None')}
+          value={tokens && `${tokens.length || 'None'} added`}
           hasChevron
           onPress={() => navigation.navigate('Agents')}
         />

@@ -1,13 +1,12 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useIsLargeText } from '../../ui/layout.ts';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../ui/Text.tsx';
 import { spacing, useColors } from '../../ui/theme.ts';
 import type { FieldDescription } from './describeFields.ts';
 import { FieldValue } from './FieldValue.tsx';
 
-// Longer values are stacked, each at the card's full width.
+// At the default text size. Longer values are stacked, each at the card's full width.
 const MAX_INLINE_TEXT_LENGTH = 11;
 
 interface FieldDiffProps extends FieldDescription {
@@ -24,12 +23,12 @@ export function FieldDiff({
   proposedPhotoId,
   isDiscarded,
 }: FieldDiffProps): ReactElement {
-  const isLargeText = useIsLargeText();
+  const { fontScale } = useWindowDimensions();
   const colors = useColors();
   const texts = [previousText, proposedText].filter((text) => text !== null);
   const hasBothValues = texts.length === 2;
   const isInline =
-    hasBothValues && !isLargeText && texts.every((text) => text.length <= MAX_INLINE_TEXT_LENGTH);
+    hasBothValues && texts.every((text) => text.length * fontScale <= MAX_INLINE_TEXT_LENGTH);
   const hasCaptions = hasBothValues && !isInline;
   const proposedTone = isDiscarded ? 'neutral' : 'success';
   return (

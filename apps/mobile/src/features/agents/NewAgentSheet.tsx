@@ -71,7 +71,8 @@ export function NewAgentSheet({ onClose }: { onClose: () => void }): ReactElemen
         label="Name"
         placeholder="Catalogue agent"
         lengthLimit={MAX_AGENT_NAME_LENGTH}
-        returnKeyType="done"
+        autoFocus
+        enterKeyHint="done"
         value={name}
         error={errorMessage}
         onChangeText={setName}

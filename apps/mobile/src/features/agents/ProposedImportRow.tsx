@@ -1,6 +1,7 @@
 import type { ImportRowChange } from '@shop/core/api/agentChanges';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CardBlock } from '../../ui/Card.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/theme.ts';
 import { DetailLine } from '../approvals/DetailLine.tsx';
@@ -15,17 +16,19 @@ export function ProposedImportRow({ row, currency }: ProposedImportRowProps): Re
   const action = row.productId === null ? 'create' : 'update';
   const descriptions = describeFields(row.changes, action, { currency, nameById: {} });
   return (
-    <View accessible style={styles.row}>
-      <Text variant="bodyMedium">{row.name}</Text>
-      {descriptions.map(({ label, previousText, proposedText }) => (
-        <DetailLine key={label} label={label}>
-          {[previousText, proposedText].filter((text) => text !== null).join(' → ')}
-        </DetailLine>
-      ))}
-    </View>
+    <CardBlock>
+      <View accessible style={styles.row}>
+        <Text variant="bodyMedium">{row.name}</Text>
+        {descriptions.map(({ label, previousText, proposedText }) => (
+          <DetailLine key={label} label={label}>
+            {[previousText, proposedText].filter((text) => text !== null).join(' → ')}
+          </DetailLine>
+        ))}
+      </View>
+    </CardBlock>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  row: { gap: spacing.xs },
 });

@@ -17,7 +17,17 @@ async function openSettings(shop) {
   return services;
 }
 
-test('says why a stale proposal was not applied', async () => {
+async function openProposedImport() {
+  const shop = await startShopWithAgent();
+  const updates = [{ productId: shop.product.id, version: 1, priceMinor: 1400 }];
+  await shop.agent.post('/import/commit', { currency: 'USD', newProducts: [], updates });
+  await renderApp(shop);
+  await pressButton('1 Agent change');
+  await pressButton('See 1 product');
+  return shop;
+}
+
+test('shows the conflict of a stale proposal', async () => {
   const shop = await startShopWithAgent();
   await updateAsAgent(shop, { priceMinor: 1500 });
   await shop.client.updateProduct(shop.product.id, { version: 1, priceMinor: 1300 });
@@ -32,15 +42,19 @@ test('says why a stale proposal was not applied', async () => {
 });
 
 test('lists the rows of a proposed import', async () => {
-  const shop = await startShopWithAgent();
-  const updates = [{ productId: shop.product.id, version: 1, priceMinor: 1400 }];
-  await shop.agent.post('/import/commit', { currency: 'USD', newProducts: [], updates });
-  await renderApp(shop);
-
-  await pressButton('1 Agent change');
-  await pressButton('See 1 row');
+  await openProposedImport();
 
   expect(await screen.findByText('$12.50 → $14.00')).toBeOnTheScreen();
+});
+
+test('applies an import that is approved below its rows', async () => {
+  const { client, product } = await openProposedImport();
+  await screen.findByText('$12.50 → $14.00');
+
+  await pressButton('Approve');
+  await screen.findByText('Approved');
+
+  expect(await client.getProduct(product.id)).toMatchObject({ priceMinor: 1400 });
 });
 
 test('shows a direct edit in the activity log', async () => {
@@ -53,7 +67,18 @@ test('shows a direct edit in the activity log', async () => {
   expect(await screen.findByLabelText('Stock: from 3 to Not tracked')).toBeOnTheScreen();
 });
 
-test('creates a token and copies it', async () => {
+test('opens the edited product from the activity log', async () => {
+  const shop = await startShopWithAgent();
+  await updateAsAgent(shop, { stock: 40 });
+  await openSettings(shop);
+  await pressButton(/^Agent activity/);
+
+  await pressButton(/^Test Oil/);
+
+  expect(await screen.findByLabelText('Stock')).toHaveDisplayValue('40');
+});
+
+test('copies a new token to the clipboard', async () => {
   const services = await openSettings(await startTestShop());
 
   await pressButton(/^Agents/);

@@ -20,13 +20,11 @@ const TITLES: Record<ChangeSubject, Partial<Record<ChangeAction, string>>> = {
   import: { create: 'Price list import' },
 };
 
-const RECEIVING_KEY_WARNING =
-  'New crypto payments go to this key. Approve only if you find its first address in your own wallet.';
-
 const WARNING_BY_FIELD: Partial<Record<string, string>> = {
   manualText:
     'Customers pay as these instructions say. Check every account number before you approve.',
-  extendedPublicKey: RECEIVING_KEY_WARNING,
+  extendedPublicKey:
+    'New crypto payments go to this key. Approve only if you find its first address in your own wallet.',
   currency: 'Your prices keep their numbers. They aren’t converted.',
 };
 

@@ -13,18 +13,15 @@ test.each([
     [{ chain: 'base', token: 'USDC' }],
     ['Coins and networks', 'None', 'USDC on Base'],
   ],
-])(
-  'describes a change of %s in the owner’s words',
-  (field, previousValue, proposedValue, expectedTexts) => {
-    const [{ label, previousText, proposedText }] = describeFields(
-      [{ field, previousValue, proposedValue }],
-      'update',
-      CONTEXT,
-    );
+])('formats the label and values of %s', (field, previousValue, proposedValue, expectedTexts) => {
+  const [{ label, previousText, proposedText }] = describeFields(
+    [{ field, previousValue, proposedValue }],
+    'update',
+    CONTEXT,
+  );
 
-    expect([label, previousText, proposedText]).toEqual(expectedTexts);
-  },
-);
+  expect([label, previousText, proposedText]).toEqual(expectedTexts);
+});
 
 test('returns the photo id of each side that has a photo', () => {
   const changes = [{ field: 'photoId', previousValue: null, proposedValue: 'id2' }];
@@ -34,7 +31,7 @@ test('returns the photo id of each side that has a photo', () => {
   ]);
 });
 
-test('leaves out the blank fields of a new record', () => {
+test('omits the blank fields of a new record', () => {
   const changes = [{ field: 'description', previousValue: null, proposedValue: '' }];
 
   expect(describeFields(changes, 'create', CONTEXT)).toEqual([]);

@@ -35,7 +35,7 @@ function findPhotoId(field: string, value: unknown): string | undefined {
   return field === 'photoId' && typeof value === 'string' ? value : undefined;
 }
 
-/** The blank fields of an added or deleted record are left out. */
+/** The blank fields of an added or deleted record are omitted. */
 export function describeFields(
   changes: FieldChange[],
   action: AgentChange['action'],

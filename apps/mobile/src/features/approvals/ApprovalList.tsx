@@ -1,20 +1,19 @@
 import type { Approval } from '@shop/core/api/approvals';
 import Check from 'lucide-react-native/icons/check';
-import { useMemo, type ReactElement } from 'react';
-import { QueryContent } from '../../connection/QueryContent.tsx';
-import { useRefreshQueries } from '../../connection/sessionContext.ts';
+import type { ReactElement } from 'react';
+import { QueryList } from '../../connection/QueryList.tsx';
+import type { PagedQueryState } from '../../connection/usePagedQuery.ts';
 import { Card } from '../../ui/Card.tsx';
-import { CardList } from '../../ui/CardList.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
-import { useApprovalListQuery } from './queries.ts';
+import { ApprovalListSkeleton } from './ApprovalListSkeleton.tsx';
 
 function getSectionTitle(approval: Approval): string {
   return approval.state === 'pending' ? '' : 'Earlier';
 }
 
 interface ApprovalListProps<Item extends Approval> {
-  kind: Item['kind'];
+  query: PagedQueryState<Item>;
   renderRow: (approval: Item) => ReactElement;
   /** Shown above the closed approvals when none is pending. */
   nothingPendingText: string;
@@ -24,17 +23,10 @@ interface ApprovalListProps<Item extends Approval> {
 
 /** The pending approvals of one kind, and then the closed ones. */
 export function ApprovalList<Item extends Approval>({
-  kind,
   nothingPendingText,
-  emptyState,
   ...listProps
 }: ApprovalListProps<Item>): ReactElement {
-  const refreshQueries = useRefreshQueries();
-  const { data, error, loadNextPage } = useApprovalListQuery(kind);
-  const approvals = useMemo(
-    () => data?.items.filter((item): item is Item => item.kind === kind),
-    [data, kind],
-  );
+  const hasPendingApproval = listProps.query.data?.items[0]?.state === 'pending';
   const nothingPendingCard = (
     <Card>
       <ListRow
@@ -44,24 +36,13 @@ export function ApprovalList<Item extends Approval>({
       />
     </Card>
   );
-
   return (
-    <QueryContent query={{ data: approvals, error }}>
-      {(items) =>
-        items.length === 0 ? (
-          emptyState
-        ) : (
-          <CardList
-            {...listProps}
-            items={items}
-            hasCardPerItem
-            getSectionTitle={getSectionTitle}
-            header={items[0]?.state === 'pending' ? undefined : nothingPendingCard}
-            onRefresh={refreshQueries}
-            onLoadMore={loadNextPage}
-          />
-        )
-      }
-    </QueryContent>
+    <QueryList
+      {...listProps}
+      hasCardPerItem
+      skeleton={<ApprovalListSkeleton />}
+      getSectionTitle={getSectionTitle}
+      header={hasPendingApproval ? undefined : nothingPendingCard}
+    />
   );
 }

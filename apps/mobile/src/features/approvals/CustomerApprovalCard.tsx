@@ -1,18 +1,17 @@
 import type { CustomerApproval } from '@shop/core/api/approvals';
 import { formatMoney } from '@shop/core/money/formatMoney';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { formatTimeOrDate } from '../../format/dates.ts';
 import { useDetailNavigation } from '../../navigation/useDetailNavigation.ts';
 import { Badge } from '../../ui/Badge.tsx';
-import { useIsNarrowWindow } from '../../ui/layout.ts';
+import { useIsLargeText, useIsNarrowWindow } from '../../ui/layout.ts';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Monogram } from '../../ui/Monogram.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { spacing } from '../../ui/theme.ts';
 import { CHECK_TYPE_DEFINITIONS } from '../checks/checkTypes.ts';
 import { getCustomerName } from '../orders/orderLabels.ts';
 import { ApprovalActions } from './ApprovalActions.tsx';
+import { ApprovalCardBody } from './ApprovalCardBody.tsx';
 import { IdLinkDetails } from './IdLinkDetails.tsx';
 import { LicenceDetails } from './LicenceDetails.tsx';
 
@@ -28,12 +27,13 @@ export function CustomerApprovalCard({
 }: CustomerApprovalCardProps): ReactElement {
   const { order, payload, createdAt, state } = approval;
   const { openDetail } = useDetailNavigation();
-  const hasMonogram = !useIsNarrowWindow();
+  const isNarrowWindow = useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
   const customerName = getCustomerName(approval);
   return (
     <>
       <ListRow
-        leading={hasMonogram && <Monogram name={customerName} />}
+        leading={!isNarrowWindow && !isLargeText && <Monogram name={customerName} />}
         title={customerName}
         titleLineCount={2}
         subtitle={`#${order.number} · ${formatMoney(order.totalMinor, order.currency)} · ${formatTimeOrDate(createdAt)}`}
@@ -43,9 +43,10 @@ export function CustomerApprovalCard({
             tone={state === 'pending' ? 'review' : 'neutral'}
           />
         }
+        hasChevron
         onPress={() => openDetail({ name: 'OrderDetail', params: { orderId: order.id } })}
       />
-      <View style={styles.body}>
+      <ApprovalCardBody>
         <Text variant="secondary" color="textSecondary" numberOfLines={2}>
           You asked: “{payload.checkMessage}”
         </Text>
@@ -55,11 +56,7 @@ export function CustomerApprovalCard({
           <IdLinkDetails link={payload.link} />
         )}
         <ApprovalActions approval={approval} onDecline={() => onDecline(approval)} />
-      </View>
+      </ApprovalCardBody>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  body: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-});

@@ -36,12 +36,19 @@ test('reports a retried lookup that fails again', async () => {
   expect(await screen.findByText(/still isn’t answering/)).toBeOnTheScreen();
 });
 
-test('opens an https link only after showing its host', async () => {
+test('shows the host of an https link before opening it', async () => {
   const { services } = await openApproval(ID_CHECK, 'https://verify.example.com/r/1');
 
   await pressControl('link', 'verify.example.com');
+
   expect(await screen.findByText('Open verify.example.com?')).toBeOnTheScreen();
   expect(services.system.openUrl).not.toHaveBeenCalled();
+});
+
+test('opens an https link after confirmation', async () => {
+  const { services } = await openApproval(ID_CHECK, 'https://verify.example.com/r/1');
+
+  await pressControl('link', 'verify.example.com');
   await pressSheetButton('Open link');
 
   expect(services.system.openUrl).toHaveBeenCalledWith('https://verify.example.com/r/1');

@@ -2,12 +2,14 @@ import type { CustomerApproval } from '@shop/core/api/approvals';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useDetailNavigation } from '../../navigation/useDetailNavigation.ts';
+import { useInitialDetail } from '../../navigation/useInitialDetail.ts';
 import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { getCustomerFirstName } from '../orders/orderLabels.ts';
 import { ApprovalList } from './ApprovalList.tsx';
 import { CustomerApprovalCard } from './CustomerApprovalCard.tsx';
 import { DeclineSheet } from './DeclineSheet.tsx';
+import { useApprovalListQuery } from './queries.ts';
 
 function EmptyApprovalList(): ReactElement {
   const { openDetail } = useDetailNavigation();
@@ -29,23 +31,22 @@ function EmptyApprovalList(): ReactElement {
 
 /** The Customer segment of the Inbox. */
 export function CustomerApprovalList(): ReactElement {
+  const query = useApprovalListQuery('customer_check');
   // The sheet is outside the list, so a typed reason survives when a poll moves the rows.
   const [approvalToDecline, setApprovalToDecline] = useState<CustomerApproval | null>(null);
   const renderRow = useCallback(
     (approval: CustomerApproval) => (
-      <CustomerApprovalCard
-        key={approval.id}
-        approval={approval}
-        onDecline={setApprovalToDecline}
-      />
+      <CustomerApprovalCard approval={approval} onDecline={setApprovalToDecline} />
     ),
     [],
   );
+  const firstOrder = query.data?.items[0]?.order;
+  useInitialDetail(firstOrder && { name: 'OrderDetail', params: { orderId: firstOrder.id } });
 
   return (
     <>
       <ApprovalList
-        kind="customer_check"
+        query={query}
         renderRow={renderRow}
         nothingPendingText="No customer is waiting for you."
         emptyState={<EmptyApprovalList />}
@@ -54,7 +55,7 @@ export function CustomerApprovalList(): ReactElement {
         <DeclineSheet
           approvalId={approvalToDecline.id}
           title={`Decline this ${approvalToDecline.payload.type === 'licence' ? 'licence' : 'ID result'}?`}
-          message={`The order is cancelled. ${getCustomerFirstName(approvalToDecline)} gets your reason and can try again.`}
+          message={`This cancels the order. ${getCustomerFirstName(approvalToDecline)} gets your reason and can try again.`}
           onClose={() => setApprovalToDecline(null)}
         />
       )}

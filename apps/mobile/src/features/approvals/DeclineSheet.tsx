@@ -16,7 +16,12 @@ export function DeclineSheet({ approvalId, ...sheetProps }: DeclineSheetProps): 
   return (
     <TextPromptSheet
       {...sheetProps}
-      field={{ label: 'Reason', lengthLimit: MAX_DECLINE_REASON_LENGTH, multiline: true }}
+      field={{
+        label: 'Reason',
+        lengthLimit: MAX_DECLINE_REASON_LENGTH,
+        multiline: true,
+        autoFocus: true,
+      }}
       schema={declineReasonSchema}
       mutation={{ ...decision, run: (reason) => decision.run({ state: 'declined', reason }) }}
       confirmButton={{ label: 'Decline', variant: 'destructive' }}

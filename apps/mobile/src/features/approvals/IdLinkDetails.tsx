@@ -1,53 +1,39 @@
 import { getHttpsHost } from '@shop/core/text/getHttpsHost';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import { usePlatformServices } from '../../platform/usePlatformServices.ts';
-import { ConfirmSheet } from '../../ui/ConfirmSheet.tsx';
+import { ConfirmedAction } from '../../forms/ConfirmedAction.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { MIN_TOUCH_SIZE, PRESSED_OPACITY, spacing, useColors } from '../../ui/theme.ts';
-import { useShowToast } from '../../ui/toast/useShowToast.ts';
+import { useOpenUrl } from '../../ui/useOpenUrl.ts';
 import { DetailLine } from './DetailLine.tsx';
 
 function ResultLink({ link, host }: { link: string; host: string }): ReactElement {
-  const { system } = usePlatformServices();
-  const showToast = useShowToast();
+  const openUrl = useOpenUrl();
   const colors = useColors();
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  function handleOpen(): void {
-    setIsConfirming(false);
-    system.openUrl(link).catch(() => showToast('error', 'This device couldn’t open that link.'));
-  }
-
+  const confirmation = {
+    title: `Open ${host}?`,
+    message: `A customer sent this link. Open it only if that is your ID provider’s address.\n\n${link}`,
+    confirmLabel: 'Open link',
+    dismissLabel: 'Don’t open',
+  };
   return (
-    <>
-      <Pressable
-        role="link"
-        onPress={() => setIsConfirming(true)}
-        style={({ pressed }) => [styles.link, pressed && styles.pressed]}
-      >
-        <Text variant="secondaryStrong" color="accent" style={styles.host}>
-          {host}
-        </Text>
-        <ExternalLink size={15} color={colors.accent} />
-      </Pressable>
-      {isConfirming && (
-        <ConfirmSheet
-          title={`Open ${host}?`}
-          message="A customer sent this link. Open it only if that is your ID provider’s address."
-          confirmButton={{ label: 'Open link', onPress: handleOpen }}
-          dismissLabel="Don’t open"
-          onClose={() => setIsConfirming(false)}
+    <ConfirmedAction confirmation={confirmation} onConfirm={() => openUrl(link)}>
+      {(openSheet) => (
+        <Pressable
+          role="link"
+          onPress={openSheet}
+          style={({ pressed }) => [styles.link, pressed && styles.pressed]}
         >
-          <Text variant="secondary" selectable>
-            {link}
+          <Text variant="secondaryStrong" color="accent" style={styles.host}>
+            {host}
           </Text>
-        </ConfirmSheet>
+          <ExternalLink size={15} color={colors.accent} />
+        </Pressable>
       )}
-    </>
+    </ConfirmedAction>
   );
 }
 

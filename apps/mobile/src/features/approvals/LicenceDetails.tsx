@@ -6,6 +6,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
+import { getButtonState } from '../../connection/useMutation.ts';
 import { Badge, type BadgeProps } from '../../ui/Badge.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { useShowToast } from '../../ui/toast/useShowToast.ts';
@@ -36,11 +37,7 @@ function LookupRetryNotice({ approvalId }: { approvalId: string }): ReactElement
       tone="neutral"
       icon={CloudAlert}
       message="The register didn’t answer."
-      action={
-        retry.isDisabled
-          ? undefined
-          : { label: 'Try again', onPress: retry.run, isBusy: retry.isPending }
-      }
+      action={{ label: 'Try again', onPress: retry.run, ...getButtonState(retry) }}
     />
   );
 }

@@ -2,23 +2,33 @@ import type { Approval, ApprovalDecision, ApprovalKind } from '@shop/core/api/ap
 import { differenceBy } from 'es-toolkit/array';
 import { delay } from 'es-toolkit/promise';
 import { useMemo } from 'react';
+import type { QueryState } from '../../connection/SessionCache.ts';
 import { useMutation, type Mutation } from '../../connection/useMutation.ts';
 import { usePagedQuery, type PagedQueryState } from '../../connection/usePagedQuery.ts';
+import { useQuery } from '../../connection/useQuery.ts';
 
 // A decided card stays this long, or the second tap of a double tap could approve the next card.
 const DOUBLE_TAP_INTERVAL_MS = 500;
 
-function useApprovalPages(
-  kind: ApprovalKind,
+type ApprovalOfKind<Kind extends ApprovalKind> = Extract<Approval, { kind: Kind }>;
+
+function useApprovalPages<Kind extends ApprovalKind>(
+  kind: Kind,
   state: 'pending' | 'closed',
-): PagedQueryState<Approval> {
-  return usePagedQuery(`approvals/${kind}/${state}`, (client, cursor) =>
-    client.listApprovals({ kind, state, cursor }),
-  );
+): PagedQueryState<ApprovalOfKind<Kind>> {
+  return usePagedQuery(`approvals/${kind}/${state}`, async (client, cursor) => {
+    const { items, nextCursor } = await client.listApprovals({ kind, state, cursor });
+    return {
+      items: items.filter((item): item is ApprovalOfKind<Kind> => item.kind === kind),
+      nextCursor,
+    };
+  });
 }
 
 /** Lists the pending approvals and, after the last of them, the closed ones. */
-export function useApprovalListQuery(kind: ApprovalKind): PagedQueryState<Approval> {
+export function useApprovalListQuery<Kind extends ApprovalKind>(
+  kind: Kind,
+): PagedQueryState<ApprovalOfKind<Kind>> {
   const pending = useApprovalPages(kind, 'pending');
   const closed = useApprovalPages(kind, 'closed');
   const data = useMemo(() => {
@@ -33,6 +43,13 @@ export function useApprovalListQuery(kind: ApprovalKind): PagedQueryState<Approv
     error: pending.error ?? closed.error,
     loadNextPage: pending.loadNextPage ?? closed.loadNextPage,
   };
+}
+
+export function useApprovalQuery(approvalId: string): QueryState<Approval> {
+  return useQuery({
+    key: `approvals/${approvalId}`,
+    fetchData: (client) => client.getApproval(approvalId),
+  });
 }
 
 export function useDecideApproval(

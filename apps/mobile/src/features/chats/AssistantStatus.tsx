@@ -12,7 +12,7 @@ import { useSetAssistantPaused } from './queries.ts';
 const ACTIVE_STATUS = {
   icon: Bot,
   color: 'textSecondary',
-  message: 'The assistant is answering',
+  message: 'The assistant is on',
   actionLabel: 'Pause',
 } as const;
 
@@ -25,6 +25,7 @@ const PAUSED_STATUS = {
 
 export function AssistantStatus({ conversation }: { conversation: Conversation }): ReactElement {
   const { id, isAssistantPaused } = conversation;
+  const colors = useColors();
   const update = useSetAssistantPaused(id);
   const {
     icon: Icon,
@@ -34,7 +35,7 @@ export function AssistantStatus({ conversation }: { conversation: Conversation }
   } = isAssistantPaused ? PAUSED_STATUS : ACTIVE_STATUS;
   return (
     <View style={styles.row}>
-      <Icon size={18} color={useColors()[color]} />
+      <Icon size={18} color={colors[color]} />
       <Text variant="secondary" color={color} maxFontSizeMultiplier={1.4} style={styles.message}>
         {message}
       </Text>
@@ -53,6 +54,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    marginVertical: -spacing.sm,
     paddingHorizontal: spacing.xs,
   },
   message: { flex: 1 },

@@ -1,10 +1,11 @@
 import type { Conversation } from '@shop/core/api/conversations';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useCallback, type ReactElement } from 'react';
-import { QueryContent } from '../../connection/QueryContent.tsx';
-import { useRefreshQueries } from '../../connection/sessionContext.ts';
-import { useDetailNavigation } from '../../navigation/useDetailNavigation.ts';
-import { CardList } from '../../ui/CardList.tsx';
+import { QueryList } from '../../connection/QueryList.tsx';
+import { formatTimeOrDate } from '../../format/dates.ts';
+import { useDetailNavigation, type DetailRoute } from '../../navigation/useDetailNavigation.ts';
+import { useInitialDetail } from '../../navigation/useInitialDetail.ts';
+import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { ConversationRow } from './ConversationRow.tsx';
 import { useConversationListQuery } from './queries.ts';
@@ -15,47 +16,51 @@ function getSectionTitle(conversation: Conversation): string {
   return needsReview ? 'Waiting for you' : 'Recent';
 }
 
+function createConversationRoute(customerId: string): DetailRoute {
+  return { name: 'Conversation', params: { customerId } };
+}
+
 export function ConversationList(): ReactElement {
   const listQuery = useConversationListQuery();
-  const refreshQueries = useRefreshQueries();
   const { openDetail, selectedRoute } = useDetailNavigation();
   const selectedId =
     selectedRoute?.name === 'Conversation' ? selectedRoute.params.customerId : null;
   const handleOpen = useCallback(
-    (customerId: string) => openDetail({ name: 'Conversation', params: { customerId } }),
+    (customerId: string) => openDetail(createConversationRoute(customerId)),
     [openDetail],
   );
   const renderRow = useCallback(
     (item: Conversation) => (
       <ConversationRow
         conversation={item}
+        timeText={formatTimeOrDate(item.lastMessageAt)}
         isSelected={item.id === selectedId}
         onPress={handleOpen}
       />
     ),
     [selectedId, handleOpen],
   );
+  const firstConversation = listQuery.data?.items[0];
+  useInitialDetail(firstConversation && createConversationRoute(firstConversation.id));
 
-  if (listQuery.data?.items.length === 0) {
-    return (
-      <EmptyState
-        icon={MessagesSquare}
-        title="No chats yet"
-        message="When someone writes to your shop on Signal, the chat appears here."
-      />
-    );
-  }
   return (
-    <QueryContent query={listQuery}>
-      {({ items }) => (
-        <CardList
-          items={items}
-          renderRow={renderRow}
-          getSectionTitle={getSectionTitle}
-          onRefresh={refreshQueries}
-          onLoadMore={listQuery.loadNextPage}
-        />
-      )}
-    </QueryContent>
+    <QueryList
+      query={listQuery}
+      renderRow={renderRow}
+      getSectionTitle={getSectionTitle}
+      emptyState={
+        <EmptyState
+          icon={MessagesSquare}
+          title="No chats yet"
+          message="When someone writes to your shop on Signal, the chat appears here."
+        >
+          <Button
+            label="Share your shop"
+            variant="secondary"
+            onPress={() => openDetail({ name: 'ShopQrCode' })}
+          />
+        </EmptyState>
+      }
+    />
   );
 }

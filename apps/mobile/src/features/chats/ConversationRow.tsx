@@ -7,14 +7,13 @@ import Pause from 'lucide-react-native/icons/pause';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { formatTimeOrDate } from '../../format/dates.ts';
 import { Badge, type BadgeProps } from '../../ui/Badge.tsx';
 import { SEPARATOR_WIDTH } from '../../ui/Card.tsx';
 import { Monogram } from '../../ui/Monogram.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles, spacing } from '../../ui/theme.ts';
 import { getCustomerName } from '../orders/orderLabels.ts';
-import { ATTACHMENT_KINDS } from './attachmentKinds.ts';
+import { ATTACHMENT_KINDS, AUTHOR_LABELS } from './messageLabels.ts';
 
 const BADGES: (BadgeProps & { flagName: keyof Conversation })[] = [
   { flagName: 'isEscalated', label: 'Needs a reply', tone: 'info', icon: MessageCircle },
@@ -34,22 +33,24 @@ const BADGES: (BadgeProps & { flagName: keyof Conversation })[] = [
   { flagName: 'isBlocked', label: 'Blocked', tone: 'neutral', icon: Ban },
 ];
 
-const PREFIX_BY_AUTHOR = { customer: '', shop: 'Assistant: ', owner: 'You: ' } as const;
-
 function formatPreview({ preview }: Conversation): string {
   if (!preview) return 'No messages';
   const attachmentLabels = preview.attachments.map(({ kind }) => ATTACHMENT_KINDS[kind].label);
-  return PREFIX_BY_AUTHOR[preview.author] + (preview.text || attachmentLabels.join(', '));
+  const text = preview.text || attachmentLabels.join(', ');
+  const authorLabel = AUTHOR_LABELS[preview.author];
+  return authorLabel ? `${authorLabel}: ${text}` : text;
 }
 
 interface ConversationRowProps {
   conversation: Conversation;
+  timeText: string;
   isSelected: boolean;
   onPress: (customerId: string) => void;
 }
 
 export const ConversationRow = memo(function ConversationRow({
   conversation,
+  timeText,
   isSelected,
   onPress,
 }: ConversationRowProps): ReactElement {
@@ -76,7 +77,7 @@ export const ConversationRow = memo(function ConversationRow({
             {name}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {formatTimeOrDate(conversation.lastMessageAt)}
+            {timeText}
           </Text>
         </View>
         <Text variant="secondary" color="textSecondary" numberOfLines={2}>

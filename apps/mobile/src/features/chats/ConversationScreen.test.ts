@@ -3,7 +3,7 @@ import { createPaidOrder, getLastChatText, sendCustomerMessages } from '../../..
 import { dropNextWriteResponse } from '../../../test/dropNextWriteResponse.ts';
 import { fillField, openOrder, pressButton, waitForTextToDisappear } from '../../../test/owner.ts';
 import { renderApp } from '../../../test/renderApp.tsx';
-import { startOpenShop } from '../../../test/startTestShop.ts';
+import { startOpenShop, startTestShop } from '../../../test/startTestShop.ts';
 
 const QUESTION = 'Is it safe to use during pregnancy?';
 const ANSWER = 'Please ask your midwife first.';
@@ -12,9 +12,9 @@ async function openEscalatedConversation() {
   const shop = await startOpenShop();
   await sendCustomerMessages(shop, [QUESTION]);
   const services = await renderApp(shop);
-  await pressButton(/^1\b.*Chat|^Chat.*1$/);
+  await pressButton(/^1 Chat/);
   await pressButton(/Marta Díaz/);
-  await screen.findByText('Waiting for your reply');
+  await screen.findByText('Mark handled');
   return { shop, services };
 }
 
@@ -23,7 +23,7 @@ test("delivers the owner's answer to an escalated question", async () => {
 
   await fillField('Your reply', ANSWER);
   await pressButton('Send');
-  await waitForTextToDisappear('Waiting for your reply');
+  await waitForTextToDisappear('Mark handled');
 
   expect(await getLastChatText(shop)).toBe(ANSWER);
 });
@@ -41,6 +41,16 @@ test('sends one message when a reply is sent again after a timeout', async () =>
   const [customer] = (await shop.client.listCustomers()).items;
   const { items } = await shop.client.listMessages(customer.id);
   expect(items.filter((message) => message.author === 'owner')).toHaveLength(1);
+});
+
+test('returns from the customer screen to the open draft', async () => {
+  await openEscalatedConversation();
+  await fillField('Your reply', ANSWER);
+
+  await pressButton('Customer details');
+  await pressButton('Message Marta');
+
+  expect(await screen.findByLabelText('Your reply')).toHaveDisplayValue(ANSWER);
 });
 
 test('clears the count when a conversation is marked as handled', async () => {
@@ -63,4 +73,18 @@ test('pauses the assistant in the conversation opened from an order', async () =
   await screen.findByRole('button', { name: 'Resume' });
 
   expect(await sendCustomerMessages(shop, ['menu'])).toBe('');
+});
+
+test('confirms the identity of a customer whose safety number changed', async () => {
+  const demoShop = await startTestShop({ flags: [] });
+  await renderApp(demoShop);
+  await pressButton(/^\d+ Chats/);
+  await pressButton(/New safety number/);
+
+  await pressButton('Review');
+  await pressSheetButton('It’s the same person');
+  await waitForTextToDisappear('Safety number changed');
+
+  const { items } = await demoShop.client.listConversations();
+  expect(items.filter((conversation) => conversation.hasIdentityChanged)).toEqual([]);
 });

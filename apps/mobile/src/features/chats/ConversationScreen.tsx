@@ -2,7 +2,6 @@ import type { Conversation } from '@shop/core/api/conversations';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { OfflineBanner } from '../../connection/OfflineBanner.tsx';
 import { QueryContent } from '../../connection/QueryContent.tsx';
 import type { DetailScreenProps } from '../../navigation/routes.ts';
@@ -15,10 +14,11 @@ import { getCustomerName } from '../orders/orderLabels.ts';
 import { ConversationNotices } from './ConversationNotices.tsx';
 import { useConversationQuery } from './queries.ts';
 import { ReplyComposer } from './ReplyComposer.tsx';
-import { Transcript, TRANSCRIPT_SKELETON, type TranscriptList } from './Transcript.tsx';
+import { Transcript, type TranscriptHandle } from './Transcript.tsx';
+import { TranscriptSkeleton } from './TranscriptSkeleton.tsx';
 
 function ConversationContent({ conversation }: { conversation: Conversation }): ReactElement {
-  const listRef = useRef<TranscriptList>(null);
+  const transcriptRef = useRef<TranscriptHandle>(null);
   // Above the keyboard, a small phone has room only for the transcript and the input.
   const isCompact = useIsKeyboardVisible();
   if (conversation.isErased) {
@@ -34,13 +34,11 @@ function ConversationContent({ conversation }: { conversation: Conversation }): 
   return (
     <>
       {!isCompact && <ConversationNotices conversation={conversation} />}
-      <View style={styles.transcript}>
-        <Transcript customerId={conversation.id} listRef={listRef} />
-      </View>
+      <Transcript ref={transcriptRef} customerId={conversation.id} />
       <ReplyComposer
         conversation={conversation}
         isCompact={isCompact}
-        onSent={() => listRef.current?.scrollToOffset({ offset: 0, animated: false })}
+        onSent={() => transcriptRef.current?.scrollToLatest()}
       />
     </>
   );
@@ -63,11 +61,9 @@ export function ConversationScreen({
         />
       </ScreenHeader>
       <OfflineBanner />
-      <QueryContent query={query} skeleton={TRANSCRIPT_SKELETON}>
+      <QueryContent query={query} skeleton={<TranscriptSkeleton />}>
         {(conversation) => <ConversationContent conversation={conversation} />}
       </QueryContent>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ transcript: { flex: 1 } });

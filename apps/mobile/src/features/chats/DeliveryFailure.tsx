@@ -1,8 +1,8 @@
 import type { SendFailureCode } from '@shop/core/api/messenger';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getButtonState, useMutation } from '../../connection/useMutation.ts';
-import { ConfirmSheet } from '../../ui/ConfirmSheet.tsx';
+import { ConfirmedAction } from '../../forms/ConfirmedAction.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { TextButton } from '../../ui/TextButton.tsx';
 import { spacing } from '../../ui/theme.ts';
@@ -15,6 +15,13 @@ const REASON_BY_FAILURE_CODE: Record<SendFailureCode, string> = {
   identity_changed: 'Their safety number changed. Confirm them in the chat to send it.',
 };
 
+const DISCARD_CONFIRMATION = {
+  title: 'Cancel this message?',
+  message: 'They’ll never get it. Their later messages no longer wait for it.',
+  confirmLabel: 'Cancel message',
+  dismissLabel: 'Keep message',
+};
+
 interface DeliveryFailureProps {
   messageId: string;
   failureCode: SendFailureCode;
@@ -24,40 +31,22 @@ interface DeliveryFailureProps {
 }
 
 function DiscardMessageButton({ messageId }: { messageId: string }): ReactElement {
-  const [isConfirming, setIsConfirming] = useState(false);
   const discard = useMutation({
     sendRequest: (client) => client.discardMessage(messageId),
     successMessage: 'Message cancelled',
   });
-
-  function handleConfirm(): void {
-    setIsConfirming(false);
-    discard.run();
-  }
-
   return (
-    <>
-      <TextButton
-        label="Don’t send"
-        variant="secondaryStrong"
-        color="critical"
-        onPress={() => setIsConfirming(true)}
-        {...getButtonState(discard)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          title="Cancel this message?"
-          message="They’ll never get it. Their later messages no longer wait for it."
-          confirmButton={{
-            label: 'Cancel message',
-            variant: 'destructive',
-            onPress: handleConfirm,
-          }}
-          dismissLabel="Keep message"
-          onClose={() => setIsConfirming(false)}
+    <ConfirmedAction confirmation={DISCARD_CONFIRMATION} isDestructive onConfirm={discard.run}>
+      {(openSheet) => (
+        <TextButton
+          label="Don’t send"
+          variant="secondaryStrong"
+          color="critical"
+          onPress={openSheet}
+          {...getButtonState(discard)}
         />
       )}
-    </>
+    </ConfirmedAction>
   );
 }
 

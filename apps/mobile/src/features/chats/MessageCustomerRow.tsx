@@ -21,7 +21,8 @@ export function MessageCustomerRow({
       title={`Message ${getCustomerFirstName({ customerName })}`}
       titleLineCount={1}
       hasChevron
-      onPress={() => navigation.navigate('Conversation', { customerId })}
+      // `pop` returns to a conversation that is already in the stack, which keeps its draft.
+      onPress={() => navigation.navigate('Conversation', { customerId }, { pop: true })}
     />
   );
 }

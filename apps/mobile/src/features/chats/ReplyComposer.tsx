@@ -1,9 +1,7 @@
 import { replySchema, type Conversation } from '@shop/core/api/conversations';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
-import { v4 as createUuid } from 'uuid';
-import { useMutation, type Mutation } from '../../connection/useMutation.ts';
 import { DiscardGuard } from '../../forms/DiscardGuard.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { ScreenFooter } from '../../ui/Screen.tsx';
@@ -18,23 +16,14 @@ import {
   useColors,
 } from '../../ui/theme.ts';
 import { AssistantStatus } from './AssistantStatus.tsx';
-import { createConversationQuery } from './queries.ts';
+import { useSendReply } from './useSendReply.ts';
 
-/** A text keeps its request id until it is acknowledged, so sending it again makes no duplicate. */
-function useSendReply(customerId: string, onSent: (text: string) => void): Mutation<string> {
-  const requestIdByText = useRef(new Map<string, string>());
-  return useMutation({
-    async sendRequest(client, text: string) {
-      const requestId = requestIdByText.current.get(text) ?? createUuid();
-      requestIdByText.current.set(text, requestId);
-      const conversation = await client.sendReply(customerId, { requestId, text });
-      requestIdByText.current.clear();
-      onSent(text);
-      return conversation;
-    },
-    resultQuery: createConversationQuery(customerId),
-  });
-}
+const DISCARD_PROMPT = {
+  title: 'Discard your reply?',
+  message: 'It hasn’t been sent.',
+  confirmLabel: 'Discard reply',
+  dismissLabel: 'Keep writing',
+};
 
 interface ReplyComposerProps {
   conversation: Conversation;
@@ -83,7 +72,7 @@ export function ReplyComposer({
           onPress={() => reply.run(draft)}
         />
       </View>
-      <DiscardGuard isActive={hasDraft} />
+      <DiscardGuard isActive={hasDraft} prompt={DISCARD_PROMPT} />
     </ScreenFooter>
   );
 }

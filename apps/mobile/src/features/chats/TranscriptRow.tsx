@@ -1,84 +1,72 @@
-import type { MessageAttachment, TranscriptMessage } from '@shop/core/api/conversations';
+import type { TranscriptMessage } from '@shop/core/api/conversations';
+import type { SendFailureCode } from '@shop/core/api/messenger';
 import { isEqual } from 'es-toolkit/predicate';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatDay, formatTime } from '../../format/dates.ts';
-import { ChatBubble } from '../../ui/ChatBubble.tsx';
-import { Text } from '../../ui/Text.tsx';
-import { spacing, useColors } from '../../ui/theme.ts';
-import { ATTACHMENT_KINDS } from './attachmentKinds.ts';
+import { formatDay } from '../../format/dates.ts';
+import { Badge } from '../../ui/Badge.tsx';
+import { useIsLargeText } from '../../ui/layout.ts';
+import { spacing } from '../../ui/theme.ts';
+import { AttachmentTile } from './AttachmentTile.tsx';
+import { ChatBubble, type ChatBubbleVariant } from './ChatBubble.tsx';
 import { DeliveryFailure } from './DeliveryFailure.tsx';
+import { MessageFooter } from './MessageFooter.tsx';
+import type { GroupPosition } from './messageGroups.ts';
 
-const AUTHORS = {
-  customer: { label: null, side: 'start', variant: 'surface' },
-  shop: { label: 'Assistant', side: 'end', variant: 'tinted' },
-  owner: { label: 'You', side: 'end', variant: 'accent' },
-} as const;
+// A customer's text of this length fits beside its time on the narrowest phone.
+const MAX_INLINE_TEXT_LENGTH = 18;
 
-const STATUS_LABELS = {
-  queued: 'Waiting to send',
-  sent: null,
-  undelivered: 'Not delivered',
-  discarded: 'Not sent',
-} as const;
+const VARIANT_BY_AUTHOR: Record<TranscriptMessage['author'], ChatBubbleVariant> = {
+  customer: 'surface',
+  shop: 'tinted',
+  owner: 'accent',
+};
 
-const RETRIED_FAILURE_CODES = ['unavailable', 'rate_limited'];
+const RETRIED_FAILURE_CODES: SendFailureCode[] = ['unavailable', 'rate_limited'];
 
-function formatCaption({ author, createdAt, status }: TranscriptMessage): string {
-  return [AUTHORS[author].label, formatTime(createdAt), status && STATUS_LABELS[status]]
-    .filter(Boolean)
-    .join(' · ');
+interface TranscriptRowProps extends GroupPosition {
+  message: TranscriptMessage;
 }
 
-function AttachmentLabel({ kind, fileName }: MessageAttachment): ReactElement {
-  const { label, icon: Icon } = ATTACHMENT_KINDS[kind];
+function MessageBubble({
+  message,
+  isFirstOfGroup,
+  isLastOfGroup,
+}: TranscriptRowProps): ReactElement {
+  const { author, status, text, boldRanges, attachments } = message;
+  const isLargeText = useIsLargeText();
+  const isIncoming = author === 'customer';
+  const isShort = attachments.length === 0 && text.length <= MAX_INLINE_TEXT_LENGTH;
+  const variant = status === 'discarded' ? 'muted' : VARIANT_BY_AUTHOR[author];
+  const footerColor = variant === 'accent' ? 'onAccent' : 'textSecondary';
   return (
-    <View style={styles.attachment}>
-      <Icon size={20} color={useColors().accent} />
-      <View style={styles.attachmentTexts}>
-        <Text variant="secondaryStrong">{fileName ?? label}</Text>
-        {fileName === null && (
-          <Text variant="caption" color="textSecondary">
-            The shop doesn’t keep attachments.
-          </Text>
-        )}
-      </View>
-    </View>
+    <ChatBubble
+      side={isIncoming ? 'start' : 'end'}
+      variant={variant}
+      text={text}
+      boldRanges={boldRanges}
+      isContinuation={!isFirstOfGroup}
+      header={attachments.map((attachment, index) => (
+        <AttachmentTile key={index} {...attachment} />
+      ))}
+      footer={isLastOfGroup && <MessageFooter message={message} color={footerColor} />}
+      isFooterInline={isIncoming && isShort && !isLargeText}
+    />
   );
 }
 
-interface TranscriptRowProps {
-  message: TranscriptMessage;
-  isFirstOfDay: boolean;
-}
-
-export const TranscriptRow = memo(function TranscriptRow({
-  message,
-  isFirstOfDay,
-}: TranscriptRowProps): ReactElement {
-  const { side, variant } = AUTHORS[message.author];
+export const TranscriptRow = memo(function TranscriptRow(props: TranscriptRowProps): ReactElement {
+  const { message, isFirstOfDay, isFirstOfGroup } = props;
   return (
-    <View style={styles.row}>
+    <View style={isFirstOfGroup ? styles.firstOfGroup : styles.continuation}>
       {isFirstOfDay && (
-        <Text variant="captionStrong" color="textSecondary" align="center" style={styles.day}>
-          {formatDay(message.createdAt)}
-        </Text>
+        <View style={styles.day}>
+          <Badge label={formatDay(message.createdAt)} tone="neutral" />
+        </View>
       )}
-      <ChatBubble side={side} variant={variant} text={message.text} boldRanges={message.boldRanges}>
-        {message.attachments.map((attachment, index) => (
-          <AttachmentLabel key={index} {...attachment} />
-        ))}
-      </ChatBubble>
-      <Text
-        variant="caption"
-        color="textSecondary"
-        align={side === 'end' ? 'right' : undefined}
-        style={styles.caption}
-      >
-        {formatCaption(message)}
-      </Text>
+      <MessageBubble {...props} />
       {message.status === 'undelivered' && message.failureCode && (
-        <View style={styles.caption}>
+        <View style={styles.failure}>
           <DeliveryFailure
             messageId={String(message.id)}
             failureCode={message.failureCode}
@@ -92,9 +80,8 @@ export const TranscriptRow = memo(function TranscriptRow({
 }, isEqual);
 
 const styles = StyleSheet.create({
-  row: { gap: 2, paddingVertical: spacing.xs },
-  day: { paddingTop: spacing.sm, paddingBottom: spacing.md },
-  caption: { paddingHorizontal: spacing.xs },
-  attachment: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  attachmentTexts: { flexShrink: 1 },
+  firstOfGroup: { paddingTop: spacing.sm },
+  continuation: { paddingTop: 2 },
+  day: { alignItems: 'center', paddingTop: spacing.sm, paddingBottom: spacing.md },
+  failure: { paddingTop: spacing.xs, paddingHorizontal: spacing.xs },
 });

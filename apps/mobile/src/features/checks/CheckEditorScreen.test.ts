@@ -39,7 +39,15 @@ test('replaces a template when the type changes', async () => {
   expect(await screen.findByText(/#1049: Do you accept our terms of sale/)).toBeOnTheScreen();
 });
 
-test('keeps the owner’s own message when the type changes', async () => {
+test('fills the message from the selected template', async () => {
+  await openCheckEditor();
+
+  await pressControl('radio', '21 or older');
+
+  expect(await screen.findByText(/#1049: .*21 or older/)).toBeOnTheScreen();
+});
+
+test('keeps an edited message when the type changes', async () => {
   await openCheckEditor();
   await fillField('Message', 'My own words');
 

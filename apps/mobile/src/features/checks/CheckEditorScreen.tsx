@@ -1,7 +1,6 @@
 import type { Check, CheckType } from '@shop/core/api/checks';
 import type { ShopProfile } from '@shop/core/api/profile';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { combineQueries } from '../../connection/combineQueries.ts';
 import { DeleteButton } from '../../forms/DeleteButton.tsx';
 import { FormSwitchRow } from '../../forms/fields.tsx';
@@ -12,12 +11,10 @@ import { useRecordId } from '../../forms/useRecordId.ts';
 import type { DetailScreenProps } from '../../navigation/routes.ts';
 import { Card } from '../../ui/Card.tsx';
 import { Notice } from '../../ui/Notice.tsx';
-import { Text } from '../../ui/Text.tsx';
-import { TextButton } from '../../ui/TextButton.tsx';
-import { spacing } from '../../ui/theme.ts';
 import { useProfileQuery } from '../profile/queries.ts';
 import { CheckPreview } from './CheckPreview.tsx';
 import { CheckScopeRow } from './CheckScopeRow.tsx';
+import { CheckTemplatePicker } from './CheckTemplatePicker.tsx';
 import { CheckTypePicker } from './CheckTypePicker.tsx';
 import { getDefaultCheckMessage, listCheckTemplates } from './checkTypes.ts';
 import { CheckWordingFields } from './CheckWordingFields.tsx';
@@ -36,15 +33,15 @@ function CheckForm({ title, check, profile }: CheckFormProps): ReactElement {
   const checkId = useRecordId(check);
   const controller = useCheckForm(checkId, check, profile.language);
   const deletion = useDeleteCheck(checkId, controller.finishEditing);
-  const { control, formState, getValues, setValue, watch } = controller.form;
+  const { control, formState, setValue, watch } = controller.form;
   const type = watch('type');
+  const message = watch('message').trim();
   const templates = listCheckTemplates(type, profile.language);
   const { dirtyFields } = formState;
   const isReworded = dirtyFields.type || dirtyFields.message || dirtyFields.providerUrl;
 
-  /** A template follows the type. The owner's own text stays. */
+  /** Also replaces `message` with a template of `nextType`, unless the owner wrote it. */
   function handleTypeChange(nextType: CheckType): void {
-    const message = getValues('message').trim();
     const isTemplate = message === '' || templates.some((template) => template.message === message);
     setValue('type', nextType, EDIT_OPTIONS);
     if (isTemplate && nextType !== type) {
@@ -57,19 +54,11 @@ function CheckForm({ title, check, profile }: CheckFormProps): ReactElement {
       <CheckTypePicker value={type} onChange={handleTypeChange} />
       <Card>
         <CheckWordingFields control={control}>
-          <View style={styles.templates}>
-            <Text variant="secondary" color="textSecondary">
-              Templates
-            </Text>
-            {templates.map(({ label, message }) => (
-              <TextButton
-                key={label}
-                label={label}
-                variant="secondaryStrong"
-                onPress={() => setValue('message', message, EDIT_OPTIONS)}
-              />
-            ))}
-          </View>
+          <CheckTemplatePicker
+            templates={templates}
+            value={message}
+            onChange={(nextMessage) => setValue('message', nextMessage, EDIT_OPTIONS)}
+          />
         </CheckWordingFields>
         <CheckScopeRow control={control} />
         <FormSwitchRow control={control} name="enabled" title="Check is on" />
@@ -103,13 +92,3 @@ export function CheckEditorScreen({ route }: DetailScreenProps<'CheckEditor'>): 
     </FormLoader>
   );
 }
-
-const styles = StyleSheet.create({
-  templates: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-    marginVertical: -spacing.sm,
-  },
-});

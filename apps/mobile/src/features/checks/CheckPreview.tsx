@@ -2,15 +2,15 @@ import type { ShopProfile } from '@shop/core/api/profile';
 import { parseMarkup } from '@shop/core/messages/markup';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card, CardBlock } from '../../ui/Card.tsx';
-import { ChatBubble } from '../../ui/ChatBubble.tsx';
 import type { Choice } from '../../ui/FilterChips.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/theme.ts';
+import { ChatBubble } from '../chats/ChatBubble.tsx';
 import { ShopAvatar } from '../profile/ShopAvatar.tsx';
 import {
   buildCheckPreview,
@@ -60,6 +60,9 @@ export function CheckPreview({ control, profile }: CheckPreviewProps): ReactElem
   const preview = buildCheckPreview(wording, profile);
   return (
     <Section title="What your customer sees">
+      <View style={styles.outcomes}>
+        <SegmentedControl choices={OUTCOME_CHOICES} value={outcome} onChange={setOutcome} />
+      </View>
       <Card>
         <ListRow
           leading={<ShopAvatar size={30} />}
@@ -67,7 +70,6 @@ export function CheckPreview({ control, profile }: CheckPreviewProps): ReactElem
           titleLineCount={1}
         />
         <CardBlock>
-          <SegmentedControl choices={OUTCOME_CHOICES} value={outcome} onChange={setOutcome} />
           <ShopBubble markup={preview.question} />
           {preview[outcome].map((exchange) => (
             <Exchange key={exchange.answer} {...exchange} />
@@ -78,4 +80,7 @@ export function CheckPreview({ control, profile }: CheckPreviewProps): ReactElem
   );
 }
 
-const styles = StyleSheet.create({ caption: { paddingTop: spacing.md } });
+const styles = StyleSheet.create({
+  outcomes: { paddingBottom: spacing.sm },
+  caption: { paddingTop: spacing.md },
+});

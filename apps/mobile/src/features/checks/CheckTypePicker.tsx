@@ -17,7 +17,7 @@ export function CheckTypePicker({ value, onChange }: CheckTypePickerProps): Reac
   const styles = useStyles();
   const colors = useColors();
   const { width, fontScale } = useWindowDimensions();
-  const flexBasis = width / fontScale < MIN_SINGLE_ROW_WIDTH ? '40%' : '20%';
+  const hasTwoRows = width / fontScale < MIN_SINGLE_ROW_WIDTH;
   return (
     <View role="radiogroup" aria-label="Type of check" style={styles.grid}>
       {CHECK_TYPES.map((type) => {
@@ -32,7 +32,7 @@ export function CheckTypePicker({ value, onChange }: CheckTypePickerProps): Reac
             onPress={() => onChange(type)}
             style={({ pressed }) => [
               styles.tile,
-              { flexBasis },
+              hasTwoRows && styles.wideTile,
               isSelected && styles.selected,
               pressed && styles.pressed,
             ]}
@@ -52,6 +52,7 @@ const useStyles = createThemedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,
+    flexBasis: '20%',
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.md,
@@ -60,6 +61,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },
+  wideTile: { flexBasis: '40%', flexDirection: 'row', justifyContent: 'center', gap: spacing.sm },
   selected: { borderColor: colors.accent, backgroundColor: colors.successFill },
   pressed: { opacity: PRESSED_OPACITY },
 }));

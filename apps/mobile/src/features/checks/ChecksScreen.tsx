@@ -1,4 +1,3 @@
-import type { Check } from '@shop/core/api/checks';
 import Plus from 'lucide-react-native/icons/plus';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -7,7 +6,6 @@ import { OfflineBanner } from '../../connection/OfflineBanner.tsx';
 import { QueryContent } from '../../connection/QueryContent.tsx';
 import { useIsOffline, useRefreshQueries } from '../../connection/sessionContext.ts';
 import type { DetailScreenProps } from '../../navigation/routes.ts';
-import { Badge } from '../../ui/Badge.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
@@ -17,45 +15,9 @@ import { ListRow } from '../../ui/ListRow.tsx';
 import { Screen, ScrollContent } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { Footnote } from '../../ui/Section.tsx';
-import { useProductOptions } from '../products/useProductOptions.ts';
 import { useOnDeviceAi } from '../settings/useOnDeviceAi.ts';
-import { CHECK_TYPE_DEFINITIONS } from './checkTypes.ts';
-import { describeCheckScope } from './describeCheckScope.ts';
+import { CheckList } from './CheckList.tsx';
 import { useCheckListQuery } from './queries.ts';
-
-interface CheckListProps {
-  checks: Check[];
-  onOpen: (checkId: string) => void;
-}
-
-function CheckList({ checks, onOpen }: CheckListProps): ReactElement {
-  const productOptions = useProductOptions();
-  return (
-    <Card>
-      {checks.map((check) => {
-        const { label, icon } = CHECK_TYPE_DEFINITIONS[check.type];
-        return (
-          <ListRow
-            key={check.id}
-            leading={<IconTile icon={icon} tone={check.enabled ? 'review' : 'neutral'} />}
-            title={`${label} · ${describeCheckScope(check, productOptions)}`}
-            titleLineCount={2}
-            subtitle={check.message}
-            subtitleLineCount={2}
-            trailing={
-              check.enabled ? (
-                <Badge label="On" tone="success" />
-              ) : (
-                <Badge label="Off" tone="neutral" />
-              )
-            }
-            onPress={() => onOpen(check.id)}
-          />
-        );
-      })}
-    </Card>
-  );
-}
 
 export function ChecksScreen({ navigation }: DetailScreenProps<'Checks'>): ReactElement {
   const refreshQueries = useRefreshQueries();
@@ -94,10 +56,7 @@ export function ChecksScreen({ navigation }: DetailScreenProps<'Checks'>): React
             </EmptyState>
           ) : (
             <ScrollContent onRefresh={refreshQueries}>
-              <CheckList
-                checks={items}
-                onOpen={(checkId) => navigation.navigate('CheckEditor', { checkId })}
-              />
+              <CheckList checks={items} />
               <Footnote>A customer who has passed isn’t asked again.</Footnote>
               {hasAssistant && (
                 <Card>

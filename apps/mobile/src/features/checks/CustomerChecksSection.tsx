@@ -1,10 +1,10 @@
 import type { CheckPass } from '@shop/core/api/checks';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { getButtonState } from '../../connection/useMutation.ts';
 import { formatDayAndTime } from '../../format/dates.ts';
+import { ConfirmedAction } from '../../forms/ConfirmedAction.tsx';
 import { Badge } from '../../ui/Badge.tsx';
 import { Card } from '../../ui/Card.tsx';
-import { ConfirmSheet } from '../../ui/ConfirmSheet.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Section } from '../../ui/Section.tsx';
@@ -12,34 +12,28 @@ import { TextButton } from '../../ui/TextButton.tsx';
 import { CHECK_TYPE_DEFINITIONS, getCheckTitle } from './checkTypes.ts';
 import { useCheckPassListQuery, useRevokeCheckPass } from './queries.ts';
 
-function RevokeButton({ passId }: { passId: string }): ReactElement {
-  const [isConfirming, setIsConfirming] = useState(false);
-  const handleClose = (): void => setIsConfirming(false);
-  const revocation = useRevokeCheckPass(passId, handleClose);
+const REVOKE_CONFIRMATION = {
+  title: 'Revoke this pass?',
+  message:
+    'The customer must pass the check again. Orders that are already confirmed don’t change.',
+  confirmLabel: 'Revoke pass',
+  dismissLabel: 'Keep pass',
+};
+
+function RevokePassButton({ passId }: { passId: string }): ReactElement {
+  const revocation = useRevokeCheckPass(passId);
   return (
-    <>
-      <TextButton
-        label="Revoke"
-        variant="secondaryStrong"
-        color="critical"
-        isDisabled={revocation.isDisabled}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          title="Revoke this pass?"
-          message="The customer must pass the check again. Orders that are already confirmed don’t change."
-          confirmButton={{
-            label: 'Revoke pass',
-            variant: 'destructive',
-            onPress: revocation.run,
-            ...getButtonState(revocation),
-          }}
-          dismissLabel="Keep pass"
-          onClose={handleClose}
+    <ConfirmedAction confirmation={REVOKE_CONFIRMATION} isDestructive onConfirm={revocation.run}>
+      {(openSheet) => (
+        <TextButton
+          label="Revoke"
+          variant="secondaryStrong"
+          color="critical"
+          onPress={openSheet}
+          {...getButtonState(revocation)}
         />
       )}
-    </>
+    </ConfirmedAction>
   );
 }
 
@@ -62,7 +56,7 @@ function CheckPassRow({ pass }: { pass: CheckPass }): ReactElement {
       subtitle={lines.filter(Boolean).join('\n')}
       trailing={
         isValid ? (
-          <RevokeButton passId={pass.id} />
+          <RevokePassButton passId={pass.id} />
         ) : (
           <Badge label={pass.state === 'revoked' ? 'Revoked' : 'Outdated'} tone="neutral" />
         )

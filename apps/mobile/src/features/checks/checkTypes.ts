@@ -16,6 +16,11 @@ interface CheckTypeDefinition {
   templates: { name: CheckTemplateName; label: string }[];
 }
 
+export interface CheckTemplate {
+  label: string;
+  message: string;
+}
+
 export const CHECK_TYPE_DEFINITIONS: Record<CheckType, CheckTypeDefinition> = {
   age: {
     label: 'Age',
@@ -56,10 +61,7 @@ export function getCheckTitle(type: CheckType): string {
   return `${CHECK_TYPE_DEFINITIONS[type].label} check`;
 }
 
-export function listCheckTemplates(
-  type: CheckType,
-  language: Language,
-): { label: string; message: string }[] {
+export function listCheckTemplates(type: CheckType, language: Language): CheckTemplate[] {
   const { templates } = getCheckMessages(language);
   return CHECK_TYPE_DEFINITIONS[type].templates.map(({ name, label }) => ({
     label,

@@ -23,10 +23,9 @@ export function useCheckPassListQuery(customerId: string): QueryState<Page<Check
   });
 }
 
-export function useRevokeCheckPass(passId: string, onSuccess: () => void): Mutation {
+export function useRevokeCheckPass(passId: string): Mutation {
   return useMutation({
     sendRequest: (client) => client.revokeCheckPass(passId),
     successMessage: 'Pass revoked',
-    onSuccess,
   });
 }

@@ -18,9 +18,21 @@ test('blocks a customer after confirmation', async () => {
 
   await pressButton('Block customer');
   await pressSheetButton('Block customer');
-  await screen.findByText('Unblock customer');
+  await screen.findByText('Unblock');
 
   expect(await sendCustomerMessages(shop, ['menu'])).toBe('');
+});
+
+test('unblocks a customer', async () => {
+  const shop = await startOpenShop();
+  const { customerId } = await createPaidOrder(shop);
+  await shop.client.updateCustomer(customerId, { isBlocked: true });
+  await openCustomer(shop);
+
+  await pressButton('Unblock');
+  await screen.findByText('Block customer');
+
+  expect(await shop.client.getCustomer(customerId)).toMatchObject({ isBlocked: false });
 });
 
 test('disables erasure while an order is open', async () => {

@@ -1,5 +1,4 @@
 import type { Customer } from '@shop/core/api/customers';
-import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
 import { OfflineBanner } from '../../connection/OfflineBanner.tsx';
 import { QueryContent } from '../../connection/QueryContent.tsx';
@@ -13,6 +12,7 @@ import { Skeleton, SkeletonRows } from '../../ui/Skeleton.tsx';
 import { MessageCustomerRow } from '../chats/MessageCustomerRow.tsx';
 import { CustomerChecksSection } from '../checks/CustomerChecksSection.tsx';
 import { AddressRow } from '../orders/AddressRow.tsx';
+import { BlockedNotice } from './BlockedNotice.tsx';
 import { CustomerPrivacySection } from './CustomerPrivacySection.tsx';
 import { CustomerRecentOrders } from './CustomerRecentOrders.tsx';
 import { CustomerSummaryCard } from './CustomerSummaryCard.tsx';
@@ -29,9 +29,7 @@ function CustomerContent({ customer }: { customer: Customer }): ReactElement {
   return (
     <ScrollContent onRefresh={useRefreshQueries()}>
       <CustomerSummaryCard customer={customer} />
-      {customer.isBlocked && (
-        <Notice tone="neutral" icon={Ban} message="Blocked. The shop ignores their messages." />
-      )}
+      {customer.isBlocked && <BlockedNotice customerId={customer.id} />}
       {customer.isErased ? (
         <Notice
           tone="neutral"

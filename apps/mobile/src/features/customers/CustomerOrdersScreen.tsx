@@ -1,10 +1,8 @@
 import type { OrderSummary } from '@shop/core/api/orders';
 import type { ReactElement } from 'react';
 import { OfflineBanner } from '../../connection/OfflineBanner.tsx';
-import { QueryContent } from '../../connection/QueryContent.tsx';
-import { useRefreshQueries } from '../../connection/sessionContext.ts';
+import { QueryList } from '../../connection/QueryList.tsx';
 import type { DetailScreenProps } from '../../navigation/routes.ts';
-import { CardList } from '../../ui/CardList.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { getCustomerFirstName } from '../orders/orderLabels.ts';
@@ -17,7 +15,6 @@ function renderRow(order: OrderSummary): ReactElement {
 
 export function CustomerOrdersScreen({ route }: DetailScreenProps<'CustomerOrders'>): ReactElement {
   const listQuery = useOrderListQuery({ customerId: route.params.customerId });
-  const refreshQueries = useRefreshQueries();
   const latestOrder = listQuery.data?.items[0];
   return (
     <Screen>
@@ -25,16 +22,7 @@ export function CustomerOrdersScreen({ route }: DetailScreenProps<'CustomerOrder
         title={latestOrder ? `${getCustomerFirstName(latestOrder)}’s orders` : 'Orders'}
       />
       <OfflineBanner />
-      <QueryContent query={listQuery}>
-        {({ items }) => (
-          <CardList
-            items={items}
-            renderRow={renderRow}
-            onRefresh={refreshQueries}
-            onLoadMore={listQuery.loadNextPage}
-          />
-        )}
-      </QueryContent>
+      <QueryList query={listQuery} renderRow={renderRow} />
     </Screen>
   );
 }

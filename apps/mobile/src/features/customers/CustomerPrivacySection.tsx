@@ -1,84 +1,65 @@
 import type { Customer } from '@shop/core/api/customers';
 import Ban from 'lucide-react-native/icons/ban';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
-import { useState, type ReactElement } from 'react';
-import { getButtonState } from '../../connection/useMutation.ts';
+import type { ReactElement } from 'react';
+import { ConfirmedAction } from '../../forms/ConfirmedAction.tsx';
 import { Card } from '../../ui/Card.tsx';
-import { ConfirmSheet } from '../../ui/ConfirmSheet.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
-import { Notice } from '../../ui/Notice.tsx';
 import { Footnote, Section } from '../../ui/Section.tsx';
-import { useEraseCustomer, useSetCustomerBlocked } from './queries.ts';
+import { useEraseCustomer, useUpdateCustomer } from './queries.ts';
+
+const ERASURE_MESSAGE =
+  'Their name, Signal contact, addresses, messages and checks are deleted for good, with your notes and tracking details.\n\nTheir orders keep the items and totals. Earlier backups and exports aren’t changed.';
+const UNBLOCK_WARNING = 'This also ends the block, because the shop can no longer recognise them.';
 
 interface CustomerProps {
   customer: Customer;
 }
 
 function BlockCustomerRow({ customer }: CustomerProps): ReactElement {
-  const [isConfirming, setIsConfirming] = useState(false);
-  const update = useSetCustomerBlocked(customer.id, () => setIsConfirming(false));
+  const update = useUpdateCustomer(customer.id, { isBlocked: true });
+  const confirmation = {
+    title: `Block ${customer.displayName || 'this customer'}?`,
+    message:
+      'The shop ignores their messages, so they can’t order. They aren’t told, and their orders stay as they are.',
+    confirmLabel: 'Block customer',
+    dismissLabel: 'Don’t block',
+  };
   return (
-    <>
-      <ListRow
-        leading={<IconTile icon={Ban} />}
-        title={customer.isBlocked ? 'Unblock customer' : 'Block customer'}
-        isDisabled={update.isDisabled || update.isPending}
-        onPress={() => (customer.isBlocked ? update.run(false) : setIsConfirming(true))}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          title={`Block ${customer.displayName || 'this customer'}?`}
-          message="The shop ignores their messages, so they can’t order. They aren’t told, and their orders stay as they are."
-          confirmButton={{
-            label: 'Block customer',
-            variant: 'destructive',
-            onPress: () => update.run(true),
-            ...getButtonState(update),
-          }}
-          dismissLabel="Don’t block"
-          onClose={() => setIsConfirming(false)}
+    <ConfirmedAction confirmation={confirmation} isDestructive onConfirm={update.run}>
+      {(openSheet) => (
+        <ListRow
+          leading={<IconTile icon={Ban} />}
+          title={confirmation.confirmLabel}
+          isDisabled={update.isDisabled || update.isPending}
+          onPress={openSheet}
         />
       )}
-    </>
+    </ConfirmedAction>
   );
 }
 
 function EraseCustomerRow({ customer }: CustomerProps): ReactElement {
-  const [isConfirming, setIsConfirming] = useState(false);
   const erasure = useEraseCustomer(customer.id);
-  const label = 'Erase personal data';
+  const confirmation = {
+    title: `Erase ${customer.displayName || 'this customer'}’s data?`,
+    message: customer.isBlocked ? `${ERASURE_MESSAGE}\n\n${UNBLOCK_WARNING}` : ERASURE_MESSAGE,
+    confirmLabel: 'Erase personal data',
+    dismissLabel: 'Keep their data',
+  };
   return (
-    <>
-      <ListRow
-        leading={<IconTile icon={UserRoundX} tone="critical" />}
-        title={label}
-        titleColor="critical"
-        isDisabled={erasure.isDisabled || customer.hasUnsettledOrder}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          title={`Erase ${customer.displayName || 'this customer'}’s data?`}
-          message="Their name, Signal contact, addresses, messages and checks are deleted for good, with your notes and tracking details. Their orders keep the items and totals. Earlier backups and exports aren’t changed."
-          confirmButton={{
-            label,
-            variant: 'destructive',
-            onPress: erasure.run,
-            ...getButtonState(erasure),
-          }}
-          dismissLabel="Keep their data"
-          onClose={() => setIsConfirming(false)}
-        >
-          {customer.isBlocked && (
-            <Notice
-              tone="attention"
-              message="This also ends the block, because the shop can no longer recognise them."
-            />
-          )}
-        </ConfirmSheet>
+    <ConfirmedAction confirmation={confirmation} isDestructive onConfirm={erasure.run}>
+      {(openSheet) => (
+        <ListRow
+          leading={<IconTile icon={UserRoundX} tone="critical" />}
+          title={confirmation.confirmLabel}
+          titleColor="critical"
+          isDisabled={erasure.isDisabled || erasure.isPending || customer.hasUnsettledOrder}
+          onPress={openSheet}
+        />
       )}
-    </>
+    </ConfirmedAction>
   );
 }
 
@@ -87,7 +68,7 @@ export function CustomerPrivacySection({ customer }: CustomerProps): ReactElemen
     <>
       <Section title="Privacy">
         <Card>
-          <BlockCustomerRow customer={customer} />
+          {!customer.isBlocked && <BlockCustomerRow customer={customer} />}
           <EraseCustomerRow customer={customer} />
         </Card>
       </Section>

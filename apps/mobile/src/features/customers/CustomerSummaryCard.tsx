@@ -30,7 +30,7 @@ export function CustomerSummaryCard({ customer }: { customer: Customer }): React
         <View style={styles.identity}>
           <Monogram name={name} size={52} tone={customer.isErased ? 'neutral' : 'success'} />
           <View style={styles.texts}>
-            <Text variant="heading" maxFontSizeMultiplier={1.6}>
+            <Text role="heading" variant="heading">
               {name}
             </Text>
             <Text variant="secondary" color="textSecondary">
@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.xxl,
     rowGap: spacing.md,
   },
-  statistic: { flexGrow: 1 },
+  statistic: { flexGrow: 1, minWidth: '40%' },
 });

@@ -1,4 +1,9 @@
-import type { Customer, CustomerCount, CustomerSummary } from '@shop/core/api/customers';
+import type {
+  Customer,
+  CustomerCount,
+  CustomerSummary,
+  UpdateCustomerInput,
+} from '@shop/core/api/customers';
 import type { Query, QueryState } from '../../connection/SessionCache.ts';
 import { useMutation, type Mutation } from '../../connection/useMutation.ts';
 import { usePagedQuery, type PagedQueryState } from '../../connection/usePagedQuery.ts';
@@ -8,9 +13,9 @@ function createCustomerQuery(customerId: string): Query<Customer> {
   return { key: `customers/${customerId}`, fetchData: (client) => client.getCustomer(customerId) };
 }
 
-export function useCustomerListQuery(query: string): PagedQueryState<CustomerSummary> {
-  return usePagedQuery(`customers?query=${query}`, (client, cursor) =>
-    client.listCustomers({ query, cursor }),
+export function useCustomerListQuery(searchText: string): PagedQueryState<CustomerSummary> {
+  return usePagedQuery(`customers?query=${searchText}`, (client, cursor) =>
+    client.listCustomers({ query: searchText, cursor }),
   );
 }
 
@@ -22,15 +27,11 @@ export function useCustomerQuery(customerId: string): QueryState<Customer> {
   return useQuery(createCustomerQuery(customerId));
 }
 
-export function useSetCustomerBlocked(
-  customerId: string,
-  onSuccess: () => void,
-): Mutation<boolean> {
+export function useUpdateCustomer(customerId: string, input: UpdateCustomerInput): Mutation {
   return useMutation({
-    sendRequest: (client, isBlocked: boolean) => client.updateCustomer(customerId, { isBlocked }),
+    sendRequest: (client) => client.updateCustomer(customerId, input),
     resultQuery: createCustomerQuery(customerId),
-    successMessage: ({ isBlocked }) => (isBlocked ? 'Customer blocked' : 'Customer unblocked'),
-    onSuccess,
+    successMessage: input.isBlocked ? 'Customer blocked' : 'Customer unblocked',
   });
 }
 

@@ -14,7 +14,7 @@ import { describeDocumentFile, getDocumentIcon } from './documentLabels.ts';
 import { useDeleteDocument, useDocumentListQuery } from './queries.ts';
 import { useDocumentForm } from './useDocumentForm.ts';
 
-const TITLE = 'Document';
+const TITLE = 'Edit document';
 
 function DocumentForm({ document }: { document: ShopDocument }): ReactElement {
   const navigation = useNavigation();

@@ -7,20 +7,33 @@ import { describeSelection } from '../../forms/MultiSelectRow.tsx';
 import { CardList } from '../../ui/CardList.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
+import type { SelectOption } from '../../ui/MultiSelectSheet.tsx';
 import { NoMatches } from '../../ui/NoMatches.tsx';
 import { ContentColumn } from '../../ui/Screen.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
 import { useProductOptions } from '../products/useProductOptions.ts';
 import { getDocumentIcon } from './documentLabels.ts';
 
+/** Matches `searchText` against each document's label and the names of its products. */
+function searchDocuments(
+  documents: ShopDocument[],
+  searchText: string,
+  productOptions: SelectOption[] = [],
+): readonly ShopDocument[] {
+  const productNameById = new Map(productOptions.map(({ id, label }) => [id, label]));
+  return filterByWords(documents, searchText, ({ label, productIds }) =>
+    [label, ...productIds.map((id) => productNameById.get(id))].join(' '),
+  );
+}
+
 export function DocumentList({ documents }: { documents: ShopDocument[] }): ReactElement {
   const navigation = useNavigation();
   const refreshQueries = useRefreshQueries();
-  const options = useProductOptions();
+  const productOptions = useProductOptions();
   const [searchText, setSearchText] = useState('');
   const matches = useMemo(
-    () => filterByWords(documents, searchText, ({ label }) => label),
-    [documents, searchText],
+    () => searchDocuments(documents, searchText, productOptions),
+    [documents, searchText, productOptions],
   );
   const renderRow = useCallback(
     (document: ShopDocument) => (
@@ -33,7 +46,7 @@ export function DocumentList({ documents }: { documents: ShopDocument[] }): Reac
             ? 'No linked product'
             : describeSelection({
                 recordType: 'product',
-                options,
+                options: productOptions,
                 selectedIds: document.productIds,
               })
         }
@@ -41,7 +54,7 @@ export function DocumentList({ documents }: { documents: ShopDocument[] }): Reac
         onPress={() => navigation.navigate('DocumentEditor', { documentId: document.id })}
       />
     ),
-    [navigation, options],
+    [navigation, productOptions],
   );
 
   return (
@@ -52,11 +65,16 @@ export function DocumentList({ documents }: { documents: ShopDocument[] }): Reac
       {matches.length === 0 ? (
         <NoMatches
           pluralName="documents"
-          message="Try another word from the label."
+          message="Try a word from its label or a product’s name."
           onShowAll={() => setSearchText('')}
         />
       ) : (
-        <CardList items={matches} renderRow={renderRow} onRefresh={refreshQueries} />
+        <CardList
+          items={matches}
+          renderRow={renderRow}
+          scrollResetKey={searchText}
+          onRefresh={refreshQueries}
+        />
       )}
     </>
   );

@@ -12,7 +12,7 @@ import { renderApp } from '../../../test/renderApp.tsx';
 import { startOpenShop } from '../../../test/startTestShop.ts';
 import { writeJpegFile } from '../../../test/writeJpegFile.ts';
 
-const DAMAGED_PDF = Buffer.from('%PDF-1.4\n%%EOF\n');
+const CORRUPT_PDF = Buffer.from('%PDF-1.4\n%%EOF\n');
 
 async function openDocuments() {
   const shop = await startOpenShop();
@@ -29,33 +29,46 @@ async function pickFile(services, name, bytes) {
 
 async function openSavedDocument() {
   const { services } = await openDocuments();
-  await pickFile(services, 'Source note.pdf', DAMAGED_PDF);
+  await pickFile(services, 'Source note.pdf', CORRUPT_PDF);
   await pressButton('Save');
   await pressButton(/^Source note/);
   return services;
 }
 
-test('adds a file with its label and product', async () => {
-  const { shop, services } = await openDocuments();
-
-  await pickFile(services, 'Lab_report.pdf', DAMAGED_PDF);
+async function addLinkedDocument(services) {
+  await pickFile(services, 'Lab_report.pdf', CORRUPT_PDF);
   await pressButton(/^Linked products/);
   await pressControl('checkbox', 'Test Oil');
   await pressSheetButton('Done');
   await pressButton('Save');
   await screen.findByRole('button', { name: /^Lab report/ });
+}
+
+test('adds a file with its label and product', async () => {
+  const { shop, services } = await openDocuments();
+
+  await addLinkedDocument(services);
 
   expect((await shop.client.listDocuments()).items).toMatchObject([
     { label: 'Lab report', mime: 'pdf', productIds: [shop.product.id] },
   ]);
 });
 
-test('moves the progress bar as the transport reports progress', async () => {
+test('finds a document by the name of its product', async () => {
+  const { services } = await openDocuments();
+  await addLinkedDocument(services);
+
+  await fillField('Search documents', 'test oil');
+
+  expect(await screen.findByRole('button', { name: /^Lab report/ })).toBeOnTheScreen();
+});
+
+test('updates the progress bar as the transport reports progress', async () => {
   const { services } = await openDocuments();
   await screen.findByText('No documents yet');
   const { sendRequest } = services.transport;
   sendRequest.mockReturnValue(new Promise(() => {}));
-  await pickFile(services, 'report.pdf', DAMAGED_PDF);
+  await pickFile(services, 'report.pdf', CORRUPT_PDF);
   const progressBar = await screen.findByRole('progressbar', { name: 'Upload', value: { now: 0 } });
   const [upload] = sendRequest.mock.calls.find(([request]) => request.onUploadProgress);
 
@@ -67,15 +80,18 @@ test('moves the progress bar as the transport reports progress', async () => {
 test.each([
   ['another type', Buffer.from('name,price'), /isn’t a PDF, PNG or JPEG/],
   ['over 20 MB', Buffer.alloc(MAX_DOCUMENT_SIZE_BYTES + 1), /20\.1 MB, and the limit is 20 MB/],
-])('gives the reason for refusing a file that is %s', async (_description, bytes, expectedText) => {
-  const { services } = await openDocuments();
+])(
+  'shows the rejection reason for a file that is %s',
+  async (_description, bytes, expectedText) => {
+    const { services } = await openDocuments();
 
-  await pickFile(services, 'report.pdf', bytes);
+    await pickFile(services, 'report.pdf', bytes);
 
-  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-});
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
 
-test('joins scanned pages into one PDF that can be viewed', async () => {
+test('merges scanned pages into one PDF', async () => {
   const { services } = await openDocuments();
   services.camera.capturePhoto.mockImplementation(() => writeJpegFile(services.fileStore));
 
@@ -91,7 +107,7 @@ test('joins scanned pages into one PDF that can be viewed', async () => {
   expect(await screen.findByLabelText('Page 2')).toBeOnTheScreen();
 });
 
-test('shares a PDF that cannot be shown', async () => {
+test('shares a PDF that cannot be rendered', async () => {
   const { shareSheet, fileStore } = await openSavedDocument();
 
   await pressButton(/^View document/);

@@ -14,7 +14,7 @@ export function NewDocumentScreen({ route }: DetailScreenProps<'NewDocument'>): 
   // Leaving discards the upload, so it counts as an unsaved change.
   const controller = { ...useDocumentForm(null, file), hasUnsavedChanges: true };
   return (
-    <FormScreen title="Document" controller={controller}>
+    <FormScreen title="New document" controller={controller}>
       <Card>
         <ListRow
           leading={<IconTile icon={FileCheck} tone="success" />}

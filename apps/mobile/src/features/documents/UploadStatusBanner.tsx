@@ -16,7 +16,7 @@ export function UploadStatusBanner({ status }: { status: UploadStatus }): ReactE
       ) : (
         <Card>
           <CardBlock>
-            <LabelledValue label="Uploading to your shop server" value={`${status.percent}%`} />
+            <LabelledValue label="Uploading…" value={`${status.percent}%`} />
             <ProgressBar label="Upload" percent={status.percent} />
           </CardBlock>
         </Card>

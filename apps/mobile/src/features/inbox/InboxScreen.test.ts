@@ -1,17 +1,39 @@
 import { screen } from '@testing-library/react-native';
+import { LICENCE_CHECK } from '../../../test/checkFixtures.ts';
+import { startShopWithAnswer } from '../../../test/checks.ts';
 import { openTab } from '../../../test/owner.ts';
-import { renderApp } from '../../../test/renderApp.tsx';
-import { startTestShop } from '../../../test/startTestShop.ts';
+import { renderApp, TABLET_WINDOW } from '../../../test/renderApp.tsx';
+
+function startShopWithApproval() {
+  return startShopWithAnswer(LICENCE_CHECK, 'Dana Reyes A12345');
+}
 
 test('reopens on the first segment that has a pending action', async () => {
-  await renderApp(await startTestShop({ flags: [] }));
+  await renderApp(await startShopWithApproval());
   await openTab('Inbox');
-  await openTab(/^Chats \d/);
+  await screen.findByRole('tab', { name: 'Customer 1' });
+  await openTab('Chats');
   await openTab('Home');
 
   await openTab('Inbox');
 
-  expect(
-    await screen.findByRole('tab', { name: /^Customer \d/, selected: true }),
-  ).toBeOnTheScreen();
+  expect(await screen.findByRole('tab', { name: 'Customer 1', selected: true })).toBeOnTheScreen();
+});
+
+test('opens the order of the first approval on a tablet', async () => {
+  await renderApp(await startShopWithApproval(), { window: TABLET_WINDOW });
+
+  await openTab('Inbox');
+
+  expect(await screen.findByText('Order #1001')).toBeOnTheScreen();
+});
+
+test('replaces the detail pane when the segment changes', async () => {
+  await renderApp(await startShopWithApproval(), { window: TABLET_WINDOW });
+  await openTab('Inbox');
+  await screen.findByText('Order #1001');
+
+  await openTab('Chats');
+
+  expect(await screen.findByLabelText('Your reply')).toBeOnTheScreen();
 });

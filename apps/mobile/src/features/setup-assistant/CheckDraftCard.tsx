@@ -21,7 +21,7 @@ interface CheckDraftCardProps {
 /** A draft can be corrected before it is accepted, under the same rules as in the check editor. */
 export function CheckDraftCard({ draft, onDecide }: CheckDraftCardProps): ReactElement {
   const { values, decision } = draft;
-  const { control, handleSubmit } = useForm({
+  const { control, getValues, handleSubmit } = useForm({
     resolver: zodResolver(checkFormSchema),
     defaultValues: values,
   });
@@ -36,7 +36,7 @@ export function CheckDraftCard({ draft, onDecide }: CheckDraftCardProps): ReactE
         <ListRow
           leading={<IconTile icon={icon} tone={isAccepted ? 'success' : 'neutral'} />}
           title={title}
-          subtitle={isAccepted ? 'Accepted, not saved yet' : 'Rejected'}
+          subtitle={`“${getValues('message')}”\n${isAccepted ? 'Accepted, not saved yet' : 'Rejected'}`}
           trailing={
             <TextButton
               label="Undo"

@@ -25,7 +25,7 @@ import { CheckDraftCard } from './CheckDraftCard.tsx';
 import { MAX_RULES_LENGTH, type DraftRequest } from './draftChecks.ts';
 import { useCheckDrafts, type DraftFailure } from './useCheckDrafts.ts';
 
-const TITLE = 'Assistant';
+const TITLE = 'Setup assistant';
 
 const FAILURE_MESSAGES: Record<DraftFailure, string> = {
   model_failed: 'The assistant couldn’t draft that. Try again with shorter sentences.',
@@ -42,14 +42,14 @@ const rulesFormSchema = z.object({
   rules: createTextSchema(MAX_RULES_LENGTH).min(1, 'Describe a rule first.'),
 });
 
-function SetupAssistant(shop: Omit<DraftRequest, 'rules'>): ReactElement {
+function SetupAssistant({ products, language }: Omit<DraftRequest, 'rules'>): ReactElement {
   const navigation = useNavigation();
   const { drafts, acceptedCount, failure, isSaved, generation, save, decideDraft } =
     useCheckDrafts();
   const form = useForm({ resolver: zodResolver(rulesFormSchema), defaultValues: { rules: '' } });
   const submitRules = form.handleSubmit(({ rules }) => {
     Keyboard.dismiss();
-    generation.run({ ...shop, rules });
+    generation.run({ rules, products, language });
   });
   useEffect(() => {
     if (isSaved) navigation.goBack();

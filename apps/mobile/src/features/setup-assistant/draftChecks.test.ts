@@ -7,7 +7,7 @@ const PRODUCTS = [
 ];
 const REQUEST = { rules: 'Adults only.', products: PRODUCTS, language: 'en' };
 
-function createModel(overrides) {
+function createFakeModel(overrides) {
   const check = {
     type: 'age',
     message: 'Are you 18?',
@@ -21,43 +21,52 @@ function createModel(overrides) {
 }
 
 test('keeps only products that exist', async () => {
-  const model = createModel({ productNumbers: [2, 2, 0, 99, 1.5], categories: ['Wines'] });
+  const model = createFakeModel({ productNumbers: [2, 2, 0, 99, 1.5], categories: ['Wines'] });
 
   expect(await draftChecks(model, REQUEST)).toMatchObject([{ productIds: ['gin'] }]);
 });
 
 test('expands a category to its products', async () => {
-  const model = createModel({ categories: ['Spirits'] });
+  const model = createFakeModel({ categories: ['Spirits'] });
 
   expect(await draftChecks(model, REQUEST)).toMatchObject([{ productIds: ['gin', 'rum'] }]);
 });
 
 test('drops a provider link that the owner did not type', async () => {
-  const model = createModel({ type: 'id_link', providerUrl: 'https://invented.example.com' });
+  const model = createFakeModel({ type: 'id_link', providerUrl: 'https://invented.example.com' });
 
   expect(await draftChecks(model, REQUEST)).toMatchObject([{ providerUrl: '' }]);
 });
 
 test('rejects output with an unknown type', async () => {
-  await expect(draftChecks(createModel({ type: 'credit_score' }), REQUEST)).rejects.toThrow(
+  await expect(draftChecks(createFakeModel({ type: 'credit_score' }), REQUEST)).rejects.toThrow(
     'Invalid option',
   );
 });
 
-test('lists the named product first and stays small for a catalogue of 1,000', async () => {
-  const model = createModel({ productNumbers: [1] });
-  const otherProducts = Array.from({ length: 1000 }, (_, index) => ({
+describe('with a catalogue of 1,000 products', () => {
+  const otherProducts = Array.from({ length: 997 }, (_, index) => ({
     id: `${index}`,
     name: `Tea ${index}`,
     category: null,
   }));
-
-  const drafts = await draftChecks(model, {
+  const request = {
     ...REQUEST,
     rules: 'Sloe gin is for adults.',
     products: [...otherProducts, ...PRODUCTS],
+  };
+
+  test('lists the product that the rules name first', async () => {
+    const model = createFakeModel({ productNumbers: [1] });
+
+    expect(await draftChecks(model, request)).toMatchObject([{ productIds: ['gin'] }]);
   });
 
-  expect(drafts).toMatchObject([{ productIds: ['gin'] }]);
-  expect(model.generateJson.mock.calls[0][0].prompt.length).toBeLessThan(2000);
+  test('keeps the prompt under 2,000 characters', async () => {
+    const model = createFakeModel();
+
+    await draftChecks(model, request);
+
+    expect(model.generateJson.mock.calls[0][0].prompt.length).toBeLessThan(2000);
+  });
 });

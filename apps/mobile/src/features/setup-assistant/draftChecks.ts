@@ -46,7 +46,7 @@ export interface DraftRequest {
   language: Language;
 }
 
-/** A large catalogue is cut down to the products that share the most words with the rules. */
+/** Selects up to `MAX_LISTED_PRODUCT_COUNT` products that share the most words with the rules. */
 function selectListedProducts({ rules, products }: DraftRequest): CatalogueProduct[] {
   const ruleWords = splitWords(rules);
   const countSharedWords = ({ name, category }: CatalogueProduct): number =>
@@ -91,7 +91,7 @@ function createDraft(
   };
 }
 
-/** Drafts checks from the owner's words. It rejects when the model fails or breaks the schema. */
+/** Drafts checks from `request.rules`. Rejects when the model fails or its output violates the schema. */
 export async function draftChecks(
   languageModel: OnDeviceLanguageModel,
   request: DraftRequest,

@@ -32,7 +32,21 @@ interface CheckDrafts {
   decideDraft: (draftId: string, decision: DraftDecision) => void;
 }
 
-/** Drafts live only on this device until `save` runs. */
+function hasSameValues(first: CheckDraft, second: CheckDraft): boolean {
+  return isEqual(first.values, second.values);
+}
+
+/** Keeps a current draft, with its edits and decision, if it is accepted or was drafted again. */
+function mergeDrafts(currentDrafts: CheckDraft[], newDrafts: CheckDraft[]): CheckDraft[] {
+  const retainedDrafts = currentDrafts.filter(
+    (draft) =>
+      draft.decision.kind === 'accepted' ||
+      newDrafts.some((newDraft) => hasSameValues(draft, newDraft)),
+  );
+  return unionWith(retainedDrafts, newDrafts, hasSameValues);
+}
+
+/** Drafts are held in memory until `save` runs. */
 export function useCheckDrafts(): CheckDrafts {
   const { languageModel } = useOnDeviceAi();
   const [drafts, setDrafts] = useState<CheckDraft[]>([]);
@@ -51,13 +65,7 @@ export function useCheckDrafts(): CheckDrafts {
       decision: { kind: 'undecided' },
     }));
     if (newDrafts.length === 0) return setFailure('no_checks');
-    setDrafts((currentDrafts) =>
-      unionWith(
-        currentDrafts.filter((draft) => draft.decision.kind === 'accepted'),
-        newDrafts,
-        (first, second) => isEqual(first.values, second.values),
-      ),
-    );
+    setDrafts((currentDrafts) => mergeDrafts(currentDrafts, newDrafts));
   }
 
   return {

@@ -1,0 +1,19 @@
+import { useState, type ReactElement } from 'react';
+import { ScreenFooter } from '../../ui/Screen.tsx';
+import { ApprovalActions } from '../approvals/ApprovalActions.tsx';
+import { useApprovalQuery } from '../approvals/queries.ts';
+import { DeclineChangeSheet } from './DeclineChangeSheet.tsx';
+
+export function ProposedImportFooter({ approvalId }: { approvalId: string }): ReactElement | null {
+  const approval = useApprovalQuery(approvalId).data;
+  const [isDeclining, setIsDeclining] = useState(false);
+  if (approval?.kind !== 'agent_change') return null;
+  return (
+    <ScreenFooter>
+      <ApprovalActions approval={approval} onDecline={() => setIsDeclining(true)} />
+      {isDeclining && (
+        <DeclineChangeSheet approval={approval} onClose={() => setIsDeclining(false)} />
+      )}
+    </ScreenFooter>
+  );
+}
