@@ -1,9 +1,44 @@
+import type { TextBox } from '@shop/core/import/layout/TextBox';
 import englishData from '@tesseract.js-data/eng';
-import { createWorker, OEM, PSM } from 'tesseract.js';
+import { createWorker, OEM, PSM, type Page, type Worker } from 'tesseract.js';
 import type { TextRecognizer } from '../../src/platform/onDeviceAi.ts';
 
 // Specks and fragments of leaders are read as a few letters, with a confidence below this percentage.
-const MIN_CONFIDENCE = 40;
+const MIN_WORD_CONFIDENCE = 40;
+const MIN_BLOCK_CONFIDENCE = 70;
+const DECIMAL_AMOUNT_PATTERN = /\d[.,]\d\d/;
+
+/**
+ * `SPARSE_TEXT` is the only mode that separates a name from its dotted leader, but it drops every
+ * decimal point in a monospace font. Such a page is read again as `SINGLE_BLOCK`.
+ */
+async function recognizePage(worker: Worker, imagePath: string): Promise<Page> {
+  async function recognizeInMode(mode: PSM): Promise<Page> {
+    await worker.setParameters({ tessedit_pageseg_mode: mode, user_defined_dpi: '300' });
+    return (await worker.recognize(imagePath, {}, { blocks: true })).data;
+  }
+  const sparsePage = await recognizeInMode(PSM.SPARSE_TEXT);
+  if (DECIMAL_AMOUNT_PATTERN.test(sparsePage.text)) return sparsePage;
+  const blockPage = await recognizeInMode(PSM.SINGLE_BLOCK);
+  const isUsable =
+    blockPage.confidence >= MIN_BLOCK_CONFIDENCE && DECIMAL_AMOUNT_PATTERN.test(blockPage.text);
+  return isUsable ? blockPage : sparsePage;
+}
+
+function listWords({ blocks }: Page): TextBox[] {
+  return (blocks ?? [])
+    .flatMap((block) => block.paragraphs)
+    .flatMap((paragraph) => paragraph.lines)
+    .flatMap((line) => line.words)
+    .filter(({ text, confidence }) => confidence >= MIN_WORD_CONFIDENCE || !/^\D{1,3}$/.test(text))
+    .map(({ text, bbox: { x0, y0, x1, y1 } }) => ({
+      text,
+      left: x0,
+      top: y0,
+      width: x1 - x0,
+      height: y1 - y0,
+    }));
+}
 
 /** Recognizes English text offline with Tesseract, for the tests and the browser preview. */
 export const nodeTextRecognizer: TextRecognizer = {
@@ -15,24 +50,7 @@ export const nodeTextRecognizer: TextRecognizer = {
       errorHandler: () => undefined,
     });
     try {
-      // The other modes read a dotted leader as part of the name before it, and garble both.
-      await worker.setParameters({
-        tessedit_pageseg_mode: PSM.SPARSE_TEXT,
-        user_defined_dpi: '300',
-      });
-      const { data } = await worker.recognize(imagePath, {}, { text: false, blocks: true });
-      return (data.blocks ?? [])
-        .flatMap((block) => block.paragraphs)
-        .flatMap((paragraph) => paragraph.lines)
-        .flatMap((line) => line.words)
-        .filter(({ text, confidence }) => confidence >= MIN_CONFIDENCE || !/^\D{1,3}$/.test(text))
-        .map(({ text, bbox: { x0, y0, x1, y1 } }) => ({
-          text,
-          left: x0,
-          top: y0,
-          width: x1 - x0,
-          height: y1 - y0,
-        }));
+      return listWords(await recognizePage(worker, imagePath));
     } finally {
       await worker.terminate();
     }

@@ -31,15 +31,17 @@ function getColumnName({ headers }: Table, columnIndex: number | undefined): str
     : headers[columnIndex] || `Column ${columnIndex + 1}`;
 }
 
-/** Lists the columns that have a value, each with its first one as an example. */
+/** Returns the column's first value in quotation marks, or undefined for an empty column. */
+function quoteExample({ rows }: Table, columnIndex: number | undefined): string | undefined {
+  const filledRow = rows.find((row) => getCell(row, columnIndex) !== '');
+  return filledRow && quoteCell(getCell(filledRow, columnIndex).replace(/\s+/g, ' '));
+}
+
 function listColumnChoices(table: Table): Choice<string>[] {
   const columns = table.headers.flatMap((_header, index) => {
-    const example = getCell(
-      table.rows.find((row) => getCell(row, index) !== ''),
-      index,
-    );
-    const label = `${getColumnName(table, index)}: ${quoteCell(example.replace(/\s+/g, ' '))}`;
-    return example === '' ? [] : { value: String(index), label };
+    const example = quoteExample(table, index);
+    if (example === undefined) return [];
+    return { value: String(index), label: `${getColumnName(table, index)}: ${example}` };
   });
   return [NO_COLUMN, ...columns];
 }
@@ -76,6 +78,8 @@ export function ColumnsSheet({
           <ListRow
             key={field}
             title={LABEL_BY_FIELD[field]}
+            subtitle={quoteExample(table, mapping[field])}
+            subtitleLineCount={1}
             value={getColumnName(table, mapping[field])}
             hasChevron
             onPress={() => setEditedField(field)}

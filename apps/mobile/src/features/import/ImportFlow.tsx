@@ -1,9 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { formatCount } from '../../format/numbers.ts';
 import { DiscardGuard } from '../../forms/DiscardGuard.tsx';
-import type { DetailParamList } from '../../navigation/routes.ts';
-import type { PickedFile } from '../../platform/files.ts';
+import type { DetailScreenProps } from '../../navigation/routes.ts';
 import { usePlatformServices } from '../../platform/usePlatformServices.ts';
 import { CameraGate } from '../../ui/camera/CameraGate.tsx';
 import { PageCapture } from '../../ui/camera/PageCapture.tsx';
@@ -11,6 +9,7 @@ import { useCapturedPages } from '../../ui/camera/useCapturedPages.ts';
 import { ImportHeader } from './ImportHeader.tsx';
 import { PriceListReader } from './PriceListReader.tsx';
 import type { PriceListInput } from './readPriceList.ts';
+import { usePickImportSource, type ImportParams } from './usePickImportSource.ts';
 
 const MAX_SCAN_PAGE_COUNT = 10;
 
@@ -28,8 +27,8 @@ function ScanImport(): ReactElement {
         <PriceListReader
           name={`Scan, ${formatCount(pages.paths.length, 'page')}`}
           input={input}
-          exitLabel="Back to the camera"
-          onExit={() => setInput(null)}
+          retryButton={{ label: 'Back to the camera', onPress: () => setInput(null) }}
+          onCancel={() => setInput(null)}
         />
       ) : (
         <CameraGate>
@@ -45,14 +44,12 @@ function ScanImport(): ReactElement {
   );
 }
 
-function FileImport({
-  source,
-  file,
-}: {
-  source: 'table' | 'pdf' | 'photo';
-  file: PickedFile;
-}): ReactElement {
-  const navigation = useNavigation();
+interface FileImportProps extends Pick<DetailScreenProps<'Import'>, 'navigation'> {
+  params: Exclude<ImportParams, { source: 'scan' }>;
+}
+
+function FileImport({ navigation, params: { source, file } }: FileImportProps): ReactElement {
+  const pickSource = usePickImportSource((params) => navigation.setParams(params));
   const { fileStore } = usePlatformServices();
   useEffect(() => () => void fileStore.deleteFile(file.path), [fileStore, file.path]);
   const input = useMemo(
@@ -66,13 +63,20 @@ function FileImport({
       <PriceListReader
         name={file.name}
         input={input}
-        exitLabel="Back to products"
-        onExit={() => navigation.goBack()}
+        retryButton={{
+          label: source === 'photo' ? 'Choose another photo' : 'Choose another file',
+          onPress: () => pickSource.run(source),
+        }}
+        onCancel={() => navigation.goBack()}
       />
     </>
   );
 }
 
-export function ImportFlow(params: DetailParamList['Import']): ReactElement {
-  return params.source === 'scan' ? <ScanImport /> : <FileImport {...params} />;
+export function ImportFlow({
+  navigation,
+  route: { params },
+}: DetailScreenProps<'Import'>): ReactElement {
+  if (params.source === 'scan') return <ScanImport />;
+  return <FileImport navigation={navigation} params={params} />;
 }

@@ -4,7 +4,6 @@ import FileText from 'lucide-react-native/icons/file-text';
 import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactElement } from 'react';
 import { getButtonState } from '../../connection/useMutation.ts';
-import type { DetailParamList } from '../../navigation/routes.ts';
 import { useDetailNavigation } from '../../navigation/useDetailNavigation.ts';
 import { usePlatformServices } from '../../platform/usePlatformServices.ts';
 import { Button } from '../../ui/Button.tsx';
@@ -12,12 +11,9 @@ import { Card } from '../../ui/Card.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
-import { useShowToast } from '../../ui/toast/useShowToast.ts';
-import { useAsyncAction } from '../../ui/useAsyncAction.ts';
 import { useExportProducts } from '../exports/useExportProducts.ts';
 import { useOnDeviceAi } from '../settings/useOnDeviceAi.ts';
-
-const MAX_PHOTO_SIZE_PIXELS = 3000;
+import { usePickImportSource } from './usePickImportSource.ts';
 
 const SOURCES = [
   {
@@ -31,17 +27,14 @@ const SOURCES = [
   { source: 'scan', icon: Camera, title: 'Scan', subtitle: 'Printed pages, with the camera' },
 ] as const;
 
-type ImportParams = DetailParamList['Import'];
-
 interface ImportMenuSheetProps {
   hasProducts: boolean;
   onClose: () => void;
 }
 
 export function ImportMenuSheet({ hasProducts, onClose }: ImportMenuSheetProps): ReactElement {
-  const { filePicker, pdfRenderer } = usePlatformServices();
+  const { pdfRenderer } = usePlatformServices();
   const { openDetail } = useDetailNavigation();
-  const showToast = useShowToast();
   const productExport = useExportProducts(onClose);
   const canRecognize = useOnDeviceAi().textRecognizer !== null;
   const isAvailableBySource = {
@@ -51,40 +44,17 @@ export function ImportMenuSheet({ hasProducts, onClose }: ImportMenuSheetProps):
     scan: canRecognize,
   };
 
-  async function pickInput(source: ImportParams['source']): Promise<ImportParams | null> {
-    if (source === 'scan') return { source };
-    const file = await (source === 'photo'
-      ? filePicker.pickPhoto(MAX_PHOTO_SIZE_PIXELS)
-      : filePicker.pickFile(source === 'pdf' ? ['pdf'] : ['csv', 'json']));
-    return file && { source, file };
-  }
-
   // The sheet stays open under the picker, which iOS cannot present while a modal is closing.
-  const startImport = useAsyncAction(
-    async (source: ImportParams['source']) => {
-      const params = await pickInput(source);
-      if (!params) return;
-      onClose();
-      openDetail({ name: 'Import', params });
-    },
-    () => showToast('error', 'That file couldn’t be opened. Try again.'),
-  );
+  const pickSource = usePickImportSource((params) => {
+    onClose();
+    openDetail({ name: 'Import', params });
+  });
 
   return (
     <Sheet
       title="Import a price list"
       message="You review every row before anything is saved."
       onClose={onClose}
-      footer={
-        hasProducts && (
-          <Button
-            label="Export products as CSV"
-            variant="secondary"
-            onPress={productExport.run}
-            {...getButtonState(productExport)}
-          />
-        )
-      }
     >
       <Card>
         {SOURCES.filter(({ source }) => isAvailableBySource[source]).map(
@@ -94,11 +64,19 @@ export function ImportMenuSheet({ hasProducts, onClose }: ImportMenuSheetProps):
               {...texts}
               leading={<IconTile icon={icon} tone="success" />}
               hasChevron
-              onPress={() => startImport.run(source)}
+              onPress={() => pickSource.run(source)}
             />
           ),
         )}
       </Card>
+      {hasProducts && (
+        <Button
+          label="Export products as CSV"
+          variant="secondary"
+          onPress={productExport.run}
+          {...getButtonState(productExport)}
+        />
+      )}
     </Sheet>
   );
 }

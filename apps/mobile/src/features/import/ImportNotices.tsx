@@ -64,7 +64,8 @@ export function ImportNotices({
     rows.length === 0 && 'No row is a product. Skipped shows why.',
     isRecognized && 'Text can be misread. Compare each price with the original.',
     mapping.name === undefined && 'We found no name column. Choose it under Columns.',
-    mapping.price === undefined && 'There’s no price column, so your products keep their prices.',
+    mapping.price === undefined &&
+      'We found no price column, so your products keep their prices. If there is one, choose it under Columns.',
   ].filter((message) => message !== false);
   if (messages.length === 0 && ambiguousAmount === undefined) return null;
   return (

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createPickedFile } from '../../../test/createTestPlatformServices.tsx';
 import { importCsv } from '../../../test/importFile.ts';
 import { fillField, pressButton, pressControl, setSwitch } from '../../../test/owner.ts';
 import { renderApp } from '../../../test/renderApp.tsx';
@@ -32,13 +33,43 @@ test('saves a row once its price is fixed', async () => {
   expect((await saveImport(shop))[0]).toMatchObject({ name: 'Balm', priceMinor: 240 });
 });
 
-test('saves a duplicate once the first row with its name is left out', async () => {
+test('saves a duplicate once the first row with its name is excluded', async () => {
   const shop = await openReview('Name,Price\nBalm,4\nBALM,5');
   await screen.findByText('Row 3: same name as row 2');
 
   await pressControl('checkbox', /Include Balm/);
 
   expect((await saveImport(shop))[0]).toMatchObject({ name: 'BALM', priceMinor: 500 });
+});
+
+test('saves a duplicate in place of the first row after "Use this row"', async () => {
+  const shop = await openReview('Name,Price\nBalm,4\nBALM,5');
+
+  await pressButton(/BALM/);
+  await pressButton('Use this row');
+
+  expect((await saveImport(shop))[0]).toMatchObject({ name: 'BALM', priceMinor: 500 });
+});
+
+test('removes the error of an imported cell once its field is edited', async () => {
+  await openReview('Name,Price\nBalm,\nSoap,4');
+  await pressButton(/Balm/);
+  await screen.findByText('Add a price.');
+
+  await fillField('Price (USD)', '2');
+
+  expect(screen.queryByText('Add a price.')).not.toBeOnTheScreen();
+});
+
+test('offers the product with the most similar name as the first match', async () => {
+  const shop = await startOpenShop();
+  await shop.client.createProduct({ name: 'Wild rose water', priceMinor: 900 });
+  await importCsv(await renderApp(shop), 'Name,Price\nRose hydrosol,10');
+
+  await pressButton(/Rose hydrosol/);
+  await pressButton('Match');
+
+  expect((await screen.findAllByText(/\(\$/))[0]).toHaveTextContent('Wild rose water ($9.00)');
 });
 
 test('updates the product that the owner matches a row to', async () => {
@@ -64,7 +95,7 @@ test('reads prices from the column that the owner chooses', async () => {
   expect(await saveImport(shop)).toMatchObject([{ priceMinor: 800 }]);
 });
 
-test('shows customers a draft whose switch the owner turns off', async () => {
+test('saves a draft with isHidden false after its switch is turned off', async () => {
   const shop = await openReview('Name,Price,Status\nBalm,4,draft');
 
   await pressButton(/Balm/);
@@ -110,4 +141,17 @@ test('explains how to import an Excel workbook', async () => {
   await openReview('PK\u0003\u0004');
 
   expect(await screen.findByText(/save it as CSV/)).toBeOnTheScreen();
+});
+
+test('reviews another file that is chosen after a refusal', async () => {
+  const services = await renderApp(await startOpenShop());
+  await importCsv(services, 'PK\u0003\u0004');
+  await screen.findByText('We couldn’t read this');
+  services.filePicker.pickFile.mockResolvedValue(
+    await createPickedFile(services, 'prices.csv', Buffer.from('Name,Price\nBalm,4')),
+  );
+
+  await pressButton('Choose another file');
+
+  expect(await screen.findByText('Save 1 row')).toBeOnTheScreen();
 });

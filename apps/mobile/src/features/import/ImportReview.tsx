@@ -1,11 +1,16 @@
 import type { Product } from '@shop/core/api/products';
+import type { RowEdit } from '@shop/core/import/applyRowEdit';
+import { listReplacedRows } from '@shop/core/import/listReplacedRows';
 import type { ReviewedRow } from '@shop/core/import/reviewRows';
 import type { Table } from '@shop/core/import/Table';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { OfflineBanner } from '../../connection/OfflineBanner.tsx';
 import { CardList } from '../../ui/CardList.tsx';
 import { FilterChips } from '../../ui/FilterChips.tsx';
+import { useIsShortWindow } from '../../ui/layout.ts';
 import { ContentColumn } from '../../ui/Screen.tsx';
+import { spacing } from '../../ui/theme.ts';
 import { ImportNotices } from './ImportNotices.tsx';
 import { ImportSourceCard } from './ImportSourceCard.tsx';
 import { ReviewRow } from './ReviewRow.tsx';
@@ -32,11 +37,8 @@ export function ImportReview({
   currency,
 }: ImportReviewProps): ReactElement {
   const review = useImportReview(table, products, currency);
-  const {
-    rows,
-    editRow,
-    priceList: { skippedRows },
-  } = review;
+  const { rows, editRow } = review;
+  const { skippedRows } = review.priceList;
   const [editedRow, setEditedRow] = useState<ReviewedRow | null>(null);
   const [chosenFilter, setChosenFilter] = useState<RowFilter>('all');
   const choices = useMemo(() => listFilterChoices(rows, skippedRows.length), [rows, skippedRows]);
@@ -50,21 +52,38 @@ export function ImportReview({
     [currency, editRow],
   );
 
+  function handleEdit(row: ReviewedRow, edit: RowEdit): void {
+    editRow(row.draft.rowNumber, edit);
+    for (const { draft } of listReplacedRows(rows, row, edit)) {
+      editRow(draft.rowNumber, { isExcluded: true });
+    }
+  }
+
+  // In a short window the card scrolls with the rows, which would otherwise have too little room.
+  const isCardPinned = !useIsShortWindow();
+  const sourceCard = (
+    <ImportSourceCard name={name} table={table} isRecognized={isRecognized} review={review} />
+  );
+  const listHeader = (
+    <>
+      {!isCardPinned && <View style={styles.scrollingCard}>{sourceCard}</View>}
+      <ImportNotices review={review} isRecognized={isRecognized} />
+    </>
+  );
+
   return (
     <>
       <OfflineBanner />
-      <ContentColumn>
-        <ImportSourceCard name={name} table={table} isRecognized={isRecognized} review={review} />
-      </ContentColumn>
+      {isCardPinned && <ContentColumn>{sourceCard}</ContentColumn>}
       <FilterChips choices={choices} value={filter} onChange={setChosenFilter} />
       {filter === 'skipped' ? (
         <SkippedRowList skippedRows={skippedRows} />
       ) : (
         <CardList
-          key={filter}
           items={visibleRows}
           renderRow={renderRow}
-          header={<ImportNotices review={review} isRecognized={isRecognized} />}
+          header={listHeader}
+          scrollResetKey={filter}
         />
       )}
       <SaveImportFooter
@@ -77,10 +96,12 @@ export function ImportReview({
           row={editedRow}
           products={products}
           currency={currency}
-          onEdit={(edit) => editRow(editedRow.draft.rowNumber, edit)}
+          onEdit={(edit) => handleEdit(editedRow, edit)}
           onClose={() => setEditedRow(null)}
         />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ scrollingCard: { paddingBottom: spacing.md } });

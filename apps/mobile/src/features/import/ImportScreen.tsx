@@ -7,18 +7,18 @@ import { ImportHeader } from './ImportHeader.tsx';
 // The parser and its libraries are loaded with the first import.
 const ImportFlow = lazy(async () => ({ default: (await import('./ImportFlow.tsx')).ImportFlow }));
 
-export function ImportScreen({ route: { params } }: DetailScreenProps<'Import'>): ReactElement {
+export function ImportScreen(props: DetailScreenProps<'Import'>): ReactElement {
   return (
     <Screen>
       <Suspense
         fallback={
           <>
-            <ImportHeader isScanning={params.source === 'scan'} />
+            <ImportHeader isScanning={props.route.params.source === 'scan'} />
             <Skeleton />
           </>
         }
       >
-        <ImportFlow {...params} />
+        <ImportFlow {...props} />
       </Suspense>
     </Screen>
   );

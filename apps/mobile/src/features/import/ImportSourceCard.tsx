@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { formatCount } from '../../format/numbers.ts';
 import { Card } from '../../ui/Card.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
-import { useIsNarrowWindow } from '../../ui/layout.ts';
+import { useIsLargeText, useIsNarrowWindow } from '../../ui/layout.ts';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { TextButton } from '../../ui/TextButton.tsx';
 import { ColumnsSheet } from './ColumnsSheet.tsx';
@@ -25,7 +25,8 @@ export function ImportSourceCard({
   review,
 }: ImportSourceCardProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const hasIcon = !useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
+  const hasIcon = !useIsNarrowWindow() && !isLargeText;
   const { rows, skippedRows, mapping } = review.priceList;
   const detail = skippedRows.length > 0 ? `${skippedRows.length} skipped` : 'nothing saved yet';
   return (

@@ -4,7 +4,7 @@ import { useCallback, type ReactElement } from 'react';
 import { combineQueries } from '../../connection/combineQueries.ts';
 import { QueryContent } from '../../connection/QueryContent.tsx';
 import { usePlatformServices } from '../../platform/usePlatformServices.ts';
-import { Button } from '../../ui/Button.tsx';
+import { Button, type ButtonProps } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Skeleton } from '../../ui/Skeleton.tsx';
 import { useTask, type TaskOptions } from '../../ui/useTask.ts';
@@ -18,17 +18,17 @@ interface PriceListReaderProps {
   name: string;
   /** Keep its identity stable, or it is read again. */
   input: PriceListInput;
-  /** Names what `onExit` does after a failure. */
-  exitLabel: string;
-  onExit: () => void;
+  /** Offered when `input` cannot be read. */
+  retryButton: ButtonProps;
+  onCancel: () => void;
 }
 
 /** Reads a price list and then shows its review. */
 export function PriceListReader({
   name,
   input,
-  exitLabel,
-  onExit,
+  retryButton,
+  onCancel,
 }: PriceListReaderProps): ReactElement {
   const services = usePlatformServices();
   const task = useTask(
@@ -41,7 +41,7 @@ export function PriceListReader({
 
   if (task.status === 'running') {
     return task.progress ? (
-      <RecognitionProgress {...task.progress} onCancel={onExit} />
+      <RecognitionProgress {...task.progress} onCancel={onCancel} />
     ) : (
       <Skeleton />
     );
@@ -53,7 +53,7 @@ export function PriceListReader({
         : 'It couldn’t be opened on this device. Try another file or picture.';
     return (
       <EmptyState icon={FileX} tone="attention" title="We couldn’t read this" message={message}>
-        <Button label={exitLabel} onPress={onExit} />
+        <Button {...retryButton} />
       </EmptyState>
     );
   }

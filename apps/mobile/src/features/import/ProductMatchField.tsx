@@ -1,5 +1,7 @@
 import type { Product } from '@shop/core/api/products';
 import { formatMoney } from '@shop/core/money/formatMoney';
+import { splitWords } from '@shop/core/text/normalizeText';
+import { intersection, orderBy } from 'es-toolkit/array';
 import Link from 'lucide-react-native/icons/link';
 import { useState, type ReactElement } from 'react';
 import { Notice } from '../../ui/Notice.tsx';
@@ -16,7 +18,18 @@ function describeMatches([product, otherProduct]: Product[]): string {
   return product ? `Updates ${describeProduct(product)}` : 'Adds a new product';
 }
 
+/** Puts first the products whose names share the most words with `rowName`. */
+function sortBySimilarity(products: Product[], rowName: string): Product[] {
+  const rowWords = splitWords(rowName);
+  const scoredProducts = products.map((product) => ({
+    product,
+    sharedWordCount: intersection(rowWords, splitWords(product.name)).length,
+  }));
+  return orderBy(scoredProducts, ['sharedWordCount'], ['desc']).map(({ product }) => product);
+}
+
 interface ProductMatchFieldProps {
+  rowName: string;
   products: Product[];
   matches: Product[];
   productId: string;
@@ -25,6 +38,7 @@ interface ProductMatchFieldProps {
 
 /** Says what saving a row does, and lets the owner match it to another product. */
 export function ProductMatchField({
+  rowName,
   products,
   matches,
   productId,
@@ -48,7 +62,10 @@ export function ProductMatchField({
           title="Match to a product"
           choices={[
             MATCH_BY_NAME,
-            ...products.map((product) => ({ value: product.id, label: describeProduct(product) })),
+            ...sortBySimilarity(products, rowName).map((product) => ({
+              value: product.id,
+              label: describeProduct(product),
+            })),
           ]}
           value={productId}
           onChange={onChange}

@@ -5,17 +5,16 @@ import {
 } from '@shop/core/api/products';
 import type { RowEdit } from '@shop/core/import/applyRowEdit';
 import type { ReviewedRow } from '@shop/core/import/reviewRows';
-import { upperFirst } from 'es-toolkit/string';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { FormSwitchRow, FormTextField } from '../../forms/fields.tsx';
+import { FormSwitchRow } from '../../forms/fields.tsx';
 import { Button, ButtonRow } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
-import { describeRowErrors, describeRowWarnings } from './describeRow.ts';
 import { ProductMatchField } from './ProductMatchField.tsx';
+import { RowTextField } from './RowTextField.tsx';
 import { createRowEdit, useRowForm } from './useRowForm.ts';
 
 interface RowEditorSheetProps {
@@ -37,7 +36,7 @@ export function RowEditorSheet({
   const { control, setFocus, formState } = form;
   const productIdField = useController({ control, name: 'productId' }).field;
   const hasVisibleErrors = Object.keys(formState.errors).length > 0;
-  const blankMeaning = matches.length > 0 ? 'No change' : undefined;
+  const matchPlaceholder = matches.length > 0 ? 'No change' : undefined;
 
   function finishEditing(edit: RowEdit): void {
     onEdit(edit);
@@ -62,17 +61,16 @@ export function RowEditorSheet({
         </ButtonRow>
       }
     >
-      {row.status === 'invalid' && (
+      {row.duplicateOf !== undefined && (
         <Notice
           tone="critical"
           icon={CircleAlert}
-          message={`${upperFirst(describeRowErrors(row))}.`}
+          title={`Row ${row.duplicateOf} is the same product`}
+          message="Use this row in its place, rename it or leave it out."
         />
       )}
-      {row.draft.warnings.length > 0 && (
-        <Notice tone="attention" message={`${describeRowWarnings(row)}.`} />
-      )}
-      <FormTextField
+      <RowTextField
+        row={row}
         control={control}
         name="name"
         label="Name"
@@ -80,40 +78,45 @@ export function RowEditorSheet({
         onNext={() => setFocus('priceMinor')}
       />
       <ProductMatchField
+        rowName={form.watch('name')}
         products={products}
         matches={matches}
         productId={productIdField.value}
         onChange={productIdField.onChange}
       />
-      <FormTextField
+      <RowTextField
+        row={row}
         control={control}
         name="priceMinor"
         label={`Price (${currency})`}
         autoFocus={row.errors[0]?.field === 'priceMinor'}
-        placeholder={blankMeaning}
+        placeholder={matchPlaceholder}
         inputMode="decimal"
         enterKeyHint="done"
       />
-      <FormTextField
+      <RowTextField
+        row={row}
         control={control}
         name="stock"
         label="Stock"
-        placeholder={blankMeaning ?? 'Not tracked'}
+        placeholder={matchPlaceholder ?? 'Not tracked'}
         inputMode="numeric"
         enterKeyHint="done"
       />
-      <FormTextField
+      <RowTextField
+        row={row}
         control={control}
         name="category"
         label="Category"
-        placeholder={blankMeaning}
+        placeholder={matchPlaceholder}
         enterKeyHint="done"
       />
-      <FormTextField
+      <RowTextField
+        row={row}
         control={control}
         name="description"
         label="Description"
-        placeholder={blankMeaning}
+        placeholder={matchPlaceholder}
         lengthLimit={MAX_PRODUCT_DESCRIPTION_LENGTH}
         multiline
       />

@@ -1,7 +1,7 @@
 import { parsePriceList } from '@shop/core/import/parsePriceList';
 import { screen } from '@testing-library/react-native';
 import { isMatch } from 'es-toolkit/compat';
-import { PDFDocument } from 'pdf-lib';
+import { PDFDocument, StandardFonts } from 'pdf-lib';
 import {
   createPickedFile,
   createTestPlatformServices,
@@ -36,7 +36,12 @@ async function renderImage(services, text: string) {
   return services.pdfRenderer.renderPdfPage(pdfFile.path, 0, 2000);
 }
 
-test.each(Object.entries(PRICE_LIST_LAYOUTS))(
+const monospaceTable = {
+  ...PRICE_LIST_LAYOUTS.table,
+  fonts: [StandardFonts.Courier, StandardFonts.CourierBold],
+};
+
+test.each(Object.entries({ ...PRICE_LIST_LAYOUTS, monospaceTable }))(
   'reads at least 19 of the 20 rows in the %s layout',
   async (_name, layout) => {
     const { pdfBytes, expectedRows } = await renderPriceList(layout);

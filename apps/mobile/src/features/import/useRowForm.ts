@@ -18,7 +18,7 @@ interface RowFields extends ImportValues {
 }
 type RowFormValues = Record<Exclude<keyof RowFields, 'isHidden'>, string> & { isHidden: boolean };
 
-interface RowForm {
+export interface RowForm {
   form: UseFormReturn<RowFormValues, unknown, RowFields>;
   /** The existing products that the form's current values stand for. */
   matches: Product[];

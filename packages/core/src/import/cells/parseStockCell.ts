@@ -12,7 +12,7 @@ const UNCOUNTED_PATTERN =
 const SOLD_OUT_PATTERN =
   /^(?:out ?of ?stock|sold out|no|false|non|nein|nao|agotado|epuise|ausverkauft|esaurito|esgotado)$/;
 
-/** Returns the one whole number that `text` can be. `1.000` is two without a `columnMark`. */
+/** Returns undefined for a fraction, and for an ambiguous `1.000` when `columnMark` is unknown. */
 function parseCount(text: string, columnMark: DecimalMark | undefined): number | undefined {
   const [pointCount, commaCount] = (['.', ','] as const).map((mark) => {
     const digits = splitDigits(text, mark);

@@ -45,7 +45,7 @@ function selectColumn(
   return candidates.find(isFilled) ?? candidates[0];
 }
 
-/** Guesses from the cells. Under an unknown header a number is a price only with a currency. */
+/** Infers columns from their cells. Under an unknown header a number is a price only with a currency. */
 function inferColumns(table: Table, usedIndexes: number[]): ColumnMapping {
   const findColumns = (isMatch: (cell: string) => boolean): number[] =>
     findColumnsByContent(table, isMatch).filter((index) => !usedIndexes.includes(index));

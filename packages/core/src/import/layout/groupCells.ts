@@ -2,8 +2,9 @@ import { medianBy } from 'es-toolkit/math';
 import { splitPriceText } from '../cells/parsePriceCell.ts';
 import { getCenterY, getRight, mergeBoxes, type TextBox } from './TextBox.ts';
 
-// Both are multiples of the text height.
-const MAX_WORD_GAP = 1.3;
+// In character widths. A monospace font puts one between words, and two or more between columns.
+const MAX_WORD_GAP = 1.8;
+// In text heights.
 const MAX_VERTICAL_OFFSET = 0.55;
 
 // Recognizers read parts of a dotted leader as letters, so the text between its first dots
@@ -25,8 +26,12 @@ export function areOnSameLine(first: TextBox, second: TextBox): boolean {
   return offset < MAX_VERTICAL_OFFSET * Math.max(first.height, second.height);
 }
 
+function getCharacterWidth({ width, text }: TextBox): number {
+  return width / text.length;
+}
+
 function sliceBox(box: TextBox, startIndex: number, endIndex: number): TextBox {
-  const characterWidth = box.width / box.text.length;
+  const characterWidth = getCharacterWidth(box);
   return {
     ...box,
     text: box.text.slice(startIndex, endIndex),
@@ -78,11 +83,13 @@ export function groupCells(words: TextBox[]): TextBox[] {
   const sortedWords = words
     .filter((word) => !isBorderOrLeader(word, medianHeight))
     .sort((first, second) => first.left - second.left);
+  const medianCharacterWidth = medianBy(sortedWords, getCharacterWidth);
   const phrases: TextBox[][] = [];
   for (const word of sortedWords) {
     const phrase = phrases.find((candidate) => {
       const lastWord = candidate.at(-1) ?? word;
-      const maxGap = MAX_WORD_GAP * Math.max(medianHeight, Math.min(lastWord.height, word.height));
+      const characterWidth = Math.min(getCharacterWidth(lastWord), getCharacterWidth(word));
+      const maxGap = MAX_WORD_GAP * Math.max(medianCharacterWidth, characterWidth);
       return word.left - getRight(lastWord) < maxGap && areOnSameLine(lastWord, word);
     });
     if (phrase) phrase.push(word);

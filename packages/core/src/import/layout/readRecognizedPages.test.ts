@@ -23,6 +23,20 @@ function createPage(...lines: string[]) {
   );
 }
 
+/** Converts lines to word boxes in a font whose characters are all 0.6 em wide. */
+function createMonospacePage(...lines: string[]) {
+  const characterWidth = 0.6 * FONT_SIZE;
+  return lines.flatMap((line, lineIndex) =>
+    [...line.matchAll(/\S+/g)].map(({ 0: text, index }) => ({
+      text,
+      left: index * characterWidth,
+      top: lineIndex * 30,
+      width: text.length * characterWidth,
+      height: FONT_SIZE,
+    })),
+  );
+}
+
 function readRows(...pages) {
   return parsePriceList(readRecognizedPages(pages), 'USD').rows;
 }
@@ -34,6 +48,12 @@ test.each([
   'A12\tRose water\t9,50',
 ])('reads the line %j', (line) => {
   expect(readRows(createPage(line))).toMatchObject([{ name: 'Rose water', priceMinor: 950 }]);
+});
+
+test('separates columns that are two monospace characters apart', () => {
+  const page = createMonospacePage('Item         Stock   Price', 'Gift hamper     55  124.00');
+
+  expect(readRows(page)).toMatchObject([{ name: 'Gift hamper', stock: 55, priceMinor: 12_400 }]);
 });
 
 test('keeps a product without a price as a row with an error', () => {
@@ -68,7 +88,7 @@ test('continues a category on the next page', () => {
   expect(rows.map(({ category }) => category)).toEqual(['BALMS', 'SOAPS', 'SOAPS']);
 });
 
-test('flags a price that has lost its decimal point', () => {
+test('flags a price whose decimal point was not recognized', () => {
   const rows = readRows(
     createPage('Oil\t1250', 'Balm\t4.00', 'Soap\t5.00', 'Tea\t6.00', 'Wax\t7.00'),
   );
