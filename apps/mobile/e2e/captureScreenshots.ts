@@ -37,8 +37,8 @@ async function capturePictures(app: AppPage, scene: Scene, devices: Device[]) {
 }
 
 /**
- * Phones share one page load and tablets another. A resize from one layout to the other would
- * remount the tab's list, and so reset its search and filter.
+ * Phones share one page load and tablets another. A resize does not turn one into the other: an open
+ * sheet keeps its layout, and the same steps can close an editor on a phone but not on a tablet.
  */
 function createRuns(scene: Scene): SceneRun[] {
   const deviceGroups = groupBy(selectedDevices, (device) =>

@@ -1,6 +1,15 @@
-import { startTestShop } from '../../test/startTestShop.ts';
+import { randomUUID } from 'node:crypto';
+import { createManualOrder, MARTA } from '../../test/customer.ts';
+import { startOpenShop, startTestShop } from '../../test/startTestShop.ts';
+import { createQueryStateScenes } from '../createQueryStateScenes.ts';
 import type { Scene } from '../Scene.ts';
 import { startLongContentShop } from '../startLongContentShop.ts';
+
+async function startShopWithUntrackedStock() {
+  const shop = await startOpenShop();
+  await shop.client.updateProduct(shop.product.id, { stock: null, version: shop.product.version });
+  return shop;
+}
 
 async function openOrders(app, expectedText: string | RegExp = /#\d+/) {
   await app.openTab('Orders');
@@ -27,17 +36,12 @@ export const scenes: Scene[] = [
     startShop: startTestShop,
     showState: (app) => openOrders(app, 'When a customer confirms'),
   },
-  {
-    name: 'orders-loading',
-    preparePage: (app) => app.interceptRequests(/orders/, 'pending'),
-    showState: (app) => openOrders(app, /To fulfil \d/),
-  },
-  {
-    name: 'orders-error',
-    preparePage: (app) =>
-      app.interceptRequests(/orders/, { status: 500, body: { code: 'internal_error' } }),
-    showState: (app) => openOrders(app, 'We couldn’t load this'),
-  },
+  ...createQueryStateScenes({
+    name: 'orders',
+    tabName: 'Orders',
+    buttonNames: [],
+    request: /GET \/orders$/,
+  }),
   {
     name: 'orders-no-results',
     async showState(app) {
@@ -63,6 +67,41 @@ export const scenes: Scene[] = [
   },
   { name: 'order-paid', showState: (app) => openOrder(app, /Paid/) },
   { name: 'order-awaiting-payment', showState: openManualOrder },
+  {
+    name: 'order-awaiting-checks',
+    async showState(app) {
+      await openOrder(app, /Awaiting checks/);
+      await app.waitForText('needs your approval');
+    },
+  },
+  {
+    name: 'order-marked-paid',
+    isTransient: true,
+    startShop: startShopWithUntrackedStock,
+    preparePage: (_app, shop) =>
+      createManualOrder(shop, { sender: { ...MARTA, senderId: randomUUID() } }),
+    async showState(app) {
+      await openManualOrder(app);
+      await app.pressButton('Mark paid');
+      await app.waitForText('Did you receive');
+      await app.pressButton('Mark paid');
+      await app.waitForText('Marked as paid');
+    },
+  },
+  {
+    name: 'order-offline',
+    async showState(app) {
+      await openOrder(app, /Paid/);
+      await app.interceptRequests(/./, 'timeout');
+      await app.waitForText('Shop server not reachable');
+    },
+  },
+  ...createQueryStateScenes({
+    name: 'order',
+    tabName: 'Home',
+    buttonNames: [/#\d+/],
+    request: /GET \/orders\//,
+  }),
   {
     name: 'order-long-content',
     startShop: startLongContentShop,

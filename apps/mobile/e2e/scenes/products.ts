@@ -1,4 +1,5 @@
 import { startOpenShop, startTestShop } from '../../test/startTestShop.ts';
+import { createQueryStateScenes } from '../createQueryStateScenes.ts';
 import type { Scene } from '../Scene.ts';
 import { startLongContentShop } from '../startLongContentShop.ts';
 
@@ -39,7 +40,21 @@ export const scenes: Scene[] = [
       await app.waitForText('No matching products');
     },
   },
+  ...createQueryStateScenes({
+    name: 'products',
+    tabName: 'Products',
+    buttonNames: [],
+    request: /GET \/products$/,
+  }),
   { name: 'product-editor', showState: (app) => openEditor(app) },
+  {
+    name: 'product-editor-category',
+    async showState(app) {
+      await openEditor(app);
+      await app.fillField('Category', '');
+      await app.scrollToText('Description');
+    },
+  },
   {
     name: 'product-editor-errors',
     async showState(app) {
@@ -71,6 +86,7 @@ export const scenes: Scene[] = [
   {
     name: 'product-editor-conflict',
     isTransient: true,
+    // The scene changes the stock, and a function of its own gives it a shop of its own.
     startShop: () => startOpenShop(),
     async showState(app, { client, product }) {
       await openEditor(app, 'Test Oil');

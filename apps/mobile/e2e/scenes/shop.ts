@@ -1,49 +1,42 @@
 import { startTestShop } from '../../test/startTestShop.ts';
+import { createQueryStateScenes } from '../createQueryStateScenes.ts';
 import type { Scene } from '../Scene.ts';
+import { openFromShopTab } from '../sceneSteps.ts';
 
-async function openShopItem(app, buttonName, expectedText) {
-  await app.openTab('Shop');
-  await app.pressButton(buttonName);
-  await app.waitForText(expectedText);
-}
-
-async function openDeliveryEditor(app) {
-  await openShopItem(app, /^Delivery/, 'Tracked delivery');
-  await app.pressButton(/Tracked delivery/);
-  await app.waitForText('Customer picks up');
-}
+const openDeliveryEditor = openFromShopTab([/^Delivery/, /Tracked delivery/], 'Customer picks up');
 
 export const scenes: Scene[] = [
+  { name: 'shop', showState: openFromShopTab([], '3 options') },
+  { name: 'shop-first-run', startShop: startTestShop, showState: openFromShopTab([], 'None yet') },
   {
-    name: 'shop',
-    async showState(app) {
-      await app.openTab('Shop');
-      await app.waitForText('3 options');
-    },
+    name: 'shop-unreachable',
+    preparePage: (app) => app.interceptRequests(/./, 'unreachable'),
+    showState: openFromShopTab([], 'Shop server not reachable'),
   },
-  { name: 'delivery', showState: (app) => openShopItem(app, /^Delivery/, 'Tracked delivery') },
+  { name: 'delivery', showState: openFromShopTab([/^Delivery/], 'Tracked delivery') },
   {
     name: 'delivery-empty',
     startShop: startTestShop,
-    showState: (app) => openShopItem(app, /^Delivery/, 'before it can open'),
+    showState: openFromShopTab([/^Delivery/], 'before it can open'),
   },
   { name: 'delivery-editor', showState: openDeliveryEditor },
   {
     name: 'delivery-editor-discard',
-    async showState(app) {
-      await openDeliveryEditor(app);
+    async showState(app, shop) {
+      await openDeliveryEditor(app, shop);
       await app.fillField('Name', 'Tracked post');
       await app.pressButton('Cancel');
       await app.waitForText('Discard your changes?');
     },
   },
-  { name: 'settings', showState: (app) => openShopItem(app, 'Settings', 'Pair again') },
+  ...createQueryStateScenes({
+    name: 'delivery',
+    buttonNames: [/^Delivery/],
+    request: /GET \/delivery$/,
+  }),
+  { name: 'settings', showState: openFromShopTab(['Settings'], 'Pair again') },
   {
     name: 'settings-unpair',
-    async showState(app) {
-      await openShopItem(app, 'Settings', 'Pair again');
-      await app.pressButton('Unpair this device');
-      await app.waitForText('Stay paired');
-    },
+    showState: openFromShopTab(['Settings', 'Unpair this device'], 'Stay paired'),
   },
 ];

@@ -4,12 +4,12 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import { pickBy, takeWhile } from 'es-toolkit';
-import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { useContext, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { Dimensions } from 'react-native';
-import { EmptyState } from '../ui/EmptyState.tsx';
-import { useWindowLayout } from '../ui/layout.ts';
+import { IsInDetailPaneContext, useWindowLayout } from '../ui/layout.ts';
 import { IsPaneRootContext } from '../ui/ScreenHeader.tsx';
 import { DETAIL_SCREENS } from './detailScreens.ts';
+import { EmptyDetailPane } from './EmptyDetailPane.tsx';
 import { TabBarLayout } from './TabBarLayout.tsx';
 import { TABS, type TabName } from './tabs.ts';
 import { TabStackLayout } from './TabStackLayout.tsx';
@@ -38,17 +38,13 @@ function isAboveEditor({ routes }: NavigationState, routeKey: string): boolean {
 
 interface DetailScreenLayoutProps {
   routeKey: string;
-  isSplit: boolean;
   children: ReactNode;
 }
 
-function DetailScreenLayout({
-  routeKey,
-  isSplit,
-  children,
-}: DetailScreenLayoutProps): ReactElement {
+function DetailScreenLayout({ routeKey, children }: DetailScreenLayoutProps): ReactElement {
+  const isInDetailPane = useContext(IsInDetailPaneContext);
   const isFirstDetail = useNavigationState((state) => state.routes[1]?.key === routeKey);
-  return <IsPaneRootContext value={isSplit && isFirstDetail}>{children}</IsPaneRootContext>;
+  return <IsPaneRootContext value={isInDetailPane && isFirstDetail}>{children}</IsPaneRootContext>;
 }
 
 /**
@@ -62,13 +58,12 @@ export function TabStack({
   tabName: TabName;
   list: ReactElement;
 }): ReactElement {
-  const { icon, placeholder } = TABS[tabName];
   const isWide = useWindowLayout().isSplit;
-  const isSplit = isWide && placeholder !== undefined;
+  const isSplit = isWide && TABS[tabName].emptyPaneText !== undefined;
   const editorOptions = getEditorOptions();
 
   function renderFirstScreen(): ReactElement {
-    if (isSplit) return <EmptyState icon={icon} tone="neutral" {...placeholder} />;
+    if (isSplit) return <EmptyDetailPane tabName={tabName} />;
     return (
       <TabBarLayout tabName={tabName} isTabBarVisible={!isWide}>
         {list}
@@ -103,9 +98,7 @@ export function TabStack({
           component={component as ComponentType}
           options={isEditor ? editorOptions : undefined}
           layout={({ route, children }) => (
-            <DetailScreenLayout routeKey={route.key} isSplit={isSplit}>
-              {children}
-            </DetailScreenLayout>
+            <DetailScreenLayout routeKey={route.key}>{children}</DetailScreenLayout>
           )}
         />
       ))}

@@ -10,7 +10,7 @@ import { useCallback, useMemo, useState, type ReactElement, type ReactNode } fro
 import { View } from 'react-native';
 import { DetailNavigationContext, type DetailRoute } from '../navigation/useDetailNavigation.ts';
 import { TabStateContext } from '../navigation/useTabState.ts';
-import { useWindowLayout } from '../ui/layout.ts';
+import { IsInDetailPaneContext, useWindowLayout } from '../ui/layout.ts';
 import { createThemedStyles } from '../ui/theme.ts';
 import { Sidebar } from './Sidebar.tsx';
 import { TabBarLayout } from './TabBarLayout.tsx';
@@ -59,8 +59,8 @@ export function TabStackLayout({
     if (stackNavigation.getState().index > 0) stackNavigation.dispatch(StackActions.popToTop());
   }, [stackNavigation]);
   const detailNavigation = useMemo(
-    () => ({ openDetail, closeDetail, selectedRoute }),
-    [openDetail, closeDetail, selectedRoute],
+    () => ({ tabName, openDetail, closeDetail, selectedRoute }),
+    [tabName, openDetail, closeDetail, selectedRoute],
   );
 
   return (
@@ -70,7 +70,9 @@ export function TabStackLayout({
           <View style={styles.panes}>
             {hasSidebar && <Sidebar tabName={tabName} />}
             {list && <View style={styles.listPane}>{list}</View>}
-            <View style={styles.detailPane}>{children}</View>
+            <View style={styles.detailPane}>
+              <IsInDetailPaneContext value={list !== null}>{children}</IsInDetailPaneContext>
+            </View>
           </View>
         </TabBarLayout>
       </TabStateContext>

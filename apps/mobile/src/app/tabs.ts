@@ -11,27 +11,15 @@ export type TabName = keyof TabParamList;
 interface TabDefinition {
   icon: LucideIcon;
   /** Shown in a tablet's empty detail pane. A tab without it is never split. */
-  placeholder?: { title: string; message: string };
+  emptyPaneText?: string;
 }
 
 export const TABS: Record<TabName, TabDefinition> = {
   Home: { icon: House },
-  Orders: {
-    icon: ReceiptText,
-    placeholder: { title: 'No order selected', message: 'Choose an order to see its details.' },
-  },
-  Products: {
-    icon: Tag,
-    placeholder: { title: 'No product selected', message: 'Choose a product to edit it.' },
-  },
-  Inbox: {
-    icon: Inbox,
-    placeholder: { title: 'Nothing selected', message: 'Choose a chat or a request to see more.' },
-  },
-  Shop: {
-    icon: Store,
-    placeholder: { title: 'Your shop', message: 'Choose what you want to change.' },
-  },
+  Orders: { icon: ReceiptText, emptyPaneText: 'No order selected' },
+  Products: { icon: Tag, emptyPaneText: 'No product selected' },
+  Inbox: { icon: Inbox, emptyPaneText: 'Nothing selected' },
+  Shop: { icon: Store, emptyPaneText: 'Nothing selected' },
 };
 
 export const TAB_NAMES = Object.keys(TABS) as TabName[];

@@ -1,12 +1,16 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { formatTimeOrDate } from '../format/dates.ts';
 import { usePlatformServices } from '../platform/usePlatformServices.ts';
+import { IsInDetailPaneContext, useIsShortWindow } from '../ui/layout.ts';
 import { Notice } from '../ui/Notice.tsx';
 import { ContentColumn } from '../ui/Screen.tsx';
 import { useAsyncAction } from '../ui/useAsyncAction.ts';
 import { useIsOffline, useRefreshQueries, useSession } from './sessionContext.ts';
 
+const TITLE = 'Shop server not reachable';
+
+/** In a split layout only the list pane shows it. */
 export function OfflineBanner(): ReactElement | null {
   const { lastResponseAt } = useSession().connection;
   const { system } = usePlatformServices();
@@ -16,18 +20,19 @@ export function OfflineBanner(): ReactElement | null {
     await system.requestLocalNetworkAccess();
     await refreshQueries();
   });
-  if (!useIsOffline()) return null;
+  const isCompact = useIsShortWindow();
+  const isInDetailPane = useContext(IsInDetailPaneContext);
+  if (!useIsOffline() || isInDetailPane) return null;
+
+  const message = lastResponseAt
+    ? `Showing your shop as of ${formatTimeOrDate(lastResponseAt)}.`
+    : 'Check your computer and Wi-Fi.';
   return (
     <ContentColumn>
       <Notice
         tone="attention"
         icon={WifiOff}
-        title="Shop server not reachable"
-        message={
-          lastResponseAt
-            ? `Showing your shop as of ${formatTimeOrDate(lastResponseAt)}.`
-            : 'Check your computer and Wi-Fi.'
-        }
+        {...(isCompact ? { message: TITLE } : { title: TITLE, message })}
         action={{ label: 'Retry', onPress: retry.run, isBusy: retry.isPending }}
       />
     </ContentColumn>

@@ -16,7 +16,7 @@ export interface QueryState<Data> {
   error: Error | null;
 }
 
-export class CacheEntry<Data extends object> {
+class CacheEntry<Data extends object> {
   readonly state = proxy<QueryState<Data>>({ data: undefined, error: null });
   observerCount = 0;
   private readonly client: ShopClient;

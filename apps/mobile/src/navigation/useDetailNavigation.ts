@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 import { useRequiredContext } from '../ui/useRequiredContext.ts';
-import type { DetailParamList } from './routes.ts';
+import type { DetailParamList, TabParamList } from './routes.ts';
 
 export type DetailRoute = {
   [Name in keyof DetailParamList]: undefined extends DetailParamList[Name]
@@ -8,7 +8,8 @@ export type DetailRoute = {
     : { name: Name; params: DetailParamList[Name] };
 }[keyof DetailParamList];
 
-export interface DetailNavigation {
+interface DetailNavigation {
+  tabName: keyof TabParamList;
   /** Pushes the screen on a phone, and replaces the detail pane on a tablet. */
   openDetail: (route: DetailRoute) => void;
   /** Closes every detail screen of the tab. */

@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState, type ComponentRef, type ReactElement } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
-import { Text } from './Text.tsx';
-import { createThemedStyles, PRESSED_OPACITY, radii, spacing } from './theme.ts';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Chip } from './Chip.tsx';
+import { useContentColumnStyle } from './Screen.tsx';
+import { spacing } from './theme.ts';
 import { useReduceMotion } from './useReduceMotion.ts';
 
 // Leaves part of the previous chip in view.
@@ -25,7 +26,6 @@ export function FilterChips<Value extends string>({
   value,
   onChange,
 }: ChoiceGroupProps<Value>): ReactElement {
-  const styles = useStyles();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const [offsetByValue, setOffsetByValue] = useState<Record<string, number>>({});
   const selectedOffset = offsetByValue[value] ?? 0;
@@ -37,7 +37,7 @@ export function FilterChips<Value extends string>({
   }, [selectedOffset, isAnimated]);
 
   return (
-    <View>
+    <View style={[useContentColumnStyle(), styles.container]}>
       <ScrollView
         ref={scrollViewRef}
         horizontal
@@ -46,47 +46,27 @@ export function FilterChips<Value extends string>({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.row}
       >
-        {choices.map((choice) => {
-          const isSelected = choice.value === value;
-          return (
-            <Pressable
-              key={choice.value}
-              role="radio"
-              aria-checked={isSelected}
-              onLayout={({ nativeEvent: { layout } }) =>
-                setOffsetByValue((offsets) => ({ ...offsets, [choice.value]: layout.x }))
-              }
-              onPress={() => onChange(choice.value)}
-              style={({ pressed }) => [styles.touchArea, pressed && styles.pressed]}
-            >
-              <View style={[styles.chip, isSelected && styles.selectedChip]}>
-                <Text variant="secondaryStrong" color={isSelected ? 'background' : 'text'}>
-                  {choice.label}
-                  {choice.count ? (
-                    <Text
-                      variant="secondary"
-                      color={isSelected ? 'background' : 'textSecondary'}
-                    >{` ${choice.count.toLocaleString('en')}`}</Text>
-                  ) : null}
-                </Text>
-              </View>
-            </Pressable>
-          );
-        })}
+        {choices.map((choice) => (
+          <Chip
+            key={choice.value}
+            role="radio"
+            aria-checked={choice.value === value}
+            label={choice.label}
+            count={choice.count}
+            variant={choice.value === value ? 'selected' : 'surface'}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setOffsetByValue((offsets) => ({ ...offsets, [choice.value]: layout.x }))
+            }
+            onPress={() => onChange(choice.value)}
+          />
+        ))}
       </ScrollView>
     </View>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
-  touchArea: { paddingVertical: 5 },
-  pressed: { opacity: PRESSED_OPACITY },
-  chip: {
-    paddingHorizontal: 14,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.full,
-    backgroundColor: colors.surface,
-  },
-  selectedChip: { backgroundColor: colors.text },
-}));
+const styles = StyleSheet.create({
+  // The chips scroll under the screen margins.
+  container: { paddingHorizontal: 0 },
+  row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

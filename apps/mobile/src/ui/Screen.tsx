@@ -107,6 +107,7 @@ export function ScreenFooter({
   useLayoutEffect(() => () => setFooterHeight(0), [setFooterHeight]);
   return (
     <View
+      testID="screen-footer"
       style={!isPlain && styles.footerSurface}
       onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
     >

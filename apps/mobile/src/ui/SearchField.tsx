@@ -35,7 +35,7 @@ export function SearchField({ placeholder, value, onChange }: SearchFieldProps):
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        maxFontSizeMultiplier={1.6}
+        maxFontSizeMultiplier={1.4}
         style={styles.input}
       />
       {value !== '' && (

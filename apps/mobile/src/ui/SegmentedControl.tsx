@@ -64,7 +64,12 @@ export function SegmentedControl<Value extends string>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radii.control },
-  touchArea: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: spacing.xs },
+  touchArea: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, padding: spacing.xs },
   pressed: { opacity: PRESSED_OPACITY },
-  segment: { flexGrow: 1, justifyContent: 'center', borderRadius: radii.tile },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.tile,
+  },
 });

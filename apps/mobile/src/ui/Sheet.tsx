@@ -1,4 +1,4 @@
-import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import {
   Animated,
   Keyboard,
@@ -11,7 +11,8 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IsOnSurfaceContext } from './Card.tsx';
-import { MAX_CONTENT_WIDTH, useWindowLayoutLock } from './layout.ts';
+import { MAX_CONTENT_WIDTH, useWindowLayout, useWindowLayoutLock } from './layout.ts';
+import { SheetHandle } from './SheetHandle.tsx';
 import { Text } from './Text.tsx';
 import { createThemedStyles, radii, spacing } from './theme.ts';
 import { ToastHost } from './toast/ToastHost.tsx';
@@ -27,12 +28,17 @@ export interface SheetProps {
   footer?: ReactNode;
 }
 
-/** A bottom sheet. It is open for as long as it is rendered. */
+/** A bottom sheet, or a centred dialog on a tablet. It is open for as long as it is rendered. */
 export function Sheet({ title, message, onClose, children, footer }: SheetProps): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const progress = useEntranceProgress();
-  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [240, 0] });
+  const isDialog = useWindowLayout().isSplit;
+  const entranceOffset = progress.interpolate({
+    inputRange: [0, 1],
+    outputRange: [isDialog ? 24 : 240, 0],
+  });
+  const [dragOffset] = useState(() => new Animated.Value(0));
   useWindowLayoutLock();
 
   // `KeyboardAvoidingView` ignores a keyboard that opened before it was mounted.
@@ -40,8 +46,8 @@ export function Sheet({ title, message, onClose, children, footer }: SheetProps)
     if (Keyboard.isVisible()) Keyboard.dismiss();
   }, []);
 
-  // A tap that is meant to hide the keyboard must not discard the typed text.
-  function handleOutsidePress(): void {
+  // A gesture that is meant to hide the keyboard must not discard the typed text.
+  function handleDismiss(): void {
     if (Keyboard.isVisible()) Keyboard.dismiss();
     else onClose();
   }
@@ -55,22 +61,31 @@ export function Sheet({ title, message, onClose, children, footer }: SheetProps)
       onRequestClose={onClose}
     >
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, { opacity: progress }]} />
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.container, isDialog && styles.centred, { paddingTop: top + spacing.lg }]}
+      >
         <Pressable
           role="button"
           aria-label="Close"
-          onPress={handleOutsidePress}
-          style={[styles.dismissArea, { minHeight: top + spacing.lg }]}
+          onPress={handleDismiss}
+          style={StyleSheet.absoluteFill}
         />
         <Animated.View
           testID="sheet"
           onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
-            { paddingBottom: Math.max(bottom, spacing.lg), transform: [{ translateY }] },
+            isDialog ? styles.dialog : { paddingBottom: Math.max(bottom, spacing.lg) },
+            { transform: [{ translateY: entranceOffset }, { translateY: dragOffset }] },
           ]}
         >
-          <View style={styles.handle} />
+          {!isDialog && (
+            <SheetHandle
+              onDrag={(distance) => dragOffset.setValue(distance)}
+              onDismiss={handleDismiss}
+            />
+          )}
           <ScrollView
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
@@ -94,8 +109,8 @@ export function Sheet({ title, message, onClose, children, footer }: SheetProps)
 
 const useStyles = createThemedStyles((colors) => ({
   scrim: { backgroundColor: colors.scrim },
-  container: { flex: 1 },
-  dismissArea: { flexGrow: 1 },
+  container: { flex: 1, justifyContent: 'flex-end' },
+  centred: { justifyContent: 'center' },
   sheet: {
     flexShrink: 1,
     width: '100%',
@@ -105,15 +120,14 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: radii.hero,
     backgroundColor: colors.surface,
   },
-  handle: {
-    width: 38,
-    height: 5,
-    alignSelf: 'center',
-    marginTop: spacing.sm,
-    borderRadius: radii.full,
-    backgroundColor: colors.separator,
+  dialog: {
+    maxWidth: 480,
+    marginBottom: spacing.xl,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xl,
+    borderRadius: radii.hero,
   },
-  content: { gap: spacing.lg, padding: spacing.lg, paddingBottom: spacing.sm },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   heading: { gap: spacing.xs },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 }));

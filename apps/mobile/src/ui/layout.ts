@@ -1,11 +1,11 @@
-import { useEffect, useSyncExternalStore } from 'react';
+import { createContext, useEffect, useSyncExternalStore } from 'react';
 import { Dimensions, useWindowDimensions } from 'react-native';
 import { proxy, subscribe } from 'valtio';
 
 export const MAX_CONTENT_WIDTH = { form: 600, page: 720, dashboard: 1080 } as const;
 export type ContentWidth = keyof typeof MAX_CONTENT_WIDTH;
 
-export interface WindowLayout {
+interface WindowLayout {
   /** List and detail are side by side. */
   isSplit: boolean;
   hasSidebar: boolean;
@@ -14,6 +14,9 @@ export interface WindowLayout {
 export function getWindowLayout(width: number): WindowLayout {
   return { isSplit: width >= 768, hasSidebar: width >= 1024 };
 }
+
+/** True in a tablet's detail pane, where the tab's list is visible too. */
+export const IsInDetailPaneContext = createContext(false);
 
 /** The window width at which each active `useWindowLayoutLock` was mounted. */
 const lockedWidths = proxy<number[]>([]);

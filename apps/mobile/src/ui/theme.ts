@@ -11,7 +11,7 @@ const lightColors = {
   surface: '#FFFFFF',
   surfaceMuted: '#EBECE7',
   surfaceRaised: '#FFFFFF',
-  surfaceSelected: '#EEF8F4',
+  surfaceSelected: '#E6F4EE',
   separator: '#E6E7E2',
   outline: '#8A938F',
   text: '#151A18',
@@ -40,7 +40,7 @@ const lightColors = {
   neutralFill: '#EBECE7',
 };
 
-export type Colors = typeof lightColors;
+type Colors = typeof lightColors;
 export type ColorName = keyof Colors;
 
 const darkColors: Colors = {

@@ -10,13 +10,15 @@ import { getCustomerFirstName } from './orderLabels.ts';
 /** Says whether an order in `awaiting_checks` waits for the customer or for the owner. */
 export function OrderChecksNotice({ order }: { order: Order }): ReactElement | null {
   const navigation = useNavigation();
-  const { closeDetail, selectedRoute } = useDetailNavigation();
+  const { tabName, closeDetail, selectedRoute } = useDetailNavigation();
   const approvals = useApprovalListQuery('customer_check').data?.items;
   if (!approvals) return null;
 
   const hasPendingApproval = approvals.some(
     ({ state, customerId }) => state === 'pending' && customerId === order.customerId,
   );
+  const isBesideApproval = tabName === 'Inbox' && selectedRoute?.name === 'OrderDetail';
+  const canReview = hasPendingApproval && !isBesideApproval;
 
   function handleReview(): void {
     // On a phone this screen can be the one that covers the Inbox.
@@ -30,10 +32,10 @@ export function OrderChecksNotice({ order }: { order: Order }): ReactElement | n
       icon={Shield}
       message={
         hasPendingApproval
-          ? 'This order waits for your approval.'
+          ? 'This order needs your approval.'
           : `${getCustomerFirstName(order)} hasn’t answered your checks yet.`
       }
-      action={hasPendingApproval ? { label: 'Review', onPress: handleReview } : undefined}
+      action={canReview ? { label: 'Review', onPress: handleReview } : undefined}
     />
   );
 }

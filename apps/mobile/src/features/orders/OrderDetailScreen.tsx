@@ -90,7 +90,7 @@ export function OrderDetailScreen({ route }: DetailScreenProps<'OrderDetail'>): 
   return (
     <Screen>
       <ScreenHeader title={query.data ? `Order #${query.data.number}` : 'Order'}>
-        {isSplit && mainAction}
+        {isSplit && <View style={styles.headerAction}>{mainAction}</View>}
       </ScreenHeader>
       <OfflineBanner />
       <QueryContent query={query} skeleton={ORDER_SKELETON}>
@@ -102,6 +102,8 @@ export function OrderDetailScreen({ route }: DetailScreenProps<'OrderDetail'>): 
 }
 
 const styles = StyleSheet.create({
+  // The header has the same height with and without the button.
+  headerAction: { marginVertical: -spacing.xs },
   headline: { paddingHorizontal: spacing.xs },
   totalRow: {
     flexDirection: 'row',

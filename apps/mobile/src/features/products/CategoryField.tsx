@@ -3,7 +3,7 @@ import { filterByWords } from '@shop/core/text/filterByWords';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { TextButton } from '../../ui/TextButton.tsx';
+import { Chip } from '../../ui/Chip.tsx';
 import { TextField } from '../../ui/TextField.tsx';
 import { spacing } from '../../ui/theme.ts';
 import { useProductListQuery } from './queries.ts';
@@ -36,20 +36,27 @@ export function CategoryField({
         lengthLimit={MAX_CATEGORY_LENGTH}
         enterKeyHint="done"
       />
-      <View style={styles.suggestions}>
-        {suggestions.map((category) => (
-          <TextButton
-            key={category}
-            label={category}
-            variant="secondaryStrong"
-            onPress={() => field.onChange(category)}
-          />
-        ))}
-      </View>
+      {suggestions.length > 0 && (
+        <View style={styles.suggestions}>
+          {suggestions.map((category) => (
+            <Chip
+              key={category}
+              label={category}
+              variant="muted"
+              onPress={() => field.onChange(category)}
+            />
+          ))}
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  suggestions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  suggestions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    paddingTop: spacing.xs,
+  },
 });

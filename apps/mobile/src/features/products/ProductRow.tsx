@@ -18,11 +18,12 @@ interface ProductRowProps {
   onPress: (productId: string) => void;
 }
 
-function describeChecks(checks: Check[]): string | undefined {
-  const [firstCheck] = checks;
-  return checks.length > 1
-    ? `${checks.length}\u00a0checks`
-    : firstCheck && getCheckTitle(firstCheck.type);
+/** Returns the most important fact besides the price, since only one fits on its line. */
+function describeProduct(product: Product, checks: Check[]): string | undefined {
+  if (product.isHidden) return 'Hidden';
+  if (product.reserved > 0) return `${product.reserved} reserved`;
+  if (checks.length > 1) return `${checks.length} checks`;
+  return checks[0] && getCheckTitle(checks[0].type);
 }
 
 export const ProductRow = memo(function ProductRow({
@@ -31,18 +32,14 @@ export const ProductRow = memo(function ProductRow({
   isSelected,
   onPress,
 }: ProductRowProps): ReactElement {
-  const details = [
-    formatMoney(product.priceMinor, product.currency),
-    product.reserved > 0 && `${product.reserved}\u00a0reserved`,
-    describeChecks(checks),
-    product.isHidden && 'Hidden',
-  ];
+  const price = formatMoney(product.priceMinor, product.currency);
+  const detail = describeProduct(product, checks);
   return (
     <ListRow
       leading={<ProductPhoto name={product.name} photoId={product.photoId} size={48} />}
       title={product.name}
       titleLineCount={2}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={detail ? `${price} · ${detail}` : price}
       trailing={<Badge {...getStockBadge(product)} />}
       isStacked={useIsNarrowWindow()}
       isSelected={isSelected}

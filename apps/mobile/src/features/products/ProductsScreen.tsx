@@ -12,9 +12,18 @@ import { EmptyState } from '../../ui/EmptyState.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { LargeHeader } from '../../ui/ScreenHeader.tsx';
+import { Skeleton, SkeletonBlock, SkeletonRows } from '../../ui/Skeleton.tsx';
 import { ImportMenuSheet } from '../import/ImportMenuSheet.tsx';
 import { ProductBrowser } from './ProductBrowser.tsx';
 import { useProductListQuery } from './queries.ts';
+
+const PRODUCTS_SKELETON = (
+  <Skeleton>
+    <SkeletonBlock height={44} />
+    <SkeletonBlock width="75%" height={36} />
+    <SkeletonRows rowCount={6} />
+  </Skeleton>
+);
 
 export function ProductsScreen(): ReactElement {
   const { openDetail } = useDetailNavigation();
@@ -46,7 +55,7 @@ export function ProductsScreen(): ReactElement {
         <IconButton {...addButton} icon={Plus} variant="primary" />
       </LargeHeader>
       <OfflineBanner />
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={PRODUCTS_SKELETON}>
         {({ items }) =>
           hasProducts ? (
             <ProductBrowser products={items} />

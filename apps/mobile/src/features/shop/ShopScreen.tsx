@@ -25,8 +25,8 @@ import { ShopMenuRow } from './ShopMenuRow.tsx';
 /** The menu works without data, so that Settings stays reachable while the server is not. */
 export function ShopScreen(): ReactElement {
   const { openDetail } = useDetailNavigation();
-  useInitialDetail({ name: 'ShopProfile' });
   const { data: profile, error } = useProfileQuery();
+  useInitialDetail(profile && { name: profile.name === '' ? 'ShopDetails' : 'ShopProfile' });
   return (
     <Screen>
       <LargeHeader title="Shop">

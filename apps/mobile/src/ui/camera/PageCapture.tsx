@@ -1,6 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import { useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { CaptureHandle } from '../../platform/Camera.ts';
 import { usePlatformServices } from '../../platform/usePlatformServices.ts';
 import { Button, ButtonRow, type ButtonProps } from '../Button.tsx';
@@ -11,6 +11,7 @@ import { useShowToast } from '../toast/useShowToast.ts';
 import { useAsyncAction } from '../useAsyncAction.ts';
 import { PageThumbnails } from './PageThumbnails.tsx';
 import type { CapturedPages } from './useCapturedPages.ts';
+import { Viewfinder } from './Viewfinder.tsx';
 
 interface PageCaptureProps {
   pages: CapturedPages;
@@ -40,10 +41,7 @@ export function PageCapture({ pages, maxPageCount, finishButton }: PageCapturePr
   const captureButton = { icon: Camera, onPress: capture.run, isBusy: capture.isPending };
   return (
     <>
-      <View style={styles.viewfinder}>
-        <View style={StyleSheet.absoluteFill}>
-          <camera.CaptureView ref={captureHandle} />
-        </View>
+      <Viewfinder cameraView={<camera.CaptureView ref={captureHandle} />}>
         <View style={styles.hint}>
           <Text variant="secondaryStrong" color="heroText" align="center" aria-live="polite">
             {isAtPageLimit
@@ -51,7 +49,7 @@ export function PageCapture({ pages, maxPageCount, finishButton }: PageCapturePr
               : `Fit page ${pageCount + 1} in the picture`}
           </Text>
         </View>
-      </View>
+      </Viewfinder>
       <ScreenFooter isPlain>
         {pageCount === 0 ? (
           <Button {...captureButton} label="Take photo" />
@@ -75,17 +73,8 @@ export function PageCapture({ pages, maxPageCount, finishButton }: PageCapturePr
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  viewfinder: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    marginHorizontal: spacing.lg,
-    padding: spacing.lg,
-    borderRadius: radii.hero,
-    overflow: 'hidden',
-    backgroundColor: colors.hero,
-  },
   hint: {
+    marginTop: 'auto',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.control,

@@ -1,7 +1,8 @@
 import { useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { usePlatformServices } from '../../platform/usePlatformServices.ts';
-import { createThemedStyles, radii, spacing } from '../theme.ts';
+import { createThemedStyles, radii } from '../theme.ts';
+import { Viewfinder } from './Viewfinder.tsx';
 
 // A code counts as newly scanned once it has been out of view for this long.
 const RESCAN_DELAY_MS = 2_000;
@@ -21,25 +22,13 @@ export function QrScanner({ onScan }: { onScan: (text: string) => void }): React
   }
 
   return (
-    <View style={styles.viewfinder}>
-      <View style={StyleSheet.absoluteFill}>
-        <QrScannerView onScan={handleScan} />
-      </View>
+    <Viewfinder cameraView={<QrScannerView onScan={handleScan} />}>
       <View style={styles.frame} />
-    </View>
+    </Viewfinder>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  viewfinder: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginHorizontal: spacing.lg,
-    borderRadius: radii.hero,
-    overflow: 'hidden',
-    backgroundColor: colors.hero,
-  },
   frame: {
     width: 230,
     height: 230,

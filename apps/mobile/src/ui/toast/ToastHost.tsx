@@ -19,7 +19,10 @@ function ToastView({ kind, message, position }: Toast & ToastHostProps): ReactEl
   const Icon = kind === 'success' ? CircleCheck : CircleAlert;
   const contentColor = kind === 'success' ? 'background' : 'onCritical';
   return (
-    <Animated.View style={[styles.container, position, { opacity: useEntranceProgress() }]}>
+    <Animated.View
+      testID="toast"
+      style={[styles.container, position, { opacity: useEntranceProgress() }]}
+    >
       <View style={[styles.toast, styles[kind]]}>
         <View>
           <Icon size={20} color={colors[contentColor]} />
