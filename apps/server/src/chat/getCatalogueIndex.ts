@@ -10,7 +10,7 @@ import {
   type CatalogueIndex,
   type IndexedProduct,
 } from './parsing/CatalogueIndex.ts';
-import { createNameEntry, type NamedRecord, type NameEntry } from './parsing/NameEntry.ts';
+import { createNameEntry, type NamedRecord, type NameEntry } from './parsing/names/NameEntry.ts';
 
 const NAME_BATCH_SIZE = 100;
 

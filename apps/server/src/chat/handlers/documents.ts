@@ -3,7 +3,7 @@ import { getDocumentMessages } from '@shop/core/messages/documents/getDocumentMe
 import { formatNumberedList, joinParagraphs } from '@shop/core/messages/markup';
 import { listVisibleDocuments, type StoredDocument } from '../../documents/documentQueries.ts';
 import { sendReply, type ChatTurn } from '../ChatTurn.ts';
-import type { NamedRecord } from '../parsing/NameEntry.ts';
+import type { NamedRecord } from '../parsing/names/NameEntry.ts';
 import { advanceCheckout } from './checkout.ts';
 import { repeatCheckQuestion } from './checks.ts';
 import type { DocumentLookup } from './lookUpDocument.ts';

@@ -13,7 +13,7 @@ import {
 import type { ChatTurn } from '../ChatTurn.ts';
 import { findMentionedProductIds } from '../findMentionedProductIds.ts';
 import { getCatalogueIndex } from '../getCatalogueIndex.ts';
-import type { NamedRecord } from '../parsing/NameEntry.ts';
+import type { NamedRecord } from '../parsing/names/NameEntry.ts';
 
 // Without a topic, every term of a request must be in one label.
 const MAX_LABEL_TERM_COUNT = 12;

@@ -37,6 +37,7 @@ type GrammarTag =
   | 'polite'
   | 'want'
   | 'add'
+  | 'another'
   | 'set'
   | 'swap'
   | 'remove'
@@ -44,6 +45,8 @@ type GrammarTag =
   | 'correction'
   | 'instead'
   | 'hesitation'
+  | 'statement'
+  | 'other_time'
   | 'question'
   | 'and'
   | 'or'
@@ -75,10 +78,6 @@ export interface Lexicon {
   /** From 2 upwards. The words for 1 have the tag `one`, because they are also articles. */
   numbers: Record<number, PhraseList>;
   ordinals: Record<number, PhraseList>;
-  /** Words of everyday speech that names also use. One alone does not identify a product. */
-  commonWords: PhraseList;
-  /** Goods that also flavour or describe other goods: `honey` may not mean the honey lip balm. */
-  ingredients: PhraseList;
   /** Which word of a name says what the product is: `lip balm`, but `bálsamo labial`. */
   headNounPosition: 'first' | 'last';
   /** Ways to take back a request without naming it. */

@@ -1,6 +1,6 @@
 import { MAX_LINE_QTY } from '@shop/core/money/limits';
 import { z } from 'zod';
-import type { NamedRecord } from '../parsing/NameEntry.ts';
+import type { NamedRecord } from '../parsing/names/NameEntry.ts';
 import type { LanguageModel } from './LanguageModel.ts';
 
 const MAX_ITEM_COUNT = 5;

@@ -1,5 +1,5 @@
-import { createNameEntry, type NamedRecord, type NameEntry } from './NameEntry.ts';
-import { NameIndex } from './NameIndex.ts';
+import { createNameEntry, type NamedRecord, type NameEntry } from './names/NameEntry.ts';
+import { NameIndex } from './names/NameIndex.ts';
 
 export interface IndexedProduct extends NamedRecord {
   category: string | null;

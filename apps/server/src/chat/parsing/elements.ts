@@ -1,9 +1,13 @@
-import { takeWhile } from 'es-toolkit/array';
-import type { NameEntry } from './NameEntry.ts';
-import type { TermMatch } from './NameIndex.ts';
-import type { Tag, TaggedToken } from './tagTokens.ts';
+import type { WordClass } from '../vocabulary/Vocabulary.ts';
+import type { NameEntry } from './names/NameEntry.ts';
+import type { TermMatch } from './names/NameIndex.ts';
+import type { Tag, TaggedToken } from './words/tagTokens.ts';
 
-export interface Word extends TaggedToken {
+export interface ClassifiedToken extends TaggedToken {
+  wordClasses: WordClass[];
+}
+
+export interface Word extends ClassifiedToken {
   /** The terms of product names that the word can stand for. */
   match: TermMatch | null;
 }
@@ -13,8 +17,10 @@ export interface Mention {
   tag: 'product';
   productIds: string[];
   words: Word[];
-  /** The names that the words matched, unless they name a category or a list number. */
-  entries?: NameEntry[];
+  /** `words` without those that only link them, such as `of the`. */
+  nameWords: Word[];
+  /** The names that the words matched. Empty for a category or a list number. */
+  entries: NameEntry[];
   /** Set when the words are the name of a category. */
   category?: string;
   /** Set when the words take their noun from another item: `2 red mugs and 1 blue`. */
@@ -26,8 +32,22 @@ export interface Mention {
 export type Element = Word | Mention;
 export type ElementTag = Tag | Mention['tag'];
 
-/** With one of these, a quantity replaces the one in the cart and is not added to it. */
-export const CORRECTION_TAGS: ElementTag[] = ['correction', 'only', 'no', 'instead'];
+export const SIZE_TAGS: ElementTag[] = ['small', 'medium', 'large'];
+export const COURTESY_TAGS: ElementTag[] = ['polite', 'thanks', 'greeting'];
+
+/** The words that can stand between a quantity and its product: `2 more large jars of the honey`. */
+export const QTY_GAP_TAGS: ElementTag[] = [
+  'times',
+  'unit',
+  'connector',
+  'article',
+  'praise',
+  'more',
+  'another',
+  'each',
+  'only',
+  ...SIZE_TAGS,
+];
 
 export function hasTag(element: Pick<Element, 'tag'> | undefined, ...tags: ElementTag[]): boolean {
   return element !== undefined && tags.includes(element.tag);
@@ -35,6 +55,19 @@ export function hasTag(element: Pick<Element, 'tag'> | undefined, ...tags: Eleme
 
 export function containsTag(elements: Element[], ...tags: ElementTag[]): boolean {
   return elements.some((element) => tags.includes(element.tag));
+}
+
+export function hasClass(
+  element: ClassifiedToken | Mention | undefined,
+  wordClass: WordClass,
+): boolean {
+  return (
+    element !== undefined && element.tag !== 'product' && element.wordClasses.includes(wordClass)
+  );
+}
+
+export function containsClass(elements: Element[], wordClass: WordClass): boolean {
+  return elements.some((element) => hasClass(element, wordClass));
 }
 
 export function isMention(element: Element | undefined): element is Mention {
@@ -54,6 +87,20 @@ export function isNameWord(word: Word | undefined): word is Word & { match: Term
   return word?.tag === 'unknown' && word.match !== null;
 }
 
+/** True for a colour, a size or a code, which tells the variants of one product apart. */
+export function isVariant(word: ClassifiedToken): boolean {
+  return (
+    word.kind !== 'word' ||
+    word.text.length === 1 ||
+    hasTag(word, ...SIZE_TAGS) ||
+    hasClass(word, 'variant')
+  );
+}
+
+export function isPunctuation(element: Element | undefined, marks: string): boolean {
+  return element?.tag === 'punctuation' && marks.includes(element.text);
+}
+
 /** Returns the nearest element after `index`, or before it if `step` is -1, with none of `skippedTags`. */
 export function findNeighbor<Item extends Element>(
   elements: Item[],
@@ -66,20 +113,11 @@ export function findNeighbor<Item extends Element>(
   return elements[neighborIndex];
 }
 
-/** True for `I'm 17`, `it's 14` and `at 5`, whose number is no quantity unless a verb makes it one. */
-export function hasIncidentalNumber(elements: Element[]): boolean {
-  return takeWhile(elements, (element) => !isQty(element)).some(
-    (element) =>
-      !isMention(element) &&
-      !element.isNumberPrefix &&
-      hasTag(element, 'filler', 'adjunct', 'connector', 'article'),
-  );
-}
-
-/** True when `element`, which follows a product's name, cannot continue that name. */
-export function isNameBoundary(element: Element | undefined): boolean {
+/** True when `element`, which follows an item, cannot continue that item. */
+export function isItemBoundary(element: Element | undefined): boolean {
   return (
-    element === undefined || hasTag(element, 'punctuation', 'and', 'polite', 'thanks', 'times')
+    element === undefined ||
+    hasTag(element, 'punctuation', 'and', 'times', 'adjunct', ...COURTESY_TAGS)
   );
 }
 

@@ -1,6 +1,6 @@
 import { COMMANDS, type Command } from '../lexicon/Lexicon.ts';
 import { containsTag, isMention, isUnknownWord, type Element } from './elements.ts';
-import type { Clause } from './splitClauses.ts';
+import type { Clause } from './items/splitClauses.ts';
 
 /** These go to the owner, wherever and however they occur. */
 const OWNER_TOPICS: Command[] = ['health', 'complaint'];

@@ -18,7 +18,8 @@ function hasMoreThanCourtesy({ words, unknownWordCount, mentions }: ParsedMessag
 /** Returns the command that the message is about. A greeting before other text is not that. */
 export function findMainCommand(parsed: ParsedMessage): Command | undefined {
   const [command] = parsed.commands;
-  if (command === undefined || parsed.changes.length > 0) return undefined;
+  if (command === undefined || parsed.changes.length + parsed.impliedChanges.length > 0)
+    return undefined;
   if (parsed.inquiries.length > 0 && INTRODUCTORY_COMMANDS.includes(command)) return undefined;
   return COURTESY_COMMANDS.includes(command) && hasMoreThanCourtesy(parsed) ? undefined : command;
 }

@@ -1,6 +1,6 @@
 import { containsQuestionMark, containsTag } from './elements.ts';
 import type { ParsedMessage } from './parseMessage.ts';
-import { containsWithdrawal } from './withdrawals.ts';
+import { containsWithdrawal } from './words/containsWithdrawal.ts';
 
 export function isQuestion({ words }: ParsedMessage): boolean {
   return containsQuestionMark(words) || containsTag(words, 'question');

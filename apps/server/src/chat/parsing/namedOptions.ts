@@ -2,13 +2,30 @@ import { PAYMENT_METHODS, type PaymentMethod } from '@shop/core/api/payments';
 import { LANGUAGES, type Language } from '@shop/core/messages/languages';
 import { uniq } from 'es-toolkit/array';
 import { LEXICONS } from '../lexicon/lexicons.ts';
-import { containsTag, hasTag, isUnknownWord, type Word } from './elements.ts';
-import { createNameEntry, type NamedRecord } from './NameEntry.ts';
-import { NameIndex } from './NameIndex.ts';
-import { matchToken } from './readWords.ts';
-import { filterByRelativeSize, isRelativeSize } from './relativeSizes.ts';
-import { listPhrases } from './tagTokens.ts';
+import {
+  containsTag,
+  hasTag,
+  isUnknownWord,
+  SIZE_TAGS,
+  type ElementTag,
+  type Word,
+} from './elements.ts';
+import { createNameEntry, filterEntries, type NamedRecord } from './names/NameEntry.ts';
+import { NameIndex } from './names/NameIndex.ts';
+import { findEntryBySize } from './names/relativeSizes.ts';
+import { matchToken } from './words/matchToken.ts';
+import { listPhrases } from './words/tagTokens.ts';
 
+const FUNCTION_TAGS: ElementTag[] = [
+  'article',
+  'connector',
+  'one',
+  'filler',
+  'and',
+  'or',
+  'adjunct',
+  'with',
+];
 const MAX_METHOD_UNKNOWN_WORD_COUNT = 2;
 
 function getOnlyItem<Item>(items: Item[]): Item | null {
@@ -60,29 +77,15 @@ export function findNamedOption(
   if (containsTag(words, 'negation', 'no', 'question', 'remove')) return null;
   const entries = options.map(createNameEntry);
   const index = new NameIndex(entries);
-  const idLists = words.flatMap((word) => {
-    const match = hasTag(
-      word,
-      'article',
-      'connector',
-      'one',
-      'filler',
-      'and',
-      'or',
-      'adjunct',
-      'with',
-    )
-      ? null
-      : matchToken(word, index, language);
-    if (!match) return isUnknownWord(word) || word.tag === 'number' ? [[]] : [];
-    return [index.listEntries(match.terms).map((entry) => entry.id)];
-  });
-  const sizeWord = words.find(isRelativeSize);
-  if (idLists.length === 0 && !sizeWord) return null;
-  const namedEntries = entries.filter(({ id }) => idLists.every((ids) => ids.includes(id)));
-  const isSizeNeeded = sizeWord !== undefined && namedEntries.length > 1;
-  const entry = getOnlyItem(
-    isSizeNeeded ? filterByRelativeSize(namedEntries, sizeWord) : namedEntries,
-  );
-  return entry?.id ?? null;
+  const namedEntries = words
+    .filter((word) => !hasTag(word, ...FUNCTION_TAGS))
+    .reduce((candidates, word) => {
+      const match = matchToken(word, index, language);
+      const isSignificant = match !== null || hasTag(word, 'unknown', 'number');
+      return isSignificant ? filterEntries(candidates, match?.terms) : candidates;
+    }, entries);
+  const sizeWord = words.find((word) => hasTag(word, ...SIZE_TAGS));
+  if (sizeWord && namedEntries.length > 1)
+    return findEntryBySize(namedEntries, sizeWord.tag)?.id ?? null;
+  return namedEntries === entries ? null : (getOnlyItem(namedEntries)?.id ?? null);
 }

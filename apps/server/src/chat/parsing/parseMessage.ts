@@ -3,37 +3,37 @@ import type { CartChange, NumberedOptions } from '@shop/core/messages/Prompt';
 import { dropRightWhile, dropWhile, partition } from 'es-toolkit/array';
 import type { Command } from '../lexicon/Lexicon.ts';
 import type { CatalogueIndex } from './CatalogueIndex.ts';
-import { createCartChange, isCartItem } from './createCartChanges.ts';
 import {
+  containsClass,
   containsTag,
+  COURTESY_TAGS,
   hasTag,
   isMention,
   isUnknownWord,
+  QTY_GAP_TAGS,
   type ElementTag,
   type Mention,
   type Word,
 } from './elements.ts';
 import { findCommands } from './findCommands.ts';
-import { findMentions } from './findMentions.ts';
-import { containsPlease, isRemark } from './orderGuards.ts';
+import { createCartChange, isCartItem, isRemark, isSingular } from './items/createCartChange.ts';
+import type { Item } from './items/Item.ts';
+import { parseCurrentProductChange } from './items/parseCurrentProductChange.ts';
+import { parseItems } from './items/parseItems.ts';
+import { resolveIntents } from './items/resolveIntents.ts';
+import { splitClauses, type Clause } from './items/splitClauses.ts';
+import { findMentions } from './names/findMentions.ts';
+import { isFullName, isPluralized } from './names/mentions.ts';
 import { parseAnswer, type Answer } from './parseAnswer.ts';
-import { parseCurrentProductChange } from './parseCurrentProductChange.ts';
-import { parseItems, type Item } from './parseItems.ts';
-import { readWords } from './readWords.ts';
-import { splitClauses, type Clause } from './splitClauses.ts';
+import { readWords } from './words/readWords.ts';
 
 const BARE_NAME_TAGS: ElementTag[] = [
   'product',
-  'article',
-  'connector',
-  'unit',
-  'small',
-  'medium',
-  'large',
-  'polite',
-  'greeting',
-  'thanks',
+  'one',
   'yes',
+  'filler',
+  ...QTY_GAP_TAGS,
+  ...COURTESY_TAGS,
 ];
 
 export interface ParseOptions {
@@ -73,20 +73,14 @@ function isInquiry({ mention, verb, clause }: Item, items: Item[]): boolean {
 
 /** In `2 lavender and rosehip`, the rosehip is ordered too, and its quantity is asked for. */
 function isListedWithOrder(item: Item, items: Item[], clauses: Clause[]): boolean {
+  const { elements } = item.clause;
   const previousClause = clauses[clauses.indexOf(item.clause) - 1];
   const isSignature = containsTag(
-    [...(previousClause?.elements ?? []), ...item.clause.elements.slice(0, 1)],
+    [...(previousClause?.elements ?? []), ...elements.slice(0, 1)],
     'thanks',
-    'greeting',
   );
-  const isAside = containsTag(item.clause.elements, 'filler', 'hesitation');
-  return (
-    item.verb === null &&
-    !isSignature &&
-    !isAside &&
-    item.clause.canChangeCart &&
-    isInquiry(item, items)
-  );
+  const isAside = containsTag(elements, 'filler', 'praise') || item.clause.isHedged;
+  return item.verb === null && !isSignature && !isAside && isInquiry(item, items);
 }
 
 function findUnknownItem({ elements }: Clause): string[] {
@@ -132,13 +126,35 @@ function listChanges(
     : changes;
 }
 
-/** True for `the soap and the candle`, with nothing else but courtesies. */
-function hasOnlySingularNames(items: Item[], clauses: Clause[]): boolean {
-  const hasOnlyNames = clauses.every(
-    ({ elements, isQuestion }) =>
-      !isQuestion && elements.every((element) => hasTag(element, ...BARE_NAME_TAGS)),
+function hasOnlyNames({ elements, isQuestion }: Clause): boolean {
+  return (
+    !isQuestion &&
+    !containsClass(elements, 'copula') &&
+    !containsClass(elements, 'possessive') &&
+    elements.every((element) => hasTag(element, ...BARE_NAME_TAGS))
   );
-  return hasOnlyNames && items.every(({ isSingular, mention }) => isSingular && !mention.category);
+}
+
+/** True for `the soap please` and `just the soap`, which have neither a verb nor a quantity. */
+function isImpliedOrder(item: Item, words: Word[], clauses: Clause[]): boolean {
+  const { mention, clause } = item;
+
+  if (item.verb !== null || clause.isHedged || !hasOnlyNames(clause) || mention.category)
+    return false;
+  // In `the soap, price please`, the `please` belongs to another request.
+  const hasPlease = clauses.some(
+    (other) => containsClass(other.elements, 'please') && hasOnlyNames(other),
+  );
+  if (hasPlease) return !isPluralized(mention);
+  // `Olive soap, thanks` is an order, but `got it, the olive soap, thanks` is not.
+  const hasOnlyThanks =
+    containsTag(words, 'thanks') &&
+    words.every(
+      (word) =>
+        mention.words.includes(word) || hasTag(word, 'article', 'punctuation', ...COURTESY_TAGS),
+    );
+  if (isSingular(item)) return hasOnlyThanks || containsTag(words, 'only');
+  return hasOnlyThanks && isFullName(mention) && !isPluralized(mention);
 }
 
 function isOpenQuestion(clause: Clause, answeredItems: Item[]): boolean {
@@ -154,12 +170,11 @@ function isOpenQuestion(clause: Clause, answeredItems: Item[]): boolean {
 /** Reads a customer's message by rules alone. What it cannot read stays out of the result. */
 export function parseMessage(text: string, options: ParseOptions): ParsedMessage {
   const { catalogue, replyLanguage, productList } = options;
-  const { words, language } = readWords(text, catalogue.productNames, replyLanguage);
-  const elements = findMentions(words, language, catalogue, productList);
-  const clauses = splitClauses(elements);
-  const items = parseItems(clauses, language).filter(
-    (item) => item.qtys.length === 0 || !isRemark(item, language),
-  );
+  const { words: sourceWords, language } = readWords(text, catalogue.productNames, replyLanguage);
+  const elements = findMentions(sourceWords, language, catalogue, productList);
+  const words = elements.flatMap((element) => (isMention(element) ? element.words : element));
+  const clauses = resolveIntents(splitClauses(elements));
+  const items = parseItems(clauses, language).filter((item) => !isRemark(item));
   const hasOrder = items.some(isCartItem);
   const [cartItems, otherItems] = partition(
     items,
@@ -168,8 +183,9 @@ export function parseMessage(text: string, options: ParseOptions): ParsedMessage
   const inquiryItems = otherItems.filter(
     (item) => isInquiry(item, items) && (cartItems.length === 0 || item.verb === 'ask'),
   );
-  const isImpliedOrder =
-    containsPlease(words, language) && hasOnlySingularNames(inquiryItems, clauses);
+  const impliedItems = inquiryItems.every((item) => isImpliedOrder(item, words, clauses))
+    ? inquiryItems
+    : [];
   const createChange = (item: Item): CartChange => createCartChange(item, clauses, language);
   return {
     words,
@@ -178,7 +194,7 @@ export function parseMessage(text: string, options: ParseOptions): ParsedMessage
     commands: findCommands(elements, clauses),
     mentions: elements.filter(isMention),
     changes: listChanges(cartItems.map(createChange), clauses, options),
-    impliedChanges: isImpliedOrder ? inquiryItems.map(createChange) : [],
+    impliedChanges: impliedItems.map((item) => createChange({ ...item, qty: 1 })),
     inquiries: inquiryItems.map((item) => item.mention),
     unknownItems: clauses.flatMap(findUnknownItem),
     unknownWordCount: elements.filter(isUnknownWord).length,

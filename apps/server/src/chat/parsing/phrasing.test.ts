@@ -91,6 +91,7 @@ test.each([
   ['en', 'the 2 red mugs are lovely'],
   ['en', 'I already have 2 red mugs'],
   ['en', 'have you posted the 2 red mugs?'],
+  ['es', 'vi 3 gorras en otra tienda'],
   ['de', 'ich warte noch auf meine 6 Senf'],
   ['it', 'ottime le 2 teiere'],
 ])('changes nothing for the %s remark %j', (language, text) => {
@@ -105,7 +106,7 @@ test.each([
   ['en', 'I need the red mug in 2 weeks'],
   ['en', 'I wanted 2 red mugs but changed my mind'],
   ['es', 'mi amiga encargó 2 gorras'],
-  ['es', 'vi 3 gorras en otra tienda'],
+
   ['fr', 'elle a réservé 2 sécateurs'],
   ['fr', 'je voudrais faire aiguiser un sécateur'],
   ['de', 'ich nehme wahrscheinlich 2 Senf'],

@@ -1,37 +1,69 @@
-import type { Vocabulary } from './Vocabulary.ts';
-import { inflectStems } from './wordLists.ts';
+import { inflectStems, type Vocabulary } from './Vocabulary.ts';
 
 export const germanVocabulary: Vocabulary = {
-  requestVerbs: `${inflectStems('pack bring reservier notier besorg wähl wünsch', 'e en st')} packt
-    bring bringt reservier legst legt hätten nähme nehmt benötigt braucht bräucht bestell kauf
-    vorbestellen mitbestellen mitbringen vorbeibringen mitschicken rüberschicken zukommen
-    beiseitelegen beiseite bereitlegen weglegen aufheben vormerken fertigmachen erwerben testen
-    entschieden entscheide dazulegen dazupacken beilegen mitliefern bekomm eintragen aufschreiben
-    dazubestellen`,
-  needVerbs: 'brauche brauch brauchen benötige',
-  pleaseWords: 'bitte gern gerne',
-  pastVerbs: 'erhalten angekommen geliefert geschenkt kam kamen',
-  hedges: `gestern vorgestern neulich wahrscheinlich vermutlich womöglich möglicherweise evtl vllt
-    irgendwann künftig normalerweise meistens immer oft fast beinahe angenommen hat`,
-  neutralWords: `Montag Dienstag Mittwoch Donnerstag Freitag Samstag Sonntag Wochenende Woche
-    übermorgen früh Vormittag Mittag Nachmittag nächsten kommenden am bald dringend sofort zeitnah
-    schnellstmöglich baldmöglichst möglichst unbedingt erst erstmal zunächst zuerst zusätzlich
-    ebenfalls ebenso erneut direkt verbindlich hiermit hier nun halt eben denn wohl echt wirklich
-    natürlich definitiv endlich spontan lassen dir dich i Frau Herr ihr lieb liebe Leute zusammen
-    folgende Artikel freundlicherweise netterweise liebsten besten bitteschön an Adresse bekannte
-    übliche verpackt fragen tät`,
-  praiseWords: `schön wunderschön toll lecker hübsch niedlich herrlich wunderbar fantastisch köstlich
-    klasse gut neu frisch berühmt nett handgemacht selbstgemacht hausgemacht dein`,
-  containers: `Knäuel Strang Spule Bund Strauß Laib Tafel Riegel Becher Schale Topf Karton Paket
-    Pack Box Set Satz Bogen Kanister Eimer Portion Einheit`,
-  foodContainers: 'Glas Dose Becher Schale Bund Strauß Sack',
-  genericNouns: 'Pflanze Wein Bier Kaffee Tee Käse Buch Spiel Druck Platte Bohne Parfüm',
-  variants: `schwarz weiß rot blau grün gelb rosa pink lila braun grau beige gold silber türkis
-    dunkelblau hellblau natur xs xl xxl gemahlen ganz ganze Bohne Bohnen geschnitten lose bio hell
-    dunkel/dunkle mild scharf trocken cremig flüssig liniert kariert blanko Groesse Farbe`,
-  nounSynonyms: `Schokolade/Schoko Pullover/Pulli Kaktus/Kakteen Kugelschreiber/Kuli`,
-  homophones: 'f/ph k/ck z/tz i/ie',
-  copulas: `ist sind schmeckt schmecken riecht riechen`,
-  possessives: 'mein meine meinen meiner',
+  tags: {
+    want: `${inflectStems('pack bring reservier notier besorg wähl wünsch gönn stell', 'e en st')}
+      ${inflectStems(
+        'vor mit vorbei rüber dazu bei bereit weg zurück beiseite zu ein',
+        'bestellen bringen schicken legen stellen packen liefern senden',
+      )}
+      packt stell stellt notier besorg bring bringt reservier reserviert legst legt nähme nehmt benötigt braucht bräucht bestell
+      kauf zukommen beiseite aufheben vormerken fertigmachen erwerben testen entschieden entscheide
+      bekomm eintragen aufschreiben vorbereiten richten`,
+    past: 'erhalten angekommen geliefert geschenkt kam kamen gesehen probiert geholt',
+    hesitation: `wahrscheinlich vermutlich womöglich möglicherweise evtl vllt angenommen überlegen
+      sollte`,
+    other_time: `gestern vorgestern neulich irgendwann künftig normalerweise meistens immer oft
+      täglich`,
+    adjunct:
+      'ab am an ans aufs beim fürs hinter ins neben per pro unter vor während wegen zwischen',
+    article: 'des dieser diesem dein deine deinen deinem deiner Ihren Ihrer',
+    filler: `Montag Dienstag Mittwoch Donnerstag Freitag Samstag Sonntag Wochenende Woche übermorgen
+      früh Vormittag Mittag Nachmittag nächsten kommenden bald dringend sofort zeitnah kurz
+      schnellstmöglich baldmöglichst möglichst unbedingt erst erstmal zunächst zuerst zusätzlich
+      ebenfalls ebenso erneut direkt verbindlich hiermit hier da nun halt eben denn wohl echt fast
+      wirklich natürlich definitiv endlich spontan lassen dir dich i Frau Herr lieb liebe lieben
+      Leute zusammen folgende Artikel freundlicherweise netterweise liebsten besten vielen
+      herzlichen bitteschön Adresse verpackt fragen tät würdest würdet könntet magst nett toll
+      vorbei rüber hin her bereit`,
+  },
+  functionWords: {
+    please: 'bitte gern gerne',
+    need: 'brauche brauch brauchen benötige',
+    copula: 'ist sind schmeckt schmecken riecht riechen',
+    possessive: 'mein meine meinen meiner unser unsere unseren',
+    clauseOpener: 'weil da denn dass damit sobald obwohl',
+    relative: 'welcher welche welches',
+    condition: 'wenn falls sofern',
+    purpose: 'für',
+    price: 'viel wieviel teuer Preis Preise kostet kosten',
+    piece: 'Stück Stk St',
+  },
+  contentWords: {
+    praise: `schön wunderschön toll lecker hübsch niedlich herrlich wunderbar fantastisch köstlich
+      klasse gut neu frisch berühmt nett handgemacht selbstgemacht hausgemacht üblich reif`,
+    container: `Glas Dose Sack Knäuel Strang Spule Bund Strauß Laib Tafel Riegel Becher Schale Topf
+      Karton Paket Pack Box Set Satz Bogen Kanister Eimer Portion Einheit Netz Kopf Schälchen`,
+    generic: `Pflanze Wein Bier Kaffee Tee Käse Buch Spiel Platte Bohne Parfüm`,
+    variant: `schwarz weiß rot blau grün gelb rosa pink lila braun grau beige gold silber türkis
+      dunkelblau hellblau natur xs xl xxl mini gemahlen ganz ganze Bohne Bohnen geschnitten lose bio
+      hell dunkel/dunkle mild scharf trocken cremig flüssig liniert kariert blanko Groesse Farbe
+      frisch`,
+    standalone: `Honig Milch Butter Sahne Käse Joghurt Eier Kaffee Tee Schokolade Kakao Zucker Salz
+      Pfeffer Vanille Zimt Ingwer Knoblauch Reis Hafer Mehl Brot Wein Bier Rum Öl Olive Essig Senf
+      Karamell Orange Zitrone Apfel Birne Banane Kirsche Erdbeere Himbeere Heidelbeere Pfirsich
+      Pflaume Aprikose Mango Feige Traube Melone Ananas Kokos Avocado Mandel Walnuss Haselnuss
+      Pistazie Karotte Tomate Kartoffel Zwiebel Kürbis Gurke Spinat Mais Pilz Trüffel Schinken Lamm
+      Rind Huhn Ente Fisch Lachs Thunfisch Rose Blume Bienenwachs Wachs Kohle Wolle Stoff Holz Leder
+      Baumwolle Seide Leinen Papier Kerze Seife Kuchen Buch Pflanze Kissen Handy Fahrrad Hund Katze
+      Tag Nacht Abend Sommer Winter Weihnachten Hand Gesicht Körper Baby Haus Massage Probe Wasser
+      Reise Zeit`,
+    pair: `Schuhe Stiefel Sandalen Handschuhe Ohrringe Kopfhörer`,
+    animal: 'Hund Katze Kater Kaninchen Vogel Pferd Fisch Hamster',
+    recipient: `Mutter Mama Vater Papa Eltern Schwester Bruder Frau Mann Freund Freundin Sohn Tochter
+      Kind Nichte Neffe Enkel Oma Opa Tante Onkel Familie Nachbar Nachbarin Kollege Kollegin Gast
+      Geburtstag Weihnachten Ostern Hochzeit Feier Frühstück Arbeit Büro Schule zuhause unterwegs`,
+  },
+  synonyms: 'Schokolade/Schoko Pullover/Pulli Kaktus/Kakteen Kugelschreiber/Kuli Brezel/Breze',
   diminutives: [],
 };

@@ -1,54 +1,89 @@
-import type { Vocabulary } from './Vocabulary.ts';
-import { inflectStems } from './wordLists.ts';
+import { inflectStems, type Vocabulary } from './Vocabulary.ts';
 
 export const spanishVocabulary: Vocabulary = {
-  requestVerbs: `${inflectStems(
-    `envi mand reserv apart guard prepar apunt anot separ despach entreg encarg llev necesit
-      precis dese solicit compr facilit acerc alist empac`,
-    'o a as an e es en amos áis ar ad aré aría arías arían aras ando',
-  )} ${inflectStems('pon tra vend', 'e es en éis erme ernos eme enos edme ería erías')}
-    ponnos ponga pongas pongan pónganme pondrías traiga traigas tráigame danos dan dais darías
-    quiere quieren queríamos querríamos pedimos pediré pediría pediros pedirle pedirles adquirir
-    cojo coger elijo escojo quedo quedaré quedarme agradecería antoja antojan consigues conseguir
-    interesan degustar agrégale añádele ponle échame incluye inclúyeme incluir agregas añades
-    pidiendo provoca provocan regalar urge urgen`,
-  needVerbs: 'necesito necesitamos falta',
-  pleaseWords: 'favor porfa porfavor porfis porfi xfa xfavor plis',
-  pastVerbs: `compré compró compraron encargué recibimos recibido llegado
-    mandaste mandaron enviaste enviaron regalaron probé`,
-  hedges: `ayer anoche anteayer pasada pasado probablemente seguramente posiblemente capaz futuro
-    normalmente suelo solía ojalá casi dudo iba`,
-  neutralWords: `lunes martes miércoles jueves viernes sábado domingo finde semana tarde temprano
-    pronto urgente urgentemente rápido rápidamente enseguida inmediatamente finalmente
-    definitivamente simplemente únicamente nuevamente preferiblemente adicionalmente igualmente
-    mismo aquí acá ahí así te os usted ustedes vos mí nosotros podés podríais podemos podríamos
-    pudieras pudiera puedan van va será serán favor amigo amiga guapa guapo cariño señor señora
-    chicos vecina oiga mire che porfi domicilio dirección siempre habitual envuelto envuelta
-    envueltos envueltas estoy estamos recién hecho hecha hechos hechas mucho`,
-  praiseWords: `${inflectStems(
-    `ric riquísim delicios bonit precios lind hermos maravillos estupend fantástic famos buenísim
-      sabros nuev fresc fresquit calentit divin magnífic vuestr`,
-    'o a',
-  )} tan buen buena excelente increíble espectacular artesanal`,
-  containers: `cuña ovillo madeja bobina carrete ramo manojo hogaza tableta tarrina cartón brik
-    envase pote vaso botellín garrafa estuche juego set pack pliego maceta trozo ración blíster`,
-  foodContainers: 'tarro lata tarrina cartón manojo ramo saco',
-  genericNouns: `planta vino cerveza café té queso libro juego lámina disco vinilo perfume pintura`,
-  variants: `negro/negra blanco/blanca rojo/roja amarillo/amarilla morado/morada dorado/dorada
-    plateado/plateada azul verde gris marrón beige marino xs xl xxl molido/molida entero/entera
-    tinto/tinta rubio/rubia seco/seca liso/lisa corto/corta largo/larga dulce picante talla/talle
-    tamaño color`,
-  nounSynonyms: `camiseta/playera/remera cuaderno/libreta bolígrafo/boli tarta/pastel zumo/jugo
-    rayado/rayada/raya croissant/cruasán`,
-  homophones: 'b/v s/z se/ce si/ci k/qu k/c y/ll je/ge ji/gi',
-  copulas: `es son era eran está están estaba estaban estuvo fue fueron`,
-  possessives: 'mi mis',
-  pastTensePattern: /(?:ó|(?<![aeid]r)é)$/i,
+  tags: {
+    want: `${inflectStems(
+      `envi mand reserv apart guard prepar apunt anot separ despach entreg facilit acerc alist empac
+        agreg ech`,
+      'a as an e es en áis ar ad aría arías arían aríais aras',
+    )} ${inflectStems(
+      'encarg llev necesit precis dese solicit compr orden reserv',
+      'o amos ar aré aría aríamos ando',
+    )} ${inflectStems('pon tra vend', 'e es en éis er ed ería erías')}
+      ponga pongas pongan pondrías traiga traigas traigan dan dais des darías danos quiere quieren
+      queríamos querríamos pedimos pediré pediría adquirir cojo coger elijo escojo quedo quedaré
+      quedar quedamos agradecería antoja antojan antojó consigues conseguir interesan interesaría
+      degustar incluye incluir añades añado pidiendo provoca provocan regalar urge urgen pillar
+      apetecería gustarían renovar reponer`,
+    past: `compré compró compraron encargué recibimos recibido llegado mandaste mandaron enviaste
+      enviaron regalaron probé comprado trajiste trajeron vi`,
+    hesitation: `probablemente seguramente posiblemente capaz ojalá dudo dudando iba pensar pensarlo
+      pensármelo debería`,
+    other_time: 'ayer anoche anteayer pasada pasado futuro normalmente suelo solía',
+    adjunct: 'ante bajo desde durante entre hacia mediante según tras pa antes después alrededor',
+    article: 'aquel aquella aquellos aquellas vuestro vuestra vuestros vuestras',
+    filler: `lunes martes miércoles jueves viernes sábado domingo finde semana tarde temprano pronto
+      urgente urgentemente rápido rápidamente enseguida inmediatamente finalmente definitivamente
+      simplemente únicamente nuevamente preferiblemente adicionalmente igualmente casi mismo aquí
+      acá ahí allí así te os usted ustedes vos mí ti nosotros vosotros podés podríais podemos
+      podríamos pudieras pudiera puedan puedas van va será serán favor amigo amiga guapa guapo
+      cariño señor señora chicos chicas vecina oiga mire che porfi domicilio dirección siempre
+      habitual envuelto envuelta envueltos envueltas estoy estamos mucho muchísimas muchas amable
+      importa importaría siguiente`,
+  },
+  functionWords: {
+    please: 'favor fa porfa porfavor porfis porfi xfa xfavor plis',
+    need: 'necesito necesitamos falta',
+    copula: 'es son era eran están estaba estaban estuvo fue fueron salió salieron',
+    possessive: 'mi mis nuestro nuestra nuestros nuestras',
+    clauseOpener: 'que q porque xq pq pues cuando aunque mientras como',
+    relative: 'que q',
+    condition: 'si',
+    purpose: 'para',
+    price: 'cuánto precio precios cuesta cuestan valen presupuesto',
+    piece: 'unidad unidades ud uds pieza piezas',
+  },
+  contentWords: {
+    praise: `${inflectStems(
+      `ric riquísim delicios bonit precios lind hermos maravillos estupend fantástic famos buenísim
+        sabros nuev fresc calentit divin magnífic hech madur`,
+      'o a',
+    )} tan recién buen buena excelente increíble espectacular artesanal`,
+    container: `tarro lata saco cuña ovillo madeja bobina carrete ramo manojo hogaza tableta tarrina
+      cartón brik envase pote vaso botellín garrafa estuche juego set pack pliego maceta trozo
+      ración blíster malla bandeja lote kit`,
+    generic: `planta vino cerveza café té queso libro juego disco vinilo perfume pintura`,
+    variant: `negro/negra blanco/blanca rojo/roja amarillo/amarilla morado/morada dorado/dorada
+      plateado/plateada azul verde gris marrón rosa beige marino xs xl xxl mini molido/molida
+      entero/entera tinto/tinta rubio/rubia seco/seca liso/lisa corto/corta largo/larga dulce
+      picante talla/talle tamaño color fresco/fresca`,
+    standalone: `miel leche mantequilla nata queso yogur huevo café té chocolate cacao azúcar sal
+      pimienta vainilla canela jengibre ajo arroz avena harina pan vino cerveza ron aceite oliva
+      aceituna vinagre mostaza caramelo naranja limón manzana pera plátano cereza fresa frambuesa
+      arándano melocotón ciruela albaricoque mango higo uva melón piña coco aguacate almendra nuez
+      avellana pistacho zanahoria tomate patata cebolla calabaza pepino pimiento lechuga espinaca
+      maíz seta trufa pollo carne jamón cordero cerdo pavo atún salmón rosa flor cera arcilla carbón
+      lana tela madera cuero algodón seda lino papel cristal vela jabón libro planta almohada móvil
+      perro gato día noche verano invierno navidad mano cara cuerpo bebé casa masaje muestra agua
+      amor viaje`,
+    pair: `tijeras gafas pantalones vaqueros zapatillas zapatos botas sandalias guantes calcetines pendientes auriculares alicates pinzas`,
+    animal: 'perro perra gato gata conejo pájaro caballo pez hámster loro',
+    recipient: `madre mamá padre papá hermano hermana mujer marido esposo esposa pareja novio novia
+      hijo hija niño niña peque sobrino sobrina nieto nieta abuelo abuela tío tía suegra familia
+      vecino amigo amiga invitado cumpleaños cumple navidad reyes boda fiesta desayuno comida cena
+      merienda trabajo oficina cole casa`,
+  },
+  synonyms: `camiseta/playera/remera cuaderno/libreta bolígrafo/boli tarta/pastel zumo/jugo
+    rayado/rayada/raya croissant/cruasán patata/papa chocolate/choco ecológico/ecológica/eco`,
+  pastTensePattern: /(?:(?<!antoj)ó|(?<![aeid]r)é)$/i,
   encliticPattern: /(?:me|te|nos|os|les?)(?:l[oa]s?)?$/,
   diminutives: [
     [/e?cit[oa]s?$/, 'e'],
     [/e?cit[oa]s?$/, ''],
+    [/quit([oa])s?$/, 'c$1'],
+    [/cit([oa])s?$/, 'z$1'],
     [/it([oa])s?$/, '$1'],
     [/it[oa]s?$/, 'e'],
+    [/it[oa]s?$/, ''],
   ],
 };

@@ -1,40 +1,68 @@
-import type { Vocabulary } from './Vocabulary.ts';
-import { inflectStems } from './wordLists.ts';
+import { inflectStems, type Vocabulary } from './Vocabulary.ts';
 
 export const frenchVocabulary: Vocabulary = {
-  requestVerbs: `${inflectStems(
-    'command réserv prépar gard expédi livr apport amen emball achet souhait désir',
-    'er ez ons erai erais eriez erions erons',
-  )} prendrons prendrions prendra prendrait prenez reprend reprends reprenons reprendrai
-    reprendrais voulons aimerait aurais aurions voulu enverriez envoies prépares gardes réserves
-    prépare garde réserve apporte fournir obtenir acquérir choisis tenter goûter précommander
-    déguster faudra note notez noter comptez mettrez mettriez offrir`,
-  needVerbs: 'besoin faut',
-  pleaseWords: 'plaît svp stp',
-  pastVerbs: 'acheté achetés achetées commandés commandées reçus reçues offert offerts',
-  hedges: `hier dernier probablement sûrement éventuellement doute futur habituellement
-    généralement souvent envisage failli`,
-  neutralWords: `lundi mardi mercredi jeudi vendredi samedi dimanche weekend semaine matin midi soir
-    prochain prochaine tôt bientôt urgent urgemment urgence rapidement immédiatement simplement
-    vraiment absolument idéalement gentiment uniquement directement enfin ensuite nouveau abord
-    ici là y te t toi lui pouvons pourrions pourras pourrez pouviez aimé plaisir préférence madame
-    monsieur allez hop top nickel domicile adresse habituelle colis emballé emballée emballés
-    emballées pouvais ceci cela ci bisous suis serais beaucoup`,
-  praiseWords: `joli jolie beau bel belle bon bonne délicieux délicieuse excellent excellente
-    superbe magnifique fameux fameuse merveilleux merveilleuse adorable mignon mignonne sublime
-    savoureux savoureuse nouveau nouvel nouvelle artisanal artisanale`,
-  containers: `sac brique canette pelote écheveau bobine botte bouquet tablette plaque miche bidon
-    fiole étui pochette ballotin lot set pack jeu feuille barre morceau plaquette`,
-  foodContainers: 'pot bocal barquette brique botte bouquet',
-  genericNouns: 'plante plant pied vin bière café thé fromage livre jeu affiche vinyle parfum',
-  variants: `noir/noire blanc/blanche bleu/bleue vert/verte gris/grise violet/violette brun/brune
-    doré/dorée blond/blonde rouge jaune marron beige marine kaki xs xl xxl moulu/moulue
-    entier/entière doux/douce sec/sèche court/courte long/longue bio nature taille pointure
-    couleur`,
-  nounSynonyms: `chocolat/choco tisane/infusion affiche/poster déodorant/déo body/bodies`,
-  homophones: 'ss/c an/en f/ph k/qu i/y',
-  copulas: `est sont était étaient`,
-  possessives: 'mon ma mes',
-  pastTensePattern: /ée?s?$/i,
+  tags: {
+    want: `${inflectStems(
+      `command précommand réserv prépar gard expédi livr apport amen ramen emball achet rachet souhait
+        désir not compt tent goût test dépos donn ajout rajout`,
+      'er ez ons erai erais eriez erions erons erait',
+    )} ${inflectStems('prend reprend', 's re rai rais rons rions ra rait')}
+      prenez reprend reprenons voulons aimerait aurais aurions voulu enverriez envoies prépares gardes
+      réserves prépare garde réserve apporte fournir obtenir acquérir choisis déguster faudra note
+      mettrez mettriez mettrais offrir tente teste rachète achète plairait renouveler`,
+    past: 'acheté achetés achetée achetées commandés commandées reçus reçues offert offerts vu',
+    hesitation: `probablement sûrement éventuellement doute envisage failli réfléchir devrais`,
+    other_time: 'hier dernier futur habituellement généralement souvent',
+    adjunct: `après chez depuis dès devant durant entre pendant sous vers via pr`,
+    article: 'ceux celles',
+    filler: `lundi mardi mercredi jeudi vendredi samedi dimanche weekend semaine matin midi soir
+      prochain prochaine tôt bientôt urgent urgemment urgence rapidement immédiatement simplement
+      vraiment absolument idéalement gentiment uniquement directement enfin ensuite toujours presque
+      abord là y te t toi lui leur pouvons pourrions pourras pourrez pouviez pouvais allons aimé
+      plaisir préférence madame monsieur allez hop top nickel domicile adresse habituelle colis
+      emballé emballée emballés emballées ceci cela ci bisous suis serais beaucoup infiniment voici
+      ici laisse laisser laisserais`,
+  },
+  functionWords: {
+    please: 'plaît svp stp',
+    need: 'besoin faut',
+    copula: 'est sont était étaient',
+    possessive: 'mon ma mes notre nos',
+    clauseOpener: 'que qu qui car parce puisque quand lorsque comme c',
+    relative: 'qui que qu',
+    condition: 'si',
+    purpose: 'pour',
+    price: 'combien prix tarif coûte coûtent devis',
+    piece: 'pièce pièces pcs unité unités',
+  },
+  contentWords: {
+    praise: `joli jolie beau bel belle bon bonne délicieux délicieuse excellent excellente superbe
+      magnifique fameux fameuse merveilleux merveilleuse adorable mignon mignonne sublime savoureux
+      savoureuse nouveau nouvel nouvelle artisanal artisanale frais fraîche même`,
+    container: `pot bocal barquette sac brique canette pelote écheveau bobine botte bouquet tablette
+      plaque miche bidon fiole étui pochette ballotin lot set pack jeu feuille barre morceau
+      plaquette filet kit portion`,
+    generic: `plante plant pied vin bière café thé tisane fromage livre jeu vinyle parfum`,
+    variant: `noir/noire blanc/blanche bleu/bleue vert/verte gris/grise violet/violette brun/brune
+      doré/dorée blond/blonde rouge jaune rose marron beige marine kaki xs xl xxl mini moulu/moulue
+      entier/entière doux/douce sec/sèche court/courte long/longue bio nature taille pointure
+      couleur frais/fraîche`,
+    standalone: `miel lait beurre crème fromage yaourt œuf café thé chocolat cacao sucre sel poivre
+      vanille cannelle gingembre ail riz avoine farine vin bière rhum huile olive vinaigre moutarde
+      caramel orange citron pomme poire banane cerise fraise framboise myrtille pêche prune abricot
+      mangue figue raisin melon ananas coco avocat amande noix noisette pistache châtaigne carotte
+      tomate oignon concombre courgette épinard champignon truffe poulet jambon agneau porc bœuf
+      canard thon saumon rose fleur cire argile charbon laine toile bois cuir coton soie lin papier
+      verre bougie savon livre plante oreiller téléphone vélo chien chat jour nuit été hiver noël
+      main visage corps bébé maison massage échantillon eau amour voyage`,
+    pair: `ciseaux lunettes chaussures baskets bottes sandales gants boucles écouteurs`,
+    animal: 'chien chienne chat chatte lapin oiseau cheval poisson hamster',
+    recipient: `mère maman père papa parent sœur frère femme mari copain copine fils fille enfant
+      nièce neveu mamie papi tante oncle famille voisin voisine ami amie collègue invité
+      anniversaire noël pâques mariage fête déjeuner dîner apéro travail bureau école maison`,
+  },
+  synonyms: `chocolat/choco tisane/infusion affiche/poster déodorant/déo body/bodies
+    shampoing/shampooing décaféiné/déca saint/st sainte/ste`,
+  pastTensePattern: /(?<!côt)ée?s?$/i,
   diminutives: [],
 };

@@ -1,48 +1,78 @@
-import type { Vocabulary } from './Vocabulary.ts';
-import { inflectStems } from './wordLists.ts';
+import { inflectStems, type Vocabulary } from './Vocabulary.ts';
 
 export const italianVocabulary: Vocabulary = {
-  requestVerbs: `${inflectStems(
-    'mand prepar prenot ordin compr acquist riserv port procur consegn incart',
-    'o i iamo ate are ami erei eresti ereste eremmo erò',
-  )} ${inflectStems('invi', 'a arci atemi ateci eresti ereste')}
-    ${inflectStems('sped', 'isce iscimi itemi irci iresti ireste')}
-    ${inflectStems('prend mett ten', 'erne ermi erò erei eremmo eresti ereste ete etemi')}
-    tieni tienimi tiene occorre occorrono occorrerebbe occorrerebbero necessito scelgo opto vada
-    vorrebbe vuole volevamo gradiremmo daresti dareste assaggiare chiedo chiederei richiedo segna
-    segnami segnate andrebbe andrebbero aggiungerei aggiungiamo regalare riordinare ricomprare
-    interessano necessità`,
-  needVerbs: 'serve servono bisogno occorre',
-  pleaseWords: 'favore perfavore xfavore cortesia piacere cortesemente gentilmente',
-  pastVerbs: `acquistato acquistati comprati comprate ordinati ricevuti arrivato
-    arrivata arrivati arrivate regalato`,
-  hedges: `ieri scorso scorsa probabilmente eventualmente futuro solitamente normalmente spesso
-    quasi valutando`,
-  neutralWords: `lunedì martedì mercoledì giovedì venerdì sabato domenica weekend settimana stasera
-    stamattina mattina pomeriggio dopodomani prossimo presto urgente urgentemente velocemente
-    assolutamente sicuramente semplicemente possibilmente direttamente nuovamente volentieri
-    intanto infine proprio davvero qui qua così noi voi lei ce ve possiamo potremmo potrebbe
-    riesci riuscite riesce sarei cara caro signora ragazzi ragazze senta guarda ascolta domicilio
-    solito indirizzo piacere chiedere vanno va avrei molto tanto`,
-  praiseWords: `${inflectStems(
-    `bell bellissim buon buonissim ottim delizios splendid meraviglios fantastic stupend carin
-      famos favolos squisit nuov fresc mitic tu su`,
-    'o a',
-  )} bel bei quei quegli questi queste tuoi eccellente artigianale`,
-  containers: `gomitolo matassa rocchetto bobina mazzo tavoletta vaschetta cartone tanica latta
-    astuccio forma pagnotta panetto set kit foglio fiala porzione`,
-  foodContainers: 'vasetto barattolo lattina vaschetta mazzo sacco',
-  genericNouns: 'pianta piantina vino birra caffè tè formaggio libro gioco stampa vinile profumo',
-  variants: `nero/nera bianco/bianca rosso/rossa giallo/gialla grigio/grigia azzurro/azzurra
-    dorato/dorata biondo/bionda blu verde viola marrone beige xs xl xxl macinato/macinata
-    intero/intera chiaro/chiara scuro/scura corto/corta lungo/lunga dolce piccante bio taglia
-    misura colore`,
-  nounSynonyms: `uovo/uova lenzuolo/lenzuola sapone/saponetta cioccolato/cioccolata
-    caricatore/caricabatterie maglietta/shirt`,
-  homophones: 'k/ch k/c q/cq',
-  copulas: `sono era erano`,
-  possessives: 'mio mia miei mie',
-  encliticPattern: /(?:[mtcv]i|(?:[mtcv]e)?ne)$/,
+  tags: {
+    want: `${inflectStems(
+      'mand prepar prenot riserv port procur consegn incart segn',
+      'a i ate are eresti ereste erebbe',
+    )} ${inflectStems(
+      'prenot ordin riordin compr ricompr acquist prov',
+      'o iamo are erei eremmo erò',
+    )} ${inflectStems('invi', 'a eresti ereste')}
+      ${inflectStems('sped', 'isce isca itemi iresti ireste')}
+      ${inflectStems('prend riprend mett ten', 'ere erò erei eremmo eresti ereste ete')}
+      tieni tiene tenga terresti mette metta occorre occorrono occorrerebbe occorrerebbero necessito
+      scelgo opto vada vorrebbe vuole volevamo gradiremmo gradisco daresti dareste assaggiare chiedo
+      chiederei richiedo andrebbe andrebbero aggiungerei aggiungiamo regalare interessano
+      interesserebbe necessità voglia piacerebbero`,
+    past: `acquistato acquistati comprati comprate ordinati ricevuti arrivato arrivata arrivati
+      arrivate regalato visto provato`,
+    hesitation: `probabilmente eventualmente valutando indeciso indecisa pensarci dovrei`,
+    other_time: 'ieri scorso scorsa futuro solitamente normalmente spesso',
+    adjunct: 'dopo durante fra tra presso sotto tramite verso nella nei nelle sui sulle',
+    article: 'quei quegli quell quest questi queste tuo tua tuoi tue suo sua suoi sue',
+    filler: `lunedì martedì mercoledì giovedì venerdì sabato domenica weekend settimana stasera
+      stamattina mattina pomeriggio domattina dopodomani prossimo presto urgente urgentemente
+      velocemente assolutamente sicuramente semplicemente possibilmente direttamente nuovamente
+      volentieri intanto infine proprio davvero quasi sempre qui qua così noi voi lei tu ce ve
+      possiamo potremmo potrebbe riesci riuscite riesce riusciresti sarei cara caro signora ragazzi
+      ragazze senta guarda ascolta domicilio indirizzo piacere chiedere vanno va avrei avremmo molto
+      tanto infinite`,
+  },
+  functionWords: {
+    please: 'favore perfavore xfavore pf pls cortesia piacere cortesemente gentilmente',
+    need: 'serve servono bisogno occorre',
+    copula: 'sono era erano',
+    possessive: 'mio mia miei mie nostro nostra nostri nostre',
+    clauseOpener: 'che perché poiché siccome quando appena come così',
+    relative: 'che',
+    condition: 'se',
+    purpose: 'per',
+    price: 'quanto prezzo prezzi costa costano preventivo',
+    piece: 'pezzo pezzi pz unità',
+  },
+  contentWords: {
+    praise: `${inflectStems(
+      `bell bellissim buon buonissim ottim delizios splendid meraviglios fantastic stupend carin
+        famos favolos squisit nuov fresc mitic solit matur`,
+      'o a',
+    )} bel bei eccellente artigianale`,
+    container: `vasetto barattolo lattina sacco gomitolo matassa rocchetto bobina mazzo tavoletta
+      vaschetta cartone tanica latta astuccio forma pagnotta panetto set kit foglio fiala porzione
+      vaso vassoio cestino rete cespo`,
+    generic: `pianta piantina vino birra caffè tè formaggio libro gioco vinile profumo`,
+    variant: `nero/nera bianco/bianca rosso/rossa giallo/gialla grigio/grigia azzurro/azzurra
+      dorato/dorata biondo/bionda blu verde viola rosa marrone beige xs xl xxl mini macinato/macinata
+      intero/intera chiaro/chiara scuro/scura corto/corta lungo/lunga dolce piccante bio taglia
+      misura colore fresco/fresca`,
+    standalone: `miele latte burro panna formaggio yogurt uova uovo caffè tè cioccolato cacao zucchero
+      sale pepe vaniglia cannella zenzero aglio riso avena farina pane vino birra rum olio oliva
+      aceto senape caramello arancia limone mela pera banana ciliegia fragola lampone mirtillo pesca
+      prugna albicocca mango fico uva melone ananas cocco avocado mandorla noce nocciola pistacchio
+      castagna carota pomodoro patata cipolla zucca zucchina carciofo spinaci fungo tartufo basilico
+      pollo prosciutto agnello maiale manzo anatra tonno salmone rosa fiore cera argilla carbone lana
+      tela legno cuoio cotone seta lino carta vetro candela sapone libro pianta cuscino telefono cane
+      gatto giorno notte sera estate inverno natale mano viso corpo casa massaggio campione acqua
+      amore viaggio`,
+    pair: `forbici cesoie occhiali pantaloni scarpe stivali sandali guanti orecchini auricolari cuffie`,
+    animal: 'cane gatto gatta coniglio uccello cavallo pesce criceto',
+    recipient: `madre mamma padre papà genitore sorella fratello moglie marito figlio figlia nipote
+      nonno nonna zio zia suocera famiglia vicino amico amica collega ospite compleanno natale pasqua
+      matrimonio festa colazione pranzo cena merenda lavoro ufficio scuola casa`,
+  },
+  synonyms: `uovo/uova lenzuolo/lenzuola sapone/saponetta cioccolato/cioccolata
+    caricatore/caricabatterie maglietta/shirt marmellata/confettura decaffeinato/deca`,
+  encliticPattern: /(?:[mtcv]i|(?:[mtcv]e)?ne|(?<=r)le)$/,
   diminutives: [
     [/(?:in|ett)[oi]$/, 'o'],
     [/(?:in|ett)[ae]$/, 'a'],

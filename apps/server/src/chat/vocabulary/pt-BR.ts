@@ -1,43 +1,70 @@
-import type { Vocabulary } from './Vocabulary.ts';
-import { inflectStems } from './wordLists.ts';
+import { inflectStems, type Vocabulary } from './Vocabulary.ts';
 
 export const portugueseVocabulary: Vocabulary = {
-  requestVerbs: `${inflectStems(
-    `mand envi separ reserv guard prepar anot entreg encomend lev precis necessit desej solicit
-      compr arrum arranj aceit peg embal providenci`,
-    'o a e am em ar aria ariam ando',
-  )} quer querem queríamos gostaríamos qria peço trazer traga trazem traria escolho provar garantir
-    descola vê bora pedindo marca agenda`,
-  needVerbs: 'preciso precisa precisamos',
-  pleaseWords: 'favor porfavor favorzinho gentileza pfv pfvr pf',
-  pastVerbs: `comprou encomendei encomendou pediu recebemos chegaram
-    ganhei comi mandou mandaram`,
-  hedges: `ontem anteontem passada passado provavelmente possivelmente futuramente futuro
-    normalmente geralmente costumo quase ia caso`,
-  neutralWords: `terça quinta sexta feira sábado domingo fds semana cedo manhã tarde hj amanha
-    urgente urgentemente urgência rápido rapidinho imediatamente novamente realmente finalmente
-    mesmo mesma aqui lá ali aê daí assim te lhe nós gente tu cê podia poderiam podemos conseguem
-    conseguiria favor favorzinho gentileza amigo amg querida querido moço flor pessoal mano senhor
-    senhora tava estava estamos vão será serão seriam endereço sempre embrulhado embrulhada junto
-    cá estar`,
-  praiseWords: `${inflectStems(
-    `delicios gostos maravilhos lind bonit fof famos nov fresc fresquinh quentinh geladinh
-      caprichad divin ótim bel`,
-    'o a',
-  )} boa excelente incrível artesanal top seus suas esses essas aqueles aquelas`,
-  containers: `copo novelo meada carretel maço buquê tablete bandeja embalagem galão bisnaga cartela
-    estojo jogo kit folha porção vaso muda`,
-  foodContainers: 'pote lata bandeja maço buquê saco',
-  genericNouns: 'planta vinho cerveja café chá queijo livro jogo disco vinil perfume',
-  variants: `preto/preta branco/branca vermelho/vermelha amarelo/amarela roxo/roxa dourado/dourada
-    prateado/prateada azul verde cinza marrom bege marinho pp gg xg xl moído/moída inteiro/inteira
-    claro/clara escuro/escura seco/seca liso/lisa curto/curta longo/longa doce picante tamanho cor`,
-  nounSynonyms: `biscoito/bolacha refrigerante/refri cão/cães/cachorro`,
-  homophones: 's/z ss/c se/ce si/ci x/ch k/qu je/ge ji/gi',
-  copulas: `são tá era eram foi foram estão estavam ficou ficaram acabou acabaram`,
-  possessives: 'meu minha meus minhas',
+  tags: {
+    want: `${inflectStems(
+      'mand envi separ reserv guard prepar anot entreg arrum arranj embal providenci',
+      'a e am em ar aria ariam',
+    )} ${inflectStems(
+      'encomend lev precis necessit desej solicit compr aceit peg reserv',
+      'o ar amos aria arei ando',
+    )} quer querem queríamos gostaríamos adoraria amaria qria peço pediria trazer traga trazem
+      traria escolho provar testar garantir descola vê bora pedindo marca agenda agendar repor`,
+    past: `comprou encomendei encomendou pediu recebemos chegaram ganhei comi mandou mandaram levei
+      peguei vi`,
+    hesitation: `provavelmente possivelmente dúvida pensar deveria`,
+    other_time: 'ontem anteontem passada passado futuramente futuro normalmente geralmente costumo',
+    adjunct: 'após desde durante entre perto pras pros pelos pelas nas num numa via p',
+    article: 'seus suas teu tua estes estas aqueles aquelas deste desta',
+    filler: `terça quinta sexta feira sábado domingo fds semana cedo manhã tarde hj urgente
+      urgentemente urgência rápido rapidinho imediatamente novamente realmente finalmente quase
+      mesmo mesma aqui lá ali aê daí assim te lhe nós gente tu cê podia poderiam podemos conseguem
+      conseguiria favor favorzinho gentileza amigo amg querida querido moço pessoal mano senhor
+      senhora tava estava estamos vão ia será serão seriam endereço sempre embrulhado embrulhada
+      junto cá estar acho seguinte viu`,
+  },
+  functionWords: {
+    please: 'favor porfavor favorzinho gentileza pfv pfvr pf',
+    need: 'preciso precisa precisamos',
+    copula: 'são tá era eram foi foram estão estavam ficou ficaram acabou acabaram',
+    possessive: 'meu minha meus minhas nosso nossa nossos nossas',
+    clauseOpener: 'que q porque pq pois quando como',
+    relative: 'que q',
+    condition: 'se caso',
+    purpose: 'para pra p',
+    price: 'quanto qto preço preços valor custa custam orçamento',
+    piece: 'unidade unidades un und unid peça peças',
+  },
+  contentWords: {
+    praise: `${inflectStems(
+      'delicios gostos maravilhos lind bonit fof famos nov fresc gelad caprichad divin ótim bel madur',
+      'o a',
+    )} boa quentinho quentinha excelente incrível artesanal top`,
+    container: `pote lata saco copo novelo meada carretel maço buquê tablete bandeja embalagem galão
+      bisnaga cartela estojo jogo kit folha porção vaso muda pé marmita`,
+    generic: `planta vinho cerveja café chá queijo livro jogo disco vinil perfume`,
+    variant: `preto/preta branco/branca vermelho/vermelha amarelo/amarela roxo/roxa dourado/dourada
+      prateado/prateada azul verde cinza rosa marrom bege marinho pp gg xg xl mini moído/moída
+      inteiro/inteira claro/clara escuro/escura seco/seca liso/lisa curto/curta longo/longa picante
+      tamanho cor fresco/fresca`,
+    standalone: `mel leite manteiga queijo iogurte ovo café chá chocolate cacau açúcar sal pimenta
+      baunilha canela gengibre alho arroz aveia farinha pão vinho cerveja óleo azeite oliva vinagre
+      mostarda caramelo laranja limão maçã pera banana cereja morango framboesa pêssego ameixa manga
+      figo uva melão abacaxi goiaba maracujá açaí coco abacate amêndoa noz amendoim pistache castanha
+      cenoura tomate batata cebola abóbora milho espinafre cogumelo palmito frango carne presunto
+      cordeiro salmão atum rosa flor cera argila carvão lã lona madeira couro algodão seda linho papel
+      vela sabonete livro planta travesseiro celular cão gato dia noite verão inverno natal mão rosto
+      corpo bebê casa massagem amostra água amor viagem`,
+    pair: `óculos sapatos botas sandálias luvas brincos fones`,
+    animal: 'cão cachorra gato gata coelho pássaro cavalo peixe hamster calopsita',
+    recipient: `mãe pai irmão irmã mulher marido esposo esposa namorado namorada filho filha sobrinho
+      sobrinha neto neta avó vó tio tia sogra família vizinho vizinha amigo amiga visita aniversário
+      natal páscoa casamento festa almoço janta lanche trabalho escritório escola casa viagem`,
+  },
+  synonyms: 'biscoito/bolacha refrigerante/refri cão/cães/cachorro',
   diminutives: [
-    [/zinh[oa]s?$/, ''],
+    [/e?zinh[oa]s?$/, ''],
+    [/zinh[oa](s?)$/, '$1'],
     [/quinh([oa])s?$/, 'c$1'],
     [/inh([oa])s?$/, '$1'],
     [/inh[oa]s?$/, 'e'],

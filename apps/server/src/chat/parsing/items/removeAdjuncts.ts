@@ -1,0 +1,66 @@
+import {
+  containsTag,
+  findNeighbor,
+  hasClass,
+  hasTag,
+  isMention,
+  isQty,
+  isUnknownWord,
+  QTY_GAP_TAGS,
+  type Element,
+} from '../elements.ts';
+import { REPORT_TAGS, VERB_TAGS } from './verbs.ts';
+
+const PRICE_PATTERN = /[€$£]$/;
+
+export function isFollowedByMention(elements: Element[], index: number): boolean {
+  return isMention(findNeighbor(elements, index, 1, QTY_GAP_TAGS));
+}
+
+/** True for the `a` of `for Saturday a cake`, but not of `for a cake` or `for icing a cake`. */
+function isItemStart(elements: Element[], index: number): boolean {
+  const element = elements[index];
+  const previous = elements[index - 1];
+  if (!hasTag(element, 'number', 'one', 'article') || !isFollowedByMention(elements, index))
+    return false;
+  if (hasTag(previous, 'adjunct'))
+    return isQty(element) && hasTag(elements[index - 2], 'want', 'order');
+  const mayFollowVerb =
+    isUnknownWord(previous) &&
+    hasClass(elements[index - 2], 'purpose') &&
+    /^\p{Ll}/u.test(previous.sourceText);
+  if (
+    mayFollowVerb ||
+    hasClass(previous, 'possessive') ||
+    hasTag(previous, 'article', 'connector', 'with')
+  )
+    return false;
+  return hasTag(element, 'number') || !elements.slice(0, index).some(isMention);
+}
+
+function isAdjunctEnd(elements: Element[], index: number): boolean {
+  const element = elements[index];
+  return (
+    hasTag(element, ...VERB_TAGS, ...REPORT_TAGS, 'hesitation') ||
+    hasClass(element, 'please') ||
+    (isUnknownWord(element) && PRICE_PATTERN.test(element.text)) ||
+    hasClass(element, 'copula') ||
+    isItemStart(elements, index)
+  );
+}
+
+/** Removes phrases such as `for my 3 kids`, whose numbers and nouns are not part of the order. */
+export function removeAdjuncts(elements: Element[]): Element[] {
+  const isAcknowledgement = elements.some(
+    (element, index) => element.tag === 'adjunct' && hasTag(elements[index - 1], 'thanks'),
+  );
+  if (isAcknowledgement || containsTag(elements, 'swap', 'question')) return elements;
+  let isInAdjunct = false;
+  return elements.filter((element, index) => {
+    // The number of `setz die Seife auf 3` is the new quantity.
+    const isNewQty = containsTag(elements, 'set') && elements.find(isQty) === elements[index + 1];
+    if (element.tag === 'adjunct') isInAdjunct = !isNewQty;
+    else if (isInAdjunct && isAdjunctEnd(elements, index)) isInAdjunct = false;
+    return !isInAdjunct;
+  });
+}

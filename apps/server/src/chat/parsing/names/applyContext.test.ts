@@ -1,0 +1,47 @@
+import { expect, test } from 'vitest';
+import { formatChanges } from '../../../../test/chatCatalogues.ts';
+import { createCatalogueIndex } from '../CatalogueIndex.ts';
+
+function formatChangesInShop(text, language, ...names) {
+  const catalogue = createCatalogueIndex(names.map((name) => ({ id: name, name, category: null })));
+  return formatChanges(text, language, { catalogue });
+}
+
+test.each([
+  ['2 jars of honey', 'Honey lip balm, 10 g', 'en'],
+  ['2 honey', 'Honey lip balm, 10 g', 'es'],
+  ['2 oat milk', 'Oat milk soap', 'en'],
+  ['2 lemons', 'Lemon verbena tea, 40 g', 'en'],
+  ['2 tarros de miel', 'Jabón de miel', 'es'],
+  ['2 pots de miel', 'Savon au miel', 'fr'],
+  ['2 Gläser Honig', 'Honigseife', 'de'],
+  ['2 vasetti di miele', 'Sapone al miele', 'it'],
+  ['2 potes de mel', 'Sabonete de mel', 'pt-BR'],
+])('asks before reading %j as %j, of which it is an ingredient', (text, name, language) => {
+  expect(formatChangesInShop(text, language, name)).toBe(`add 2 ${name}?`);
+});
+
+test.each([
+  ['2 jars of honey', 'Wildflower honey, 250 g', 'en'],
+  ['2 honey balms', 'Honey lip balm, 10 g', 'en'],
+  ['2 lavender', 'Lavender oil, 10 ml', 'en'],
+  ['2 rosehip', 'Rosehip face oil, 30 ml', 'en'],
+  ['2 tarros de miel', 'Miel de flores', 'es'],
+  ['2 Gläser Honig', 'Blütenhonig 250 g', 'de'],
+])('reads %j as %j without asking', (text, name, language) => {
+  expect(formatChangesInShop(text, language, name)).toBe(`add 2 ${name}`);
+});
+
+test.each([
+  ['12 macarons', 'Box of 6 macarons', 'en'],
+  ['6 eggs', 'Eggs, 6 pack', 'en'],
+  ['un par de calcetines', 'Calcetines de lana', 'es'],
+])('asks whether %j counts the pieces of %j', (text, name, language) => {
+  expect(formatChangesInShop(text, language, name)).toMatch(/\?$/);
+});
+
+test('does not read extra large as large', () => {
+  expect(formatChangesInShop('an extra large hoodie', 'en', 'Hoodie L', 'Hoodie XL')).toBe(
+    'add 1 Hoodie XL',
+  );
+});

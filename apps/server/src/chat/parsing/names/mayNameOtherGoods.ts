@@ -1,0 +1,140 @@
+import { LANGUAGES, type Language } from '@shop/core/messages/languages';
+import { LEXICONS } from '../../lexicon/lexicons.ts';
+import {
+  containsTag,
+  findNeighbor,
+  hasClass,
+  hasTag,
+  isMention,
+  isQty,
+  isVariant,
+  SIZE_TAGS,
+  type Element,
+  type Mention,
+  type Word,
+} from '../elements.ts';
+import { listWordClasses } from '../words/applyVocabulary.ts';
+import { containsHeadNoun, isPackagingNoun, listHeadNouns, readName } from './headNouns.ts';
+import { isPluralized } from './mentions.ts';
+import { filterEntries, isStopWord, type NameEntry } from './NameEntry.ts';
+import type { NameIndex } from './NameIndex.ts';
+import { isNamedApartFromSize } from './omittedTerms.ts';
+
+const PRONOUNS = ['one', 'ones'];
+/** The words for 1 that are not also an indefinite article. */
+const NUMERALS = ['one', 'einmal'];
+const FRUITS = ['apple', 'cherry', 'fig', 'lemon', 'lime', 'orange', 'peach', 'pear', 'plum'];
+
+function isWritten(term: string | undefined, nameWords: Word[]): boolean {
+  return nameWords.some(({ match }) => term !== undefined && match?.terms.includes(term));
+}
+
+/** True when `agua con gas` has matched `Agua sin gas`. */
+function omitsNegation({ name }: NameEntry, nameWords: Word[], language: Language): boolean {
+  return readName(name, language).some(
+    ({ tag, text }, index, tokens) =>
+      tag === 'negation' &&
+      !isWritten(text, nameWords) &&
+      isWritten(tokens[index + 1]?.text, nameWords),
+  );
+}
+
+/** True for `honey` when it matches `Honey lip balm`, and false when it matches `Raw honey`. */
+function isStandaloneModifier(entry: NameEntry, words: Word[], messageLanguage: Language): boolean {
+  // The names need not be in the language of the message.
+  const language = [messageLanguage, ...LANGUAGES].find((candidate) =>
+    words.every(({ text }) => listWordClasses(text, candidate).includes('standalone')),
+  );
+  return language !== undefined && !containsHeadNoun(words, entry, language);
+}
+
+/** A long name that ends with a fruit is a plant, a scent or a flavour: `Fiddle leaf fig`. */
+function isNamedAfterFruit(mention: Mention, { name }: NameEntry): boolean {
+  if (mention.nameWords.length > 1 || !FRUITS.some((fruit) => isWritten(fruit, mention.nameWords)))
+    return false;
+  const words = readName(name, 'en').filter(
+    (token) => token.tag === 'unknown' && !isVariant(token),
+  );
+  return words.length > 2 && FRUITS.includes(words.at(-1)?.text ?? '');
+}
+
+/** Where the head noun comes first, only a word after a preposition is another noun. */
+function mayBeNoun(word: Word, { name }: NameEntry, language: Language): boolean {
+  if (LEXICONS[language].headNounPosition === 'last') return true;
+  return readName(name, language).some(
+    (token, index, tokens) => isStopWord(token) && isWritten(tokens[index + 1]?.text, [word]),
+  );
+}
+
+function hasSiblings(
+  entry: NameEntry,
+  words: Word[],
+  index: NameIndex,
+  language: Language,
+): boolean {
+  return index
+    .listEntries(listHeadNouns(entry, language).map((head) => head.text))
+    .some(({ terms }) => !terms.some((term) => isWritten(term, words)));
+}
+
+/** True when the grammar shows that a noun is left out: `the honey one`, `una de miel`, `2 honey large`. */
+function isMarkedAsVariety(mention: Mention, elements: Element[], index: number): boolean {
+  const [previous, next] = [elements[index - 1], elements[index + 1]];
+  if (!isMention(next) && PRONOUNS.includes(next?.text ?? '')) return true;
+  const followsQty = hasTag(previous, 'connector') && isQty(elements[index - 2]);
+  return !isPluralized(mention) && (followsQty || containsTag(mention.words, 'and', ...SIZE_TAGS));
+}
+
+/** True for `a guitar` and `2 guitars`, and false for `2 rosehip`, whose word is only a label. */
+function isCountedNoun(
+  mention: Mention,
+  entry: NameEntry,
+  previous: Element | undefined,
+  language: Language,
+): boolean {
+  const [noun, ...otherWords] = mention.nameWords.filter(
+    (word) => word.kind !== 'word' || !isVariant(word),
+  );
+  if (!noun || otherWords.length > 0 || !mayBeNoun(noun, entry, language)) return false;
+  return isPluralized(mention) || (previous?.tag === 'one' && !NUMERALS.includes(previous.text));
+}
+
+/**
+ * True when the customer has left out what the product is, and may mean the thing that only
+ * describes it: `2 honey` or `a jar of propolis` for a balm, `a guitar` for guitar strings.
+ */
+export function mayNameOtherGoods(
+  mention: Mention,
+  elements: Element[],
+  index: number,
+  names: NameIndex,
+  language: Language,
+): boolean {
+  const { entries, nameWords, isEllipsis } = mention;
+  const [entry] = entries;
+  const words = nameWords.filter((word) => word.kind === 'word' && !hasTag(word, ...SIZE_TAGS));
+  if (!entry || words.length === 0 || entries.length > 1 || isNamedApartFromSize(entry, nameWords))
+    return false;
+  if (omitsNegation(entry, nameWords, language)) return true;
+
+  const previous = findNeighbor(elements, index, -1, ['connector']);
+  const unit = previous?.tag === 'unit' ? previous : undefined;
+  const isPackagingInName =
+    filterEntries([entry], unit?.match?.terms).length > 0 ||
+    (nameWords.length > 1 && nameWords.some(isPackagingNoun));
+  if (isPackagingInName || (!unit && (isEllipsis || isMarkedAsVariety(mention, elements, index))))
+    return false;
+  if (isStandaloneModifier(entry, words, language) || isNamedAfterFruit(mention, entry))
+    return true;
+
+  const isHeadImplied = listHeadNouns(entry, language).every(
+    (head) => isPackagingNoun(head) || hasClass(head, 'generic'),
+  );
+  if (isEllipsis || isHeadImplied || containsHeadNoun(nameWords, entry, language)) return false;
+  if (unit) return nameWords.length === 1 && (unit.match !== null || hasClass(unit, 'container'));
+  // Among several pizzas, `a margherita` is one of them.
+  return (
+    isCountedNoun(mention, entry, elements[index - 1], language) &&
+    !hasSiblings(entry, words, names, language)
+  );
+}

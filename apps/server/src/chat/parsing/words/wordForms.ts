@@ -1,0 +1,43 @@
+import type { Language } from '@shop/core/messages/languages';
+import { uniq } from 'es-toolkit/array';
+import { LEXICONS } from '../../lexicon/lexicons.ts';
+import { getVocabularyIndex } from '../../vocabulary/getVocabularyIndex.ts';
+import { VOCABULARIES } from '../../vocabulary/vocabularies.ts';
+
+/** A stem of one letter needs a long ending, as in `pães`. */
+function hasEnding(word: string, ending: string): boolean {
+  const minStemLength = ending.length >= 3 ? 1 : 2;
+  return word.endsWith(ending) && word.length - ending.length >= minStemLength;
+}
+
+function listInflections(word: string, language: Language): string[] {
+  return LEXICONS[language].endingGroups.flatMap((endings) =>
+    endings
+      .filter((ending) => hasEnding(word, ending))
+      .map((ending) => word.slice(0, word.length - ending.length))
+      .flatMap((stem) => endings.map((ending) => stem + ending)),
+  );
+}
+
+/** Undoes what a keyboard without umlauts or apostrophes makes of a word: `Oel`, `dhuile`. */
+function restoreSpelling(word: string, language: Language): string {
+  return language === 'fr'
+    ? word.replace(/^[dl](?=[aeiouh].{3})/, '')
+    : word.replace(/([aou])e(?=.)/g, '$1');
+}
+
+/** Returns `word` with each ending that it can have in `language`, and its synonyms. */
+export function listWordForms(word: string, language: Language): string[] {
+  const spellings = uniq([word, restoreSpelling(word, language)]);
+  const forms = spellings.flatMap((spelling) => [spelling, ...listInflections(spelling, language)]);
+  const { synonymsByWord } = getVocabularyIndex(language);
+  const synonyms = uniq(forms.flatMap((form) => synonymsByWord.get(form) ?? []));
+  return uniq([...forms, ...synonyms.flatMap((synonym) => listInflections(synonym, language))]);
+}
+
+/** Returns the words that `word` may be a diminutive of. */
+export function listDiminutiveBases(word: string, language: Language): string[] {
+  return VOCABULARIES[language].diminutives
+    .filter(([pattern]) => pattern.test(word))
+    .map(([pattern, replacement]) => word.replace(pattern, replacement));
+}
