@@ -84,11 +84,11 @@ test.each([
 ])('keeps the text in the sheet of %s through a rotation', async (buttonName, fieldLabel) => {
   await openOrder(await renderOrderOnTablet());
   await pressButton(buttonName);
-  await fillField(fieldLabel, '2020');
+  await fillField(fieldLabel, '2020-01-01');
 
   await resizeWindow(PORTRAIT_WINDOW);
 
-  expect(screen.getByLabelText(fieldLabel)).toHaveDisplayValue('2020');
+  expect(screen.getByLabelText(fieldLabel)).toHaveDisplayValue('2020-01-01');
 });
 
 test.each([

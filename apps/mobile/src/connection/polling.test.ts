@@ -62,10 +62,10 @@ test('keeps the newer results when an earlier search answers late', async () => 
   const { sendRequest } = await renderShop();
   const transport = createPinnedTransport();
   let releaseResponse;
-  const released = new Promise((resolve) => (releaseResponse = resolve));
+  const responseGate = new Promise((resolve) => (releaseResponse = resolve));
   sendRequest.mockImplementation(async (request) => {
     const response = await transport.sendRequest(request);
-    if (request.url.includes('query=tom')) await released;
+    if (request.url.includes('query=tom')) await responseGate;
     return response;
   });
   await openTab('Orders');

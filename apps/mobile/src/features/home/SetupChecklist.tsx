@@ -29,7 +29,7 @@ export function SetupChecklist({ readiness }: { readiness: ShopReadiness }): Rea
   const steps: SetupStep[] = [
     {
       title: 'Name your shop',
-      hint: 'And check its currency and time zone',
+      hint: 'And check its currency',
       isDone: profile.name !== '',
       onPress: () => openDetail({ name: 'ShopDetails' }),
     },
@@ -65,7 +65,11 @@ export function SetupChecklist({ readiness }: { readiness: ShopReadiness }): Rea
     <Section
       title="Get ready to open"
       action={
-        <Text variant="secondaryStrong" color="accent">{`${doneCount} of ${steps.length}`}</Text>
+        <Text
+          variant="secondaryStrong"
+          color="accent"
+          maxFontSizeMultiplier={1.5}
+        >{`${doneCount} of ${steps.length}`}</Text>
       }
     >
       <Card>

@@ -14,7 +14,7 @@ import { useWindowLayout } from '../../ui/layout.ts';
 import { Notice } from '../../ui/Notice.tsx';
 import { Screen, ScreenFooter, ScrollContent } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
-import { Skeleton, SkeletonBlock, SkeletonRows } from '../../ui/Skeleton.tsx';
+import { Skeleton, SkeletonBlock, SkeletonSection } from '../../ui/Skeleton.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/theme.ts';
 import { hasOpenException } from '../payments/exceptions/hasOpenException.ts';
@@ -38,8 +38,9 @@ const ORDER_SKELETON = (
   <Skeleton>
     <SkeletonBlock width={140} height={32} />
     <SkeletonBlock width={190} height={14} />
-    <SkeletonRows rowCount={1} />
-    <SkeletonRows rowCount={3} />
+    <SkeletonBlock height={80} />
+    <SkeletonSection rowCount={2} />
+    <SkeletonSection rowCount={3} />
   </Skeleton>
 );
 
@@ -51,6 +52,7 @@ function renderMainAction(order: Order, payments: OrderPayments | undefined): Re
 }
 
 function OrderContent({ order }: { order: Order }): ReactElement {
+  const hasNote = order.privateNote !== '';
   return (
     <ScrollContent onRefresh={useRefreshQueries()}>
       <View testID="order-headline" style={styles.headline}>
@@ -72,10 +74,12 @@ function OrderContent({ order }: { order: Order }): ReactElement {
       ) : (
         <OrderProgress order={order} />
       )}
+      {/* The owner must see a note before packing the items. */}
+      {hasNote && <OrderNoteSection order={order} />}
       <OrderItemsSection order={order} />
       <OrderDeliverySection order={order} />
       <OrderPaymentSection order={order} />
-      <OrderNoteSection order={order} />
+      {!hasNote && <OrderNoteSection order={order} />}
       <OrderTimelineSection order={order} />
       {canApplyTransition(order.state, 'cancel') && <CancelOrderButton order={order} />}
     </ScrollContent>

@@ -11,6 +11,9 @@ import { Section } from '../../ui/Section.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { createThemedStyles, radii, spacing } from '../../ui/theme.ts';
 
+/** A longer name takes the row's full width, with its price below it. */
+const MAX_INLINE_NAME_LENGTH = 60;
+
 function OrderLineRow({ line, currency }: { line: OrderLine; currency: string }): ReactElement {
   const styles = useStyles();
   const unitPrice = `${formatMoney(line.unitPriceMinor, currency)} each`;
@@ -25,6 +28,7 @@ function OrderLineRow({ line, currency }: { line: OrderLine; currency: string })
       title={line.nameSnapshot}
       subtitle={hasShortage ? `${unitPrice} · ${line.shortageQty} short in stock` : unitPrice}
       subtitleColor={hasShortage ? 'critical' : 'textSecondary'}
+      isStacked={line.nameSnapshot.length > MAX_INLINE_NAME_LENGTH}
       trailing={<Text isTabular>{formatMoney(calculateSubtotal([line]), currency)}</Text>}
     />
   );

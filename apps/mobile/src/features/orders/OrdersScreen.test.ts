@@ -44,6 +44,27 @@ test('opens the filtered list from a count on Home', async () => {
   expect(screen.queryByText('Marta Díaz')).not.toBeOnTheScreen();
 });
 
+test('reports that nothing is due once the last manual payment is marked paid', async () => {
+  const { shop, manualOrder } = await renderShopWithTwoOrders();
+  await pressButton('1 Payment due');
+
+  await shop.client.markOrderPaid(manualOrder.id);
+
+  expect(await screen.findByText('No payments due')).toBeOnTheScreen();
+});
+
+test('leads from the empty list of a closed shop to its switch', async () => {
+  const shop = await startOpenShop();
+  const { version } = await shop.client.getProfile();
+  await shop.client.updateProfile({ version, isOpen: false });
+  await renderApp(shop);
+  await openTab('Orders');
+
+  await pressButton('Open your shop');
+
+  expect(await screen.findByRole('switch', { name: 'Open for orders' })).toBeOnTheScreen();
+});
+
 test('shows the list beside the order on a tablet', async () => {
   const { paidOrder } = await renderShopWithTwoOrders({ window: TABLET_WINDOW });
 

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { OfflineBanner } from '../../connection/OfflineBanner.tsx';
 import { FilterChips } from '../../ui/FilterChips.tsx';
-import { NoMatches } from '../../ui/NoMatches.tsx';
 import { ContentColumn, Screen } from '../../ui/Screen.tsx';
 import { LargeHeader } from '../../ui/ScreenHeader.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
 import { useDebouncedValue } from '../../ui/useDebouncedValue.ts';
 import { ExportOrdersButton } from '../exports/ExportOrdersButton.tsx';
 import { useHomeSummaryQuery } from '../home/queries.ts';
+import { NoMatchingOrders } from './NoMatchingOrders.tsx';
 import { NoOrders } from './NoOrders.tsx';
 import { getFilterParameters, listFilterChoices } from './orderFilters.ts';
 import { OrderList } from './OrderList.tsx';
@@ -51,9 +51,9 @@ export function OrdersScreen(props: OrdersScreenProps): ReactElement {
         query={listQuery}
         scrollResetKey={`${filter}/${query}`}
         emptyState={
-          <NoMatches
-            pluralName="orders"
-            message="Try another name, number or filter."
+          <NoMatchingOrders
+            filter={filter}
+            hasSearchText={query !== ''}
             onShowAll={() => setCriteria({ filter: 'all', searchText: '' })}
           />
         }

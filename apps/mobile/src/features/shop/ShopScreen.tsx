@@ -26,7 +26,7 @@ import { ShopMenuRow } from './ShopMenuRow.tsx';
 export function ShopScreen(): ReactElement {
   const { openDetail } = useDetailNavigation();
   const { data: profile, error } = useProfileQuery();
-  useInitialDetail(profile && { name: profile.name === '' ? 'ShopDetails' : 'ShopProfile' });
+  useInitialDetail(profile?.name ? { name: 'ShopProfile' } : undefined);
   return (
     <Screen>
       <LargeHeader title="Shop">
