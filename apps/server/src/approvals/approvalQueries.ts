@@ -1,9 +1,10 @@
 import type { Approval, ApprovalKind, ApprovalListQuery } from '@shop/core/api/approvals';
 import type { Page } from '@shop/core/api/common';
-import { and, count, desc, eq } from 'drizzle-orm';
+import { and, count, desc, eq, sql } from 'drizzle-orm';
 import { getCustomer } from '../customers/customers.ts';
 import { buildApprovalCondition } from '../db/buildApprovalCondition.ts';
 import { createPage, mapPage } from '../db/createPage.ts';
+import { cachePreparedQuery } from '../db/Database.ts';
 import { approvals, type ApprovalRow } from '../db/schema/approvals.ts';
 import type { ShopContext } from '../db/ShopContext.ts';
 import { getOrderRow } from '../orders/orderRows.ts';
@@ -67,11 +68,14 @@ export function listApprovals(context: ShopContext, listQuery: ApprovalListQuery
   return mapPage(page, (row) => serializeApproval(context, row));
 }
 
-export function countPendingApprovals({ database }: ShopContext, kind: ApprovalKind): number {
-  const row = database
+const getPendingCountQuery = cachePreparedQuery((database) =>
+  database
     .select({ approvalCount: count() })
     .from(approvals)
-    .where(and(eq(approvals.state, 'pending'), eq(approvals.kind, kind)))
-    .get();
-  return row?.approvalCount ?? 0;
+    .where(and(eq(approvals.state, 'pending'), eq(approvals.kind, sql.placeholder('kind'))))
+    .prepare(),
+);
+
+export function countPendingApprovals({ database }: ShopContext, kind: ApprovalKind): number {
+  return getPendingCountQuery(database).get({ kind })?.approvalCount ?? 0;
 }

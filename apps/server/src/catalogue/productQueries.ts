@@ -1,6 +1,7 @@
 import type { Page } from '@shop/core/api/common';
 import type { Product } from '@shop/core/api/products';
-import { eq, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { omit } from 'es-toolkit/object';
 import { cachePreparedQuery } from '../db/Database.ts';
 import { products, type ProductRow } from '../db/schema/catalogue.ts';
 import type { ProfileRow } from '../db/schema/profile.ts';
@@ -19,7 +20,11 @@ const getProductQuery = cachePreparedQuery((database) =>
 );
 
 const getAllProductsQuery = cachePreparedQuery((database) =>
-  database.select().from(products).orderBy(products.normalizedName).prepare(),
+  database
+    .select(omit(getTableColumns(products), ['normalizedName']))
+    .from(products)
+    .orderBy(products.normalizedName)
+    .prepare(),
 );
 
 const getVisibleProductsQuery = cachePreparedQuery((database) =>
@@ -32,7 +37,7 @@ const getVisibleProductsQuery = cachePreparedQuery((database) =>
 );
 
 function serializeProduct(
-  row: ProductRow,
+  row: Omit<ProductRow, 'normalizedName'>,
   profile: ProfileRow,
   links: Pick<Product, 'checkIds' | 'documentIds'>,
 ): Product {

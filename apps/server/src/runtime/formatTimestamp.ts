@@ -11,7 +11,7 @@ export function formatTimestamp(timeMs: number, timeZone: string): string {
   const localTime = new Date(timeMs + zone.offset(timeMs) * MINUTE_MS).toISOString();
   return zone.name === 'UTC'
     ? localTime
-    : localTime.replace('Z', zone.formatOffset(timeMs, 'short'));
+    : localTime.slice(0, -1) + zone.formatOffset(timeMs, 'short');
 }
 
 export function formatOptionalTimestamp(timeMs: number | null, timeZone: string): string | null {
