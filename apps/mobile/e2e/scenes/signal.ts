@@ -17,6 +17,14 @@ async function openCaptchaStep(app) {
   await app.waitForText('Solve a captcha');
 }
 
+async function submitExpiredCaptcha(app) {
+  await openCaptchaStep(app);
+  await app.interceptRequests(/register$/, { status: 200, body: { outcome: 'captcha_invalid' } });
+  await app.fillField('Captcha link', 'signalcaptcha://expired');
+  await app.pressButton('Send to Signal');
+  await app.waitForText('Signal didn’t accept that link');
+}
+
 async function openCodeStep(app) {
   await openCaptchaStep(app);
   await app.fillField('Captcha link', 'signalcaptcha://solved');
@@ -24,7 +32,7 @@ async function openCodeStep(app) {
   await app.waitForText('Enter the code');
 }
 
-async function submitWrongPin(app) {
+async function submitInvalidPin(app) {
   await openCodeStep(app);
   await app.fillField('Verification code', '123456');
   await app.pressButton('Connect');
@@ -36,8 +44,13 @@ async function submitWrongPin(app) {
 export const scenes: Scene[] = [
   { name: 'signal-number', startShop: startUnregisteredShop, showState: openNumberStep },
   { name: 'signal-captcha', startShop: startUnregisteredShop, showState: openCaptchaStep },
+  {
+    name: 'signal-captcha-expired',
+    startShop: startUnregisteredShop,
+    showState: submitExpiredCaptcha,
+  },
   { name: 'signal-code', startShop: startUnregisteredShop, showState: openCodeStep },
-  { name: 'signal-pin', startShop: startUnregisteredShop, showState: submitWrongPin },
+  { name: 'signal-pin', startShop: startUnregisteredShop, showState: submitInvalidPin },
   {
     name: 'signal-connected',
     startShop: startUnregisteredShop,

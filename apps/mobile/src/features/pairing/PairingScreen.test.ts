@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, pressButton, scanQrCode } from '../../../test/owner.ts';
+import { fillField, openTab, pressButton, scanQrCode } from '../../../test/owner.ts';
 import { renderApp } from '../../../test/renderApp.tsx';
-import { startTestShop } from '../../../test/startTestShop.ts';
+import { startOpenShop, startTestShop } from '../../../test/startTestShop.ts';
 
 async function pasteCode(text) {
   await pressButton('Paste code');
@@ -20,7 +20,7 @@ test('pairs with the payload on the clipboard', async () => {
   expect(await screen.findByText('No orders yet')).toBeOnTheScreen();
 });
 
-test('gives a new shop the phone’s currency and time zone', async () => {
+test('applies the device’s currency and time zone to a new shop', async () => {
   const shop = await startTestShop();
   await renderApp(null);
 
@@ -33,7 +33,19 @@ test('gives a new shop the phone’s currency and time zone', async () => {
   });
 });
 
-test('explains a code that the server rejects', async () => {
+test('replaces the paired shop from Settings', async () => {
+  const [shop, otherShop] = await Promise.all([startTestShop(), startOpenShop()]);
+  await renderApp(shop);
+  await openTab('Shop');
+  await pressButton('Settings');
+  await pressButton(/^Pair again/);
+
+  await pasteCode(JSON.stringify(await otherShop.createPairingPayload()));
+
+  expect(await screen.findByText('Test Shop')).toBeOnTheScreen();
+});
+
+test('reports a code that the server rejects', async () => {
   const shop = await startTestShop();
   await renderApp(null);
 
@@ -42,7 +54,7 @@ test('explains a code that the server rejects', async () => {
   expect(await screen.findByText(/has expired or was already used/)).toBeOnTheScreen();
 });
 
-test('explains a QR that is not a pairing payload', async () => {
+test('reports a QR that is not a pairing payload', async () => {
   await renderApp(null);
 
   await pressButton('Scan pairing QR');

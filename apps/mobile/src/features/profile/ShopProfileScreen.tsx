@@ -15,7 +15,7 @@ import { ListRow } from '../../ui/ListRow.tsx';
 import { QrCode } from '../../ui/QrCode.tsx';
 import { Screen, ScrollContent } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
-import { Skeleton, SkeletonBlock, SkeletonRows } from '../../ui/Skeleton.tsx';
+import { Skeleton, SkeletonBlock, SkeletonSection } from '../../ui/Skeleton.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { TextButton } from '../../ui/TextButton.tsx';
@@ -29,8 +29,8 @@ import { ShopAvatar } from './ShopAvatar.tsx';
 const PROFILE_SKELETON = (
   <Skeleton>
     <SkeletonBlock height={288} />
-    <SkeletonRows rowCount={2} />
-    <SkeletonRows rowCount={2} />
+    <SkeletonSection rowCount={2} />
+    <SkeletonSection rowCount={2} />
   </Skeleton>
 );
 

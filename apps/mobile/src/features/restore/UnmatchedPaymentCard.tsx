@@ -6,11 +6,13 @@ import Coins from 'lucide-react-native/icons/coins';
 import Copy from 'lucide-react-native/icons/copy';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ConfirmedActionButton } from '../../forms/ConfirmedActionButton.tsx';
 import { Card, CardBlock } from '../../ui/Card.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
+import { spacing } from '../../ui/theme.ts';
 import { useCopyText } from '../../ui/useCopyText.ts';
 import { AddressBlock } from '../payments/crypto/AddressBlock.tsx';
 import { useResolveUnmatchedPayment } from './queries.ts';
@@ -47,12 +49,14 @@ function PaymentReference({ payment }: { payment: UnmatchedPayment }): ReactElem
       title="Stripe reference"
       subtitle={payment.processorPaymentId}
       accessory={
-        <IconButton
-          icon={Copy}
-          label="Copy Stripe reference"
-          variant="plain"
-          onPress={() => copyText(payment.processorPaymentId, 'Reference copied')}
-        />
+        <View style={styles.copyButton}>
+          <IconButton
+            icon={Copy}
+            label="Copy Stripe reference"
+            variant="plain"
+            onPress={() => copyText(payment.processorPaymentId, 'Reference copied')}
+          />
+        </View>
       }
     />
   );
@@ -84,3 +88,6 @@ export function UnmatchedPaymentCard({ payment }: { payment: UnmatchedPayment })
     </Card>
   );
 }
+
+// Aligns the icon with the one in `AddressBlock`.
+const styles = StyleSheet.create({ copyButton: { marginRight: -spacing.md } });

@@ -33,8 +33,8 @@ function PaymentList({ payments }: { payments: UnmatchedPayment[] }): ReactEleme
   return (
     <ScrollContent onRefresh={refreshQueries}>
       <Footnote>
-        This money has no order in your shop. Its orders were probably placed after the backup that
-        you restored.
+        These payments match no order. They’re probably for orders placed after the backup that you
+        restored.
       </Footnote>
       {payments.map((payment) => (
         <UnmatchedPaymentCard key={payment.id} payment={payment} />

@@ -14,7 +14,7 @@ export function OnDeviceAiRow(): ReactElement {
   );
   return (
     <SwitchRow
-      leading={<IconTile icon={Sparkles} tone="review" />}
+      leading={<IconTile icon={Sparkles} />}
       title="On-device AI"
       subtitle={
         isSupported

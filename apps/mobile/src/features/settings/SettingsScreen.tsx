@@ -3,7 +3,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import Server from 'lucide-react-native/icons/server';
 import type { ReactElement } from 'react';
 import { OfflineBanner } from '../../connection/OfflineBanner.tsx';
-import { useSession } from '../../connection/sessionContext.ts';
+import { useRefreshQueries, useSession } from '../../connection/sessionContext.ts';
 import { formatDay } from '../../format/dates.ts';
 import { Card } from '../../ui/Card.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
@@ -24,11 +24,12 @@ import { UnpairButton } from './UnpairButton.tsx';
 export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
   const { link } = useSession();
+  const refreshQueries = useRefreshQueries();
   return (
     <Screen width="form">
       <ScreenHeader title="Settings" />
       <OfflineBanner />
-      <ScrollContent>
+      <ScrollContent onRefresh={refreshQueries}>
         <Section title="Your shop">
           <Card>
             <OrderAlertsRow />

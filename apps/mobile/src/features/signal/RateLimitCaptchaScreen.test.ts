@@ -26,6 +26,7 @@ test('delivers the queued reply once the captcha link is pasted', async () => {
   const { shop, services } = await openCaptchaFromHome();
   services.clipboard.readText.mockResolvedValue('signalcaptcha://solved');
 
+  await pressButton('Open captcha');
   await pressButton('Paste link');
 
   await screen.findByText('Sending the waiting messages');

@@ -27,7 +27,7 @@ export function RateLimitCaptchaScreen({
   });
   return (
     <Screen width="form">
-      <ScreenHeader title="Signal’s limit" />
+      <ScreenHeader title="Messages on hold" />
       <OfflineBanner />
       <CaptchaStep purpose="rateLimit" submission={submission} outcome={outcome} />
     </Screen>

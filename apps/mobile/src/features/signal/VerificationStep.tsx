@@ -20,6 +20,12 @@ const LEAVE_PROMPT = {
   dismissLabel: 'Enter the code',
 };
 
+const PIN_INTRODUCTION = {
+  title: 'Enter your Signal PIN',
+  message:
+    'This number is locked with a PIN. If you’ve lost it, the lock ends once the number has been unused on Signal for 7 days.',
+};
+
 export function VerificationStep({ registration }: { registration: Registration }): ReactElement {
   const { verification, outcome, isPinRequired } = registration;
   const { phoneNumber, channel } = registration.request;
@@ -34,11 +40,15 @@ export function VerificationStep({ registration }: { registration: Registration 
     void form.handleSubmit(({ code, pin }) =>
       verification.run({ phoneNumber, code, pin: pin || undefined }),
     )();
+  const codeIntroduction = {
+    title: 'Enter the code',
+    message: `Signal ${channel === 'voice' ? 'calls' : 'texts'} ${phoneNumber} with a six-digit code.`,
+  };
 
   return (
     <StepLayout
-      title="Enter the code"
-      message={`Signal ${channel === 'voice' ? 'calls' : 'texts'} ${phoneNumber} with a six-digit code.`}
+      {...(isPinRequired ? PIN_INTRODUCTION : codeIntroduction)}
+      error={<OutcomeError outcome={outcome} />}
       mainButton={{ label: 'Connect', onPress: submitForm, ...getButtonState(verification) }}
     >
       <Card isPadded>
@@ -57,7 +67,6 @@ export function VerificationStep({ registration }: { registration: Registration 
             control={form.control}
             name="pin"
             label="Signal PIN"
-            hint="This number is locked with a PIN. Without it, the lock ends after the number is unused on Signal for 7 days."
             secureTextEntry
             autoFocus
             autoCapitalize="none"
@@ -65,7 +74,6 @@ export function VerificationStep({ registration }: { registration: Registration 
             onSubmitEditing={submitForm}
           />
         )}
-        <OutcomeError outcome={outcome} />
       </Card>
       {isPinRequired ? (
         <Button
