@@ -74,8 +74,9 @@ export function OrderPaymentSection({ order }: { order: Order }): ReactElement {
         {details && <OrderPaymentRows order={order} details={details} />}
         {!details && error && (
           <ListRow
-            title="We couldn’t load payments and refunds"
-            value="Try again"
+            title="Try again"
+            titleColor="accent"
+            subtitle="We couldn’t load payments and refunds."
             onPress={() => void refreshQueries()}
           />
         )}

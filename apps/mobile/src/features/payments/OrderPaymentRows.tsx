@@ -67,7 +67,7 @@ export function OrderPaymentRows({
         <ListRow title="Rate" value={`1 ${order.currency} = ${cryptoInvoice.usdRate} USD`} />
       )}
       {details.refundableMinor > 0 && <RefundOrderRow order={order} details={details} />}
-      <RecordPaymentRow order={order} />
+      <RecordPaymentRow order={order} payments={payments} />
     </>
   );
 }

@@ -85,7 +85,7 @@ test('accepts a partial crypto payment from Needs you', async () => {
   await pressButton('1 Payment problem');
   await pressButton(/^Part payment/);
   await pressButton('Accept it');
-  await pressSheetButton('Accept');
+  await pressSheetButton('Accept payment');
   await screen.findByText('Marked as paid');
 
   expect((await shop.client.getOrder(order.id)).state).toBe('paid');
@@ -100,7 +100,7 @@ test('pays a cancelled order with a manual payment that the owner records and ac
   await pressButton('Record a manual payment');
   await pressSheetButton('Record payment');
   await pressButton('Accept it');
-  await pressSheetButton('Accept');
+  await pressSheetButton('Accept payment');
   await screen.findByText('Marked as paid');
 
   expect((await shop.client.getOrder(order.id)).state).toBe('paid');

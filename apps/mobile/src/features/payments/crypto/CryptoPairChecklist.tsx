@@ -47,9 +47,8 @@ export function CryptoPairChecklist({ control }: { control: PaymentsControl }): 
           <CardBlock>
             <Text variant="secondaryStrong">This app can’t collect from these.</Text>
             <Text variant="secondary" color="textSecondary">
-              Each payment stays at its order’s address. To move it, send that address a little of
-              the network’s own coin for the fee. Then open it in another wallet app, with your
-              recovery phrase and its path from Funded addresses.
+              You move each payment from its own address with another wallet app, and pay a network
+              fee each time.
             </Text>
           </CardBlock>
           {OTHER_PAIRS.map(renderPair)}

@@ -41,7 +41,7 @@ export function AcceptExceptionSheet({
       title={isPaid ? `Keep ${amount}?` : `Accept ${amount} as payment?`}
       message={describeAcceptance(order, exception)}
       confirmButton={{
-        label: isPaid ? 'Keep it' : 'Accept',
+        label: isPaid ? 'Keep payment' : 'Accept payment',
         onPress: acceptance.run,
         ...getButtonState(acceptance),
       }}

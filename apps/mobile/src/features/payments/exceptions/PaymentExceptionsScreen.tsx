@@ -11,7 +11,6 @@ import { IconTile } from '../../../ui/IconTile.tsx';
 import { ListRow } from '../../../ui/ListRow.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
 import { ScreenHeader } from '../../../ui/ScreenHeader.tsx';
-import { Footnote } from '../../../ui/Section.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { getCustomerName } from '../../orders/orderLabels.ts';
 import { useOpenExceptionListQuery } from '../queries.ts';
@@ -44,7 +43,6 @@ export function PaymentExceptionsScreen({
       <QueryList
         query={useOpenExceptionListQuery()}
         renderRow={renderRow}
-        footer={<Footnote>Open each one to keep the money or refund it.</Footnote>}
         emptyState={
           <EmptyState
             icon={Check}

@@ -1,5 +1,6 @@
 import type { CryptoInvoice } from '@shop/core/api/cryptoPayments';
 import type { PaymentException, PaymentExceptionKind } from '@shop/core/api/orderPayments';
+import { formatReceivedMoney } from '@shop/core/payments/tokenCents';
 import { getCustomerFirstName } from '../../orders/orderLabels.ts';
 import { formatInvoiceAmount, formatMoneyWithSource } from '../paymentLabels.ts';
 
@@ -29,7 +30,7 @@ export function describeException(
   invoice: CryptoInvoice | null,
 ): string {
   if (exception.kind === 'refund_refused') {
-    return `Stripe refused your refund of ${formatMoneyWithSource(exception)} to ${getCustomerFirstName(exception)}. Check the payment in your Stripe dashboard.`;
+    return `Stripe refused your refund of ${formatReceivedMoney(exception)} to ${getCustomerFirstName(exception)}. Check the payment in your Stripe dashboard.`;
   }
   const explanation =
     exception.kind === 'partial' && invoice

@@ -1,3 +1,4 @@
+import type { Payment } from '@shop/core/api/orderPayments';
 import type { Order } from '@shop/core/api/orders';
 import { isAwaitingManualPayment } from '@shop/core/orders/isAwaitingManualPayment';
 import { useState, type ReactElement } from 'react';
@@ -11,19 +12,25 @@ function canExpectManualPayment({ confirmedAt, paidAt, timeline }: Order): boole
   return timeline.some((event) => event.paymentMethod === 'manual');
 }
 
-function getRowTitle(order: Order): string {
-  if (order.paidAt !== null) return 'Record an extra payment';
+function getRowTitle(order: Order, payments: Payment[]): string {
+  const hasManualPayment = payments.some(({ method }) => method === 'manual');
+  if (order.paidAt !== null || hasManualPayment) return 'Record an extra payment';
   return isAwaitingManualPayment(order) ? 'Record a different amount' : 'Record a manual payment';
 }
 
-export function RecordPaymentRow({ order }: { order: Order }): ReactElement {
+interface RecordPaymentRowProps {
+  order: Order;
+  payments: Payment[];
+}
+
+export function RecordPaymentRow({ order, payments }: RecordPaymentRowProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const isOffline = useIsOffline();
   return (
     <>
       {canExpectManualPayment(order) && (
         <ListRow
-          title={getRowTitle(order)}
+          title={getRowTitle(order, payments)}
           titleColor="accent"
           hasChevron
           isDisabled={isOffline}
