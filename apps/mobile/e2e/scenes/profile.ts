@@ -67,9 +67,9 @@ export const scenes: Scene[] = [
   {
     name: 'profile-time-zone',
     async showState(app, shop) {
-      await openFromProfile(['Edit', /^Time zone/], 'Search to find')(app, shop);
-      await app.fillField('Search', 'europe l');
-      await app.waitForText('Europe/Lisbon');
+      await openFromProfile(['Edit', /^Time zone/], 'Time zone')(app, shop);
+      await app.fillField('Search', 'america new');
+      await app.waitForText('America/New York');
     },
   },
   { name: 'profile-replies', showState: openFromProfile([/Automatic replies/], 'Reply language') },

@@ -55,7 +55,7 @@ export const scenes: Scene[] = [
     showState: openFromServerStatus([], 'Storage'),
   })),
   ...MODEL_STATES.map((state) => ({
-    name: `server-model-${kebabCase(state)}`,
+    name: `server-ai-${kebabCase(state)}`,
     preparePage: overrideServerStatus({ languageModel: { state, modelName: 'gemma3:4b' } }),
     showState: openFromServerStatus([], 'Local AI model'),
   })),

@@ -66,6 +66,10 @@ export const scenes: Scene[] = [
   {
     name: 'signal-limit-captcha',
     startShop: startRateLimitedShop,
-    showState: pressButtons(['Review'], 'Solve a captcha'),
+    async showState(app) {
+      await app.waitForText('Signal is holding back');
+      await app.pressButton('Review');
+      await app.waitForText('Solve a captcha');
+    },
   },
 ];

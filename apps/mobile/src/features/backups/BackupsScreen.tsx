@@ -44,7 +44,7 @@ function LastBackupCard({ status }: { status: BackupStatus }): ReactElement {
             tone={lastBackup && !failureCode ? 'success' : 'neutral'}
           />
         }
-        title="Last backup"
+        title={failureCode ? 'Last good backup' : 'Last backup'}
         subtitle={lastBackup ? `${time} · ${formatFileSize(lastBackup.sizeBytes)}` : time}
       />
       <CardBlock>

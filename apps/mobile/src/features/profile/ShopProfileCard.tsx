@@ -16,6 +16,7 @@ export function ShopProfileCard({ profile }: { profile: ShopProfile }): ReactEle
       <ListRow
         leading={<ShopAvatar size={52} />}
         title={profile.name || 'Name your shop'}
+        titleLineCount={2}
         subtitle={`${username} · ${ACCESS_MODE_TEXTS[profile.access].shortLabel}`}
         hasChevron
         isSelected={selectedRoute?.name === routeName}

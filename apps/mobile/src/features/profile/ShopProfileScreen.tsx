@@ -41,7 +41,9 @@ function PublicProfileCard({ profile }: { profile: ShopProfile }): ReactElement 
     <Card>
       <CardBlock>
         <View style={styles.identity}>
-          <ShopAvatar size={80} />
+          <View style={styles.avatar}>
+            <ShopAvatar size={80} />
+          </View>
           <Text role="heading" variant="title" align="center">
             {getShopName(profile)}
           </Text>
@@ -56,6 +58,7 @@ function PublicProfileCard({ profile }: { profile: ShopProfile }): ReactElement 
         }
         title="Share your QR code"
         subtitle={username ?? 'Needs a Signal username'}
+        subtitleLineCount={username ? 1 : undefined}
         hasChevron
         onPress={() => navigation.navigate('ShopQrCode')}
       />
@@ -91,7 +94,7 @@ export function ShopProfileScreen(): ReactElement {
                 <ListRow
                   leading={<IconTile icon={Globe} tone="success" />}
                   title="Currency, time zone and expiry"
-                  subtitle={`${profile.currency} · ${formatTimeZone(profile.timeZone)} · ${profile.orderExpiryHours} h`}
+                  subtitle={`${profile.currency} · ${formatTimeZone(profile.timeZone)} · ${profile.orderExpiryHours}\u00a0h`}
                   hasChevron
                   onPress={openShopDetails}
                 />
@@ -105,5 +108,6 @@ export function ShopProfileScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  identity: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
+  avatar: { alignSelf: 'center' },
+  identity: { gap: spacing.sm, paddingVertical: spacing.sm },
 });

@@ -24,6 +24,7 @@ import { useSyncingProfileQuery } from './queries.ts';
 import { renderQrPng } from './renderQrPng.ts';
 
 const MAX_QR_SIZE = 240;
+const MAX_QR_HEIGHT_FRACTION = 0.3;
 
 const QR_SKELETON = (
   <Skeleton>
@@ -35,7 +36,7 @@ function ShopQrContent({ profile, link }: { profile: ShopProfile; link: string }
   const styles = useStyles();
   const navigation = useNavigation();
   const { fileStore, shareSheet } = usePlatformServices();
-  const qrSize = Math.min(MAX_QR_SIZE, useWindowDimensions().height * 0.3);
+  const qrSize = Math.min(MAX_QR_SIZE, useWindowDimensions().height * MAX_QR_HEIGHT_FRACTION);
   const shareLink = useShareAction(() => shareSheet.shareText(link));
   const shareImage = useShareAction(async () => {
     const path = fileStore.getCachePath('shop-qr-code.png');
@@ -60,6 +61,13 @@ function ShopQrContent({ profile, link }: { profile: ShopProfile; link: string }
           Scan to browse and order on Signal
         </Text>
       </View>
+      <Button
+        label="Share QR code"
+        icon={Share}
+        onPress={shareImage.run}
+        isBusy={shareImage.isPending}
+      />
+      <Button label="Share link" icon={Link} variant="secondary" onPress={shareLink.run} />
       {profile.access === 'invite' && (
         <Notice
           tone="review"
@@ -68,13 +76,6 @@ function ShopQrContent({ profile, link }: { profile: ShopProfile; link: string }
           action={{ label: 'Invites', onPress: () => navigation.navigate('Invites') }}
         />
       )}
-      <Button
-        label="Share QR code"
-        icon={Share}
-        onPress={shareImage.run}
-        isBusy={shareImage.isPending}
-      />
-      <Button label="Share link" icon={Link} variant="secondary" onPress={shareLink.run} />
     </ScrollContent>
   );
 }
@@ -100,13 +101,13 @@ export function ShopQrCodeScreen(): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   card: {
-    alignItems: 'center',
     gap: spacing.xs,
     padding: spacing.xl,
     borderRadius: radii.hero,
     backgroundColor: colors.hero,
   },
   qrFrame: {
+    alignSelf: 'center',
     marginVertical: spacing.md,
     padding: spacing.md,
     borderRadius: radii.card,

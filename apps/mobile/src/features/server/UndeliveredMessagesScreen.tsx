@@ -23,7 +23,7 @@ export function UndeliveredMessagesScreen(): ReactElement {
     sendRequest: (client) => client.retryUndeliveredMessages(),
     successMessage: 'Trying again',
   });
-  const hasRetryableMessage = query.data?.items.some(
+  const retryableMessages = (query.data?.items ?? []).filter(
     ({ failureCode }) => failureCode !== 'identity_changed',
   );
   return (
@@ -42,7 +42,7 @@ export function UndeliveredMessagesScreen(): ReactElement {
           />
         }
       />
-      {hasRetryableMessage && (
+      {retryableMessages.length > 1 && (
         <ScreenFooter>
           <Button label="Try all again" onPress={retryAll.run} {...getButtonState(retryAll)} />
         </ScreenFooter>
