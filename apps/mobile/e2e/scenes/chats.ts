@@ -3,8 +3,6 @@ import { createQueryStateScenes } from '../createQueryStateScenes.ts';
 import type { Scene } from '../Scene.ts';
 import { startLongContentShop } from '../startLongContentShop.ts';
 
-const SERVER_ERROR = { status: 500, body: { code: 'internal_error', message: 'Internal error' } };
-
 async function openChats(app) {
   await app.openTab('Inbox');
   await app.openTab(/^Chats/);
@@ -92,8 +90,9 @@ export const scenes: Scene[] = [
   },
   {
     name: 'chat-history',
+    startShop: startLongContentShop,
     async showState(app) {
-      await openConversation(app, /gift wrap two/);
+      await openConversation(app, /Maximiliana/);
       await app.page.getByTestId('transcript').evaluate((list) => list.scrollBy(0, 600));
       await app.page.getByLabel('Go to latest message').waitFor();
     },
@@ -106,16 +105,12 @@ export const scenes: Scene[] = [
       await app.waitForText('Shop server not reachable');
     },
   },
-  {
-    name: 'chat-loading',
-    preparePage: (app) => app.interceptRequests(/\/messages$/, 'pending'),
-    showState: (app) => openConversation(app, /gift wrap two/, 'Mark handled'),
-  },
-  {
-    name: 'chat-error',
-    preparePage: (app) => app.interceptRequests(/\/messages$/, SERVER_ERROR),
-    showState: (app) => openConversation(app, /gift wrap two/, 'We couldn’t load this'),
-  },
+  ...createQueryStateScenes({
+    name: 'chat',
+    tabName: 'Home',
+    buttonNames: [/^\d+ Chats/, /gift wrap two/],
+    request: /\/messages$/,
+  }),
   {
     name: 'chat-long-content',
     startShop: startLongContentShop,

@@ -7,10 +7,10 @@ import { formatCount } from '../../format/numbers.ts';
 import { useDetailNavigation } from '../../navigation/useDetailNavigation.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Notice } from '../../ui/Notice.tsx';
-import { ApprovalActions } from '../approvals/ApprovalActions.tsx';
 import { DetailLine } from '../approvals/DetailLine.tsx';
+import { AgentApprovalActions } from './AgentApprovalActions.tsx';
 import { ChangeCard } from './ChangeCard.tsx';
-import { describeConflict, findChangeWarning } from './describeChange.ts';
+import { findChangeWarning } from './describeChange.ts';
 
 interface ImportSummaryProps {
   approvalId: string;
@@ -63,15 +63,7 @@ export function AgentApprovalCard({ approval, onDecline }: AgentApprovalCardProp
         <ImportSummary {...change.importCounts} approvalId={id} currency={change.currency} />
       )}
       {warning && <Notice tone="attention" icon={TriangleAlert} message={warning} />}
-      {change.conflict ? (
-        <Notice
-          tone="neutral"
-          title="Not applied"
-          message={describeConflict(change.conflict, change)}
-        />
-      ) : (
-        <ApprovalActions approval={approval} onDecline={() => onDecline(approval)} />
-      )}
+      <AgentApprovalActions approval={approval} onDecline={() => onDecline(approval)} />
     </ChangeCard>
   );
 }

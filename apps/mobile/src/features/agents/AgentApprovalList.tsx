@@ -1,7 +1,7 @@
 import type { AgentApproval } from '@shop/core/api/approvals';
 import Bot from 'lucide-react-native/icons/bot';
 import { useCallback, useState, type ReactElement } from 'react';
-import { useDetailNavigation } from '../../navigation/useDetailNavigation.ts';
+import { useDetailNavigation, type DetailRoute } from '../../navigation/useDetailNavigation.ts';
 import { useInitialDetail } from '../../navigation/useInitialDetail.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
@@ -13,6 +13,12 @@ import { AgentActivityRow } from './AgentActivityRow.tsx';
 import { AgentApprovalCard } from './AgentApprovalCard.tsx';
 import { DeclineChangeSheet } from './DeclineChangeSheet.tsx';
 import { useAgentTokenListQuery } from './queries.ts';
+
+function getInitialRoute({ id, state, payload }: AgentApproval): DetailRoute {
+  return state === 'pending' && payload.subject === 'import'
+    ? { name: 'ProposedImport', params: { approvalId: id, currency: payload.currency } }
+    : { name: 'AgentActivity' };
+}
 
 function EmptyAgentApprovalList(): ReactElement {
   const { openDetail } = useDetailNavigation();
@@ -44,7 +50,8 @@ export function AgentApprovalList(): ReactElement {
     ),
     [],
   );
-  useInitialDetail(query.data?.items[0] && { name: 'AgentActivity' });
+  const firstApproval = query.data?.items[0];
+  useInitialDetail(firstApproval && getInitialRoute(firstApproval));
 
   return (
     <>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../ui/Text.tsx';
 import { spacing, useColors } from '../../ui/theme.ts';
+import { DetailLine } from '../approvals/DetailLine.tsx';
 import type { FieldDescription } from './describeFields.ts';
 import { FieldValue } from './FieldValue.tsx';
 
@@ -27,6 +28,10 @@ export function FieldDiff({
   const colors = useColors();
   const texts = [previousText, proposedText].filter((text) => text !== null);
   const hasBothValues = texts.length === 2;
+  if (!hasBothValues && !previousPhotoId && !proposedPhotoId) {
+    return <DetailLine label={label}>{texts.join()}</DetailLine>;
+  }
+
   const isInline =
     hasBothValues && texts.every((text) => text.length * fontScale <= MAX_INLINE_TEXT_LENGTH);
   const hasCaptions = hasBothValues && !isInline;

@@ -23,17 +23,17 @@ export function NewAgentSheet({ onClose }: { onClose: () => void }): ReactElemen
   const styles = useStyles();
   const copyText = useCopyText();
   const [name, setName] = useState('');
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const [wasSubmitted, setWasSubmitted] = useState(false);
   const [newToken, setNewToken] = useState<NewAgentToken | null>(null);
   const creation = useMutation({
     sendRequest: (client) => client.createAgentToken({ name }),
     onSuccess: (token) => setNewToken(token),
   });
+  const errorMessage = createAgentTokenSchema.safeParse({ name }).error?.issues[0]?.message;
 
   function handleSubmit(): void {
-    const { error } = createAgentTokenSchema.safeParse({ name });
-    setErrorMessage(error?.issues[0]?.message);
-    if (!error) creation.run();
+    setWasSubmitted(true);
+    if (errorMessage === undefined) creation.run();
   }
 
   return newToken ? (
@@ -49,7 +49,7 @@ export function NewAgentSheet({ onClose }: { onClose: () => void }): ReactElemen
       onClose={onClose}
     >
       <View style={styles.tokenBox}>
-        <Text selectable style={styles.token}>
+        <Text variant="secondary" selectable style={styles.token}>
           {newToken.token}
         </Text>
       </View>
@@ -69,12 +69,12 @@ export function NewAgentSheet({ onClose }: { onClose: () => void }): ReactElemen
     >
       <TextField
         label="Name"
-        placeholder="Catalogue agent"
+        placeholder="For example, Stock agent"
         lengthLimit={MAX_AGENT_NAME_LENGTH}
         autoFocus
         enterKeyHint="done"
         value={name}
-        error={errorMessage}
+        error={wasSubmitted ? errorMessage : undefined}
         onChangeText={setName}
         onSubmitEditing={handleSubmit}
       />

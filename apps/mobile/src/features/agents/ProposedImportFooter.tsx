@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { ScreenFooter } from '../../ui/Screen.tsx';
-import { ApprovalActions } from '../approvals/ApprovalActions.tsx';
 import { useApprovalQuery } from '../approvals/queries.ts';
+import { AgentApprovalActions } from './AgentApprovalActions.tsx';
 import { DeclineChangeSheet } from './DeclineChangeSheet.tsx';
 
 export function ProposedImportFooter({ approvalId }: { approvalId: string }): ReactElement | null {
@@ -10,7 +10,7 @@ export function ProposedImportFooter({ approvalId }: { approvalId: string }): Re
   if (approval?.kind !== 'agent_change') return null;
   return (
     <ScreenFooter>
-      <ApprovalActions approval={approval} onDecline={() => setIsDeclining(true)} />
+      <AgentApprovalActions approval={approval} onDecline={() => setIsDeclining(true)} />
       {isDeclining && (
         <DeclineChangeSheet approval={approval} onClose={() => setIsDeclining(false)} />
       )}

@@ -26,7 +26,7 @@ export function CustomerApprovalCard({
   onDecline,
 }: CustomerApprovalCardProps): ReactElement {
   const { order, payload, createdAt, state } = approval;
-  const { openDetail } = useDetailNavigation();
+  const { openDetail, selectedRoute } = useDetailNavigation();
   const isNarrowWindow = useIsNarrowWindow();
   const isLargeText = useIsLargeText();
   const customerName = getCustomerName(approval);
@@ -44,6 +44,9 @@ export function CustomerApprovalCard({
           />
         }
         hasChevron
+        isSelected={
+          selectedRoute?.name === 'OrderDetail' && selectedRoute.params.orderId === order.id
+        }
         onPress={() => openDetail({ name: 'OrderDetail', params: { orderId: order.id } })}
       />
       <ApprovalCardBody>

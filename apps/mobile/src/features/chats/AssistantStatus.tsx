@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
     marginVertical: -spacing.sm,
     paddingHorizontal: spacing.xs,
   },
-  message: { flex: 1 },
+  message: { flex: 1, paddingVertical: spacing.sm },
 });

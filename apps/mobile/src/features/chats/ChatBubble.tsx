@@ -67,14 +67,14 @@ export function ChatBubble(props: ChatBubbleProps): ReactElement {
 const styles = StyleSheet.create({
   bubble: {
     minWidth: 2 * radii.card,
-    maxWidth: 440,
+    maxWidth: '84%',
     rowGap: 2,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.card,
   },
-  start: { alignSelf: 'flex-start', marginRight: '14%', borderBottomLeftRadius: spacing.xs },
-  end: { alignSelf: 'flex-end', marginLeft: '14%', borderBottomRightRadius: spacing.xs },
+  start: { alignSelf: 'flex-start', borderBottomLeftRadius: spacing.xs },
+  end: { alignSelf: 'flex-end', borderBottomRightRadius: spacing.xs },
   startContinuation: { borderTopLeftRadius: spacing.xs },
   endContinuation: { borderTopRightRadius: spacing.xs },
   inline: { flexDirection: 'row', alignItems: 'flex-end', columnGap: spacing.sm },

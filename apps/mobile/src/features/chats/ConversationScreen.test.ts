@@ -1,7 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createPaidOrder, getLastChatText, sendCustomerMessages } from '../../../test/customer.ts';
 import { dropNextWriteResponse } from '../../../test/dropNextWriteResponse.ts';
-import { fillField, openOrder, pressButton, waitForTextToDisappear } from '../../../test/owner.ts';
+import {
+  fillField,
+  openOrder,
+  pressButton,
+  pressSheetButton,
+  waitForTextToDisappear,
+} from '../../../test/owner.ts';
 import { renderApp } from '../../../test/renderApp.tsx';
 import { startOpenShop, startTestShop } from '../../../test/startTestShop.ts';
 

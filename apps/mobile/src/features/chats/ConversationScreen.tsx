@@ -4,6 +4,7 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useRef, type ReactElement } from 'react';
 import { OfflineBanner } from '../../connection/OfflineBanner.tsx';
 import { QueryContent } from '../../connection/QueryContent.tsx';
+import { useIsOffline } from '../../connection/sessionContext.ts';
 import type { DetailScreenProps } from '../../navigation/routes.ts';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
@@ -12,15 +13,18 @@ import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
 import { useIsKeyboardVisible } from '../../ui/useIsKeyboardVisible.ts';
 import { getCustomerName } from '../orders/orderLabels.ts';
 import { ConversationNotices } from './ConversationNotices.tsx';
+import type { MessageListHandle } from './MessageList.tsx';
 import { useConversationQuery } from './queries.ts';
 import { ReplyComposer } from './ReplyComposer.tsx';
-import { Transcript, type TranscriptHandle } from './Transcript.tsx';
+import { Transcript } from './Transcript.tsx';
 import { TranscriptSkeleton } from './TranscriptSkeleton.tsx';
 
 function ConversationContent({ conversation }: { conversation: Conversation }): ReactElement {
-  const transcriptRef = useRef<TranscriptHandle>(null);
-  // Above the keyboard, a small phone has room only for the transcript and the input.
-  const isCompact = useIsKeyboardVisible();
+  const transcriptRef = useRef<MessageListHandle>(null);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isOffline = useIsOffline();
+  // With the keyboard or the offline banner, a small phone fits only the transcript and the input.
+  const isCompact = isKeyboardVisible || isOffline;
   if (conversation.isErased) {
     return (
       <EmptyState

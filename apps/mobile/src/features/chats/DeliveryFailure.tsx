@@ -64,7 +64,7 @@ export function DeliveryFailure({
   return (
     <View>
       <Text variant="secondary" color="critical" align={align}>
-        {REASON_BY_FAILURE_CODE[failureCode] + (isRetrying ? ' The shop keeps trying.' : '')}
+        {REASON_BY_FAILURE_CODE[failureCode] + (isRetrying ? '\nThe shop keeps trying.' : '')}
       </Text>
       <View style={[styles.buttons, align === 'right' && styles.rightAligned]}>
         {failureCode !== 'identity_changed' && (

@@ -29,7 +29,13 @@ export function MessageFooter({ message, color }: MessageFooterProps): ReactElem
   const texts = [AUTHOR_LABELS[message.author], formatTime(message.createdAt), indicator?.label];
   return (
     <View style={styles.footer}>
-      <Text variant="caption" color={color} align="right" style={styles.text}>
+      <Text
+        variant="caption"
+        color={color}
+        align="right"
+        maxFontSizeMultiplier={1.5}
+        style={styles.text}
+      >
         {texts.filter(Boolean).join(' · ')}
       </Text>
       {indicator && <indicator.icon size={13} color={colors[color]} />}

@@ -3,8 +3,6 @@ import type { SendFailureCode } from '@shop/core/api/messenger';
 import { isEqual } from 'es-toolkit/predicate';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatDay } from '../../format/dates.ts';
-import { Badge } from '../../ui/Badge.tsx';
 import { useIsLargeText } from '../../ui/layout.ts';
 import { spacing } from '../../ui/theme.ts';
 import { AttachmentTile } from './AttachmentTile.tsx';
@@ -24,7 +22,7 @@ const VARIANT_BY_AUTHOR: Record<TranscriptMessage['author'], ChatBubbleVariant> 
 
 const RETRIED_FAILURE_CODES: SendFailureCode[] = ['unavailable', 'rate_limited'];
 
-interface TranscriptRowProps extends GroupPosition {
+interface TranscriptRowProps extends Omit<GroupPosition, 'isFirstOfDay'> {
   message: TranscriptMessage;
 }
 
@@ -56,14 +54,9 @@ function MessageBubble({
 }
 
 export const TranscriptRow = memo(function TranscriptRow(props: TranscriptRowProps): ReactElement {
-  const { message, isFirstOfDay, isFirstOfGroup } = props;
+  const { message, isFirstOfGroup } = props;
   return (
     <View style={isFirstOfGroup ? styles.firstOfGroup : styles.continuation}>
-      {isFirstOfDay && (
-        <View style={styles.day}>
-          <Badge label={formatDay(message.createdAt)} tone="neutral" />
-        </View>
-      )}
       <MessageBubble {...props} />
       {message.status === 'undelivered' && message.failureCode && (
         <View style={styles.failure}>
@@ -82,6 +75,5 @@ export const TranscriptRow = memo(function TranscriptRow(props: TranscriptRowPro
 const styles = StyleSheet.create({
   firstOfGroup: { paddingTop: spacing.sm },
   continuation: { paddingTop: 2 },
-  day: { alignItems: 'center', paddingTop: spacing.sm, paddingBottom: spacing.md },
   failure: { paddingTop: spacing.xs, paddingHorizontal: spacing.xs },
 });

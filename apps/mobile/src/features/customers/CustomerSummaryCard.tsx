@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDay } from '../../format/dates.ts';
 import { Card, CardBlock } from '../../ui/Card.tsx';
+import { useIsLargeText } from '../../ui/layout.ts';
 import { Monogram } from '../../ui/Monogram.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/theme.ts';
@@ -23,12 +24,15 @@ function Statistic({ label, value }: { label: string; value: string }): ReactEle
 }
 
 export function CustomerSummaryCard({ customer }: { customer: Customer }): ReactElement {
+  const isLargeText = useIsLargeText();
   const name = getCustomerName({ customerName: customer.displayName });
   return (
     <Card>
       <CardBlock>
         <View style={styles.identity}>
-          <Monogram name={name} size={52} tone={customer.isErased ? 'neutral' : 'success'} />
+          {!isLargeText && (
+            <Monogram name={name} size={52} tone={customer.isErased ? 'neutral' : 'success'} />
+          )}
           <View style={styles.texts}>
             <Text role="heading" variant="heading">
               {name}

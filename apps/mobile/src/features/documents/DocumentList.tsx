@@ -65,7 +65,7 @@ export function DocumentList({ documents }: { documents: ShopDocument[] }): Reac
       {matches.length === 0 ? (
         <NoMatches
           pluralName="documents"
-          message="Try a word from its label or a product’s name."
+          message="Try a label or a product name."
           onShowAll={() => setSearchText('')}
         />
       ) : (

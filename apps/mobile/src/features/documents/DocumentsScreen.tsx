@@ -11,6 +11,7 @@ import { Button, ButtonRow } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Screen, ScreenFooter } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
+import { useIsKeyboardVisible } from '../../ui/useIsKeyboardVisible.ts';
 import { DocumentList } from './DocumentList.tsx';
 import { useDocumentListQuery } from './queries.ts';
 import { UploadStatusBanner } from './UploadStatusBanner.tsx';
@@ -18,6 +19,8 @@ import { useDocumentUpload } from './useDocumentUpload.ts';
 
 export function DocumentsScreen({ navigation }: DetailScreenProps<'Documents'>): ReactElement {
   const { filePicker } = usePlatformServices();
+  const query = useDocumentListQuery();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const upload = useDocumentUpload({
     getFile: () => filePicker.pickFile(['pdf', 'image']),
     onUploaded: (file) => navigation.navigate('NewDocument', { file }),
@@ -27,7 +30,7 @@ export function DocumentsScreen({ navigation }: DetailScreenProps<'Documents'>):
       <ScreenHeader title="Documents" />
       <OfflineBanner />
       <UploadStatusBanner status={upload.status} />
-      <QueryContent query={useDocumentListQuery()}>
+      <QueryContent query={query}>
         {({ items }) =>
           items.length === 0 ? (
             <EmptyState
@@ -41,18 +44,20 @@ export function DocumentsScreen({ navigation }: DetailScreenProps<'Documents'>):
           )
         }
       </QueryContent>
-      <ScreenFooter>
-        <ButtonRow>
-          <Button
-            label="Scan"
-            icon={ScanLine}
-            variant="secondary"
-            isDisabled={upload.isDisabled || upload.isPending}
-            onPress={() => navigation.navigate('DocumentScanner')}
-          />
-          <Button label="Add file" icon={Plus} onPress={upload.run} {...getButtonState(upload)} />
-        </ButtonRow>
-      </ScreenFooter>
+      {query.data && !isKeyboardVisible && (
+        <ScreenFooter>
+          <ButtonRow>
+            <Button
+              label="Scan"
+              icon={ScanLine}
+              variant="secondary"
+              isDisabled={upload.isDisabled || upload.isPending}
+              onPress={() => navigation.navigate('DocumentScanner')}
+            />
+            <Button label="Add file" icon={Plus} onPress={upload.run} {...getButtonState(upload)} />
+          </ButtonRow>
+        </ScreenFooter>
+      )}
     </Screen>
   );
 }
