@@ -69,6 +69,8 @@ export function Sheet({ title, message, onClose, children, footer }: SheetProps)
           role="button"
           aria-label="Close"
           onPress={handleDismiss}
+          // Without it, VoiceOver taps the centre of this area, which the sheet can cover.
+          onAccessibilityTap={handleDismiss}
           style={StyleSheet.absoluteFill}
         />
         <Animated.View

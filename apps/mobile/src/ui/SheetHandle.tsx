@@ -33,6 +33,7 @@ export function SheetHandle({ onDrag, onDismiss }: SheetHandleProps): ReactEleme
       testID="sheet-handle"
       style={styles.dragArea}
       onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => false}
       onResponderGrant={handleGrant}
       onResponderMove={(event) => onDrag(getDistance(event))}
       onResponderRelease={handleRelease}

@@ -1,4 +1,4 @@
-import type { PaidTotals, PeriodTotal } from '@shop/core/api/home';
+import type { PaidTotals } from '@shop/core/api/home';
 import { formatMoney } from '@shop/core/money/formatMoney';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';

@@ -27,7 +27,12 @@ function ToastView({ kind, message, position }: Toast & ToastHostProps): ReactEl
         <View>
           <Icon size={20} color={colors[contentColor]} />
         </View>
-        <Text variant="secondaryStrong" color={contentColor} style={styles.message}>
+        <Text
+          variant="secondaryStrong"
+          color={contentColor}
+          maxFontSizeMultiplier={1.4}
+          style={styles.message}
+        >
           {message}
         </Text>
       </View>
