@@ -174,8 +174,11 @@ test('answers a throttled customer again after a minute', async () => {
   expect(await sendCustomerMessage(shop, 'menu')).toContain('Test Oil');
 });
 
-test('refuses a huge message without parsing it', async () => {
+test.each([
+  ['characters', '1 test oil, '.repeat(5000)],
+  ['tokens', '1 oil, '.repeat(101)],
+])('refuses a message with too many %s', async (_description, text) => {
   const shop = await createOpenShop();
 
-  expect(await sendCustomerMessage(shop, '1 test oil, '.repeat(5000))).toContain('too long');
+  expect(await sendCustomerMessage(shop, text)).toContain('too long');
 });

@@ -21,6 +21,10 @@ import { hasOnlyLexiconWords, isProductRequest } from './parsing/messagePredicat
 import { findRequestedLanguage } from './parsing/namedOptions.ts';
 import type { Answer } from './parsing/parseAnswer.ts';
 import type { ParsedMessage } from './parsing/parseMessage.ts';
+import { tokenizeText } from './parsing/words/tokenizeText.ts';
+
+/** Enough for a list of the 50 products that an order can have. */
+const MAX_TOKEN_COUNT = 300;
 
 /** These work at every prompt, when the message says nothing else. */
 const GLOBAL_COMMANDS: Command[] = [
@@ -118,11 +122,14 @@ function routeText(turn: ChatTurn): void {
   if (isLanguageOffered) offerLanguage(turn, parsed.language);
 }
 
+function isTooLong(text: string): boolean {
+  return text.length > MAX_MESSAGE_LENGTH || tokenizeText(text).length > MAX_TOKEN_COUNT;
+}
+
 export function routeMessage(turn: ChatTurn): void {
   if (!admitMessage(turn)) return;
   const { message, messages } = turn;
-  if (message.text.length > MAX_MESSAGE_LENGTH)
-    return escalateConversation(turn, messages.messageTooLong);
+  if (isTooLong(message.text)) return escalateConversation(turn, messages.messageTooLong);
   if (message.attachmentKind !== null) {
     if (message.text === '') return escalateConversation(turn, messages.attachmentReceived);
     escalateConversation(turn, messages.captionedAttachmentReceived);

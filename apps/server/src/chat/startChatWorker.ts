@@ -12,6 +12,7 @@ import { WakeSignal } from '../runtime/WakeSignal.ts';
 import type { ChatContext } from './ChatContext.ts';
 import { refreshCatalogueIndex } from './getCatalogueIndex.ts';
 import { handleIncomingMessage } from './handleIncomingMessage.ts';
+import { warmUpParser } from './warmUpParser.ts';
 
 /** Starts the messenger, stores what it receives, and handles each sender's messages in order. */
 export function startChatWorker(context: ChatContext): Worker {
@@ -34,7 +35,10 @@ export function startChatWorker(context: ChatContext): Worker {
     name: 'catalogue-index',
     logger: context.logger,
     intervalMs: 1_000,
-    runPass: () => refreshCatalogueIndex(context),
+    async runPass() {
+      await refreshCatalogueIndex(context);
+      await warmUpParser();
+    },
   });
 
   context.messenger.start({

@@ -2,7 +2,7 @@ import { uniq } from 'es-toolkit/array';
 import { sendReply, type ChatTurn } from '../ChatTurn.ts';
 import { listVisibleRecentOrders } from '../customerOrders.ts';
 import type { Command } from '../lexicon/Lexicon.ts';
-import type { Mention } from '../parsing/elements.ts';
+import { findNeighbor, hasTag, type Mention, type Word } from '../parsing/elements.ts';
 import { findMainCommand } from '../parsing/findMainCommand.ts';
 import { isQuestion } from '../parsing/messagePredicates.ts';
 import type { ParsedMessage } from '../parsing/parseMessage.ts';
@@ -24,9 +24,18 @@ function answerInquiries(turn: ChatTurn, inquiries: Mention[]): void {
     sendReply(turn, turn.messages.interpretationHint);
 }
 
+/** True for `the usual and a candle`, and false for `a candle, same as last time`. */
+function isRepeatAnItem(words: Word[]): boolean {
+  const index = words.findIndex((word) => word.tag === 'repeat');
+  return ([-1, 1] as const).some((step) =>
+    hasTag(findNeighbor(words, index, step, ['repeat', 'article', 'punctuation', 'polite']), 'and'),
+  );
+}
+
 /** Finds what else a message asks besides its order, such as `and how much is delivery?`. */
 function findSideCommand(parsed: ParsedMessage): Command | undefined {
-  const sideCommands: Command[] = ['complaint', 'paid', 'human', 'repeat'];
+  const sideCommands: Command[] = ['complaint', 'paid', 'human'];
+  if (isRepeatAnItem(parsed.words)) sideCommands.push('repeat');
   if (isQuestion(parsed)) sideCommands.push('health', 'delivery', 'returns', 'status');
   return parsed.commands.find((command) => sideCommands.includes(command));
 }

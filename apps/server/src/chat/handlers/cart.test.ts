@@ -110,6 +110,19 @@ test('repeats the last order', async () => {
   expect(await sendCustomerMessage(shop, 'same as last time')).toContain('Subtotal: $50.00');
 });
 
+test.each([
+  ['the usual and 1 test oil', 'Subtotal: $62.50'],
+  ['1 test oil, same as last time', 'Subtotal: $12.50'],
+])(
+  'repeats the last order for %j only if it is one of the items',
+  async (text, expectedSubtotal) => {
+    const shop = await createOilShop();
+    await createConfirmedOrder(shop, { request: TWO_ITEM_REQUEST });
+
+    expect(await sendCustomerMessages(shop, [text, 'cart'])).toContain(expectedSubtotal);
+  },
+);
+
 test('keeps the quantity when a choice is answered with a name', async () => {
   const shop = await createOilShop();
 

@@ -20,6 +20,9 @@ import { getLatestOrder, requestOrderSummary, updateTestProfile } from '../../..
 import { findOrderQuestion } from '../../checks/checkQuestions.ts';
 import { HOUR_MS } from '../../runtime/Clock.ts';
 
+const QUALIFIED_YES = "yes but I'm 17";
+const ADDRESS_TEXT = 'Marta Díaz, 48 Alder Street, Portland OR 97205, United States';
+
 async function createShopAtQuestion(...checks) {
   const shop = await createShopWithChecks(...checks);
   await placeTestOrder(shop);
@@ -62,7 +65,7 @@ test('asks a check with the order number and what to reply', async () => {
   );
 });
 
-test.each(["yes but I'm 17", 'ok', '25', 'I am 25 years old', '👍'])(
+test.each([QUALIFIED_YES, 'ok', '25', 'I am 25 years old', '👍'])(
   'asks an age check again after "%s"',
   async (text) => {
     const shop = await createShopAtQuestion(AGE_CHECK);
@@ -71,6 +74,19 @@ test.each(["yes but I'm 17", 'ok', '25', 'I am 25 years old', '👍'])(
     expect(await getLatestOrderState(shop)).toBe('awaiting_checks');
   },
 );
+
+test.each([
+  ['the address prompt', ['1 test oil', 'checkout', QUALIFIED_YES, ADDRESS_TEXT, 'yes']],
+  ['the summary', ['1 test oil', 'checkout', ADDRESS_TEXT, QUALIFIED_YES, 'yes']],
+])('still asks an age check after a qualified yes at %s', async (_description, texts) => {
+  const shop = await createShopWithChecks(AGE_CHECK);
+
+  expect(await sendCustomerMessages(shop, texts)).toContain(AGE_CHECK.message);
+  expect(await getLatestOrder(shop)).toMatchObject({
+    state: 'awaiting_checks',
+    lines: [{ qty: 1 }],
+  });
+});
 
 test('does not pass an age check with a second yes that was sent while the computer slept', async () => {
   const shop = await createShopWithChecks(AGE_CHECK);

@@ -109,8 +109,12 @@ export function findNeighbor<Item extends Element>(
   skippedTags: ElementTag[],
 ): Item | undefined {
   let neighborIndex = index + step;
-  while (hasTag(elements[neighborIndex], ...skippedTags)) neighborIndex += step;
-  return elements[neighborIndex];
+  let neighbor = elements[neighborIndex];
+  while (neighbor && skippedTags.includes(neighbor.tag)) {
+    neighborIndex += step;
+    neighbor = elements[neighborIndex];
+  }
+  return neighbor;
 }
 
 /** True when `element`, which follows an item, cannot continue that item. */

@@ -205,8 +205,11 @@ test.each(['skin care', 'skincare', 'what skin care do you have?'])(
   },
 );
 
-test('reports an ordered item that matches no product', () => {
-  expect(parseTestMessage('2 soaps and 1 unicorn horn').unknownItems).toEqual(['unicorn horn']);
+test.each([
+  ['2 soaps and 1 unicorn horn', ['unicorn horn']],
+  ['2 soaps, I’ll be there in 10 minutes', []],
+])('reports the ordered items of %j that match no product', (text, expectedItems) => {
+  expect(parseTestMessage(text).unknownItems).toEqual(expectedItems);
 });
 
 test.each([

@@ -83,13 +83,25 @@ function isListedWithOrder(item: Item, items: Item[], clauses: Clause[]): boolea
   return item.verb === null && !isSignature && !isAside && isInquiry(item, items);
 }
 
-function findUnknownItem({ elements }: Clause): string[] {
-  const startsLikeItem = hasTag(elements[0], 'one', 'vague') || containsTag(elements, 'number');
-  if (elements.some(isMention) || !startsLikeItem) return [];
+/** Finds the `unicorn horn` of `…and 1 unicorn horn`, but not the `minutes` of `see you in 10 minutes`. */
+function findUnknownItem({ elements, separators }: Clause): string[] {
   const words = elements.filter((element) => !isMention(element));
+  const isListed =
+    hasTag(words[0], 'one', 'vague') && (separators.length === 0 || containsTag(separators, 'and'));
+  const isCounted =
+    containsTag(words, 'number') &&
+    (hasTag(words[0], 'number') || containsTag(words, 'want', 'order', 'add', 'times'));
+  if (words.length < elements.length || !(isListed || isCounted)) return [];
   const isKnownWord = (word: Word): boolean => !isUnknownWord(word);
   const nameWords = dropRightWhile(dropWhile(words, isKnownWord), isKnownWord);
-  return nameWords.length === 0 ? [] : [nameWords.map((word) => word.sourceText).join(' ')];
+  return nameWords.length === 0
+    ? []
+    : [
+        nameWords
+          .map((word) => word.sourceText)
+          .join(' ')
+          .replaceAll("' ", "'"),
+      ];
 }
 
 function listChanges(

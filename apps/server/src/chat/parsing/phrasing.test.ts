@@ -19,6 +19,8 @@ const PRODUCT_NAMES = {
     'Teddy large',
     'Propolis lip balm',
     'Ginger',
+    'Strawberry jam',
+    'Apricot jam',
   ],
   es: [
     'Queso de cabra',
@@ -29,7 +31,14 @@ const PRODUCT_NAMES = {
     'Gorra blanca',
   ],
   fr: ['Sécateur', 'Gourde 500 ml', 'Gourde 750 ml', 'Panier osier', 'Jus de pomme'],
-  de: ['Sockenwolle grau', 'Helm Größe M', 'Helm Größe L', 'Senf mittelscharf'],
+  de: [
+    'Sockenwolle grau',
+    'Helm Größe M',
+    'Helm Größe L',
+    'Senf mittelscharf',
+    'Erdbeermarmelade',
+    'Aprikosenmarmelade',
+  ],
   it: ['Teiera', 'Cover iPhone 15', 'Cover iPhone 14', 'Auricolari'],
   'pt-BR': ['Torta de limão', 'Caneca', 'Calça preta'],
 };
@@ -55,6 +64,13 @@ test.each([
   ['en', '2 blue mugs and 1 red', 'add 2 Blue mug, add 1 Red mug'],
   ['en', '2 red and 3 blue mugs', 'add 2 Red mug, add 3 Blue mug'],
   ['en', 'a black tee in medium and one in large', 'add 1 Tee, black, M, add 1 Tee, black, L'],
+  ['en', 'a strawberry and an apricot jam', 'add 1 Strawberry jam, add 1 Apricot jam'],
+  [
+    'de',
+    'eine Erdbeer- und eine Aprikosenmarmelade',
+    'add 1 Erdbeermarmelade, add 1 Aprikosenmarmelade',
+  ],
+  ['de', '3 Erdbeermarmeladen und 1 Aprikose', 'add 3 Erdbeermarmelade, add 1 Aprikosenmarmelade'],
   ['es', '3 chorizos, 2 dulces y 1 picante', 'add 2 Chorizo dulce, add 1 Chorizo picante'],
   ['de', 'einen Helm in M und einen in L', 'add 1 Helm Größe M, add 1 Helm Größe L'],
 ])('completes the omitted noun in the %s message %j', (language, text, expected) => {

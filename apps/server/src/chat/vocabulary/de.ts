@@ -5,7 +5,7 @@ export const germanVocabulary: Vocabulary = {
     want: `${inflectStems('pack bring reservier notier besorg wähl wünsch gönn stell', 'e en st')}
       ${inflectStems(
         'vor mit vorbei rüber dazu bei bereit weg zurück beiseite zu ein',
-        'bestellen bringen schicken legen stellen packen liefern senden',
+        'bestellen bringen schicken legen stellen packen liefern senden zubestellen zuschicken zulegen zusenden',
       )}
       packt stell stellt notier besorg bring bringt reservier reserviert legst legt nähme nehmt benötigt braucht bräucht bestell
       kauf zukommen beiseite aufheben vormerken fertigmachen erwerben testen entschieden entscheide
@@ -25,7 +25,7 @@ export const germanVocabulary: Vocabulary = {
       wirklich natürlich definitiv endlich spontan lassen dir dich i Frau Herr lieb liebe lieben
       Leute zusammen folgende Artikel freundlicherweise netterweise liebsten besten vielen
       herzlichen bitteschön Adresse verpackt fragen tät würdest würdet könntet magst nett toll
-      vorbei rüber hin her bereit`,
+      vorbei rüber hin her bereit kannste freuen freundlich`,
   },
   functionWords: {
     please: 'bitte gern gerne',
@@ -34,7 +34,7 @@ export const germanVocabulary: Vocabulary = {
     possessive: 'mein meine meinen meiner unser unsere unseren',
     clauseOpener: 'weil da denn dass damit sobald obwohl',
     relative: 'welcher welche welches',
-    condition: 'wenn falls sofern',
+    condition: `wenn falls sofern ob`,
     purpose: 'für',
     price: 'viel wieviel teuer Preis Preise kostet kosten',
     piece: 'Stück Stk St',

@@ -5,7 +5,7 @@ export const englishVocabulary: Vocabulary = {
     want: `wants wanting needs needing needed require requires required request requesting buying
       purchasing preorder grabbing nab sending post posting mail dispatch supply sort save book
       choose pick opt spare fetch chuck bung sling toss throw wrap organise organize arrange keen
-      keep bake secure claim craving having trying reserving bagsy earmark`,
+      keep bake secure claim craving having trying reserving bagsy earmark receive`,
     past: `bought purchased ordered received arrived came gave took ate drank posted mailed tried
       saw`,
     hesitation: `probably prob likely considering tempted wish unless suppose supposing imagine
@@ -24,7 +24,8 @@ export const englishVocabulary: Vocabulary = {
       better we've we'd you're you'd you'll you've imma myself ourselves yourself him her his their
       hon love luv darling buddy pal dude man folks team everyone friend yo righto that'll that'd
       it'll it'd they're there's here's cud wud cn whenever convenient wrapped address parcel
-      package following down aside xxx xo xoxo`,
+      package following down aside xxx xo xoxo wonder wondered ask late trouble bother babe lovey
+      sweetie boss chief legend fam`,
   },
   functionWords: {
     please: 'please pls plz plse ples pleeease kindly',
@@ -34,7 +35,7 @@ export const englishVocabulary: Vocabulary = {
     clauseOpener: `because cos coz cause since as who which when whenever while although though we
       he she they i'm i've we've it's he's she's they're`,
     relative: 'that which',
-    condition: 'if provided providing assuming',
+    condition: `if provided providing assuming whether`,
     purpose: 'for',
     price: 'much price prices cost costs quote',
     piece: 'piece pieces pc pcs unit units',
@@ -43,7 +44,8 @@ export const englishVocabulary: Vocabulary = {
     praise: `cute gorgeous beautiful pretty adorable fab fabulous fantastic excellent superb yummy
       tasty scrumptious delish lush incredible stunning legendary glorious finest best new usual
       trusty handmade homemade handcrafted artisan freshly baked fresh lovely nice amazing wonderful
-      delicious famous favourite favorite cheeky divine heavenly ripe juicy same good very`,
+      delicious famous favourite favorite cheeky divine heavenly ripe juicy same good very little
+      wee`,
     container: `jar tin tub sack carton ball skein hank spool reel bunch bundle punnet block wedge
       wheel stick sheet set pad canister container cup flask jug slab lot portion serving deck tray
       head net pint pouch kit cone`,
@@ -52,7 +54,7 @@ export const englishVocabulary: Vocabulary = {
     variant: `black/blk white/wht red blue green yellow pink purple brown grey/gray navy beige gold
       silver teal khaki burgundy ivory xs xl xxl/2xl mini ground whole bean beans sliced loose
       organic raw virgin plain light dark mild hot matte/matt gloss lined dotted blank size
-      colour/color fresh dried frozen smoked mature dry brut`,
+      colour/color fresh dried frozen smoked mature dry brut blanc noir grigio reserva`,
     standalone: `honey milk butter cream cheese yogurt egg coffee tea chocolate cocoa sugar salt
       pepper vanilla cinnamon ginger garlic chilli rice oat flour bread wine beer whisky rum gin oil
       olive vinegar mustard caramel toffee maple orange lemon lime grapefruit apple pear banana
@@ -74,6 +76,6 @@ export const englishVocabulary: Vocabulary = {
     shirt/tee hoodie/hoody doughnut/donut yogurt/yoghurt chilli/chili/chillies whisky/whiskey
     chocolate/choc jumper/sweater trainer/sneaker wool/woollen/woolen/woolly wood/wooden
     stripe/striped/stripy vegetable/veg/veggie decaf/decaffeinated moisturiser/moisturizer
-    saint/st`,
+    saint/st vitamin/vit`,
   diminutives: [],
 };

@@ -5,16 +5,17 @@ export const spanishVocabulary: Vocabulary = {
     want: `${inflectStems(
       `envi mand reserv apart guard prepar apunt anot separ despach entreg facilit acerc alist empac
         agreg ech`,
-      'a as an e es en áis ar ad aría arías arían aríais aras',
+      'a as an e es en áis ar ad aría arías arían aríais ara aras aran arais éis',
     )} ${inflectStems(
-      'encarg llev necesit precis dese solicit compr orden reserv',
+      'encarg llev necesit precis dese solicit compr orden reserv apunt',
       'o amos ar aré aría aríamos ando',
     )} ${inflectStems('pon tra vend', 'e es en éis er ed ería erías')}
       ponga pongas pongan pondrías traiga traigas traigan dan dais des darías danos quiere quieren
       queríamos querríamos pedimos pediré pediría adquirir cojo coger elijo escojo quedo quedaré
       quedar quedamos agradecería antoja antojan antojó consigues conseguir interesan interesaría
       degustar incluye incluir añades añado pidiendo provoca provocan regalar urge urgen pillar
-      apetecería gustarían renovar reponer`,
+      apetecería gustarían renovar reponer
+      recibir harías hazme`,
     past: `compré compró compraron encargué recibimos recibido llegado mandaste mandaron enviaste
       enviaron regalaron probé comprado trajiste trajeron vi`,
     hesitation: `probablemente seguramente posiblemente capaz ojalá dudo dudando iba pensar pensarlo
@@ -29,7 +30,8 @@ export const spanishVocabulary: Vocabulary = {
       podríamos pudieras pudiera puedan puedas van va será serán favor amigo amiga guapa guapo
       cariño señor señora chicos chicas vecina oiga mire che porfi domicilio dirección siempre
       habitual envuelto envuelta envueltos envueltas estoy estamos mucho muchísimas muchas amable
-      importa importaría siguiente`,
+      importa importaría siguiente preguntar preguntarte preguntaba ser agradezco agradecido
+      agradecida molestia jefe maja majo corazón`,
   },
   functionWords: {
     please: 'favor fa porfa porfavor porfis porfi xfa xfavor plis',

@@ -9,7 +9,8 @@ export const frenchVocabulary: Vocabulary = {
     )} ${inflectStems('prend reprend', 's re rai rais rons rions ra rait')}
       prenez reprend reprenons voulons aimerait aurais aurions voulu enverriez envoies prépares gardes
       réserves prépare garde réserve apporte fournir obtenir acquérir choisis déguster faudra note
-      mettrez mettriez mettrais offrir tente teste rachète achète plairait renouveler`,
+      mettrez mettriez mettrais offrir tente teste rachète achète plairait renouveler
+      remets remettre remettez refais ferais feriez`,
     past: 'acheté achetés achetée achetées commandés commandées reçus reçues offert offerts vu',
     hesitation: `probablement sûrement éventuellement doute envisage failli réfléchir devrais`,
     other_time: 'hier dernier futur habituellement généralement souvent',
@@ -21,7 +22,8 @@ export const frenchVocabulary: Vocabulary = {
       abord là y te t toi lui leur pouvons pourrions pourras pourrez pouviez pouvais allons aimé
       plaisir préférence madame monsieur allez hop top nickel domicile adresse habituelle colis
       emballé emballée emballés emballées ceci cela ci bisous suis serais beaucoup infiniment voici
-      ici laisse laisser laisserais`,
+      ici laisse laisser laisserais jvais demandais demander reconnaissant reconnaissante vouloir
+      veuillez possibilité aimable gentil`,
   },
   functionWords: {
     please: 'plaît svp stp',
@@ -38,7 +40,8 @@ export const frenchVocabulary: Vocabulary = {
   contentWords: {
     praise: `joli jolie beau bel belle bon bonne délicieux délicieuse excellent excellente superbe
       magnifique fameux fameuse merveilleux merveilleuse adorable mignon mignonne sublime savoureux
-      savoureuse nouveau nouvel nouvelle artisanal artisanale frais fraîche même`,
+      savoureuse nouveau nouvel nouvelle artisanal artisanale frais fraîche même petit petite ptit
+      ptite`,
     container: `pot bocal barquette sac brique canette pelote écheveau bobine botte bouquet tablette
       plaque miche bidon fiole étui pochette ballotin lot set pack jeu feuille barre morceau
       plaquette filet kit portion`,

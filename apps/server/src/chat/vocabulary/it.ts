@@ -14,7 +14,8 @@ export const italianVocabulary: Vocabulary = {
       tieni tiene tenga terresti mette metta occorre occorrono occorrerebbe occorrerebbero necessito
       scelgo opto vada vorrebbe vuole volevamo gradiremmo gradisco daresti dareste assaggiare chiedo
       chiederei richiedo andrebbe andrebbero aggiungerei aggiungiamo regalare interessano
-      interesserebbe necessità voglia piacerebbero`,
+      interesserebbe necessità voglia piacerebbero
+      faresti fareste fammi fatemi`,
     past: `acquistato acquistati comprati comprate ordinati ricevuti arrivato arrivata arrivati
       arrivate regalato visto provato`,
     hesitation: `probabilmente eventualmente valutando indeciso indecisa pensarci dovrei`,
@@ -27,7 +28,8 @@ export const italianVocabulary: Vocabulary = {
       volentieri intanto infine proprio davvero quasi sempre qui qua così noi voi lei tu ce ve
       possiamo potremmo potrebbe riesci riuscite riesce riusciresti sarei cara caro signora ragazzi
       ragazze senta guarda ascolta domicilio indirizzo piacere chiedere vanno va avrei avremmo molto
-      tanto infinite`,
+      tanto infinite chiederti chiedervi chiederle chiedevo potessi poteste potesse grato grata
+      gentile raga tesoro`,
   },
   functionWords: {
     please: 'favore perfavore xfavore pf pls cortesia piacere cortesemente gentilmente',

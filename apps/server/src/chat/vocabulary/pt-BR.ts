@@ -9,7 +9,8 @@ export const portugueseVocabulary: Vocabulary = {
       'encomend lev precis necessit desej solicit compr aceit peg reserv',
       'o ar amos aria arei ando',
     )} quer querem queríamos gostaríamos adoraria amaria qria peço pediria trazer traga trazem
-      traria escolho provar testar garantir descola vê bora pedindo marca agenda agendar repor`,
+      traria escolho provar testar garantir descola vê bora pedindo marca agenda agendar repor
+      desce receber faria`,
     past: `comprou encomendei encomendou pediu recebemos chegaram ganhei comi mandou mandaram levei
       peguei vi`,
     hesitation: `provavelmente possivelmente dúvida pensar deveria`,
@@ -21,7 +22,7 @@ export const portugueseVocabulary: Vocabulary = {
       mesmo mesma aqui lá ali aê daí assim te lhe nós gente tu cê podia poderiam podemos conseguem
       conseguiria favor favorzinho gentileza amigo amg querida querido moço pessoal mano senhor
       senhora tava estava estamos vão ia será serão seriam endereço sempre embrulhado embrulhada
-      junto cá estar acho seguinte viu`,
+      junto cá estar acho seguinte viu parceiro chefe amore perguntar puder pudesse`,
   },
   functionWords: {
     please: 'favor porfavor favorzinho gentileza pfv pfvr pf',

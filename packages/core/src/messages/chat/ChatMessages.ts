@@ -45,7 +45,7 @@ export interface ChatMessages {
   inviteRequired: string;
   accessRevoked: string;
   identityChanged: string;
-  /** Follows a reply that rests on the local model's reading of the message. */
+  /** Follows a reply that rests on an uncertain reading of the message. */
   interpretationHint: string;
   /** Offered to a customer who writes in this language while the replies are in another. */
   languageHint: string;

@@ -1,7 +1,7 @@
 import type { Language } from '@shop/core/messages/languages';
 import { MAX_LINE_QTY } from '@shop/core/money/limits';
 import { hasClass, hasTag, type Mention, type Word } from '../elements.ts';
-import { MAX_ANALYSED_ENTRY_COUNT, readName } from '../names/headNouns.ts';
+import { isPackagingNoun, MAX_ANALYSED_ENTRY_COUNT, readName } from '../names/headNouns.ts';
 import { narrowMention } from '../names/mentions.ts';
 import type { NameEntry } from '../names/NameEntry.ts';
 import type { Item } from './Item.ts';
@@ -20,7 +20,10 @@ function findPackSize({ name }: NameEntry, language: Language): number | undefin
       index === 0 ||
       DOZEN_PATTERN.test(text) ||
       name.includes(`(${text})`) ||
-      [previous, next].some((token) => hasTag(token, 'unit', 'times'));
+      [previous, next].some(
+        (token) =>
+          token && (isPackagingNoun(token) || token.tag === 'times') && !hasClass(token, 'variant'),
+      );
     return tag === 'number' && value > 1 && value <= MAX_LINE_QTY && isCount;
   })?.value;
 }
@@ -40,13 +43,14 @@ export function applyQty(item: Item, qty: Word & { value: number }, language: La
   const countsPacks =
     (hasTag(unit, 'unit') && !hasClass(unit, 'piece')) ||
     mention.entries.length > MAX_ANALYSED_ENTRY_COUNT ||
-    mention.nameWords.some((word) => hasTag(word, 'unit', 'number') || hasClass(word, 'container'));
+    mention.nameWords.some((word) => isPackagingNoun(word) && !hasClass(word, 'variant'));
   if (countsPacks) return { ...item, qty: qty.value };
   if (mayBeOnePair(mention, qty))
     return { ...item, qty: qty.value, mention: { ...mention, confidence: 'partial' } };
 
   const packSizes = mention.entries.map((entry) => findPackSize(entry, language) ?? Infinity);
-  if (packSizes.some((size) => size === Infinity) || packSizes.every((size) => size > qty.value))
+  const isPackNamed = mention.nameWords.some(({ value = 0 }) => packSizes.includes(value));
+  if (isPackNamed || packSizes.includes(Infinity) || packSizes.every((size) => size > qty.value))
     return { ...item, qty: qty.value };
   const packSize = Math.max(...packSizes.filter((size) => size <= qty.value));
   const entries = mention.entries.filter((_entry, index) => packSizes[index] === packSize);

@@ -3,6 +3,7 @@ import { takeWhile } from 'es-toolkit/array';
 import {
   containsTag,
   findNeighbor,
+  hasClass,
   hasTag,
   isMention,
   isQty,
@@ -34,11 +35,14 @@ function findLeadingQty(elements: Element[], mention: Mention): Element | undefi
   // An unknown word before the name has already lowered the mention's confidence.
   const gapTags: ElementTag[] = [...QTY_GAP_TAGS, 'polite'];
   if (mention.confidence !== 'certain') gapTags.push('unknown');
-  const index = elements.indexOf(mention);
-  const qty = findNeighbor(elements, index, -1, gapTags);
-  if (isQty(qty)) return qty;
-  const number = findNeighbor(elements, index, -1, [...gapTags, 'filler']);
-  return hasTag(number, 'number') ? number : undefined;
+  if (mention.isEllipsis) gapTags.push('with');
+  const qty = findNeighbor(elements, elements.indexOf(mention), -1, gapTags);
+  if (!isQty(qty)) return undefined;
+  const previous = elements[elements.indexOf(qty) - 1];
+  // The 8 of `size 8 boots` counts nothing.
+  const isLabel =
+    hasTag(previous, 'list_number') || (hasTag(previous, 'unit') && hasClass(previous, 'variant'));
+  return isLabel ? undefined : qty;
 }
 
 function findTrailingQty(
@@ -102,7 +106,8 @@ export function listClauseItems(clause: ResolvedClause, language: Language): Ite
     (element, index) =>
       index > verbIndex &&
       !qtys.includes(element) &&
-      (element.tag === 'number' || (element.tag === 'one' && hasTag(elements[index + 1], 'or'))),
+      (element.tag === 'number' ||
+        (element.tag === 'one' && hasTag(elements[index + 1], 'or', 'number'))),
   );
   const isSwap = verb === 'set' && containsTag(elements, 'swap') && mentions.length === 2;
   return mentions.map((mention, index) => {

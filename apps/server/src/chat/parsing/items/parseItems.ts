@@ -1,5 +1,5 @@
 import type { Language } from '@shop/core/messages/languages';
-import { isSubset, takeWhile } from 'es-toolkit/array';
+import { takeWhile } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import {
   containsClass,
@@ -108,22 +108,34 @@ function distributeQty(items: Item[], clauses: ResolvedClause[]): Item[] {
   return items.map((item) => (isListedName(item, clauses) ? { ...item, qty: 1 } : item));
 }
 
+function isAmongCandidates({ mention: { productIds } }: Item, { mention }: Item): boolean {
+  return (
+    productIds.length <= mention.productIds.length &&
+    mention.productIds.includes(productIds[0] ?? '')
+  );
+}
+
 /** True for the first item of `3 mugs, 2 red and 1 blue`, which the next items break down. */
-function isHeading({ mention, qty }: Item, followingItems: Item[]): boolean {
+function isHeading(heading: Item, followingItems: Item[]): boolean {
+  const { mention, qty } = heading;
   const parts = takeWhile(
     followingItems,
-    (item) => item.qty !== null && isSubset(mention.productIds, item.mention.productIds),
+    (item) =>
+      item.qty !== null &&
+      item.mention.productIds.length < mention.productIds.length &&
+      isAmongCandidates(item, heading),
   );
   const totalQty = sumBy(parts, (item) => item.qty ?? 0);
-  return mention.productIds.length > 1 && parts.length > 0 && (qty ?? totalQty) === totalQty;
+  return parts.length > 0 && heading.verb === parts[0]?.verb && (qty ?? totalQty) === totalQty;
 }
 
 /** True for the second soap of `2 soaps please, I'll get the soap tomorrow`. */
-function isBackReference({ mention, qty, verb }: Item, items: Item[]): boolean {
+function isBackReference(reference: Item, items: Item[]): boolean {
+  const { qty, verb } = reference;
   return (
     qty === null &&
     (verb === null || verb === 'want') &&
-    items.some((item) => item.qty !== null && isSubset(mention.productIds, item.mention.productIds))
+    items.some((item) => item.qty !== null && isAmongCandidates(item, reference))
   );
 }
 

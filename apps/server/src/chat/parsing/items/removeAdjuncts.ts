@@ -17,6 +17,11 @@ export function isFollowedByMention(elements: Element[], index: number): boolean
   return isMention(findNeighbor(elements, index, 1, QTY_GAP_TAGS));
 }
 
+/** Before a quantity, the Spanish `mi` is the pronoun of `para mí`. */
+function isPossessive(element: Element | undefined): boolean {
+  return hasClass(element, 'possessive') && !isMention(element) && element?.text !== 'mi';
+}
+
 /** True for the `a` of `for Saturday a cake`, but not of `for a cake` or `for icing a cake`. */
 function isItemStart(elements: Element[], index: number): boolean {
   const element = elements[index];
@@ -29,11 +34,7 @@ function isItemStart(elements: Element[], index: number): boolean {
     isUnknownWord(previous) &&
     hasClass(elements[index - 2], 'purpose') &&
     /^\p{Ll}/u.test(previous.sourceText);
-  if (
-    mayFollowVerb ||
-    hasClass(previous, 'possessive') ||
-    hasTag(previous, 'article', 'connector', 'with')
-  )
+  if (mayFollowVerb || isPossessive(previous) || hasTag(previous, 'article', 'connector', 'with'))
     return false;
   return hasTag(element, 'number') || !elements.slice(0, index).some(isMention);
 }

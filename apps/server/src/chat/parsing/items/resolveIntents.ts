@@ -2,6 +2,7 @@ import {
   containsClass,
   containsTag,
   COURTESY_TAGS,
+  hasClass,
   hasTag,
   isMention,
   isPunctuation,
@@ -9,7 +10,7 @@ import {
   type Element,
 } from '../elements.ts';
 import type { Clause } from './splitClauses.ts';
-import { findVerb, isRequestVerb, type Verb } from './verbs.ts';
+import { findVerb, isRequestVerb, REQUEST_TAGS, type Verb } from './verbs.ts';
 
 interface Intent {
   verb: Verb | null;
@@ -20,6 +21,17 @@ interface Intent {
 export type ResolvedClause = Clause & Intent;
 
 const NO_INTENT: Intent = { verb: null, isHedged: false };
+
+/** The `if` of `I wonder if I could get 2` only embeds the request, unlike that of `if I get 2`. */
+function isHedge(element: Element, index: number, elements: Element[]): boolean {
+  if (element.tag !== 'hesitation') return false;
+  const embedsRequest =
+    hasClass(element, 'condition') &&
+    index > 0 &&
+    !containsTag(elements.slice(0, index), 'unknown', 'delivery', 'pay', 'product') &&
+    containsTag(elements.slice(index), ...REQUEST_TAGS);
+  return !embedsRequest;
+}
 
 function readIntent(elements: Element[]): Intent {
   const mentionIndex = elements.findIndex(isMention);
@@ -35,7 +47,8 @@ function readIntent(elements: Element[]): Intent {
   const verb = findVerb(elements);
   return {
     verb: (isOpenQuestion || isDescription) && verb !== 'ask' ? 'report' : verb,
-    isHedged: offersChoice || containsTag(elements, 'hesitation', 'statement', 'other_time'),
+    isHedged:
+      offersChoice || elements.some(isHedge) || containsTag(elements, 'statement', 'other_time'),
   };
 }
 

@@ -51,15 +51,15 @@ function isProductSubject(elements: Element[], verbIndex: number): boolean {
 
 /** True where another clause starts after an item, without punctuation before it. */
 function isClauseStart(elements: Element[], index: number): boolean {
-  const [element, ...laterElements] = elements.slice(index);
+  const element = elements[index];
   if (hasTag(element, 'polite', 'thanks')) return false;
   // `remove the soap add 2 candles`
   if (
     hasTag(element, ...VERB_TAGS, 'hesitation', 'statement', 'past') &&
-    laterElements.some(isMention)
+    elements.slice(index).some(isMention)
   )
     return (
-      !hasTag(element, 'want') ||
+      !hasTag(element, 'want', 'hesitation', 'statement', 'past') ||
       containsTag(elements.slice(0, index), 'number', 'one', ...VERB_TAGS) ||
       !isProductSubject(elements, index)
     );

@@ -37,5 +37,6 @@ export function createNameEntry({ id, name }: NamedRecord): NameEntry {
 
 /** Returns the entries that have one of `terms`. */
 export function filterEntries(entries: NameEntry[], terms: string[] = []): NameEntry[] {
+  if (terms.length === 0) return [];
   return entries.filter((entry) => terms.some((term) => entry.terms.includes(term)));
 }

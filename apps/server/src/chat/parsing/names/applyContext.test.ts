@@ -45,3 +45,29 @@ test('does not read extra large as large', () => {
     'add 1 Hoodie XL',
   );
 });
+
+test.each([
+  ['2 figs', 'Fiddle leaf fig', 'en'],
+  ['a guitar', 'Guitar strings', 'en'],
+  ['2 bacon rolls', 'Smoked bacon', 'en'],
+  ['2 water tanks', 'Spring water', 'en'],
+  ['a collar for my cat', 'Dog collar', 'en'],
+  ['trail shoes 45', 'Trail shoes 42', 'en'],
+  ['2 aguas con gas', 'Agua sin gas', 'es'],
+  ['un queso fresco', 'Queso curado', 'es'],
+  ['2 empanadas de queso', 'Empanada de carne', 'es'],
+  ['einen Lenker in schwarz', 'Lenkerband schwarz', 'de'],
+])('asks before reading %j as the different product %j', (text, name, language) => {
+  expect(formatChangesInShop(text, language, name)).toMatch(/\?$/);
+});
+
+test.each([
+  ['2 honey', 'en', ['Wildflower honey', 'Honey soap']],
+  ['2 chocolates', 'es', ['Tableta de chocolate negro']],
+  ['2 savons', 'fr', ['Savon lavande', 'Porte-savon']],
+  ['deux douzaines d’huîtres n°3', 'fr', ['Huîtres n°3 (douzaine)']],
+  ['due 4 stagioni', 'it', ['Pizza quattro stagioni']],
+  ['2 dozen eggs', 'en', ['Eggs (12)', 'Eggs (6)']],
+])('reads the %j of a message in %s as the first of %j', (text, language, names) => {
+  expect(formatChangesInShop(text, language, ...names)).toBe(`add 2 ${names[0]}`);
+});

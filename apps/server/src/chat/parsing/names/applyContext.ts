@@ -8,6 +8,7 @@ import {
   isItemBoundary,
   isMention,
   isPunctuation,
+  isQty,
   SIZE_TAGS,
   type Element,
   type Mention,
@@ -15,9 +16,11 @@ import {
 import { hasUnknownModifier } from './hasUnknownModifier.ts';
 import {
   containsHeadNoun,
+  containsNoun,
   isPackagingNoun,
   listHeadNouns,
   MAX_ANALYSED_ENTRY_COUNT,
+  readName,
 } from './headNouns.ts';
 import { mayNameOtherGoods } from './mayNameOtherGoods.ts';
 import { narrowMention } from './mentions.ts';
@@ -27,7 +30,7 @@ import { findEntryBySize } from './relativeSizes.ts';
 
 /** True when the words of `mention` certainly only describe `entry`, as `honey` does `Honey soap`. */
 function isOnlyDescribed(entry: NameEntry, { nameWords }: Mention, language: Language): boolean {
-  const heads = listHeadNouns(entry, language);
+  const heads = listHeadNouns(entry.name, language);
   if (containsHeadNoun(nameWords, entry, language) || heads.some(isPackagingNoun)) return false;
   if (nameWords.every((word) => hasClass(word, 'standalone'))) return true;
   // The last word of an English name can be a variety and not its head noun: `Prosecco Brut`.
@@ -39,11 +42,15 @@ function isOnlyDescribed(entry: NameEntry, { nameWords }: Mention, language: Lan
 function preferHeadNoun(mention: Mention, language: Language): Mention {
   const { entries, nameWords, isEllipsis } = mention;
   if (isEllipsis || entries.length < 2 || entries.length > MAX_ANALYSED_ENTRY_COUNT) return mention;
-  if (!entries.some((entry) => containsHeadNoun(nameWords, entry, language))) return mention;
-  return narrowMention(
-    mention,
-    entries.filter((entry) => !isOnlyDescribed(entry, mention, language)),
+  const isMainNoun = entries.some(({ name }) =>
+    containsNoun(nameWords, listHeadNouns(name, language).slice(0, 1)),
   );
+  return isMainNoun
+    ? narrowMention(
+        mention,
+        entries.filter((entry) => !isOnlyDescribed(entry, mention, language)),
+      )
+    : mention;
 }
 
 /** Returns the `large` of `2 candles, large`. */
@@ -55,7 +62,16 @@ function findSizeAfterComma(elements: Element[], index: number): Element | undef
 }
 
 /** Applies a `small` or `large` that is in none of the names. */
-function applyRelativeSize(mention: Mention, elements: Element[], index: number): Mention {
+function applyRelativeSize(
+  mention: Mention,
+  elements: Element[],
+  index: number,
+  language: Language,
+): Mention {
+  const hasSize = ({ name }: NameEntry): boolean =>
+    readName(name, language).some(
+      (token) => token.kind === 'measure' || hasTag(token, ...SIZE_TAGS),
+    );
   const neighbors = [
     findNeighbor(elements, index, -1, ['connector', 'article', 'unit', 'praise']),
     findNeighbor(elements, index, 1, ['connector', 'article', 'unit', 'one']),
@@ -66,7 +82,11 @@ function applyRelativeSize(mention: Mention, elements: Element[], index: number)
   );
   if (!sizeWord || mention.nameWords.some((word) => word.kind === 'measure')) return mention;
   const entry = findEntryBySize(mention.entries, sizeWord.tag);
-  return entry ? narrowMention(mention, [entry]) : { ...mention, confidence: 'partial' };
+  if (entry) return narrowMention(mention, [entry]);
+  // `a little candle` only softens the request, unless the candle has a size.
+  const isEndearment =
+    hasClass(sizeWord, 'praise') && mention.entries.length === 1 && !mention.entries.some(hasSize);
+  return isEndearment ? mention : { ...mention, confidence: 'partial' };
 }
 
 /** Narrows each mention by the words around it, or lowers its confidence. */
@@ -75,7 +95,10 @@ export function applyContext(elements: Element[], names: NameIndex, language: La
     if (!isMention(element) || element.confidence !== 'certain') return element;
     if (hasUnknownModifier(element, elements, index, language))
       return { ...element, confidence: 'partial' };
-    const mention = applyRelativeSize(preferHeadNoun(element, language), elements, index);
+    // `2 de miel` can be two of anything that has honey.
+    const omitsNoun = hasTag(elements[index - 1], 'connector') && isQty(elements[index - 2]);
+    const headedMention = omitsNoun ? element : preferHeadNoun(element, language);
+    const mention = applyRelativeSize(headedMention, elements, index, language);
     return mayNameOtherGoods(mention, elements, index, names, language)
       ? { ...mention, confidence: 'partial' }
       : mention;

@@ -6,6 +6,7 @@ import {
   hasTag,
   isItemBoundary,
   isMention,
+  isQty,
   isUnknownWord,
   SIZE_TAGS,
   type Element,
@@ -13,10 +14,11 @@ import {
   type Mention,
 } from '../elements.ts';
 import { readName } from './headNouns.ts';
-import { isRedundantNoun } from './mentions.ts';
+import { isFullName, isRedundantNoun } from './mentions.ts';
 import { isNamedApartFromSize } from './omittedTerms.ts';
 
 const PHRASE_TAGS: ElementTag[] = ['connector', 'article', 'unit', 'praise', ...SIZE_TAGS];
+const MAX_BARE_QTY = 12;
 const INFINITIVE_PATTERN = /(?:[aei]r|re)$/;
 
 function isNamedPrecisely({ entries: [entry], nameWords }: Mention): boolean {
@@ -47,6 +49,26 @@ function hasUnknownSuffix(elements: Element[], index: number, language: Language
   const isLetter = /^[a-w]$/.test(next.text) && !hasTag(next, 'polite', 'and');
   const isMisplacedVerb = language !== 'de' && hasTag(next, 'want', 'menu', 'human');
   return (isLetter || isMisplacedVerb) && isItemBoundary(afterNext);
+}
+
+/** True for `trail shoes 45`, whose number is more likely a size than a quantity. */
+function mayHaveOtherSize(mention: Mention, elements: Element[], index: number): boolean {
+  const number = elements[index + 1];
+  return (
+    isQty(number) &&
+    number.value > MAX_BARE_QTY &&
+    !isFullName(mention) &&
+    !hasTag(elements[index + 2], 'unit', 'times', 'product')
+  );
+}
+
+/** True for `a soap that is vegan`. */
+function hasRelativeClause(mention: Mention, elements: Element[], index: number): boolean {
+  return (
+    hasTag(elements[index - 1], 'one') &&
+    hasClass(elements[index + 1], 'relative') &&
+    !isNamedPrecisely(mention)
+  );
 }
 
 /** True for `a case for samsung` and `a collar for my cat`, when the name says another kind. */
@@ -91,9 +113,8 @@ export function hasUnknownModifier(
     listPhraseElements(elements, index, -1).some(isModifier) ||
     listPhraseElements(elements, index, 1).some(isModifier) ||
     hasUnknownSuffix(elements, index, language) ||
+    mayHaveOtherSize(mention, elements, index) ||
     hasOtherPurpose(mention, elements, index, language) ||
-    (hasTag(elements[index - 1], 'one') &&
-      hasClass(elements[index + 1], 'relative') &&
-      !isNamedPrecisely(mention))
+    hasRelativeClause(mention, elements, index)
   );
 }

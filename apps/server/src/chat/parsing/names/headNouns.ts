@@ -2,6 +2,7 @@ import type { Language } from '@shop/core/messages/languages';
 import { dropWhile, takeWhile } from 'es-toolkit/array';
 import { LEXICONS } from '../../lexicon/lexicons.ts';
 import { hasClass, hasTag, isVariant, type ClassifiedToken, type Word } from '../elements.ts';
+import { memoizeByText } from '../memoizeByText.ts';
 import { listWordClasses } from '../words/applyVocabulary.ts';
 import { tagTokens } from '../words/tagTokens.ts';
 import { tokenizeText } from '../words/tokenizeText.ts';
@@ -10,14 +11,15 @@ import { isStopWord, type NameEntry } from './NameEntry.ts';
 /** The customer chooses among more candidates anyway, so their names are not analysed. */
 export const MAX_ANALYSED_ENTRY_COUNT = 12;
 
+const MIN_SHARED_ENDING_LENGTH = 3;
 const QUALIFIER_START_PATTERN = /\(| (?:[-–—/|]|from) /;
 /** The prepositions that put the content after its packaging: `Jar of honey`, not `Pot à miel`. */
 const CONTENT_PREPOSITIONS = ['of', 'de', 'd', 'di'];
 
-export function readName(name: string, language: Language): ClassifiedToken[] {
+export const readName = memoizeByText((name: string, language: Language): ClassifiedToken[] => {
   const tokens = tagTokens(tokenizeText(name.replace(QUALIFIER_START_PATTERN, ', ')), language);
   return tokens.map((token) => ({ ...token, wordClasses: listWordClasses(token.text, language) }));
-}
+});
 
 export function isPackagingNoun(token: ClassifiedToken): boolean {
   return token.tag === 'unit' || hasClass(token, 'container');
@@ -55,25 +57,33 @@ function selectHeads(
 }
 
 /** Returns the words that say what a product is: `balm` in `Honey lip balm`, both nouns in `Jar of honey`. */
-export function listHeadNouns({ name }: NameEntry, language: Language): ClassifiedToken[] {
-  return selectHeads(dropWhile(readName(name, language), isStopWord), name, language);
-}
+export const listHeadNouns = memoizeByText(
+  (name: string, language: Language): ClassifiedToken[] => {
+    return selectHeads(dropWhile(readName(name, language), isStopWord), name, language);
+  },
+);
 
-/** The head of a German compound is its end, so `Dinkel` is not the head noun of `Dinkelmehl`. */
-export function containsHeadNoun(nameWords: Word[], entry: NameEntry, language: Language): boolean {
-  return listHeadNouns(entry, language).some(({ text }) =>
+/** The head of a German compound is its end, so `Dinkel` does not stand for the noun `Dinkelmehl`. */
+export function containsNoun(nameWords: Word[], nouns: ClassifiedToken[]): boolean {
+  return nouns.some(({ text }) =>
     nameWords.some(
       ({ match }) => match?.terms.includes(text) && !match.prefixedTerms?.includes(text),
     ),
   );
 }
 
-const MIN_SHARED_ENDING_LENGTH = 3;
+export function containsHeadNoun(
+  nameWords: Word[],
+  { name }: NameEntry,
+  language: Language,
+): boolean {
+  return containsNoun(nameWords, listHeadNouns(name, language));
+}
 
 /** True for two soaps, and for `Erdbeermarmelade` and `Aprikosenmarmelade`. */
 export function hasSameHeadNoun(first: NameEntry, second: NameEntry, language: Language): boolean {
   const listKeys = (entry: NameEntry): string[] =>
-    listHeadNouns(entry, language).map(({ text }) =>
+    listHeadNouns(entry.name, language).map(({ text }) =>
       language === 'de' ? text.replace(/.*ol$/, 'ol').slice(-MIN_SHARED_ENDING_LENGTH) : text,
     );
   const secondKeys = listKeys(second);

@@ -20,7 +20,7 @@ import {
   type NameEntry,
 } from './NameEntry.ts';
 import type { NameIndex } from './NameIndex.ts';
-import { isNamedApartFromSize, listOmittedTerms } from './omittedTerms.ts';
+import { isNamedApartFromSize, isNamedInFull, isOmittedTerm } from './omittedTerms.ts';
 
 const MAX_GAP_LENGTH = 3;
 
@@ -91,7 +91,9 @@ function canContinueName(
   if (!word || hasTag(word, 'unknown', ...SIZE_TAGS)) return true;
   if (word.tag === 'times') return false;
   if (word.tag === 'number') {
-    const isOmitted = listOmittedTerms(entry, nameWords).some((term) => isTermOf(word, term));
+    const isOmitted = entry.terms.some(
+      (term) => isTermOf(word, term) && isOmittedTerm(term, nameWords),
+    );
     return isOmitted && isNumberInName(entry, words, index);
   }
   const nextWord = words[index + 1];
@@ -121,7 +123,7 @@ function canCrossGap(entry: NameEntry, match: NameMatch, words: Word[], index: n
 function canSkipWord(word: Word, { entries, nameWords }: NameMatch, words: Word[]): boolean {
   if (word.tag === 'adjunct') return !containsTag(words, 'swap');
   if (!isPunctuation(word, ',:')) return hasTag(word, ...GAP_TAGS) || isStopWord(word);
-  return entries.every((entry) => listOmittedTerms(entry, nameWords).length > 0);
+  return !entries.some((entry) => isNamedInFull(entry, nameWords));
 }
 
 /** Adds the next word that occurs in one of the matched names, if there is one. */
@@ -180,6 +182,7 @@ export function matchName(index: NameIndex, words: Word[], startIndex: number): 
   };
   for (let next = extendMatch(match, words); next; next = extendMatch(next, words)) match = next;
   const { nameWords } = match;
+  if (nameWords.every((word) => word.tag === 'number')) return null;
   const entries = match.entries.filter((entry) =>
     canStartName(entry, nameWords, words, startIndex),
   );

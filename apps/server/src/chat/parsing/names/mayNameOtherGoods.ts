@@ -14,7 +14,13 @@ import {
   type Word,
 } from '../elements.ts';
 import { listWordClasses } from '../words/applyVocabulary.ts';
-import { containsHeadNoun, isPackagingNoun, listHeadNouns, readName } from './headNouns.ts';
+import {
+  containsHeadNoun,
+  hasSameHeadNoun,
+  isPackagingNoun,
+  listHeadNouns,
+  readName,
+} from './headNouns.ts';
 import { isPluralized } from './mentions.ts';
 import { filterEntries, isStopWord, type NameEntry } from './NameEntry.ts';
 import type { NameIndex } from './NameIndex.ts';
@@ -73,16 +79,33 @@ function hasSiblings(
   language: Language,
 ): boolean {
   return index
-    .listEntries(listHeadNouns(entry, language).map((head) => head.text))
+    .listEntries(listHeadNouns(entry.name, language).map((head) => head.text))
     .some(({ terms }) => !terms.some((term) => isWritten(term, words)));
 }
 
-/** True when the grammar shows that a noun is left out: `the honey one`, `una de miel`, `2 honey large`. */
+/** True when the phrase shows that a noun is left out: `the honey one`, `una de miel`, `2 honey 100g`. */
 function isMarkedAsVariety(mention: Mention, elements: Element[], index: number): boolean {
   const [previous, next] = [elements[index - 1], elements[index + 1]];
   if (!isMention(next) && PRONOUNS.includes(next?.text ?? '')) return true;
   const followsQty = hasTag(previous, 'connector') && isQty(elements[index - 2]);
-  return !isPluralized(mention) && (followsQty || containsTag(mention.words, 'and', ...SIZE_TAGS));
+  const hasSize = mention.nameWords.some(
+    (word) => word.kind !== 'word' || hasTag(word, ...SIZE_TAGS),
+  );
+  return !isPluralized(mention) && (followsQty || hasSize || containsTag(mention.words, 'and'));
+}
+
+/** True for `1 hazelnut, 1 chocolate`: two words that describe the same kind of product are no coincidence. */
+function isInListOfVarieties(mention: Mention, elements: Element[], language: Language): boolean {
+  const [entry] = mention.entries;
+  return elements.filter(isMention).some((other) => {
+    const [otherEntry] = other.entries;
+    if (!entry || !otherEntry || otherEntry === entry || [mention, other].some(isPluralized))
+      return false;
+    return (
+      hasSameHeadNoun(entry, otherEntry, language) &&
+      !containsHeadNoun(other.nameWords, otherEntry, language)
+    );
+  });
 }
 
 /** True for `a guitar` and `2 guitars`, and false for `2 rosehip`, whose word is only a label. */
@@ -122,12 +145,13 @@ export function mayNameOtherGoods(
   const isPackagingInName =
     filterEntries([entry], unit?.match?.terms).length > 0 ||
     (nameWords.length > 1 && nameWords.some(isPackagingNoun));
-  if (isPackagingInName || (!unit && (isEllipsis || isMarkedAsVariety(mention, elements, index))))
-    return false;
+  const isVariety =
+    isMarkedAsVariety(mention, elements, index) || isInListOfVarieties(mention, elements, language);
+  if (isPackagingInName || isVariety || (isEllipsis && !unit)) return false;
   if (isStandaloneModifier(entry, words, language) || isNamedAfterFruit(mention, entry))
     return true;
 
-  const isHeadImplied = listHeadNouns(entry, language).every(
+  const isHeadImplied = listHeadNouns(entry.name, language).every(
     (head) => isPackagingNoun(head) || hasClass(head, 'generic'),
   );
   if (isEllipsis || isHeadImplied || containsHeadNoun(nameWords, entry, language)) return false;

@@ -6,20 +6,19 @@ function isWholeTerm({ match }: Word, term: string): boolean {
   return !match.prefixedTerms?.includes(term) && !match.suffixedTerms?.includes(term);
 }
 
-/** Returns the terms of a name that the customer has not written. */
-export function listOmittedTerms({ terms }: NameEntry, nameWords: Word[]): string[] {
-  return terms.filter(
-    (term) =>
-      term !== CONJUNCTION_TERM &&
-      term !== TIMES_TERM &&
-      !nameWords.some((word) => isWholeTerm(word, term)),
+/** True for a term of a name that the customer has not written. */
+export function isOmittedTerm(term: string, nameWords: Word[]): boolean {
+  return (
+    term !== CONJUNCTION_TERM &&
+    term !== TIMES_TERM &&
+    !nameWords.some((word) => isWholeTerm(word, term))
   );
 }
 
-export function isNamedApartFromSize(entry: NameEntry, nameWords: Word[]): boolean {
-  return listOmittedTerms(entry, nameWords).every((term) => /^\d/.test(term));
+export function isNamedApartFromSize({ terms }: NameEntry, nameWords: Word[]): boolean {
+  return terms.every((term) => !isOmittedTerm(term, nameWords) || /^\d/.test(term));
 }
 
-export function isNamedInFull(entry: NameEntry, nameWords: Word[]): boolean {
-  return listOmittedTerms(entry, nameWords).length === 0;
+export function isNamedInFull({ terms }: NameEntry, nameWords: Word[]): boolean {
+  return !terms.some((term) => isOmittedTerm(term, nameWords));
 }

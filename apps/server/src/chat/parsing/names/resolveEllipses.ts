@@ -101,11 +101,9 @@ function hasName(element: Element): element is Mention {
 
 function hasHeadNoun(mention: Mention, language: Language): boolean {
   const { entries, nameWords } = mention;
+  const sample = entries.length > MAX_ANALYSED_ENTRY_COUNT ? entries.slice(0, 1) : entries;
   return (
-    isFullName(mention) ||
-    entries
-      .slice(0, MAX_ANALYSED_ENTRY_COUNT)
-      .some((entry) => containsHeadNoun(nameWords, entry, language))
+    isFullName(mention) || sample.some((entry) => containsHeadNoun(nameWords, entry, language))
   );
 }
 
@@ -150,11 +148,6 @@ export function resolveEllipses(
   const sources = namedMentions.map((mention) =>
     mention && hasHeadNoun(mention, language) ? mention : undefined,
   );
-  const labels = namedMentions.map((mention, mentionIndex) =>
-    mention?.nameWords.every((word) => hasClass(word, 'standalone'))
-      ? sources[mentionIndex]
-      : mention,
-  );
   const isHeadLast = LEXICONS[language].headNounPosition === 'last';
   return elements.map((element, elementIndex) => {
     const mention = isMention(element) ? element : findDetachedSize(elements, elementIndex);
@@ -162,10 +155,8 @@ export function resolveEllipses(
     const hasOwnNoun = sources[elementIndex] !== undefined;
     if (hasOwnNoun && !mayBeFlavour(mention, elements, elementIndex)) return element;
     const canShareNextNoun = isHeadLast && hasTag(elements[elementIndex + 1], 'and', 'punctuation');
-    // A mention without a noun can be continued too: `2 lavender 10ml and 1 30ml`, `1 rosehip, 1 honey`.
-    const isIncomplete =
-      mention.nameWords.every(isVariant) || (!hasOwnNoun && !sources.some(isMention));
-    const candidates = isIncomplete ? labels : sources;
+    // A colour or a size also continues a mention that has no noun: `2 lavender 10ml and 1 30ml`.
+    const candidates = mention.nameWords.every(isVariant) ? namedMentions : sources;
     const neighbors = {
       preceding: candidates.slice(0, elementIndex).findLast(isMention),
       following: canShareNextNoun ? candidates.slice(elementIndex + 1).find(isMention) : undefined,

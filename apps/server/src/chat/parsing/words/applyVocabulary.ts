@@ -13,13 +13,14 @@ import {
   QTY_GAP_TAGS,
   type Word,
 } from '../elements.ts';
+import { memoizeByText } from '../memoizeByText.ts';
 import { findPhraseTag, isUntaggedWord, type Tag } from './tagTokens.ts';
 import { listDiminutiveBases, listWordForms } from './wordForms.ts';
 
 const MIN_VERB_LENGTH = 3;
 const VERB_TAGS: Tag[] = ['want', 'order', 'add', 'remove', 'cancel', 'question', 'returns'];
 
-export function listWordClasses(text: string, language: Language): WordClass[] {
+export const listWordClasses = memoizeByText((text: string, language: Language): WordClass[] => {
   const { functionClassesByWord, contentClassesByWord } = getVocabularyIndex(language);
   const listContentClasses = (word: string): WordClass[] => contentClassesByWord.get(word) ?? [];
   return [
@@ -29,7 +30,7 @@ export function listWordClasses(text: string, language: Language): WordClass[] {
       .flatMap(listContentClasses)
       .filter((wordClass) => wordClass === 'container' || wordClass === 'praise'),
   ];
-}
+});
 
 function findWordTag(text: string, language: Language): Tag | undefined {
   return findPhraseTag(text, language) ?? getVocabularyIndex(language).tagByWord.get(text);

@@ -44,7 +44,10 @@ export function matchTokenExactly(
   if (kind === 'punctuation' || sourceText.endsWith("'")) return null;
   if (kind === 'measure' || tag === 'number') {
     const amountTerms = index.listAmountTerms(value ?? Number(text));
-    return index.matchSpellings(uniq([text, ...listEqualMeasures(text), ...amountTerms]));
+    const numberWords = listPhrases(LEXICONS[language].numbers[value ?? NaN] ?? '');
+    return index.matchSpellings(
+      uniq([text, ...listEqualMeasures(text), ...amountTerms, ...numberWords]),
+    );
   }
   if (tag === 'small' || tag === 'medium' || tag === 'large')
     return index.matchSpellings(listSizeSpellings(tag));

@@ -18,6 +18,7 @@ const UNIT_PATTERNS = {
   m: 'm|m[eè]t(?:re|er|ro|ri)[sn]?',
   cm: 'cm|[cz]ent[ií]m[a-zè]+',
   mm: 'mm|mill?[ií]m[a-zè]+',
+  in: 'inch(?:es)?|"|zoll|pouces?|pulgadas?|pollici|polegadas?',
   w: 'w|watts?|vatios',
   '€': '€|eur|euros?',
 };
@@ -50,6 +51,7 @@ const NOTATIONS: [pattern: RegExp, replacement: string][] = [
   ],
   [/\bwe're\b/gi, 'we are'], // Without its apostrophe, it reads as `were`.
   [/\(((?:[^\s()]+ ){3}[^()]+)\)/g, ', $1,'], // A long parenthesis is a remark, not a variant.
+  [/,(?= ob )/gi, ''], // `ich wollte fragen, ob…` is one request.
   [/(?<=\d)er\b/gi, ''],
   [/\bt(?:ee)?[ -]?(?=shirt)/gi, 'T '],
   [/\b(?:extra[ -]?|x-)(?:large|grande)\b/gi, 'XL'],

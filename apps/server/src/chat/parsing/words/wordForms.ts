@@ -3,6 +3,7 @@ import { uniq } from 'es-toolkit/array';
 import { LEXICONS } from '../../lexicon/lexicons.ts';
 import { getVocabularyIndex } from '../../vocabulary/getVocabularyIndex.ts';
 import { VOCABULARIES } from '../../vocabulary/vocabularies.ts';
+import { memoizeByText } from '../memoizeByText.ts';
 
 /** A stem of one letter needs a long ending, as in `pães`. */
 function hasEnding(word: string, ending: string): boolean {
@@ -27,13 +28,13 @@ function restoreSpelling(word: string, language: Language): string {
 }
 
 /** Returns `word` with each ending that it can have in `language`, and its synonyms. */
-export function listWordForms(word: string, language: Language): string[] {
+export const listWordForms = memoizeByText((word: string, language: Language): string[] => {
   const spellings = uniq([word, restoreSpelling(word, language)]);
   const forms = spellings.flatMap((spelling) => [spelling, ...listInflections(spelling, language)]);
   const { synonymsByWord } = getVocabularyIndex(language);
   const synonyms = uniq(forms.flatMap((form) => synonymsByWord.get(form) ?? []));
   return uniq([...forms, ...synonyms.flatMap((synonym) => listInflections(synonym, language))]);
-}
+});
 
 /** Returns the words that `word` may be a diminutive of. */
 export function listDiminutiveBases(word: string, language: Language): string[] {
