@@ -30,6 +30,14 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'catalogue-failed',
+    async showState(app) {
+      await app.page.route('**/bridge/files/*.pdf', (route) => route.abort());
+      await openCatalogue(app);
+      await app.waitForText('We couldn’t make the pages');
+    },
+  },
+  {
     name: 'catalogue-text',
     async showState(app) {
       await openCatalogue(app);

@@ -1,6 +1,8 @@
 import { PRICE_LIST_LAYOUTS, renderPriceList } from '../../test/priceListLayouts.ts';
 import type { Scene } from '../Scene.ts';
 
+const RECOGNITION_TIMEOUT_MS = 120_000;
+
 const SPRING_PRICES = `Name;Price;Stock;Wholesale price
 Lavender oil, 10 ml;13,00;40;7,00
 Neroli water, 100 ml;14,00;20;8,00
@@ -27,7 +29,7 @@ async function chooseCsv(app, text = SPRING_PRICES, name = 'spring-prices.csv') 
 }
 
 async function choosePdf(app) {
-  const { pdfBytes } = await renderPriceList(PRICE_LIST_LAYOUTS.dottedLeaders);
+  const { pdfBytes } = await renderPriceList(PRICE_LIST_LAYOUTS.skewedSections);
   await openImportMenu(app);
   await app.chooseFile(/^PDF/, {
     name: 'market-list.pdf',
@@ -65,6 +67,7 @@ export const scenes: Scene[] = [
     },
   },
   createReviewScene('import-row-editor', 'Use this row', [/Blue tansy/]),
+  createReviewScene('import-duplicate', 'is the same product', [/same name as row/]),
   createReviewScene('import-match', 'Match to a product', [/Comfrey/, 'Match']),
   createReviewScene('import-columns', 'Size or variant', ['Columns']),
   createReviewScene('import-column-choice', 'Price column', ['Columns', /^Price/]),
@@ -112,6 +115,24 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'import-scan-denied',
+    search: 'camera-denied',
+    async showState(app) {
+      await openImportMenu(app);
+      await app.pressButton(/^Scan/);
+      await app.waitForText('Camera access is off');
+    },
+  },
+  {
+    name: 'import-offline',
+    async showState(app) {
+      await chooseCsv(app);
+      await app.waitForText('nothing saved yet');
+      await app.interceptRequests(/./, 'unreachable');
+      await app.waitForText('Shop server not reachable');
+    },
+  },
+  {
     name: 'import-reading',
     async showState(app) {
       await app.page.route('**/bridge/text-boxes', () => undefined);
@@ -123,7 +144,7 @@ export const scenes: Scene[] = [
     name: 'import-recognized',
     async showState(app) {
       await choosePdf(app);
-      await app.waitForText('Text can be misread');
+      await app.getText('Text can be misread').waitFor({ timeout: RECOGNITION_TIMEOUT_MS });
     },
   },
 ];

@@ -7,7 +7,7 @@ import { SelectSheet } from '../../ui/SelectSheet.tsx';
 import { spacing } from '../../ui/theme.ts';
 import type { ImportReviewState } from './useImportReview.ts';
 
-function listReadings(amount: string): Choice<DecimalMark>[] {
+function listDecimalMarkChoices(amount: string): Choice<DecimalMark>[] {
   return (['.', ','] as const).map((value) => {
     const integerDigits = splitDigits(amount, value)?.integerDigits;
     const label = amount.includes(value)
@@ -25,22 +25,25 @@ function DecimalMarkQuestion({
   review: ImportReviewState;
 }): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const readings = listReadings(amount);
-  const reading = readings.find(({ value }) => value === review.options.decimalMark);
+  const choices = listDecimalMarkChoices(amount);
+  const selectedChoice = choices.find(({ value }) => value === review.options.decimalMark);
   const question = `What does ${amount} mean?`;
   return (
     <>
       <Notice
-        tone={reading ? 'info' : 'attention'}
+        tone={selectedChoice ? 'info' : 'attention'}
         title={question}
-        message={reading?.label ?? 'Prices like this can be read in two ways.'}
-        action={{ label: reading ? 'Change' : 'Choose', onPress: () => setIsSheetOpen(true) }}
+        message={selectedChoice?.label ?? 'Prices like this can be read in two ways.'}
+        action={{
+          label: selectedChoice ? 'Change' : 'Choose',
+          onPress: () => setIsSheetOpen(true),
+        }}
       />
       {isSheetOpen && (
         <SelectSheet<DecimalMark | ''>
           title={question}
-          choices={readings}
-          value={reading?.value ?? ''}
+          choices={choices}
+          value={selectedChoice?.value ?? ''}
           onChange={(decimalMark) =>
             review.changeOptions({ decimalMark: decimalMark || undefined })
           }

@@ -1,6 +1,4 @@
 import type { Product } from '@shop/core/api/products';
-import type { RowEdit } from '@shop/core/import/applyRowEdit';
-import { listReplacedRows } from '@shop/core/import/listReplacedRows';
 import type { ReviewedRow } from '@shop/core/import/reviewRows';
 import type { Table } from '@shop/core/import/Table';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
@@ -11,6 +9,7 @@ import { FilterChips } from '../../ui/FilterChips.tsx';
 import { useIsShortWindow } from '../../ui/layout.ts';
 import { ContentColumn } from '../../ui/Screen.tsx';
 import { spacing } from '../../ui/theme.ts';
+import { ColumnsSheet } from './ColumnsSheet.tsx';
 import { ImportNotices } from './ImportNotices.tsx';
 import { ImportSourceCard } from './ImportSourceCard.tsx';
 import { ReviewRow } from './ReviewRow.tsx';
@@ -40,6 +39,7 @@ export function ImportReview({
   const { rows, editRow } = review;
   const { skippedRows } = review.priceList;
   const [editedRow, setEditedRow] = useState<ReviewedRow | null>(null);
+  const [isColumnsSheetOpen, setIsColumnsSheetOpen] = useState(false);
   const [chosenFilter, setChosenFilter] = useState<RowFilter>('all');
   const choices = useMemo(() => listFilterChoices(rows, skippedRows.length), [rows, skippedRows]);
   // A filter disappears with its last row, such as the last one to fix.
@@ -52,17 +52,15 @@ export function ImportReview({
     [currency, editRow],
   );
 
-  function handleEdit(row: ReviewedRow, edit: RowEdit): void {
-    editRow(row.draft.rowNumber, edit);
-    for (const { draft } of listReplacedRows(rows, row, edit)) {
-      editRow(draft.rowNumber, { isExcluded: true });
-    }
-  }
-
   // In a short window the card scrolls with the rows, which would otherwise have too little room.
   const isCardPinned = !useIsShortWindow();
   const sourceCard = (
-    <ImportSourceCard name={name} table={table} isRecognized={isRecognized} review={review} />
+    <ImportSourceCard
+      name={name}
+      isRecognized={isRecognized}
+      priceList={review.priceList}
+      onOpenColumns={() => setIsColumnsSheetOpen(true)}
+    />
   );
   const listHeader = (
     <>
@@ -91,12 +89,20 @@ export function ImportReview({
         currency={currency}
         hasUnsavedWork={review.hasEdits || isRecognized}
       />
+      {isColumnsSheetOpen && (
+        <ColumnsSheet
+          table={table}
+          mapping={review.priceList.mapping}
+          onChange={(mapping) => review.changeOptions({ mapping })}
+          onClose={() => setIsColumnsSheetOpen(false)}
+        />
+      )}
       {editedRow && (
         <RowEditorSheet
           row={editedRow}
           products={products}
           currency={currency}
-          onEdit={(edit) => handleEdit(editedRow, edit)}
+          onEdit={(edit) => review.submitRow(editedRow, edit)}
           onClose={() => setEditedRow(null)}
         />
       )}

@@ -1,5 +1,6 @@
 import type { Product } from '@shop/core/api/products';
 import { applyRowEdit, type RowEdit } from '@shop/core/import/applyRowEdit';
+import { listReplacedRows } from '@shop/core/import/listReplacedRows';
 import {
   parsePriceList,
   type ParseOptions,
@@ -15,6 +16,8 @@ export interface ImportReviewState {
   changeOptions: (changes: ParseOptions) => void;
   rows: ReviewedRow[];
   editRow: (rowNumber: number, edit: RowEdit) => void;
+  /** Applies the row editor's result, and excludes the duplicates that the row replaces. */
+  submitRow: (row: ReviewedRow, edit: RowEdit) => void;
   hasEdits: boolean;
 }
 
@@ -42,12 +45,20 @@ export function useImportReview(
     );
   }, []);
 
+  function submitRow(row: ReviewedRow, edit: RowEdit): void {
+    editRow(row.draft.rowNumber, edit);
+    for (const { draft } of listReplacedRows(rows, row, edit)) {
+      editRow(draft.rowNumber, { isExcluded: true });
+    }
+  }
+
   return {
     priceList,
     options,
     changeOptions: (changes) => setOptions({ ...options, ...changes }),
     rows,
     editRow,
+    submitRow,
     hasEdits: editByRowNumber.size > 0 || options.mapping !== undefined,
   };
 }

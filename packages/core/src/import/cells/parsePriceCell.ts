@@ -22,7 +22,7 @@ interface PriceText {
 }
 
 /** How a price column writes its amounts. */
-export interface PriceFormat {
+interface PriceFormat {
   currency: string;
   decimalMark: DecimalMark | undefined;
   isInMinorUnits: boolean;

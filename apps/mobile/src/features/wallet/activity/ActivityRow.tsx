@@ -32,6 +32,8 @@ export function ActivityRow({
 }): ReactElement {
   const { kind, status, asset, amountUnits, timestampMs } = item;
   const isCredited = kind !== 'send' && status === 'confirmed';
+  const amountColor = isCredited ? 'success' : 'text';
+  const isUnsuccessful = status === 'failed' || status === 'replaced';
   // In a narrow window, the icon would make the address wrap.
   const hasIcon = !useIsNarrowWindow();
   const isLargeText = useIsLargeText();
@@ -44,7 +46,12 @@ export function ActivityRow({
       }
       trailing={
         <View style={isLargeText ? styles.stackedTrailing : styles.trailing}>
-          <Text variant="secondaryStrong" color={isCredited ? 'success' : 'text'} isTabular>
+          <Text
+            variant="secondaryStrong"
+            color={isUnsuccessful ? 'textSecondary' : amountColor}
+            isTabular
+            style={isUnsuccessful && styles.unsuccessfulAmount}
+          >
             {`${kind === 'send' ? '−' : '+'}${formatRoundedAmount(amountUnits, asset)} ${asset}`}
           </Text>
           {status === 'confirmed' ? (
@@ -63,5 +70,6 @@ export function ActivityRow({
 
 const styles = StyleSheet.create({
   trailing: { marginLeft: 'auto', alignItems: 'flex-end', gap: 2 },
+  unsuccessfulAmount: { textDecorationLine: 'line-through' },
   stackedTrailing: { alignItems: 'flex-start', gap: 2 },
 });

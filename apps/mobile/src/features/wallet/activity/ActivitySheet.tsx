@@ -1,19 +1,16 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { formatDayAndTime } from '../../../format/dates.ts';
-import { usePlatformServices } from '../../../platform/usePlatformServices.ts';
-import { Badge } from '../../../ui/Badge.tsx';
 import { Button } from '../../../ui/Button.tsx';
+import { CardBlock } from '../../../ui/Card.tsx';
 import { LabelledValue } from '../../../ui/LabelledValue.tsx';
 import { Sheet } from '../../../ui/Sheet.tsx';
-import { Text } from '../../../ui/Text.tsx';
-import { spacing } from '../../../ui/theme.ts';
-import { formatExactAmount, formatFee } from '../chain/assets.ts';
+import { useOpenUrl } from '../../../ui/useOpenUrl.ts';
+import { AmountCard } from '../AmountCard.tsx';
+import { formatFee } from '../chain/assets.ts';
 import { formatLocalTimestamp } from '../formatLocalTimestamp.ts';
-import { FullAddress } from '../FullAddress.tsx';
+import { LabelledAddress } from '../LabelledAddress.tsx';
 import { useWalletNavigation } from '../routes.ts';
-import { useWalletAction } from '../useWalletAction.ts';
 import { BADGE_BY_STATUS, getActivityTitle, getCounterpartyLabel } from './activityLabels.ts';
 import type { ActivityItem } from './listActivityItems.ts';
 
@@ -33,8 +30,7 @@ interface ActivitySheetProps {
 
 function ActivityButtons({ item, onClose }: ActivitySheetProps): ReactElement {
   const navigation = useWalletNavigation();
-  const { system } = usePlatformServices();
-  const openExplorer = useWalletAction(() => system.openUrl(`${EXPLORER_URL}/tx/${item.hash}`));
+  const openUrl = useOpenUrl();
 
   function handleCancel(): void {
     onClose();
@@ -48,7 +44,7 @@ function ActivityButtons({ item, onClose }: ActivitySheetProps): ReactElement {
           label="View on Basescan"
           icon={ExternalLink}
           variant="secondary"
-          onPress={openExplorer.run}
+          onPress={() => openUrl(`${EXPLORER_URL}/tx/${item.hash}`)}
         />
       )}
       {(item.status === 'pending' || item.status === 'cancelling') && (
@@ -59,33 +55,23 @@ function ActivityButtons({ item, onClose }: ActivitySheetProps): ReactElement {
 }
 
 export function ActivitySheet({ item, onClose }: ActivitySheetProps): ReactElement {
-  const { status, asset, amountUnits, counterparty, timestampMs, feeWei } = item;
+  const { status, counterparty, timestampMs, feeWei } = item;
   return (
     <Sheet
-      title={`${getActivityTitle(item)}: ${formatExactAmount(amountUnits, asset)} ${asset}`}
+      title={getActivityTitle(item)}
       message={MESSAGE_BY_STATUS[status]}
       onClose={onClose}
       footer={<ActivityButtons item={item} onClose={onClose} />}
     >
-      <View style={styles.badge}>
-        <Badge {...BADGE_BY_STATUS[status]} />
-      </View>
-      {counterparty !== null && (
-        <View style={styles.group}>
-          <Text variant="secondaryStrong">{getCounterpartyLabel(item)}</Text>
-          <FullAddress address={counterparty} />
-        </View>
-      )}
-      <View style={styles.group}>
-        <LabelledValue label="Time" value={formatDayAndTime(formatLocalTimestamp(timestampMs))} />
-        <LabelledValue label="Network" value="Base" />
-        {feeWei !== undefined && <LabelledValue label="Network fee" value={formatFee(feeWei)} />}
-      </View>
+      <AmountCard label="On Base" summary={item} badge={BADGE_BY_STATUS[status]}>
+        {counterparty !== null && (
+          <LabelledAddress label={getCounterpartyLabel(item)} address={counterparty} />
+        )}
+        <CardBlock>
+          <LabelledValue label="Time" value={formatDayAndTime(formatLocalTimestamp(timestampMs))} />
+          {feeWei !== undefined && <LabelledValue label="Network fee" value={formatFee(feeWei)} />}
+        </CardBlock>
+      </AmountCard>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  badge: { alignItems: 'flex-start' },
-  group: { gap: spacing.sm },
-});

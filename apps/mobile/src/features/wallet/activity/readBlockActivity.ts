@@ -1,4 +1,11 @@
-import { erc20Abi, getAddress, type Address, type Hash, type Transaction } from 'viem';
+import {
+  erc20Abi,
+  getAddress,
+  isAddressEqual,
+  type Address,
+  type Hash,
+  type Transaction,
+} from 'viem';
 import { ASSETS, DISPLAY_STEP_UNITS, USDC_CONTRACT, type Asset } from '../chain/assets.ts';
 import type { Wallet } from '../state/Wallet.ts';
 import type { BlockRange, Transfer } from '../state/WalletRecord.ts';
@@ -27,14 +34,10 @@ interface BlockActivity {
   minedTransactions: MinedTransaction[];
 }
 
-function isSameAddress(first: Address | null, second: Address): boolean {
-  return first?.toLowerCase() === second.toLowerCase();
-}
-
 function listChanges(address: Address, asset: Asset, transfers: ValueTransfer[]): BalanceChange[] {
   return transfers.flatMap(({ from, to, value, hash }) => {
-    const isIncoming = isSameAddress(to, address);
-    if (isIncoming === isSameAddress(from, address)) return [];
+    const isIncoming = to !== null && isAddressEqual(to, address);
+    if (isIncoming === isAddressEqual(from, address)) return [];
     return isIncoming
       ? { asset, hash, deltaUnits: value, counterparty: getAddress(from) }
       : { asset, hash, deltaUnits: -value, counterparty: to && getAddress(to) };
@@ -64,7 +67,7 @@ function readMinedTransactions(
 ): Promise<MinedTransaction[]> {
   return Promise.all(
     transactions
-      .filter(({ from }) => isSameAddress(from, address))
+      .filter(({ from }) => isAddressEqual(from, address))
       .map(async ({ hash, nonce }) =>
         parseReceipt(await client.getTransactionReceipt({ hash }), nonce),
       ),

@@ -8,7 +8,7 @@ const PAGE_SIZE = 10;
 // Most steps make one or two requests, and public endpoints allow about five a second.
 const STEP_DELAY_MS = 300;
 
-export interface ActivitySearch {
+interface ActivitySearch {
   status: 'searching' | 'failed' | 'paused' | 'complete';
   loadOlder: () => void;
 }

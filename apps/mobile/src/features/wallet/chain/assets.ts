@@ -29,8 +29,11 @@ export function formatRoundedAmount(amountUnits: bigint, asset: Asset): string {
   return formatExactAmount(amountUnits - (amountUnits % stepUnits), asset);
 }
 
-/** `0.000000215 ETH`, rounded up to a whole gwei. */
+export function roundUpToGwei(amountWei: bigint): bigint {
+  return ((amountWei + WEI_PER_GWEI - 1n) / WEI_PER_GWEI) * WEI_PER_GWEI;
+}
+
+/** `0.000000215 ETH` */
 export function formatFee(feeWei: bigint): string {
-  const feeGwei = (feeWei + WEI_PER_GWEI - 1n) / WEI_PER_GWEI;
-  return `${formatExactAmount(feeGwei * WEI_PER_GWEI, 'ETH')} ETH`;
+  return `${formatExactAmount(roundUpToGwei(feeWei), 'ETH')} ETH`;
 }

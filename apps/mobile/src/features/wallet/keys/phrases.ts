@@ -2,11 +2,11 @@ import { generateMnemonic, validateMnemonic } from '@scure/bip39';
 import { wordlist } from '@scure/bip39/wordlists/english';
 import { formatCount } from '../../../format/numbers.ts';
 
-const PHRASE_WORD_COUNTS = [12, 24] as const;
+const PHRASE_WORD_COUNTS = [12, 24];
 const MAX_SUGGESTION_COUNT = 3;
 const TRAILING_WORD_PATTERN = /\p{L}+$/u;
 
-export type ParsedPhrase = { isValid: true; phrase: string } | { isValid: false; message: string };
+type ParsedPhrase = { isValid: true; phrase: string } | { isValid: false; message: string };
 
 /** Returns 12 words from the platform's secure random source. */
 export function generatePhraseWords(): string[] {
@@ -30,7 +30,7 @@ export function describeTypingError(text: string): string | undefined {
 }
 
 function describePhraseError(words: string[]): string | undefined {
-  if (!PHRASE_WORD_COUNTS.some((wordCount) => wordCount === words.length)) {
+  if (!PHRASE_WORD_COUNTS.includes(words.length)) {
     return `A recovery phrase has 12 or 24 words. You entered ${formatCount(words.length, 'word')}.`;
   }
   return validateMnemonic(words.join(' '), wordlist)

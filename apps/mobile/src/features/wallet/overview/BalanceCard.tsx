@@ -72,6 +72,7 @@ export function BalanceCard(): ReactElement {
           label="Send"
           icon={ArrowUpRight}
           variant="heroPrimary"
+          isDisabled={isStale}
           onPress={() => navigation.navigate('SendRecipient')}
         />
       </ButtonRow>

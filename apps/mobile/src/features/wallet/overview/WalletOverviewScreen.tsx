@@ -3,7 +3,8 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardList } from '../../../ui/CardList.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
-import { Screen } from '../../../ui/Screen.tsx';
+import { MAX_CONTENT_WIDTH, useWindowLayout } from '../../../ui/layout.ts';
+import { Screen, ScrollContent } from '../../../ui/Screen.tsx';
 import { SectionHeader } from '../../../ui/Section.tsx';
 import { spacing } from '../../../ui/theme.ts';
 import { ActivityFooter } from '../activity/ActivityFooter.tsx';
@@ -20,10 +21,24 @@ import { BalanceCard } from './BalanceCard.tsx';
 import { StaleNotice } from './StaleNotice.tsx';
 import { useWalletPolling } from './useWalletPolling.ts';
 
+function AccountCards({ onRetry }: { onRetry: () => Promise<void> }): ReactElement {
+  return (
+    <View style={styles.cards}>
+      <StaleNotice onRetry={onRetry} />
+      <BalanceCard />
+      <SweepCard />
+      <AssetBalances />
+      <PairShopCard />
+    </View>
+  );
+}
+
+/** The account's cards are above the activity, or beside it on a wide tablet. */
 export function WalletOverviewScreen({
   navigation,
 }: WalletScreenProps<'WalletOverview'>): ReactElement {
   const refresh = useWalletPolling();
+  const hasTwoColumns = useWindowLayout().hasSidebar;
   const { transactions, history } = useWalletState().record;
   const items = useMemo(
     () => listActivityItems(transactions, history.transfers),
@@ -38,19 +53,13 @@ export function WalletOverviewScreen({
 
   const header = (
     <>
-      <View style={styles.cards}>
-        <StaleNotice onRetry={refresh} />
-        <BalanceCard />
-        <SweepCard />
-        <AssetBalances />
-        <PairShopCard />
-      </View>
+      {!hasTwoColumns && <AccountCards onRetry={refresh} />}
       <SectionHeader title="Activity" />
     </>
   );
 
   return (
-    <Screen>
+    <Screen width={hasTwoColumns ? 'dashboard' : 'page'}>
       <WalletHeader>
         <IconButton
           icon={Ellipsis}
@@ -59,13 +68,24 @@ export function WalletOverviewScreen({
           onPress={() => navigation.navigate('WalletSettings')}
         />
       </WalletHeader>
-      <CardList
-        items={items}
-        renderRow={renderRow}
-        header={header}
-        footer={<ActivityFooter isEmpty={items.length === 0} />}
-        onRefresh={refresh}
-      />
+      <View style={styles.columns}>
+        {hasTwoColumns && (
+          <View style={styles.column}>
+            <ScrollContent onRefresh={refresh}>
+              <AccountCards onRetry={refresh} />
+            </ScrollContent>
+          </View>
+        )}
+        <View style={styles.column}>
+          <CardList
+            items={items}
+            renderRow={renderRow}
+            header={header}
+            footer={<ActivityFooter isEmpty={items.length === 0} />}
+            onRefresh={refresh}
+          />
+        </View>
+      </View>
       {selectedItem && (
         <ActivitySheet item={selectedItem} onClose={() => setSelectedId(undefined)} />
       )}
@@ -73,4 +93,14 @@ export function WalletOverviewScreen({
   );
 }
 
-const styles = StyleSheet.create({ cards: { gap: spacing.md, paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({
+  cards: { gap: spacing.md, paddingBottom: spacing.sm },
+  columns: {
+    flex: 1,
+    flexDirection: 'row',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH.dashboard,
+    alignSelf: 'center',
+  },
+  column: { flex: 1 },
+});

@@ -5,21 +5,23 @@ import { StyleSheet, View } from 'react-native';
 import { usePlatformServices } from '../../../platform/usePlatformServices.ts';
 import { Button, ButtonRow } from '../../../ui/Button.tsx';
 import { Card } from '../../../ui/Card.tsx';
+import { useIsNarrowWindow } from '../../../ui/layout.ts';
 import { Notice } from '../../../ui/Notice.tsx';
 import { QrCode } from '../../../ui/QrCode.tsx';
-import { Screen, ScreenFooter, ScrollContent } from '../../../ui/Screen.tsx';
+import { Screen, ScrollContent } from '../../../ui/Screen.tsx';
 import { ScreenHeader } from '../../../ui/ScreenHeader.tsx';
 import { radii, spacing } from '../../../ui/theme.ts';
 import { useCopyText } from '../../../ui/useCopyText.ts';
+import { useShareAction } from '../../../ui/useShareAction.ts';
 import { FullAddress } from '../FullAddress.tsx';
 import { useWallet } from '../state/walletContext.ts';
-import { useWalletAction } from '../useWalletAction.ts';
 
 export function ReceiveScreen(): ReactElement {
   const { address } = useWallet();
   const { shareSheet } = usePlatformServices();
   const copyText = useCopyText();
-  const shareAddress = useWalletAction(() => shareSheet.shareText(address));
+  const shareAddress = useShareAction(() => shareSheet.shareText(address));
+  const qrSize = useIsNarrowWindow() ? 224 : 288;
   return (
     <Screen width="form">
       <ScreenHeader title="Receive" />
@@ -32,17 +34,15 @@ export function ReceiveScreen(): ReactElement {
         <Card isPadded>
           <View style={styles.qrCode}>
             {/* A plain address, because several wallets misread EIP-681 requests. */}
-            <QrCode text={address} size={224} label="QR code of your address" />
+            <QrCode text={address} size={qrSize} label="QR code of your address" />
           </View>
           <FullAddress address={address} align="center" />
         </Card>
-      </ScrollContent>
-      <ScreenFooter>
         <ButtonRow>
           <Button label="Share" icon={Share} variant="secondary" onPress={shareAddress.run} />
           <Button label="Copy" icon={Copy} onPress={() => copyText(address, 'Address copied')} />
         </ButtonRow>
-      </ScreenFooter>
+      </ScrollContent>
     </Screen>
   );
 }

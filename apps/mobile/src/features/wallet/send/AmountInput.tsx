@@ -5,6 +5,7 @@ import { typography, useColors } from '../../../ui/theme.ts';
 interface AmountInputProps {
   label: string;
   value: string;
+  isInvalid: boolean;
   onChangeText: (text: string) => void;
 }
 
@@ -15,8 +16,14 @@ function getFontSize(characterCount: number): number {
   return characterCount <= 13 ? typography.largeTitle.fontSize : 19;
 }
 
-export function AmountInput({ label, value, onChangeText }: AmountInputProps): ReactElement {
+export function AmountInput({
+  label,
+  value,
+  isInvalid,
+  onChangeText,
+}: AmountInputProps): ReactElement {
   const colors = useColors();
+  const color = isInvalid ? colors.critical : colors.text;
   return (
     <TextInput
       aria-label={label}
@@ -29,7 +36,7 @@ export function AmountInput({ label, value, onChangeText }: AmountInputProps): R
       inputMode="decimal"
       maxFontSizeMultiplier={1.2}
       autoFocus
-      style={[styles.input, { color: colors.text, fontSize: getFontSize(value.length) }]}
+      style={[styles.input, { color, fontSize: getFontSize(value.length) }]}
     />
   );
 }

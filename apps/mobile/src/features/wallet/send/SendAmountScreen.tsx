@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../ui/Button.tsx';
 import { Card } from '../../../ui/Card.tsx';
+import { ListRow } from '../../../ui/ListRow.tsx';
 import { Screen, ScreenFooter, ScrollContent } from '../../../ui/Screen.tsx';
 import { ScreenHeader } from '../../../ui/ScreenHeader.tsx';
 import { SegmentedControl } from '../../../ui/SegmentedControl.tsx';
@@ -9,6 +10,7 @@ import { Text } from '../../../ui/Text.tsx';
 import { TextButton } from '../../../ui/TextButton.tsx';
 import { FieldError } from '../../../ui/TextField.tsx';
 import { spacing } from '../../../ui/theme.ts';
+import { AssetIcon } from '../AssetIcon.tsx';
 import { ASSETS } from '../chain/assets.ts';
 import { formatShortAddress } from '../formatShortAddress.ts';
 import { formatBalance } from '../overview/formatBalance.ts';
@@ -38,19 +40,19 @@ export function SendAmountScreen({
             <Text variant="secondary" color="textSecondary">
               {label}
             </Text>
-            <AmountInput label={label} value={text} onChangeText={setText} />
-            <View style={styles.balance}>
-              <Text variant="secondary" color="textSecondary" isTabular>
-                {`You have ${formatBalance(record, asset)} ${asset}`}
-              </Text>
-              <TextButton
-                label="Max"
-                variant="secondaryStrong"
-                onPress={fillMax.run}
-                isBusy={fillMax.isPending}
-              />
-            </View>
+            <AmountInput
+              label={label}
+              value={text}
+              isInvalid={errorMessage !== undefined}
+              onChangeText={setText}
+            />
           </View>
+          <ListRow
+            leading={<AssetIcon asset={asset} />}
+            title={`${formatBalance(record, asset)} ${asset}`}
+            subtitle="Your balance"
+            accessory={<TextButton label="Max" onPress={fillMax.run} isBusy={fillMax.isPending} />}
+          />
         </Card>
       </ScrollContent>
       <ScreenFooter>
@@ -69,14 +71,7 @@ const styles = StyleSheet.create({
   amount: {
     alignItems: 'center',
     paddingHorizontal: spacing.sm,
-    paddingTop: spacing.xl,
-    paddingBottom: spacing.sm,
-  },
-  balance: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    columnGap: spacing.xs,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.md,
   },
 });

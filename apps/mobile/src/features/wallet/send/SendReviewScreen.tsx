@@ -1,11 +1,9 @@
 import { useCallback, type ReactElement } from 'react';
-import { Card, CardBlock } from '../../../ui/Card.tsx';
-import { Text } from '../../../ui/Text.tsx';
-import { FullAddress } from '../FullAddress.tsx';
+import { AmountCard } from '../AmountCard.tsx';
+import { LabelledAddress } from '../LabelledAddress.tsx';
 import type { WalletScreenProps } from '../routes.ts';
 import { useWallet } from '../state/walletContext.ts';
 import { enqueueTransaction } from '../transactions/enqueueTransaction.ts';
-import { ReviewAmount } from '../transactions/ReviewAmount.tsx';
 import { TransactionReview } from '../transactions/TransactionReview.tsx';
 import { quoteTransfer } from './quoteTransfer.ts';
 
@@ -31,15 +29,9 @@ export function SendReviewScreen({ route }: WalletScreenProps<'SendReview'>): Re
       enqueueQuote={(quote, keys) => enqueueTransaction(wallet, quote, keys)}
     >
       {({ summary }) => (
-        <>
-          <ReviewAmount label="You’re sending" summary={summary} />
-          <Card>
-            <CardBlock>
-              <Text variant="secondaryStrong">To</Text>
-              <FullAddress address={recipient} />
-            </CardBlock>
-          </Card>
-        </>
+        <AmountCard label="You’re sending" summary={summary}>
+          <LabelledAddress label="To" address={recipient} />
+        </AmountCard>
       )}
     </TransactionReview>
   );

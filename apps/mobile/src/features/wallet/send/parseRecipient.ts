@@ -13,13 +13,13 @@ const UNRECOVERABLE_ADDRESSES = [
 ];
 
 /** A payment request also names the asset, and may name the amount. */
-export interface Recipient {
+interface Recipient {
   address: Address;
   asset?: Asset;
   amountUnits?: bigint;
 }
 
-export type ParsedRecipient = ({ isValid: true } & Recipient) | { isValid: false; message: string };
+type ParsedRecipient = ({ isValid: true } & Recipient) | { isValid: false; message: string };
 
 function createFailure(message: string): ParsedRecipient {
   return { isValid: false, message };

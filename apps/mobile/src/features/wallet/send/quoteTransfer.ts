@@ -10,7 +10,7 @@ const PLAIN_TRANSFER_GAS = 21_000n;
 // A token transfer costs this much more if the recipient's balance drops to zero before it is mined.
 const CONTRACT_GAS_MARGIN = 20_000n;
 
-export interface TransferRequest {
+interface TransferRequest {
   recipient: Address;
   asset: Asset;
   amountUnits: bigint | 'max';

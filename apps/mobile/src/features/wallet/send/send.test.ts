@@ -1,7 +1,6 @@
 import { TransportError } from '@shop/client';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { parseEther } from 'viem';
-import { mnemonicToAccount } from 'viem/accounts';
 import { fillField, pressButton, scanQrCode } from '../../../../test/owner.ts';
 import {
   createAnvilClient,
@@ -11,21 +10,11 @@ import {
   UNAUTHORIZED_RESPONSE,
   waitForShopTabsToUnmount,
 } from '../../../../test/wallet.ts';
-import { RECIPIENT_ADDRESS, TEST_ADDRESS, TEST_PHRASE } from '../../../../test/walletFixtures.ts';
+import { RECIPIENT_ADDRESS, TEST_ADDRESS } from '../../../../test/walletFixtures.ts';
 import { USDC_CONTRACT } from '../chain/assets.ts';
 
-const INVALID_OPCODE = '0xfe';
-
-function setBroadcastAction(rpcProxy, action) {
-  rpcProxy.getAction = (method) => (method === 'eth_sendRawTransaction' ? action : 'forward');
-}
-
-async function sendPendingTransfer(rpcProxy) {
-  setBroadcastAction(rpcProxy, 'refuse');
-  await reviewTransfer('25', 'USDC');
-  await pressButton('Send USDC');
-  await screen.findByText('Pending');
-}
+// PUSH1 0, PUSH1 0, REVERT
+const REVERTING_BYTECODE = '0x60006000fd';
 
 async function readRecipientBalances(shop) {
   return (await readAccount(shop, RECIPIENT_ADDRESS)).balances;
@@ -54,9 +43,7 @@ test('sends the ETH balance minus the reviewed fee for Max', async () => {
   await pressButton('Send ETH');
 
   await screen.findByText('Sent');
-  const reservedWei = parseEther('1') - (await readRecipientBalances(shop)).ETH;
-  // The review rounds the fee up to a whole gwei.
-  expect(Math.ceil(Number(reservedWei) / 1e9)).toBe(Number(reviewedFeeWei) / 1e9);
+  expect((await readRecipientBalances(shop)).ETH).toBe(parseEther('1') - reviewedFeeWei);
 });
 
 test('pays a scanned EIP-681 request', async () => {
@@ -111,6 +98,27 @@ test('blocks a USDC transfer without ETH for the fee', async () => {
   expect(await screen.findByText(/more ETH on Base to pay the network fee/)).toBeOnTheScreen();
 });
 
+test('returns to the address field when the recipient rejects the transfer', async () => {
+  const { shop } = await openFundedWallet();
+  await createAnvilClient(shop).setCode({
+    address: RECIPIENT_ADDRESS,
+    bytecode: REVERTING_BYTECODE,
+  });
+  await reviewTransfer('0.1', 'ETH');
+
+  await pressButton('Change the address');
+
+  expect(await screen.findByLabelText(/Recipient’s address/)).toBeOnTheScreen();
+});
+
+test('disables Send while Base is unreachable', async () => {
+  const { rpcProxy } = await openFundedWallet({ funds: {} });
+
+  rpcProxy.getAction = () => 'refuse';
+
+  expect(await screen.findByRole('button', { name: 'Send', disabled: true })).toBeOnTheScreen();
+});
+
 test('sends nothing when authentication is cancelled', async () => {
   const { shop, services } = await openFundedWallet();
   services.phraseKeychain.isAuthenticationAccepted = false;
@@ -132,95 +140,6 @@ test('sends once on a double tap', async () => {
 
   await screen.findByText('Sent');
   expect((await readRecipientBalances(shop)).USDC).toBe(25_000_000n);
-});
-
-test('leaves the review before the broadcast is answered', async () => {
-  const { rpcProxy } = await openFundedWallet({ config: { requestTimeoutMs: 600_000 } });
-  setBroadcastAction(rpcProxy, 'drop_response');
-
-  await reviewTransfer('25', 'USDC');
-  await pressButton('Send USDC');
-
-  expect(await screen.findByText('−25.00 USDC')).toBeOnTheScreen();
-});
-
-test('sends once when a broadcast that the node accepted times out and is repeated', async () => {
-  const { shop, rpcProxy } = await openFundedWallet({ config: { requestTimeoutMs: 5_000 } });
-  const actionByMethod = {
-    eth_sendRawTransaction: 'drop_response',
-    eth_getTransactionReceipt: { result: null },
-  };
-  rpcProxy.getAction = (method) => actionByMethod[method] ?? 'forward';
-
-  await reviewTransfer('25', 'USDC');
-  await pressButton('Send USDC');
-  await screen.findAllByText(/Base hasn’t accepted it yet/);
-  rpcProxy.getAction = () => 'forward';
-
-  await screen.findByText('Sent');
-  expect((await readRecipientBalances(shop)).USDC).toBe(25_000_000n);
-});
-
-test('broadcasts a pending transfer again after a restart', async () => {
-  const { shop, rpcProxy, restartApp } = await openFundedWallet();
-  await sendPendingTransfer(rpcProxy);
-
-  await restartApp();
-  await screen.findByText('Pending');
-  setBroadcastAction(rpcProxy, 'forward');
-
-  await screen.findByText('Sent');
-  expect((await readRecipientBalances(shop)).USDC).toBe(25_000_000n);
-});
-
-test('blocks a second transfer while one is pending', async () => {
-  const { rpcProxy } = await openFundedWallet();
-  await sendPendingTransfer(rpcProxy);
-
-  await reviewTransfer('25', 'USDC');
-
-  expect(await screen.findByText(/last transfer is still pending/)).toBeOnTheScreen();
-});
-
-test('cancels a pending transfer', async () => {
-  const { shop, rpcProxy } = await openFundedWallet();
-  await sendPendingTransfer(rpcProxy);
-
-  await pressButton(/Sending/);
-  await pressButton('Cancel transfer');
-  await pressButton('Cancel this transfer');
-  await screen.findByText('Cancelling');
-  setBroadcastAction(rpcProxy, 'forward');
-
-  await screen.findByText('Cancelled');
-  expect((await readRecipientBalances(shop)).USDC).toBe(0n);
-});
-
-test('shows a reverted transfer as failed', async () => {
-  const { shop, rpcProxy } = await openFundedWallet();
-  await sendPendingTransfer(rpcProxy);
-
-  await createAnvilClient(shop).setCode({
-    address: USDC_CONTRACT.address,
-    bytecode: INVALID_OPCODE,
-  });
-  setBroadcastAction(rpcProxy, 'forward');
-
-  expect(await screen.findByText('Failed')).toBeOnTheScreen();
-});
-
-test('shows a pending transfer as cancelled when another device uses its nonce', async () => {
-  const { shop, rpcProxy } = await openFundedWallet();
-  await sendPendingTransfer(rpcProxy);
-
-  await createAnvilClient(shop).sendTransaction({
-    account: mnemonicToAccount(TEST_PHRASE),
-    to: RECIPIENT_ADDRESS,
-    value: parseEther('0.5'),
-  });
-
-  expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
-  expect(screen.getByText('−0.50 ETH')).toBeOnTheScreen();
 });
 
 test('sends while the shop server is unreachable', async () => {

@@ -64,7 +64,7 @@ export function useAmountInput(params: WalletParamList['SendAmount']): AmountInp
   const amountError = isMax ? undefined : describeAmountError(draft, record);
   const amountUnits = parseTokenAmount(text, DECIMALS_BY_ASSET[asset]);
   const isValid = amountError === undefined && amountUnits !== null && amountUnits > 0n;
-  // The most ETH that can be sent depends on the fee, so the review works it out again.
+  // The most ETH that can be sent depends on the fee, so the review calculates it again.
   const isFeeDependent = isMax && asset === 'ETH';
   return {
     asset,

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { Card, CardBlock } from '../../../ui/Card.tsx';
+import { Card } from '../../../ui/Card.tsx';
 import { Screen, ScrollContent } from '../../../ui/Screen.tsx';
 import { ScreenHeader } from '../../../ui/ScreenHeader.tsx';
 import { Footnote } from '../../../ui/Section.tsx';
-import { Text } from '../../../ui/Text.tsx';
-import { FullAddress } from '../FullAddress.tsx';
+import { LabelledAddress } from '../LabelledAddress.tsx';
 import { useWallet } from '../state/walletContext.ts';
 import { RemoveWalletButton } from './RemoveWalletButton.tsx';
 import { RpcUrlRow } from './RpcUrlRow.tsx';
@@ -15,10 +14,7 @@ export function WalletSettingsScreen(): ReactElement {
       <ScreenHeader title="Wallet settings" />
       <ScrollContent>
         <Card>
-          <CardBlock>
-            <Text variant="secondaryStrong">Your address on Base</Text>
-            <FullAddress address={useWallet().address} />
-          </CardBlock>
+          <LabelledAddress label="Your address on Base" address={useWallet().address} />
         </Card>
         <Card>
           <RpcUrlRow />

@@ -35,12 +35,12 @@ export function CreateWalletScreen(): ReactElement {
             title="Write down these 12 words"
             message="They’re your recovery phrase: the only way to your money if you lose this device. You won’t see them again."
           />
-          <PhraseGrid words={words} />
           <Notice
             tone="attention"
             icon={EyeOff}
-            message="Anyone with these words can take your money. Keep them on paper, and never share them."
+            message="Anyone with these words can take your money. Keep them secret, on paper."
           />
+          <PhraseGrid words={words} />
           {/* Not in a footer, where a small screen would offer it while the last words are hidden. */}
           <Button label="I’ve written them down" onPress={() => setIsConfirming(true)} />
         </ScrollContent>

@@ -1,15 +1,14 @@
 import { sampleSize, shuffle, uniq, without } from 'es-toolkit/array';
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../../ui/Button.tsx';
 import { Card, CardBlock } from '../../../ui/Card.tsx';
-import { ScreenFooter, ScrollContent } from '../../../ui/Screen.tsx';
-import { StepIntroduction } from '../../../ui/StepIntroduction.tsx';
+import { StepLayout } from '../../../ui/StepLayout.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { FieldError } from '../../../ui/TextField.tsx';
 import { WordChoices } from './WordChoices.tsx';
 
 const QUESTION_COUNT = 3;
 const WRONG_CHOICE_COUNT = 2;
+const MISMATCH_MESSAGE = 'A word didn’t match. Go back to check your copy, or try these three.';
 
 interface Question {
   wordIndex: number;
@@ -58,37 +57,30 @@ export function PhraseConfirmation({
   }
 
   return (
-    <>
-      <ScrollContent>
-        <StepIntroduction
-          title="Check your copy"
-          message="Choose these three words from what you wrote down."
-        />
-        <Card>
-          {questions.map(({ wordIndex, choices, answer }) => (
-            <CardBlock key={wordIndex}>
-              <Text variant="secondaryStrong">{`Word ${wordIndex + 1}`}</Text>
-              <WordChoices
-                label={`Word ${wordIndex + 1}`}
-                words={choices}
-                selectedWord={answer}
-                onSelect={(word) => handleSelect(wordIndex, word)}
-              />
-            </CardBlock>
-          ))}
-        </Card>
-      </ScrollContent>
-      <ScreenFooter>
-        {hasFailed && (
-          <FieldError message="A word didn’t match. Go back to check your copy, or try these three." />
-        )}
-        <Button
-          label="Create wallet"
-          onPress={handleSubmit}
-          isBusy={isSaving}
-          isDisabled={questions.some(({ answer }) => answer === undefined)}
-        />
-      </ScreenFooter>
-    </>
+    <StepLayout
+      title="Check your copy"
+      message="Choose these three words from what you wrote down."
+      error={hasFailed && <FieldError message={MISMATCH_MESSAGE} />}
+      mainButton={{
+        label: 'Create wallet',
+        onPress: handleSubmit,
+        isBusy: isSaving,
+        isDisabled: questions.some(({ answer }) => answer === undefined),
+      }}
+    >
+      <Card>
+        {questions.map(({ wordIndex, choices, answer }) => (
+          <CardBlock key={wordIndex}>
+            <Text variant="secondaryStrong">{`Word ${wordIndex + 1}`}</Text>
+            <WordChoices
+              label={`Word ${wordIndex + 1}`}
+              words={choices}
+              selectedWord={answer}
+              onSelect={(word) => handleSelect(wordIndex, word)}
+            />
+          </CardBlock>
+        ))}
+      </Card>
+    </StepLayout>
   );
 }

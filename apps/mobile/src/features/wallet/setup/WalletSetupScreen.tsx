@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -6,11 +7,12 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../../ui/Button.tsx';
 import { EmptyState, type EmptyStateProps } from '../../../ui/EmptyState.tsx';
 import { Notice } from '../../../ui/Notice.tsx';
-import { Screen, ScreenFooter } from '../../../ui/Screen.tsx';
+import { Screen } from '../../../ui/Screen.tsx';
+import { TextButton } from '../../../ui/TextButton.tsx';
 import { useAsyncAction } from '../../../ui/useAsyncAction.ts';
-import { PairShopCard } from '../PairShopCard.tsx';
 import { useWalletNavigation } from '../routes.ts';
 import { useWalletManager, useWalletPresence } from '../state/walletContext.ts';
+import { useIsWalletOnly } from '../useIsWalletOnly.ts';
 import { useWalletAction } from '../useWalletAction.ts';
 import { describeWalletError } from '../WalletError.ts';
 import { WalletHeader } from '../WalletHeader.tsx';
@@ -56,19 +58,13 @@ function AddWalletButtons({ isRestoreExpected }: { isRestoreExpected: boolean })
     setErrorMessage(describeWalletError(error)),
   );
 
+  const createButton = { label: 'Create a wallet', onPress: () => run('CreateWallet') };
+  const restoreButton = { label: 'Restore a wallet', onPress: () => run('RestoreWallet') };
   return (
     <>
       {errorMessage !== undefined && <Notice tone="attention" icon={Lock} message={errorMessage} />}
-      <Button
-        label="Create a wallet"
-        variant={isRestoreExpected ? 'secondary' : 'primary'}
-        onPress={() => run('CreateWallet')}
-      />
-      <Button
-        label="Restore a wallet"
-        variant={isRestoreExpected ? 'primary' : 'secondary'}
-        onPress={() => run('RestoreWallet')}
-      />
+      <Button {...(isRestoreExpected ? restoreButton : createButton)} />
+      <Button {...(isRestoreExpected ? createButton : restoreButton)} variant="secondary" />
     </>
   );
 }
@@ -76,6 +72,8 @@ function AddWalletButtons({ isRestoreExpected }: { isRestoreExpected: boolean })
 /** The wallet's first screen until a wallet is open. */
 export function WalletSetupScreen(): ReactElement {
   const manager = useWalletManager();
+  const navigation = useNavigation();
+  const isWalletOnly = useIsWalletOnly();
   const { status } = useWalletPresence();
   const unlock = useWalletAction(() => manager.rebuildRecord());
   if (status === 'loading' || status === 'ready') return <WalletSkeleton />;
@@ -83,8 +81,7 @@ export function WalletSetupScreen(): ReactElement {
   return (
     <Screen width="form">
       <WalletHeader />
-      <EmptyState {...CONTENT_BY_STATUS[status]} />
-      <ScreenFooter isPlain>
+      <EmptyState {...CONTENT_BY_STATUS[status]}>
         {(status === 'absent' || status === 'phrase_missing') && (
           <AddWalletButtons isRestoreExpected={status === 'phrase_missing'} />
         )}
@@ -94,8 +91,10 @@ export function WalletSetupScreen(): ReactElement {
         {status === 'load_failed' && (
           <Button label="Try again" onPress={() => void manager.loadWallet()} />
         )}
-        <PairShopCard />
-      </ScreenFooter>
+        {isWalletOnly && (
+          <TextButton label="Pair with your shop" onPress={() => navigation.navigate('Pairing')} />
+        )}
+      </EmptyState>
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { useIsLargeText } from '../../../ui/layout.ts';
 import { Text } from '../../../ui/Text.tsx';
 import {
   createThemedStyles,
@@ -24,6 +25,8 @@ export function WordChoices({
   onSelect,
 }: WordChoicesProps): ReactElement {
   const styles = useStyles();
+  // With large text, each choice is as wide as its word and the row wraps.
+  const flexBasis = useIsLargeText() ? 'auto' : '30%';
   return (
     <View style={styles.row}>
       {words.map((word) => (
@@ -35,6 +38,7 @@ export function WordChoices({
           onPress={() => onSelect(word)}
           style={({ pressed }) => [
             styles.choice,
+            { flexBasis },
             word === selectedWord && styles.selected,
             pressed && styles.pressed,
           ]}
@@ -56,7 +60,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.tile,
     backgroundColor: colors.surfaceMuted,
   },

@@ -5,6 +5,7 @@ import { useQuery } from '../../../connection/useQuery.ts';
 import { formatCount } from '../../../format/numbers.ts';
 import { Card } from '../../../ui/Card.tsx';
 import { IconTile } from '../../../ui/IconTile.tsx';
+import { useIsNarrowWindow } from '../../../ui/layout.ts';
 import { ListRow } from '../../../ui/ListRow.tsx';
 import { TextButton } from '../../../ui/TextButton.tsx';
 import { formatRoundedAmount } from '../chain/assets.ts';
@@ -16,27 +17,28 @@ import { listSweepableBalances } from './listSweepableBalances.ts';
 function PairedSweepCard(): ReactElement | null {
   const navigation = useWalletNavigation();
   const wallet = useWallet();
-  const { transactions, history } = useWalletState().record;
+  const { record, isStale } = useWalletState();
+  const hasIcon = !useIsNarrowWindow();
   const isOffline = useIsOffline();
   const { data } = useQuery({
     // A mined sweep changes the nonce, which discards the amount from before it.
-    key: `sweepable-balances/${wallet.address}/${history.latestState.nonce}`,
+    key: `sweepable-balances/${wallet.address}/${record.history.latestState.nonce}`,
     fetchData: (client) => listSweepableBalances(wallet, client),
   });
   if (!data || data.balances.length === 0) return null;
 
-  const amount = `${formatRoundedAmount(data.totalUnits, 'USDC')} USDC`;
-  const orderCount = `${formatCount(data.balances.length, 'order')}${data.hasMore ? ', and more' : ''}`;
+  const amountText = `${formatRoundedAmount(data.totalUnits, 'USDC')} USDC`;
+  const orderCountText = `${formatCount(data.balances.length, 'order')}${data.hasMore ? ', and more' : ''}`;
   return (
     <Card>
       <ListRow
-        title={`${amount} in takings`}
-        subtitle={isOffline ? 'Shop server not reachable' : `From ${orderCount}`}
-        leading={<IconTile icon={Store} tone="success" />}
+        title={`${amountText} in takings`}
+        subtitle={isOffline ? 'Shop server not reachable' : `From ${orderCountText}`}
+        leading={hasIcon && <IconTile icon={Store} tone="success" />}
         trailing={
           <TextButton
             label="Collect"
-            isDisabled={isOffline || hasPendingTransaction(transactions)}
+            isDisabled={isOffline || isStale || hasPendingTransaction(record.transactions)}
             onPress={() => navigation.navigate('Sweep')}
           />
         }

@@ -2,15 +2,15 @@ import type { ShopClient } from '@shop/client';
 import Store from 'lucide-react-native/icons/store';
 import { useCallback, useContext, type ReactElement } from 'react';
 import { SessionContext } from '../../../connection/sessionContext.ts';
-import { Card, CardBlock } from '../../../ui/Card.tsx';
+import { CardBlock } from '../../../ui/Card.tsx';
 import { EmptyState } from '../../../ui/EmptyState.tsx';
 import { LabelledValue } from '../../../ui/LabelledValue.tsx';
 import { Notice } from '../../../ui/Notice.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
 import { ScreenHeader } from '../../../ui/ScreenHeader.tsx';
+import { AmountCard } from '../AmountCard.tsx';
 import { formatExactAmount } from '../chain/assets.ts';
 import { useWallet } from '../state/walletContext.ts';
-import { ReviewAmount } from '../transactions/ReviewAmount.tsx';
 import { TransactionReview } from '../transactions/TransactionReview.tsx';
 import { quoteSweep, sweepInvoiceBalances } from './sweepInvoiceBalances.ts';
 
@@ -30,11 +30,10 @@ function SweepReview({ shopClient }: { shopClient: ShopClient }): ReactElement {
     >
       {({ summary, items, hasMore }) => (
         <>
-          <ReviewAmount label="You’re collecting" summary={summary} />
           {hasMore && (
             <Notice tone="info" message="More orders are waiting. Collect again after this one." />
           )}
-          <Card>
+          <AmountCard label="You’re collecting" summary={summary}>
             <CardBlock>
               {items.map(({ balance }) => (
                 <LabelledValue
@@ -46,7 +45,7 @@ function SweepReview({ shopClient }: { shopClient: ShopClient }): ReactElement {
                 />
               ))}
             </CardBlock>
-          </Card>
+          </AmountCard>
         </>
       )}
     </TransactionReview>

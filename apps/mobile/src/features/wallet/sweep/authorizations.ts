@@ -42,7 +42,7 @@ export interface Authorization {
   nonce: Hex;
 }
 
-export interface SignedAuthorization extends Authorization {
+interface SignedAuthorization extends Authorization {
   v: number;
   r: Hex;
   s: Hex;

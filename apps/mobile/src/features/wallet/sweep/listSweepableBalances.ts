@@ -15,7 +15,7 @@ export interface InvoiceBalance {
   amountUnits: bigint;
 }
 
-export interface SweepableBalances {
+interface SweepableBalances {
   balances: InvoiceBalance[];
   totalUnits: bigint;
   /** True when more addresses are funded than one sweep takes. */
@@ -51,11 +51,12 @@ export async function listSweepableBalances(
     ),
   });
 
-  const balances = items
+  const fundedBalances = items
     .map((item) => ({ ...item, amountUnits: BigInt(item.sweepableUnits) }))
     // The server still lists a swept address until its next read of the chain.
-    .filter(({ amountUnits }, index) => amountUnits <= (chainBalances[index] ?? 0n))
-    .slice(0, MAX_SWEEP_ADDRESS_COUNT);
+    .filter(({ amountUnits }, index) => amountUnits <= (chainBalances[index] ?? 0n));
+  const balances = fundedBalances.slice(0, MAX_SWEEP_ADDRESS_COUNT);
   const totalUnits = balances.reduce((sum, { amountUnits }) => sum + amountUnits, 0n);
-  return { balances, totalUnits, hasMore: page.nextCursor !== null };
+  const hasMore = page.nextCursor !== null || fundedBalances.length > balances.length;
+  return { balances, totalUnits, hasMore };
 }

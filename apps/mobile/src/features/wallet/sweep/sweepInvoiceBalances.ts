@@ -22,7 +22,7 @@ const GAS_PER_AUTHORIZATION = 80_000n;
 // It gives the unsigned transaction its final size, on which the L1 data fee depends.
 const PLACEHOLDER_SIGNATURE = { v: 27, r: zeroHash, s: zeroHash } as const;
 
-export interface SweepQuote extends TransferQuote {
+interface SweepQuote extends TransferQuote {
   items: { balance: InvoiceBalance; authorization: Authorization }[];
   hasMore: boolean;
 }

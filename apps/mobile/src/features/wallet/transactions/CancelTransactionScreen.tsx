@@ -1,9 +1,9 @@
 import { useCallback, type ReactElement } from 'react';
 import { Notice } from '../../../ui/Notice.tsx';
+import { AmountCard } from '../AmountCard.tsx';
 import { useWallet, useWalletState } from '../state/walletContext.ts';
 import { enqueueTransaction } from './enqueueTransaction.ts';
 import { quoteCancellation } from './quoteCancellation.ts';
-import { ReviewAmount } from './ReviewAmount.tsx';
 import { TransactionReview } from './TransactionReview.tsx';
 
 function CancelledAmount({ nonce }: { nonce: number }): ReactElement | null {
@@ -12,7 +12,7 @@ function CancelledAmount({ nonce }: { nonce: number }): ReactElement | null {
     (transaction) => transaction.nonce === nonce && transaction.summary,
   );
   return transfer?.summary ? (
-    <ReviewAmount label="You’re cancelling" summary={transfer.summary} />
+    <AmountCard label="You’re cancelling" summary={transfer.summary} />
   ) : null;
 }
 

@@ -23,6 +23,11 @@ export function QuoteFailure({ error, onRetry }: QuoteFailureProps): ReactElemen
     insufficient_usdc: changeAmount,
     transaction_pending: openOverview,
     nonce_used: openOverview,
+    no_sweepable_balance: openOverview,
+    transfer_reverted: {
+      label: 'Change the address',
+      onPress: () => navigation.popTo('SendRecipient'),
+    },
   };
   const action = error instanceof WalletError ? actionByCode[error.code] : undefined;
   return (

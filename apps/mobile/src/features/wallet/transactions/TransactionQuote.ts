@@ -7,6 +7,7 @@ import {
   type FeeValuesEIP1559,
   type Hex,
 } from 'viem';
+import { roundUpToGwei } from '../chain/assets.ts';
 import type { Wallet } from '../state/Wallet.ts';
 import type { TransferSummary } from '../state/WalletRecord.ts';
 import { WalletError } from '../WalletError.ts';
@@ -64,7 +65,8 @@ export async function quoteTransaction(
   });
 
   const l1FeeWei = l1FeeBoundWei * L1_FEE_MULTIPLIER;
-  const maxFeeWei = fields.gas * fields.maxFeePerGas + l1FeeWei + operatorFeeWei;
+  // Rounded as the review shows it, so that the Max amount and the fee add up to the balance.
+  const maxFeeWei = roundUpToGwei(fields.gas * fields.maxFeePerGas + l1FeeWei + operatorFeeWei);
   if (maxFeeWei >= ethBalanceWei) throw new WalletError('insufficient_fee_balance');
   return { transaction, maxFeeWei, l1FeeWei, expiresAtMs: Date.now() + QUOTE_LIFETIME_MS };
 }

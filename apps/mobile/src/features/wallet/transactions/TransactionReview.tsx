@@ -25,8 +25,8 @@ interface TransactionReviewProps<Quote> extends ConfirmationOptions<Quote> {
 
 const REVIEW_SKELETON = (
   <Skeleton>
-    <SkeletonBlock height={104} />
-    <SkeletonRows rowCount={3} />
+    <SkeletonBlock height={200} />
+    <SkeletonRows rowCount={2} />
   </Skeleton>
 );
 
