@@ -7,8 +7,8 @@ import { useRefreshQueries } from '../../connection/sessionContext.ts';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Screen, ScrollContent } from '../../ui/Screen.tsx';
 import { ScreenHeader } from '../../ui/ScreenHeader.tsx';
-import { Skeleton, SkeletonBlock } from '../../ui/Skeleton.tsx';
 import { Footnote } from '../../ui/Section.tsx';
+import { Skeleton, SkeletonBlock } from '../../ui/Skeleton.tsx';
 import { useRestoreReviewQuery } from './queries.ts';
 import { UnmatchedPaymentCard } from './UnmatchedPaymentCard.tsx';
 
