@@ -1,17 +1,33 @@
 import type { TranscriptMessage } from '@shop/core/api/conversations';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
-import { ActivityIndicator, FlatList, View } from 'react-native';
+import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { formatDay } from '../../format/dates.ts';
 import { Badge } from '../../ui/Badge.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { useContentColumnStyle } from '../../ui/Screen.tsx';
-import { createThemedStyles, radii, spacing, useColors } from '../../ui/theme.ts';
+import { radii, spacing, useColors } from '../../ui/theme.ts';
 import { getGroupPosition, type GroupPosition } from './messageGroups.ts';
 import { TranscriptRow } from './TranscriptRow.tsx';
 
 // Up to this offset a new message scrolls into view. Beyond it, a button scrolls to the latest.
 const MAX_AUTOSCROLL_OFFSET = 120;
+
+function renderMessage(
+  message: TranscriptMessage,
+  { isFirstOfDay, ...position }: GroupPosition,
+): ReactElement {
+  return (
+    <View>
+      {isFirstOfDay && (
+        <View style={styles.day}>
+          <Badge label={formatDay(message.createdAt)} tone="neutral" />
+        </View>
+      )}
+      <TranscriptRow message={message} {...position} />
+    </View>
+  );
+}
 
 export interface MessageListHandle {
   scrollToLatest: () => void;
@@ -25,7 +41,6 @@ interface MessageListProps {
 }
 
 export function MessageList({ messages, onLoadMore, ref }: MessageListProps): ReactElement {
-  const styles = useStyles();
   const colors = useColors();
   const columnStyle = useContentColumnStyle();
   const listRef = useRef<FlatList<TranscriptMessage>>(null);
@@ -33,22 +48,6 @@ export function MessageList({ messages, onLoadMore, ref }: MessageListProps): Re
   const scrollToLatest = (): void =>
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   useImperativeHandle(ref, () => ({ scrollToLatest }));
-
-  function renderMessage(
-    message: TranscriptMessage,
-    { isFirstOfDay, ...position }: GroupPosition,
-  ): ReactElement {
-    return (
-      <View>
-        {isFirstOfDay && (
-          <View style={styles.day}>
-            <Badge label={formatDay(message.createdAt)} tone="neutral" />
-          </View>
-        )}
-        <TranscriptRow message={message} {...position} />
-      </View>
-    );
-  }
 
   return (
     <>
@@ -86,7 +85,7 @@ export function MessageList({ messages, onLoadMore, ref }: MessageListProps): Re
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   content: { paddingVertical: spacing.md },
   day: { alignItems: 'center', paddingTop: spacing.lg, paddingBottom: spacing.xs },
   latestButton: {
@@ -96,4 +95,4 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.full,
     boxShadow: '0 2px 8px rgba(0, 0, 0, 0.25)',
   },
-}));
+});
