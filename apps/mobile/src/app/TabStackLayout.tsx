@@ -55,12 +55,13 @@ export function TabStackLayout({
       stackNavigation.dispatch((state) => createOpenDetailAction(state, route)),
     [stackNavigation],
   );
+  const hasOpenDetail = useCallback(() => stackNavigation.getState().index > 0, [stackNavigation]);
   const closeDetail = useCallback(() => {
-    if (stackNavigation.getState().index > 0) stackNavigation.dispatch(StackActions.popToTop());
-  }, [stackNavigation]);
+    if (hasOpenDetail()) stackNavigation.dispatch(StackActions.popToTop());
+  }, [hasOpenDetail, stackNavigation]);
   const detailNavigation = useMemo(
-    () => ({ tabName, openDetail, closeDetail, selectedRoute }),
-    [tabName, openDetail, closeDetail, selectedRoute],
+    () => ({ tabName, openDetail, closeDetail, hasOpenDetail, selectedRoute }),
+    [tabName, openDetail, closeDetail, hasOpenDetail, selectedRoute],
   );
 
   return (

@@ -14,6 +14,8 @@ interface DetailNavigation {
   openDetail: (route: DetailRoute) => void;
   /** Closes every detail screen of the tab. */
   closeDetail: () => void;
+  /** Reads the stack's current state, which can be ahead of the last render. */
+  hasOpenDetail: () => boolean;
   /** The route in the detail pane; always undefined on a phone. */
   selectedRoute: DetailRoute | undefined;
 }

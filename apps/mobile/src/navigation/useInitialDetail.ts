@@ -8,13 +8,13 @@ import { useDetailNavigation, type DetailRoute } from './useDetailNavigation.ts'
  * A pane that the owner closes afterwards stays empty.
  */
 export function useInitialDetail(route: DetailRoute | undefined): void {
-  const { openDetail, selectedRoute } = useDetailNavigation();
+  const { openDetail, hasOpenDetail } = useDetailNavigation();
   const isFocused = useIsFocused();
   const { isSplit } = useWindowLayout();
   const isApplied = useRef(false);
   useEffect(() => {
     if (isApplied.current || !isFocused || !isSplit || !route) return;
     isApplied.current = true;
-    if (!selectedRoute) openDetail(route);
-  }, [isFocused, isSplit, route, selectedRoute, openDetail]);
+    if (!hasOpenDetail()) openDetail(route);
+  }, [isFocused, isSplit, route, hasOpenDetail, openDetail]);
 }
