@@ -167,6 +167,20 @@ test.each([
   );
 });
 
+test.each([
+  [true, 'add 2 oil'],
+  [false, 'add 2 ?'],
+])('reads a unit that also names a product, with isShown=%s, as %j', (isShown, expected) => {
+  const catalogue = createCatalogueIndex([
+    { id: 'oil', name: 'Rosehip oil', category: null },
+    { id: 'bottle', name: 'Water bottle', category: null },
+  ]);
+
+  expect(
+    formatChanges('2 bottles', 'en', { catalogue, currentProduct: { id: 'oil', isShown } }),
+  ).toBe(expected);
+});
+
 test('reads a list number as the product that it listed', () => {
   const productList = { firstNumber: 16, options: ['soap', 'candle'] };
 

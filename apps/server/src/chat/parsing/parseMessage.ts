@@ -16,9 +16,9 @@ import {
   type Word,
 } from './elements.ts';
 import { findCommands } from './findCommands.ts';
+import { applyCurrentProduct, type CurrentProduct } from './items/applyCurrentProduct.ts';
 import { createCartChange, isCartItem, isRemark, isSingular } from './items/createCartChange.ts';
 import type { Item } from './items/Item.ts';
-import { parseCurrentProductChange } from './items/parseCurrentProductChange.ts';
 import { parseItems } from './items/parseItems.ts';
 import { resolveIntents } from './items/resolveIntents.ts';
 import { splitClauses, type Clause } from './items/splitClauses.ts';
@@ -39,8 +39,7 @@ const BARE_NAME_TAGS: ElementTag[] = [
 export interface ParseOptions {
   catalogue: CatalogueIndex;
   replyLanguage: Language;
-  /** The product that `add 2` refers to, and whether its details are the open prompt. */
-  currentProduct: { id: string; isShown: boolean } | null;
+  currentProduct: CurrentProduct | null;
   /** The list that `number 3` refers to. */
   productList: NumberedOptions<string> | null;
 }
@@ -104,40 +103,6 @@ function findUnknownItem({ elements, separators }: Clause): string[] {
       ];
 }
 
-function listChanges(
-  changes: CartChange[],
-  clauses: Clause[],
-  { currentProduct }: ParseOptions,
-): CartChange[] {
-  if (!currentProduct) return changes;
-  const elements = clauses.flatMap((clause) => clause.elements);
-  const currentChange = parseCurrentProductChange(
-    elements,
-    currentProduct.id,
-    currentProduct.isShown,
-  );
-  if (currentChange) return [currentChange];
-
-  const isReplacement =
-    containsTag(elements, 'instead') &&
-    changes.length > 0 &&
-    changes.every(
-      (change) =>
-        change.operation !== 'remove' && !change.candidateProductIds.includes(currentProduct.id),
-    );
-  return isReplacement
-    ? [
-        ...changes,
-        {
-          operation: 'remove',
-          candidateProductIds: [currentProduct.id],
-          qty: null,
-          isUncertain: true,
-        },
-      ]
-    : changes;
-}
-
 function hasOnlyNames({ elements, isQuestion }: Clause): boolean {
   return (
     !isQuestion &&
@@ -181,7 +146,7 @@ function isOpenQuestion(clause: Clause, answeredItems: Item[]): boolean {
 
 /** Reads a customer's message by rules alone. What it cannot read stays out of the result. */
 export function parseMessage(text: string, options: ParseOptions): ParsedMessage {
-  const { catalogue, replyLanguage, productList } = options;
+  const { catalogue, replyLanguage, currentProduct, productList } = options;
   const { words: sourceWords, language } = readWords(text, catalogue.productNames, replyLanguage);
   const elements = findMentions(sourceWords, language, catalogue, productList);
   const words = elements.flatMap((element) => (isMention(element) ? element.words : element));
@@ -199,13 +164,14 @@ export function parseMessage(text: string, options: ParseOptions): ParsedMessage
     ? inquiryItems
     : [];
   const createChange = (item: Item): CartChange => createCartChange(item, clauses, language);
+  const changes = cartItems.map(createChange);
   return {
     words,
     language,
     answer: parseAnswer(words),
     commands: findCommands(elements, clauses),
     mentions: elements.filter(isMention),
-    changes: listChanges(cartItems.map(createChange), clauses, options),
+    changes: currentProduct ? applyCurrentProduct(changes, clauses, currentProduct) : changes,
     impliedChanges: impliedItems.map((item) => createChange({ ...item, qty: 1 })),
     inquiries: inquiryItems.map((item) => item.mention),
     unknownItems: clauses.flatMap(findUnknownItem),

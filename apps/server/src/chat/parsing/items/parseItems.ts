@@ -6,7 +6,6 @@ import {
   containsTag,
   findNeighbor,
   hasTag,
-  isMention,
   isQty,
   isUnknownWord,
   QTY_GAP_TAGS,

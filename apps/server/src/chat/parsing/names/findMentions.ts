@@ -2,6 +2,7 @@ import type { Language } from '@shop/core/messages/languages';
 import type { NumberedOptions } from '@shop/core/messages/Prompt';
 import { intersection, union } from 'es-toolkit/array';
 import { LEXICONS } from '../../lexicon/lexicons.ts';
+import type { CatalogueIndex } from '../CatalogueIndex.ts';
 import {
   containsTag,
   findNeighbor,
@@ -15,7 +16,6 @@ import {
 } from '../elements.ts';
 import { matchToken } from '../words/matchToken.ts';
 import { applyContext } from './applyContext.ts';
-import type { CatalogueIndex } from '../CatalogueIndex.ts';
 import { findNameMention } from './findNameMention.ts';
 import { isFullName, isRedundantNoun, narrowMention } from './mentions.ts';
 import { resolveEllipses } from './resolveEllipses.ts';

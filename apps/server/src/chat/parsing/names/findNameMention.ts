@@ -1,5 +1,7 @@
 import type { Language } from '@shop/core/messages/languages';
 import {
+  containsTag,
+  COURTESY_TAGS,
   findNeighbor,
   hasTag,
   isItemBoundary,
@@ -33,7 +35,8 @@ function isUsedAsName(match: NameMatch, words: Word[], index: number, language: 
   const { entries, nameWords, endIndex } = match;
   const isFullName = entries.some((entry) => isNamedApartFromSize(entry, nameWords));
   if (nameWords.length > 1 && isFullName) return true;
-  if (isBesideOtherName(words, index, endIndex)) return false;
+  if (containsTag(nameWords, ...COURTESY_TAGS) || isBesideOtherName(words, index, endIndex))
+    return false;
   const isNominal = nameWords.every(
     (word) => hasTag(word, ...NOMINAL_TAGS) || !findPhraseTag(word.text, language),
   );

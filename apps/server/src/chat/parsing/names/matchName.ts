@@ -73,8 +73,10 @@ function isNumberInName(entry: NameEntry, words: Word[], index: number): boolean
   if (hasTag(words[index - 1], 'times')) return entry.terms.includes(TIMES_TERM);
   if (hasTag(words[index - 1], 'list_number', 'connector')) return true;
   if (hasWordPair(entry, words[index], words[index + 1])) return true;
-  if (hasTag(words[index - 1], 'punctuation', 'and'))
-    return entry.terms.includes(words[index]?.text ?? '') && isItemBoundary(words[index + 1]);
+  if (hasTag(words[index - 1], 'punctuation', 'and')) {
+    const endsItem = isItemBoundary(findNeighbor(words, index, 1, ['number']));
+    return endsItem && entry.terms.includes(words[index]?.text ?? '');
+  }
   if (hasTag(words[index + 1], 'times')) return hasTag(words[index + 2], 'number');
   const nextWord = findNeighbor(words, index, 1, ['unit', 'connector', 'article']);
   return !isNameWord(nextWord) || entry.terms.some((term) => isTermOf(nextWord, term));

@@ -13,7 +13,6 @@ import {
   type Mention,
   type Word,
 } from '../elements.ts';
-
 import { containsHeadNoun, hasSameHeadNoun, MAX_ANALYSED_ENTRY_COUNT } from './headNouns.ts';
 import { isFullName, isPluralized, narrowMention } from './mentions.ts';
 import { filterEntries, type NameEntry } from './NameEntry.ts';

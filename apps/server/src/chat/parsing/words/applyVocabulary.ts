@@ -69,7 +69,10 @@ function isPackaging(words: Word[], index: number): boolean {
 }
 
 function findTag(word: Word, words: Word[], index: number, language: Language): Tag {
-  if (!isUntaggedWord(word)) return word.tag;
+  if (!isUntaggedWord(word) && word.tag !== 'filler') return word.tag;
+  const neighbors = [words[index - 1], findNeighbor(words, index, 1, [...QTY_GAP_TAGS, 'filler'])];
+  if (hasClass(word, 'praise') && neighbors.some(isNameWord)) return 'praise';
+  if (word.tag === 'filler') return word.tag;
   if (isPackaging(words, index)) return 'unit';
   return (
     findVocabularyTag(word.text, language) ?? (hasClass(word, 'praise') ? 'praise' : 'unknown')

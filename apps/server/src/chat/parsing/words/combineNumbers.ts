@@ -36,7 +36,7 @@ function appendToken(tokens: TaggedToken[], token: TaggedToken): void {
   const value = hasConjunction
     ? addUnitsToTens(tokens.at(-2), token)
     : combineValues(previous, token);
-  if (value === undefined) {
+  if (value === undefined || hasTag(tokens.at(-2), 'list_number')) {
     tokens.push(token);
     return;
   }

@@ -1,9 +1,25 @@
 import type { CartChange } from '@shop/core/messages/Prompt';
 import { MAX_LINE_QTY } from '@shop/core/money/limits';
-
-import { containsTag, hasTag, isQty, type Element, type ElementTag } from '../elements.ts';
+import { union } from 'es-toolkit/array';
+import {
+  containsTag,
+  hasTag,
+  isMention,
+  isQty,
+  type Element,
+  type ElementTag,
+  type Mention,
+} from '../elements.ts';
 import { hasIncidentalNumber } from './parseItems.ts';
+import type { Clause } from './splitClauses.ts';
 import { CORRECTION_TAGS, findVerb, getOperation } from './verbs.ts';
+
+/** The product that `add 2` refers to. */
+export interface CurrentProduct {
+  id: string;
+  /** True when its details are the open prompt. */
+  isShown: boolean;
+}
 
 /** The words that a message about the current product can consist of. */
 const CURRENT_PRODUCT_TAGS: ElementTag[] = [
@@ -52,7 +68,7 @@ function hasAdjunctNumber(elements: Element[]): boolean {
 }
 
 /** Parses `add 2`, `make it 3`, `one more` and `remove it`, which name no product. */
-export function parseCurrentProductChange(
+function parseCurrentProductChange(
   elements: Element[],
   productId: string,
   isProductShown: boolean,
@@ -88,4 +104,43 @@ export function parseCurrentProductChange(
       mayBeOtherNumber ||
       (!isProductShown && !isExplicit && !isCorrection && verb !== 'set'),
   };
+}
+
+/** True for the `bottles` of `2 bottles`, in a shop that also sells a water bottle. */
+function isUnitMention(element: Element): element is Mention {
+  return isMention(element) && element.words.length === 1 && hasTag(element.nameWords[0], 'unit');
+}
+
+/** Returns the changes of a message that may refer to `product` without naming it. */
+export function applyCurrentProduct(
+  changes: CartChange[],
+  clauses: Clause[],
+  product: CurrentProduct,
+): CartChange[] {
+  const elements = clauses.flatMap((clause) => clause.elements);
+  const currentChange = parseCurrentProductChange(
+    elements.flatMap((element): Element[] =>
+      isUnitMention(element) ? element.nameWords : [element],
+    ),
+    product.id,
+    product.isShown,
+  );
+  if (currentChange && (product.isShown || !elements.some(isUnitMention))) return [currentChange];
+  if (currentChange)
+    return changes.map((change) => ({
+      ...change,
+      candidateProductIds: union([product.id], change.candidateProductIds),
+    }));
+
+  const isReplacement =
+    containsTag(elements, 'instead') &&
+    changes.length > 0 &&
+    changes.every(
+      (change) => change.operation !== 'remove' && !change.candidateProductIds.includes(product.id),
+    );
+  if (!isReplacement) return changes;
+  return [
+    ...changes,
+    { operation: 'remove', candidateProductIds: [product.id], qty: null, isUncertain: true },
+  ];
 }
