@@ -85,6 +85,8 @@ export interface Lexicon {
   /** This language's name in each of the six languages. */
   languageNames: PhraseList;
   paymentMethods: Record<PaymentMethod, PhraseList>;
+  /** Matches the usual endings of a plural noun. */
+  pluralPattern: RegExp;
   /** Groups of word endings that replace each other in plurals and other inflections. */
   endingGroups: string[][];
 }

@@ -1,40 +1,21 @@
 import type { Language } from '@shop/core/messages/languages';
 import type { CartChange, NumberedOptions } from '@shop/core/messages/Prompt';
-import { dropRightWhile, dropWhile, partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array';
 import type { Command } from '../lexicon/Lexicon.ts';
 import type { CatalogueIndex } from './CatalogueIndex.ts';
-import {
-  containsClass,
-  containsTag,
-  COURTESY_TAGS,
-  hasTag,
-  isMention,
-  isUnknownWord,
-  QTY_GAP_TAGS,
-  type ElementTag,
-  type Mention,
-  type Word,
-} from './elements.ts';
+import { containsTag, isMention, isUnknownWord, type Mention, type Word } from './elements.ts';
 import { findCommands } from './findCommands.ts';
 import { applyCurrentProduct, type CurrentProduct } from './items/applyCurrentProduct.ts';
-import { createCartChange, isCartItem, isRemark, isSingular } from './items/createCartChange.ts';
+import { createCartChange, isCartItem, isRemark } from './items/createCartChange.ts';
+import { findUnknownItem } from './items/findUnknownItem.ts';
+import { isImpliedOrder } from './items/isImpliedOrder.ts';
 import type { Item } from './items/Item.ts';
 import { parseItems } from './items/parseItems.ts';
 import { resolveIntents } from './items/resolveIntents.ts';
 import { splitClauses, type Clause } from './items/splitClauses.ts';
 import { findMentions } from './names/findMentions.ts';
-import { isFullName, isPluralized } from './names/mentions.ts';
 import { parseAnswer, type Answer } from './parseAnswer.ts';
 import { readWords } from './words/readWords.ts';
-
-const BARE_NAME_TAGS: ElementTag[] = [
-  'product',
-  'one',
-  'yes',
-  'filler',
-  ...QTY_GAP_TAGS,
-  ...COURTESY_TAGS,
-];
 
 export interface ParseOptions {
   catalogue: CatalogueIndex;
@@ -80,58 +61,6 @@ function isListedWithOrder(item: Item, items: Item[], clauses: Clause[]): boolea
   );
   const isAside = containsTag(elements, 'filler', 'praise') || item.clause.isHedged;
   return item.verb === null && !isSignature && !isAside && isInquiry(item, items);
-}
-
-/** Finds the `unicorn horn` of `…and 1 unicorn horn`, but not the `minutes` of `see you in 10 minutes`. */
-function findUnknownItem({ elements, separators }: Clause): string[] {
-  const words = elements.filter((element) => !isMention(element));
-  const isListed =
-    hasTag(words[0], 'one', 'vague') && (separators.length === 0 || containsTag(separators, 'and'));
-  const isCounted =
-    containsTag(words, 'number') &&
-    (hasTag(words[0], 'number') || containsTag(words, 'want', 'order', 'add', 'times'));
-  if (words.length < elements.length || !(isListed || isCounted)) return [];
-  const isKnownWord = (word: Word): boolean => !isUnknownWord(word);
-  const nameWords = dropRightWhile(dropWhile(words, isKnownWord), isKnownWord);
-  return nameWords.length === 0
-    ? []
-    : [
-        nameWords
-          .map((word) => word.sourceText)
-          .join(' ')
-          .replaceAll("' ", "'"),
-      ];
-}
-
-function hasOnlyNames({ elements, isQuestion }: Clause): boolean {
-  return (
-    !isQuestion &&
-    !containsClass(elements, 'copula') &&
-    !containsClass(elements, 'possessive') &&
-    elements.every((element) => hasTag(element, ...BARE_NAME_TAGS))
-  );
-}
-
-/** True for `the soap please` and `just the soap`, which have neither a verb nor a quantity. */
-function isImpliedOrder(item: Item, words: Word[], clauses: Clause[]): boolean {
-  const { mention, clause } = item;
-
-  if (item.verb !== null || clause.isHedged || !hasOnlyNames(clause) || mention.category)
-    return false;
-  // In `the soap, price please`, the `please` belongs to another request.
-  const hasPlease = clauses.some(
-    (other) => containsClass(other.elements, 'please') && hasOnlyNames(other),
-  );
-  if (hasPlease) return !isPluralized(mention);
-  // `Olive soap, thanks` is an order, but `got it, the olive soap, thanks` is not.
-  const hasOnlyThanks =
-    containsTag(words, 'thanks') &&
-    words.every(
-      (word) =>
-        mention.words.includes(word) || hasTag(word, 'article', 'punctuation', ...COURTESY_TAGS),
-    );
-  if (isSingular(item)) return hasOnlyThanks || containsTag(words, 'only');
-  return hasOnlyThanks && isFullName(mention) && !isPluralized(mention);
 }
 
 function isOpenQuestion(clause: Clause, answeredItems: Item[]): boolean {

@@ -78,6 +78,13 @@ test.each([
 });
 
 test.each([
+  ['1 blue mug and 1 white', 'add 1 Blue mug, add 1 Tee, white, L?'],
+  ['1 strawberry jam and 2 apricots', 'add 1 Strawberry jam, add 2 Apricot jam?'],
+])('asks about the second item of %j, which cannot share the noun', (text, expected) => {
+  expect(formatChangesInShop(text, 'en')).toBe(expected);
+});
+
+test.each([
   ['en', 'tee, black, size L x2', 'add 2 Tee, black, L'],
   ['en', 'a big teddy', 'add 1 Teddy large'],
   ['en', 'two 3 metre cables', 'add 2 Cable 3m'],

@@ -7,9 +7,9 @@ export const germanVocabulary: Vocabulary = {
         'vor mit vorbei rüber dazu bei bereit weg zurück beiseite zu ein',
         'bestellen bringen schicken legen stellen packen liefern senden zubestellen zuschicken zulegen zusenden',
       )}
-      packt stell stellt notier besorg bring bringt reservier reserviert legst legt nähme nehmt benötigt braucht bräucht bestell
-      kauf zukommen beiseite aufheben vormerken fertigmachen erwerben testen entschieden entscheide
-      bekomm eintragen aufschreiben vorbereiten richten`,
+      packt stell stellt notier besorg bring bringt reservier reserviert legst legt nähme nehmt
+      benötigt braucht bräucht bestell kauf zukommen beiseite aufheben vormerken fertigmachen
+      erwerben testen entschieden entscheide bekomm eintragen aufschreiben vorbereiten richten`,
     past: 'erhalten angekommen geliefert geschenkt kam kamen gesehen probiert geholt',
     hesitation: `wahrscheinlich vermutlich womöglich möglicherweise evtl vllt angenommen überlegen
       sollte`,
@@ -34,7 +34,7 @@ export const germanVocabulary: Vocabulary = {
     possessive: 'mein meine meinen meiner unser unsere unseren',
     clauseOpener: 'weil da denn dass damit sobald obwohl',
     relative: 'welcher welche welches',
-    condition: `wenn falls sofern ob`,
+    condition: 'wenn falls sofern ob',
     purpose: 'für',
     price: 'viel wieviel teuer Preis Preise kostet kosten',
     piece: 'Stück Stk St',
@@ -44,7 +44,7 @@ export const germanVocabulary: Vocabulary = {
       klasse gut neu frisch berühmt nett handgemacht selbstgemacht hausgemacht üblich reif`,
     container: `Glas Dose Sack Knäuel Strang Spule Bund Strauß Laib Tafel Riegel Becher Schale Topf
       Karton Paket Pack Box Set Satz Bogen Kanister Eimer Portion Einheit Netz Kopf Schälchen`,
-    generic: `Pflanze Wein Bier Kaffee Tee Käse Buch Spiel Platte Bohne Parfüm`,
+    generic: 'Pflanze Wein Bier Kaffee Tee Käse Buch Spiel Platte Bohne Parfüm',
     variant: `schwarz weiß rot blau grün gelb rosa pink lila braun grau beige gold silber türkis
       dunkelblau hellblau natur xs xl xxl mini gemahlen ganz ganze Bohne Bohnen geschnitten lose bio
       hell dunkel/dunkle mild scharf trocken cremig flüssig liniert kariert blanko Groesse Farbe
@@ -58,11 +58,12 @@ export const germanVocabulary: Vocabulary = {
       Baumwolle Seide Leinen Papier Kerze Seife Kuchen Buch Pflanze Kissen Handy Fahrrad Hund Katze
       Tag Nacht Abend Sommer Winter Weihnachten Hand Gesicht Körper Baby Haus Massage Probe Wasser
       Reise Zeit`,
-    pair: `Schuhe Stiefel Sandalen Handschuhe Ohrringe Kopfhörer`,
+    pair: 'Schuhe Stiefel Sandalen Handschuhe Ohrringe Kopfhörer',
     animal: 'Hund Katze Kater Kaninchen Vogel Pferd Fisch Hamster',
-    recipient: `Mutter Mama Vater Papa Eltern Schwester Bruder Frau Mann Freund Freundin Sohn Tochter
-      Kind Nichte Neffe Enkel Oma Opa Tante Onkel Familie Nachbar Nachbarin Kollege Kollegin Gast
-      Geburtstag Weihnachten Ostern Hochzeit Feier Frühstück Arbeit Büro Schule zuhause unterwegs`,
+    recipient: `Mutter Mama Vater Papa Eltern Schwester Bruder Frau Mann Freund Freundin Sohn
+      Tochter Kind Nichte Neffe Enkel Oma Opa Tante Onkel Familie Nachbar Nachbarin Kollege Kollegin
+      Gast Geburtstag Weihnachten Ostern Hochzeit Feier Frühstück Arbeit Büro Schule zuhause
+      unterwegs`,
   },
   synonyms: 'Schokolade/Schoko Pullover/Pulli Kaktus/Kakteen Kugelschreiber/Kuli Brezel/Breze',
   diminutives: [],

@@ -14,7 +14,7 @@ export const englishVocabulary: Vocabulary = {
       weekly monthly every`,
     adjunct: `about above across after against along among around behind below beside between beyond
       during inside near onto outside per through till til towards upon via within`,
-    article: `yer`,
+    article: 'yer',
     filler: `monday tuesday wednesday thursday friday saturday sunday mon tue tues wed thu thur
       thurs fri sat weekend week tmrw tmr tomoz noon lunchtime early urgent urgently promptly
       immediately straight away sharpish pronto ideally preferably hopefully possibly definitely
@@ -35,7 +35,7 @@ export const englishVocabulary: Vocabulary = {
     clauseOpener: `because cos coz cause since as who which when whenever while although though we
       he she they i'm i've we've it's he's she's they're`,
     relative: 'that which',
-    condition: `if provided providing assuming whether`,
+    condition: 'if provided providing assuming whether',
     purpose: 'for',
     price: 'much price prices cost costs quote',
     piece: 'piece pieces pc pcs unit units',
@@ -65,7 +65,8 @@ export const englishVocabulary: Vocabulary = {
       charcoal wool wood leather cotton silk linen paper glass candle soap cake book plant pillow
       phone laptop bike dog cat day night summer winter christmas hand face body baby home massage
       sweet sample water dream travel time roll pot box bag tin tube`,
-    pair: `scissors secateurs glasses sunglasses trousers jeans shorts leggings shoes boots gloves earrings headphones`,
+    pair: `scissors secateurs glasses sunglasses trousers jeans shorts leggings shoes boots gloves
+      earrings headphones`,
     animal: 'dog cat rabbit bird horse fish hamster parrot chicken',
     recipient: `mum mom mother dad father parent sister brother wife husband partner son daughter
       kid child children girl boy niece nephew gran nan grandma grandad aunt uncle family neighbour
@@ -75,7 +76,7 @@ export const englishVocabulary: Vocabulary = {
   synonyms: `mouse/mice cactus/cacti foot/feet child/children/kid woman/women/ladies man/men
     shirt/tee hoodie/hoody doughnut/donut yogurt/yoghurt chilli/chili/chillies whisky/whiskey
     chocolate/choc jumper/sweater trainer/sneaker wool/woollen/woolen/woolly wood/wooden
-    stripe/striped/stripy vegetable/veg/veggie decaf/decaffeinated moisturiser/moisturizer
-    saint/st vitamin/vit`,
+    stripe/striped/stripy vegetable/veg/veggie decaf/decaffeinated moisturiser/moisturizer saint/st
+    vitamin/vit`,
   diminutives: [],
 };

@@ -14,8 +14,7 @@ export const spanishVocabulary: Vocabulary = {
       queríamos querríamos pedimos pediré pediría adquirir cojo coger elijo escojo quedo quedaré
       quedar quedamos agradecería antoja antojan antojó consigues conseguir interesan interesaría
       degustar incluye incluir añades añado pidiendo provoca provocan regalar urge urgen pillar
-      apetecería gustarían renovar reponer
-      recibir harías hazme`,
+      apetecería gustarían renovar reponer recibir harías hazme`,
     past: `compré compró compraron encargué recibimos recibido llegado mandaste mandaron enviaste
       enviaron regalaron probé comprado trajiste trajeron vi`,
     hesitation: `probablemente seguramente posiblemente capaz ojalá dudo dudando iba pensar pensarlo
@@ -54,7 +53,7 @@ export const spanishVocabulary: Vocabulary = {
     container: `tarro lata saco cuña ovillo madeja bobina carrete ramo manojo hogaza tableta tarrina
       cartón brik envase pote vaso botellín garrafa estuche juego set pack pliego maceta trozo
       ración blíster malla bandeja lote kit`,
-    generic: `planta vino cerveza café té queso libro juego disco vinilo perfume pintura`,
+    generic: 'planta vino cerveza café té queso libro juego disco vinilo perfume pintura',
     variant: `negro/negra blanco/blanca rojo/roja amarillo/amarilla morado/morada dorado/dorada
       plateado/plateada azul verde gris marrón rosa beige marino xs xl xxl mini molido/molida
       entero/entera tinto/tinta rubio/rubia seco/seca liso/lisa corto/corta largo/larga dulce
@@ -68,7 +67,8 @@ export const spanishVocabulary: Vocabulary = {
       lana tela madera cuero algodón seda lino papel cristal vela jabón libro planta almohada móvil
       perro gato día noche verano invierno navidad mano cara cuerpo bebé casa masaje muestra agua
       amor viaje`,
-    pair: `tijeras gafas pantalones vaqueros zapatillas zapatos botas sandalias guantes calcetines pendientes auriculares alicates pinzas`,
+    pair: `tijeras gafas pantalones vaqueros zapatillas zapatos botas sandalias guantes calcetines
+      pendientes auriculares alicates pinzas`,
     animal: 'perro perra gato gata conejo pájaro caballo pez hámster loro',
     recipient: `madre mamá padre papá hermano hermana mujer marido esposo esposa pareja novio novia
       hijo hija niño niña peque sobrino sobrina nieto nieta abuelo abuela tío tía suegra familia

@@ -7,14 +7,14 @@ export const frenchVocabulary: Vocabulary = {
         désir not compt tent goût test dépos donn ajout rajout`,
       'er ez ons erai erais eriez erions erons erait',
     )} ${inflectStems('prend reprend', 's re rai rais rons rions ra rait')}
-      prenez reprend reprenons voulons aimerait aurais aurions voulu enverriez envoies prépares gardes
-      réserves prépare garde réserve apporte fournir obtenir acquérir choisis déguster faudra note
-      mettrez mettriez mettrais offrir tente teste rachète achète plairait renouveler
-      remets remettre remettez refais ferais feriez`,
+      prenez reprend reprenons voulons aimerait aurais aurions voulu enverriez envoies prépares
+      gardes réserves prépare garde réserve apporte fournir obtenir acquérir choisis déguster faudra
+      note mettrez mettriez mettrais offrir tente teste rachète achète plairait renouveler remets
+      remettre remettez refais ferais feriez`,
     past: 'acheté achetés achetée achetées commandés commandées reçus reçues offert offerts vu',
-    hesitation: `probablement sûrement éventuellement doute envisage failli réfléchir devrais`,
+    hesitation: 'probablement sûrement éventuellement doute envisage failli réfléchir devrais',
     other_time: 'hier dernier futur habituellement généralement souvent',
-    adjunct: `après chez depuis dès devant durant entre pendant sous vers via pr`,
+    adjunct: 'après chez depuis dès devant durant entre pendant sous vers via pr',
     article: 'ceux celles',
     filler: `lundi mardi mercredi jeudi vendredi samedi dimanche weekend semaine matin midi soir
       prochain prochaine tôt bientôt urgent urgemment urgence rapidement immédiatement simplement
@@ -45,7 +45,7 @@ export const frenchVocabulary: Vocabulary = {
     container: `pot bocal barquette sac brique canette pelote écheveau bobine botte bouquet tablette
       plaque miche bidon fiole étui pochette ballotin lot set pack jeu feuille barre morceau
       plaquette filet kit portion`,
-    generic: `plante plant pied vin bière café thé tisane fromage livre jeu vinyle parfum`,
+    generic: 'plante plant pied vin bière café thé tisane fromage livre jeu vinyle parfum',
     variant: `noir/noire blanc/blanche bleu/bleue vert/verte gris/grise violet/violette brun/brune
       doré/dorée blond/blonde rouge jaune rose marron beige marine kaki xs xl xxl mini moulu/moulue
       entier/entière doux/douce sec/sèche court/courte long/longue bio nature taille pointure
@@ -58,7 +58,7 @@ export const frenchVocabulary: Vocabulary = {
       canard thon saumon rose fleur cire argile charbon laine toile bois cuir coton soie lin papier
       verre bougie savon livre plante oreiller téléphone vélo chien chat jour nuit été hiver noël
       main visage corps bébé maison massage échantillon eau amour voyage`,
-    pair: `ciseaux lunettes chaussures baskets bottes sandales gants boucles écouteurs`,
+    pair: 'ciseaux lunettes chaussures baskets bottes sandales gants boucles écouteurs',
     animal: 'chien chienne chat chatte lapin oiseau cheval poisson hamster',
     recipient: `mère maman père papa parent sœur frère femme mari copain copine fils fille enfant
       nièce neveu mamie papi tante oncle famille voisin voisine ami amie collègue invité

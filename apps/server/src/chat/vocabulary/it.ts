@@ -14,11 +14,10 @@ export const italianVocabulary: Vocabulary = {
       tieni tiene tenga terresti mette metta occorre occorrono occorrerebbe occorrerebbero necessito
       scelgo opto vada vorrebbe vuole volevamo gradiremmo gradisco daresti dareste assaggiare chiedo
       chiederei richiedo andrebbe andrebbero aggiungerei aggiungiamo regalare interessano
-      interesserebbe necessità voglia piacerebbero
-      faresti fareste fammi fatemi`,
+      interesserebbe necessità voglia piacerebbero faresti fareste fammi fatemi`,
     past: `acquistato acquistati comprati comprate ordinati ricevuti arrivato arrivata arrivati
       arrivate regalato visto provato`,
-    hesitation: `probabilmente eventualmente valutando indeciso indecisa pensarci dovrei`,
+    hesitation: 'probabilmente eventualmente valutando indeciso indecisa pensarci dovrei',
     other_time: 'ieri scorso scorsa futuro solitamente normalmente spesso',
     adjunct: 'dopo durante fra tra presso sotto tramite verso nella nei nelle sui sulle',
     article: 'quei quegli quell quest questi queste tuo tua tuoi tue suo sua suoi sue',
@@ -52,25 +51,26 @@ export const italianVocabulary: Vocabulary = {
     container: `vasetto barattolo lattina sacco gomitolo matassa rocchetto bobina mazzo tavoletta
       vaschetta cartone tanica latta astuccio forma pagnotta panetto set kit foglio fiala porzione
       vaso vassoio cestino rete cespo`,
-    generic: `pianta piantina vino birra caffè tè formaggio libro gioco vinile profumo`,
+    generic: 'pianta piantina vino birra caffè tè formaggio libro gioco vinile profumo',
     variant: `nero/nera bianco/bianca rosso/rossa giallo/gialla grigio/grigia azzurro/azzurra
-      dorato/dorata biondo/bionda blu verde viola rosa marrone beige xs xl xxl mini macinato/macinata
-      intero/intera chiaro/chiara scuro/scura corto/corta lungo/lunga dolce piccante bio taglia
-      misura colore fresco/fresca`,
-    standalone: `miele latte burro panna formaggio yogurt uova uovo caffè tè cioccolato cacao zucchero
-      sale pepe vaniglia cannella zenzero aglio riso avena farina pane vino birra rum olio oliva
-      aceto senape caramello arancia limone mela pera banana ciliegia fragola lampone mirtillo pesca
-      prugna albicocca mango fico uva melone ananas cocco avocado mandorla noce nocciola pistacchio
-      castagna carota pomodoro patata cipolla zucca zucchina carciofo spinaci fungo tartufo basilico
-      pollo prosciutto agnello maiale manzo anatra tonno salmone rosa fiore cera argilla carbone lana
-      tela legno cuoio cotone seta lino carta vetro candela sapone libro pianta cuscino telefono cane
-      gatto giorno notte sera estate inverno natale mano viso corpo casa massaggio campione acqua
-      amore viaggio`,
-    pair: `forbici cesoie occhiali pantaloni scarpe stivali sandali guanti orecchini auricolari cuffie`,
+      dorato/dorata biondo/bionda blu verde viola rosa marrone beige xs xl xxl mini
+      macinato/macinata intero/intera chiaro/chiara scuro/scura corto/corta lungo/lunga dolce
+      piccante bio taglia misura colore fresco/fresca`,
+    standalone: `miele latte burro panna formaggio yogurt uova uovo caffè tè cioccolato cacao
+      zucchero sale pepe vaniglia cannella zenzero aglio riso avena farina pane vino birra rum olio
+      oliva aceto senape caramello arancia limone mela pera banana ciliegia fragola lampone mirtillo
+      pesca prugna albicocca mango fico uva melone ananas cocco avocado mandorla noce nocciola
+      pistacchio castagna carota pomodoro patata cipolla zucca zucchina carciofo spinaci fungo
+      tartufo basilico pollo prosciutto agnello maiale manzo anatra tonno salmone rosa fiore cera
+      argilla carbone lana tela legno cuoio cotone seta lino carta vetro candela sapone libro pianta
+      cuscino telefono cane gatto giorno notte sera estate inverno natale mano viso corpo casa
+      massaggio campione acqua amore viaggio`,
+    pair: `forbici cesoie occhiali pantaloni scarpe stivali sandali guanti orecchini auricolari
+      cuffie`,
     animal: 'cane gatto gatta coniglio uccello cavallo pesce criceto',
     recipient: `madre mamma padre papà genitore sorella fratello moglie marito figlio figlia nipote
-      nonno nonna zio zia suocera famiglia vicino amico amica collega ospite compleanno natale pasqua
-      matrimonio festa colazione pranzo cena merenda lavoro ufficio scuola casa`,
+      nonno nonna zio zia suocera famiglia vicino amico amica collega ospite compleanno natale
+      pasqua matrimonio festa colazione pranzo cena merenda lavoro ufficio scuola casa`,
   },
   synonyms: `uovo/uova lenzuolo/lenzuola sapone/saponetta cioccolato/cioccolata
     caricatore/caricabatterie maglietta/shirt marmellata/confettura decaffeinato/deca`,

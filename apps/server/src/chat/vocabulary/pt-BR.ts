@@ -13,7 +13,7 @@ export const portugueseVocabulary: Vocabulary = {
       desce receber faria`,
     past: `comprou encomendei encomendou pediu recebemos chegaram ganhei comi mandou mandaram levei
       peguei vi`,
-    hesitation: `provavelmente possivelmente dúvida pensar deveria`,
+    hesitation: 'provavelmente possivelmente dúvida pensar deveria',
     other_time: 'ontem anteontem passada passado futuramente futuro normalmente geralmente costumo',
     adjunct: 'após desde durante entre perto pras pros pelos pelas nas num numa via p',
     article: 'seus suas teu tua estes estas aqueles aquelas deste desta',
@@ -43,7 +43,7 @@ export const portugueseVocabulary: Vocabulary = {
     )} boa quentinho quentinha excelente incrível artesanal top`,
     container: `pote lata saco copo novelo meada carretel maço buquê tablete bandeja embalagem galão
       bisnaga cartela estojo jogo kit folha porção vaso muda pé marmita`,
-    generic: `planta vinho cerveja café chá queijo livro jogo disco vinil perfume`,
+    generic: 'planta vinho cerveja café chá queijo livro jogo disco vinil perfume',
     variant: `preto/preta branco/branca vermelho/vermelha amarelo/amarela roxo/roxa dourado/dourada
       prateado/prateada azul verde cinza rosa marrom bege marinho pp gg xg xl mini moído/moída
       inteiro/inteira claro/clara escuro/escura seco/seca liso/lisa curto/curta longo/longa picante
@@ -51,16 +51,17 @@ export const portugueseVocabulary: Vocabulary = {
     standalone: `mel leite manteiga queijo iogurte ovo café chá chocolate cacau açúcar sal pimenta
       baunilha canela gengibre alho arroz aveia farinha pão vinho cerveja óleo azeite oliva vinagre
       mostarda caramelo laranja limão maçã pera banana cereja morango framboesa pêssego ameixa manga
-      figo uva melão abacaxi goiaba maracujá açaí coco abacate amêndoa noz amendoim pistache castanha
-      cenoura tomate batata cebola abóbora milho espinafre cogumelo palmito frango carne presunto
-      cordeiro salmão atum rosa flor cera argila carvão lã lona madeira couro algodão seda linho papel
-      vela sabonete livro planta travesseiro celular cão gato dia noite verão inverno natal mão rosto
-      corpo bebê casa massagem amostra água amor viagem`,
-    pair: `óculos sapatos botas sandálias luvas brincos fones`,
+      figo uva melão abacaxi goiaba maracujá açaí coco abacate amêndoa noz amendoim pistache
+      castanha cenoura tomate batata cebola abóbora milho espinafre cogumelo palmito frango carne
+      presunto cordeiro salmão atum rosa flor cera argila carvão lã lona madeira couro algodão seda
+      linho papel vela sabonete livro planta travesseiro celular cão gato dia noite verão inverno
+      natal mão rosto corpo bebê casa massagem amostra água amor viagem`,
+    pair: 'óculos sapatos botas sandálias luvas brincos fones',
     animal: 'cão cachorra gato gata coelho pássaro cavalo peixe hamster calopsita',
-    recipient: `mãe pai irmão irmã mulher marido esposo esposa namorado namorada filho filha sobrinho
-      sobrinha neto neta avó vó tio tia sogra família vizinho vizinha amigo amiga visita aniversário
-      natal páscoa casamento festa almoço janta lanche trabalho escritório escola casa viagem`,
+    recipient: `mãe pai irmão irmã mulher marido esposo esposa namorado namorada filho filha
+      sobrinho sobrinha neto neta avó vó tio tia sogra família vizinho vizinha amigo amiga visita
+      aniversário natal páscoa casamento festa almoço janta lanche trabalho escritório escola casa
+      viagem`,
   },
   synonyms: 'biscoito/bolacha refrigerante/refri cão/cães/cachorro',
   diminutives: [

@@ -9,9 +9,13 @@ import {
   isQty,
   isUnknownWord,
   type Element,
+  type ElementTag,
 } from '../elements.ts';
 import { isFollowedByMention, removeAdjuncts } from './removeAdjuncts.ts';
 import { VERB_TAGS } from './verbs.ts';
+
+/** The words that can have a product as their subject. */
+const PREDICATE_TAGS: ElementTag[] = ['want', 'hesitation', 'statement', 'past'];
 
 /** German puts these before the verb: `die Seife bitte nicht einplanen`. */
 const MID_CLAUSE_COURTESIES = ['bitte', 'gern', 'gerne'];
@@ -45,8 +49,13 @@ function isClosingCourtesy(element: Element | undefined): boolean {
 }
 
 /** True for `the box has` and `the box should have`, and false for `love the soap can I get`. */
-function isProductSubject(elements: Element[], verbIndex: number): boolean {
-  return elements.slice(Math.max(0, verbIndex - 2), verbIndex).some(isMention);
+function hasProductSubject(elements: Element[], verbIndex: number): boolean {
+  const earlierElements = elements.slice(0, verbIndex);
+  return (
+    hasTag(elements[verbIndex], ...PREDICATE_TAGS) &&
+    earlierElements.slice(-2).some(isMention) &&
+    !containsTag(earlierElements, 'number', 'one', ...VERB_TAGS)
+  );
 }
 
 /** True where another clause starts after an item, without punctuation before it. */
@@ -54,15 +63,8 @@ function isClauseStart(elements: Element[], index: number): boolean {
   const element = elements[index];
   if (hasTag(element, 'polite', 'thanks')) return false;
   // `remove the soap add 2 candles`
-  if (
-    hasTag(element, ...VERB_TAGS, 'hesitation', 'statement', 'past') &&
-    elements.slice(index).some(isMention)
-  )
-    return (
-      !hasTag(element, 'want', 'hesitation', 'statement', 'past') ||
-      containsTag(elements.slice(0, index), 'number', 'one', ...VERB_TAGS) ||
-      !isProductSubject(elements, index)
-    );
+  if (hasTag(element, ...VERB_TAGS, ...PREDICATE_TAGS) && elements.slice(index).some(isMention))
+    return !hasProductSubject(elements, index);
   // `2 soaps because we ran out`
   if (hasClass(element, 'clauseOpener') || hasClass(element, 'condition'))
     return !isFollowedByMention(elements, index - 1);

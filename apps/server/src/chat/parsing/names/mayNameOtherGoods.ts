@@ -110,16 +110,17 @@ function isInListOfVarieties(mention: Mention, elements: Element[], language: La
 
 /** True for `a guitar` and `2 guitars`, and false for `2 rosehip`, whose word is only a label. */
 function isCountedNoun(
-  mention: Mention,
+  { nameWords }: Mention,
   entry: NameEntry,
   previous: Element | undefined,
   language: Language,
 ): boolean {
-  const [noun, ...otherWords] = mention.nameWords.filter(
-    (word) => word.kind !== 'word' || !isVariant(word),
-  );
-  if (!noun || otherWords.length > 0 || !mayBeNoun(noun, entry, language)) return false;
-  return isPluralized(mention) || (previous?.tag === 'one' && !NUMERALS.includes(previous.text));
+  const words = nameWords.filter((word) => !isVariant(word));
+  const noun = words.at(LEXICONS[language].headNounPosition === 'first' ? 0 : -1);
+  const hasCode = nameWords.some((word) => word.kind !== 'word');
+  if (!noun || hasCode || !mayBeNoun(noun, entry, language)) return false;
+  const hasArticle = previous?.tag === 'one' && !NUMERALS.includes(previous.text);
+  return LEXICONS[language].pluralPattern.test(noun.text) || (hasArticle && words.length === 1);
 }
 
 /**
@@ -155,7 +156,8 @@ export function mayNameOtherGoods(
     (head) => isPackagingNoun(head) || hasClass(head, 'generic'),
   );
   if (isEllipsis || isHeadImplied || containsHeadNoun(nameWords, entry, language)) return false;
-  if (unit) return nameWords.length === 1 && (unit.match !== null || hasClass(unit, 'container'));
+  if (unit && nameWords.length === 1 && (unit.match !== null || hasClass(unit, 'container')))
+    return true;
   // Among several pizzas, `a margherita` is one of them.
   return (
     isCountedNoun(mention, entry, elements[index - 1], language) &&

@@ -13,7 +13,12 @@ import {
   type Mention,
   type Word,
 } from '../elements.ts';
-import { containsHeadNoun, hasSameHeadNoun, MAX_ANALYSED_ENTRY_COUNT } from './headNouns.ts';
+import {
+  containsHeadNoun,
+  hasSameHeadNoun,
+  listHeadNouns,
+  MAX_ANALYSED_ENTRY_COUNT,
+} from './headNouns.ts';
 import { isFullName, isPluralized, narrowMention } from './mentions.ts';
 import { filterEntries, type NameEntry } from './NameEntry.ts';
 import type { NameIndex } from './NameIndex.ts';
@@ -106,12 +111,19 @@ function hasHeadNoun(mention: Mention, language: Language): boolean {
   );
 }
 
-/** True for the `honey` of `1 honey`, which also flavours other goods, but not of `1 jar of honey`. */
-function mayBeFlavour(mention: Mention, elements: Element[], index: number): boolean {
+/** `1 lemon` may be another cake even where lemons are sold, but `2 lemons` and `1 jar of honey` are not. */
+function mayOmitNoun(
+  mention: Mention,
+  hasOwnNoun: boolean,
+  elements: Element[],
+  index: number,
+): boolean {
+  if (mention.nameWords.length === 0 || mention.category) return false;
+  if (!mention.nameWords.every((word) => hasClass(word, 'standalone') && !isVariant(word)))
+    return !hasOwnNoun;
+  if (hasOwnNoun && hasTag(findNeighbor(elements, index, -1, ['connector']), 'unit')) return false;
   return (
-    mention.nameWords.every((word) => hasClass(word, 'standalone')) &&
-    !hasTag(findNeighbor(elements, index, -1, ['connector']), 'unit') &&
-    (hasTag(elements[index - 1], 'connector') || !(isFullName(mention) || isPluralized(mention)))
+    hasTag(elements[index - 1], 'connector') || !(isFullName(mention) || isPluralized(mention))
   );
 }
 
@@ -121,51 +133,83 @@ interface Sources {
   following: Mention | undefined;
 }
 
-/** Completes a mention that has no head noun. Two readings give the customer a choice. */
-function completeMention(
+/** True for `1 blue` and `1 de limón`, which can only continue another item. */
+function needsSource(
+  mention: Mention,
+  elements: Element[],
+  index: number,
+  language: Language,
+): boolean {
+  const qty = findNeighbor(elements, index, -1, ['connector']);
+  const isMarked = mention.nameWords.every(isVariant) || qty !== elements[index - 1];
+  // `2 reds` are wines, whatever else is ordered.
+  const hasGenericHead = mention.entries
+    .slice(0, 1)
+    .some(({ name }) => listHeadNouns(name, language).some((head) => hasClass(head, 'generic')));
+  return hasTag(qty, 'number', 'one', 'another') && isMarked && !hasGenericHead;
+}
+
+/** Returns the products that `mention` means if it shares the noun of one of `sources`. */
+function listCompletions(
   mention: Mention,
   { preceding, following }: Sources,
   index: NameIndex,
   language: Language,
-): Mention | null {
-  if (mention.confidence !== 'certain' && !mention.nameWords.every(isSize)) return null;
-  const entries = union(
+): NameEntry[] {
+  if (mention.confidence !== 'certain' && !mention.nameWords.every(isSize)) return [];
+  return union(
     listSiblings(mention, preceding, index, language),
     listSiblings(mention, isPluralized(mention) ? undefined : following, index, language),
   );
-  if (entries.length === 0) return null;
-  return { ...narrowMention(mention, entries), confidence: 'certain', isEllipsis: true };
+}
+
+function findSources(
+  candidates: (Mention | undefined)[],
+  elements: Element[],
+  index: number,
+  language: Language,
+): Sources {
+  const canShareNextNoun =
+    LEXICONS[language].headNounPosition === 'last' &&
+    hasTag(elements[index + 1], 'and', 'punctuation');
+  return {
+    preceding: candidates.slice(0, index).findLast(isMention),
+    following: canShareNextNoun ? candidates.slice(index + 1).find(isMention) : undefined,
+  };
 }
 
 /** Completes the items that omit their noun: `2 red mugs and 1 blue`, `2 red and 1 blue mug`. */
 export function resolveEllipses(
   elements: Element[],
-  index: NameIndex,
+  names: NameIndex,
   language: Language,
 ): Element[] {
   const namedMentions = elements.map((element) => (hasName(element) ? element : undefined));
-  const sources = namedMentions.map((mention) =>
+  const headedMentions = namedMentions.map((mention) =>
     mention && hasHeadNoun(mention, language) ? mention : undefined,
   );
-  const isHeadLast = LEXICONS[language].headNounPosition === 'last';
-  return elements.map((element, elementIndex) => {
-    const mention = isMention(element) ? element : findDetachedSize(elements, elementIndex);
-    if (!mention || mention.nameWords.length === 0 || mention.category) return element;
-    const hasOwnNoun = sources[elementIndex] !== undefined;
-    if (hasOwnNoun && !mayBeFlavour(mention, elements, elementIndex)) return element;
-    const canShareNextNoun = isHeadLast && hasTag(elements[elementIndex + 1], 'and', 'punctuation');
+  return elements.map((element, index) => {
+    const mention = isMention(element) ? element : findDetachedSize(elements, index);
+    const hasOwnNoun = headedMentions[index] !== undefined;
+    if (!mention || !mayOmitNoun(mention, hasOwnNoun, elements, index)) return element;
     // A colour or a size also continues a mention that has no noun: `2 lavender 10ml and 1 30ml`.
-    const candidates = mention.nameWords.every(isVariant) ? namedMentions : sources;
-    const neighbors = {
-      preceding: candidates.slice(0, elementIndex).findLast(isMention),
-      following: canShareNextNoun ? candidates.slice(elementIndex + 1).find(isMention) : undefined,
-    };
-    const ellipsis = completeMention(mention, neighbors, index, language);
+    const candidates = mention.nameWords.every(isVariant) ? namedMentions : headedMentions;
+    const sources = findSources(candidates, elements, index, language);
+    const entries = listCompletions(mention, sources, names, language);
+    if (entries.length === 0) {
+      const isUnsoldVariety =
+        mention.confidence === 'certain' &&
+        !hasOwnNoun &&
+        sources.preceding !== undefined &&
+        needsSource(mention, elements, index, language);
+      return isUnsoldVariety ? { ...mention, confidence: 'partial' } : element;
+    }
     // `1 tarta de queso y 1 de limón` is a lemon tart, but `and 1 lemon` may also be the fruit.
-    const isAmbiguous = hasOwnNoun && !hasTag(elements[elementIndex - 1], 'connector');
-    if (!ellipsis || !isAmbiguous) return ellipsis ?? element;
+    const ownEntries =
+      hasOwnNoun && !hasTag(elements[index - 1], 'connector') ? mention.entries : [];
     return {
-      ...narrowMention(mention, union(mention.entries, ellipsis.entries)),
+      ...narrowMention(mention, union(ownEntries, entries)),
+      confidence: 'certain',
       isEllipsis: true,
     };
   });
