@@ -7,7 +7,7 @@ import type { TestShop } from './startTestShop.ts';
 
 const TEST_CONFIG = { pollIntervalMs: 300, requestTimeoutMs: 20_000 };
 
-export const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 export const TABLET_WINDOW = { width: 1180, height: 820, scale: 2, fontScale: 1 };
 
 /** Renders the whole app: paired with `shop`, or as a fresh installation when `shop` is null. */

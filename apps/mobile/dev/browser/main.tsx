@@ -24,6 +24,7 @@ const config = {
   baseRpcUrls: setup.baseRpcUrls,
 };
 emulateFontScale();
-createRoot(document.querySelector('#root') as Element).render(
-  <App platformServices={platformServices} config={config} />,
-);
+// A scene must also fail on an error that an error boundary has caught.
+createRoot(document.querySelector('#root') as Element, {
+  onCaughtError: (error) => reportError(error),
+}).render(<App platformServices={platformServices} config={config} />);
