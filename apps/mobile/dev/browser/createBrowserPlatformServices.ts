@@ -15,9 +15,11 @@ const localStore: KeyValueStore = {
   removeItem: (key) => Promise.resolve(localStorage.removeItem(key)),
 };
 
-/** `?camera-denied` in the page's address simulates a refused camera permission. */
+/** `?camera-denied`, `?no-screen-lock` or `?keychain-failure` in the page's address simulates that state. */
 export function createBrowserPlatformServices(searchParameters: URLSearchParams): PlatformServices {
   const keychain = new FakeKeychain(localStore);
+  keychain.hasScreenLock = !searchParameters.has('no-screen-lock');
+  keychain.isPhraseLookupFailing = searchParameters.has('keychain-failure');
   return {
     transport: bridgeTransport,
     settingsStore: localStore,

@@ -11,6 +11,7 @@ const PHRASE_KEY = 'keychain.recoveryPhrase';
 /** Both keychain items, kept unprotected in `store`. */
 export class FakeKeychain implements TokenKeychain, PhraseKeychain {
   hasScreenLock = true;
+  isPhraseLookupFailing = false;
   /** Set to false to make the owner cancel each authentication prompt. */
   isAuthenticationAccepted = true;
   private readonly store: KeyValueStore;
@@ -36,6 +37,7 @@ export class FakeKeychain implements TokenKeychain, PhraseKeychain {
   }
 
   async hasPhrase(): Promise<boolean> {
+    if (this.isPhraseLookupFailing) throw new Error(`Keychain lookup failed: key=${PHRASE_KEY}`);
     return (await this.store.getItem(PHRASE_KEY)) !== null;
   }
 

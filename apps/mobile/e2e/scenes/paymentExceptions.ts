@@ -52,6 +52,11 @@ export const scenes: Scene[] = [
     showState: pressButtons([HOME_TILE, /^Late payment/, 'Accept it'], 'becomes paid'),
   },
   {
+    name: 'payments-exception-withdraw',
+    startShop: startShopWithLateManualPayment,
+    showState: pressButtons([HOME_TILE, /^Late payment/, /by mistake$/], 'Withdraw record'),
+  },
+  {
     name: 'payments-exception-refund',
     showState: pressButtons([HOME_TILE, /^Paid too much/, 'Refund it'], 'Record refund'),
   },

@@ -1,5 +1,5 @@
 import { RECEIVING_KEY, startCryptoShop } from '../../test/payments.ts';
-import { startTestShop } from '../../test/startTestShop.ts';
+import { startOpenShop, startTestShop } from '../../test/startTestShop.ts';
 import { TEST_PHRASE } from '../../test/walletFixtures.ts';
 import { createQueryStateScenes } from '../createQueryStateScenes.ts';
 import { startEuroShopWithPartialPayment, startTestModeShop } from '../paymentShops.ts';
@@ -8,6 +8,11 @@ import { openFromShopTab, overrideServerStatus } from '../sceneSteps.ts';
 
 const openPayments = openFromShopTab([/^Payments/], 'Instructions');
 
+async function editInstructions(app, shop) {
+  await openPayments(app, shop);
+  await app.fillField('Instructions', 'Pay in cash when you collect.');
+}
+
 export const scenes: Scene[] = [
   { name: 'payments', showState: openPayments },
   ...createQueryStateScenes({
@@ -15,6 +20,35 @@ export const scenes: Scene[] = [
     buttonNames: [/^Payments/],
     request: /^GET \/payments$/,
   }),
+  {
+    name: 'payments-offline',
+    async showState(app, shop) {
+      await openPayments(app, shop);
+      await app.interceptRequests(/./, 'timeout');
+      await app.waitForText('Shop server not reachable');
+    },
+  },
+  {
+    name: 'payments-saving',
+    async showState(app, shop) {
+      await editInstructions(app, shop);
+      await app.interceptRequests(/^POST/, 'pending');
+      await app.pressButton('Save');
+    },
+  },
+  {
+    name: 'payments-conflict',
+    isTransient: true,
+    // A function of its own gives the scene a shop that it may change.
+    startShop: () => startOpenShop(),
+    async showState(app, shop) {
+      await editInstructions(app, shop);
+      const { version } = await shop.client.getPaymentSettings();
+      await shop.client.updatePaymentSettings({ version, manualText: `Pay at stall ${version}` });
+      await app.pressButton('Save');
+      await app.waitForText('Save again to keep yours');
+    },
+  },
   {
     name: 'payments-incomplete',
     startShop: startTestShop,

@@ -1,8 +1,11 @@
 import { startUnregisteredShop } from '../../test/signalShops.ts';
 import { startOpenShop } from '../../test/startTestShop.ts';
+import { createQueryStateScenes } from '../createQueryStateScenes.ts';
 import type { Scene } from '../Scene.ts';
 import { openFromShopTab, pressButtons } from '../sceneSteps.ts';
 
+const PROFILE_ROW = / · (Open to all|Invite only)/;
+const PROFILE_REQUEST = /^GET \/profile$/;
 const LONG_NAME = 'Featherstonehaugh-Cholmondeley Botanical Distillery and Sons';
 
 async function startShopWithProfile(fields: object) {
@@ -32,11 +35,17 @@ async function startShopWithLongProfile() {
 }
 
 function openFromProfile(buttonNames, expectedText) {
-  return openFromShopTab([/ · (Open to all|Invite only)/, ...buttonNames], expectedText);
+  return openFromShopTab([PROFILE_ROW, ...buttonNames], expectedText);
+}
+
+async function editShopName(app, shop) {
+  await openFromProfile(['Edit'], 'Signal username')(app, shop);
+  await app.fillField('Shop name', 'Fern & Meadow');
 }
 
 export const scenes: Scene[] = [
   { name: 'profile', showState: openFromProfile([], 'Who can order') },
+  ...createQueryStateScenes({ name: 'profile', buttonNames: [], request: PROFILE_REQUEST }),
   {
     name: 'profile-long-content',
     startShop: startShopWithLongProfile,
@@ -65,6 +74,27 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'profile-details-saving',
+    async showState(app, shop) {
+      await editShopName(app, shop);
+      await app.interceptRequests(/^POST/, 'pending');
+      await app.pressButton('Save');
+    },
+  },
+  {
+    name: 'profile-details-conflict',
+    isTransient: true,
+    // A function of its own gives the scene a shop that it may change.
+    startShop: () => startOpenShop(),
+    async showState(app, shop) {
+      await editShopName(app, shop);
+      const { version } = await shop.client.getProfile();
+      await shop.client.updateProfile({ version, name: `Stall ${version}` });
+      await app.pressButton('Save');
+      await app.waitForText('Save again to keep yours');
+    },
+  },
+  {
     name: 'profile-time-zone',
     async showState(app, shop) {
       await openFromProfile(['Edit', /^Time zone/], 'Time zone')(app, shop);
@@ -74,6 +104,12 @@ export const scenes: Scene[] = [
   },
   { name: 'profile-replies', showState: openFromProfile([/Automatic replies/], 'Reply language') },
   { name: 'profile-qr-code', showState: openFromProfile([/Share your QR code/], 'Share link') },
+  ...createQueryStateScenes({
+    name: 'profile-qr-code',
+    tabName: 'Home',
+    buttonNames: ['Share your shop'],
+    request: PROFILE_REQUEST,
+  }),
   {
     name: 'profile-qr-code-long-content',
     startShop: startShopWithLongProfile,
@@ -90,6 +126,11 @@ export const scenes: Scene[] = [
     showState: pressButtons(['Share your shop'], 'Connect Signal first'),
   },
   { name: 'invites', showState: openFromProfile([/^Invites/], 'Riverside Clinic') },
+  ...createQueryStateScenes({
+    name: 'invites',
+    buttonNames: [PROFILE_ROW, /^Invites/],
+    request: /^GET \/invites$/,
+  }),
   {
     name: 'invites-long-content',
     startShop: startShopWithLongProfile,

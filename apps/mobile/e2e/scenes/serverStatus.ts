@@ -1,5 +1,6 @@
 import { kebabCase } from 'es-toolkit/string';
 import { startRateLimitedShop } from '../../test/signalShops.ts';
+import { createQueryStateScenes } from '../createQueryStateScenes.ts';
 import type { Scene } from '../Scene.ts';
 import { openFromShopTab, overrideServerStatus } from '../sceneSteps.ts';
 
@@ -44,6 +45,12 @@ export const scenes: Scene[] = [
     preparePage: overrideServerStatus({ undeliveredMessageCount: 1 }),
     showState: openFromServerStatus(['Review messages'], 'Nothing is held up'),
   },
+  ...createQueryStateScenes({
+    name: 'server-undelivered',
+    preparePage: overrideServerStatus({ undeliveredMessageCount: 1 }),
+    buttonNames: [/^Shop server/, 'Review messages'],
+    request: /^GET \/messages\/undelivered$/,
+  }),
   {
     name: 'server-home-notice',
     preparePage: overrideServerStatus({ storage: 'unwritable' }),

@@ -1,5 +1,6 @@
 import type { AppPage } from '../AppPage.ts';
 import type { Scene } from '../Scene.ts';
+import { pressButtons } from '../sceneSteps.ts';
 import { storeTestPhrase, storeTestRecord } from '../walletSteps.ts';
 
 async function openCreateScreen(app: AppPage) {
@@ -16,6 +17,16 @@ export const scenes: Scene[] = [
       await app.pressButton('Wallet only');
       await app.waitForText('Your own wallet');
     },
+  },
+  {
+    name: 'wallet-no-screen-lock',
+    search: 'no-screen-lock',
+    showState: pressButtons(['Wallet', 'Create a wallet'], 'needs a screen lock'),
+  },
+  {
+    name: 'wallet-storage-failure',
+    search: 'keychain-failure',
+    showState: pressButtons(['Wallet'], 'We can’t open your wallet'),
   },
   { name: 'wallet-create', showState: openCreateScreen },
   {

@@ -5,8 +5,8 @@ import { getProfile } from '../profile/profile.ts';
 import { formatTimestamp } from '../runtime/formatTimestamp.ts';
 import { findOpenLink } from './card/cardLinks.ts';
 import { findInvoice, serializeInvoice } from './crypto/invoices.ts';
+import { listReceivedPayments } from './ledger/listReceivedPayments.ts';
 import { listOrderExceptions } from './ledger/paymentExceptions.ts';
-import { listPaymentRows } from './ledger/paymentRows.ts';
 import { getRefundLimits } from './refunds/getRefundLimits.ts';
 import { listRefundRows, serializeRefund } from './refunds/refundRows.ts';
 
@@ -18,7 +18,7 @@ export function getOrderPayments(context: ShopContext, orderId: string): OrderPa
   return {
     cardLinkUrl: isAwaitingCard ? (findOpenLink(context, orderId)?.url ?? null) : null,
     cryptoInvoice: invoice ? serializeInvoice(context, invoice) : null,
-    payments: listPaymentRows(context, orderId).map((payment) => ({
+    payments: listReceivedPayments(context, orderId).map((payment) => ({
       ...payment,
       receivedAt: formatTimestamp(payment.receivedAt, timeZone),
     })),

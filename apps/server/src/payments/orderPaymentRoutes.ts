@@ -13,6 +13,7 @@ import type { CardContext } from './card/CardProcessor.ts';
 import { getOrderPayments } from './getOrderPayments.ts';
 import { acceptPaymentException } from './ledger/acceptPaymentException.ts';
 import { listOpenExceptions } from './ledger/paymentExceptions.ts';
+import { withdrawPaymentException } from './ledger/withdrawPaymentException.ts';
 import { recordManualPayment } from './recordManualPayment.ts';
 import { createExceptionRefund, createOrderRefund } from './refunds/createRefund.ts';
 import { executeRefund } from './refunds/executeRefund.ts';
@@ -55,6 +56,12 @@ export function registerOrderPaymentRoutes(app: HttpApp, context: CardContext): 
       const orderId = acceptPaymentException(context, request.params.id, request.body ?? {});
       return getOrderPayments(context, orderId);
     },
+  );
+
+  app.post(
+    '/payment-exceptions/:id/withdraw',
+    { schema: { params, response: paymentsResponse } },
+    (request) => getOrderPayments(context, withdrawPaymentException(context, request.params.id)),
   );
 
   app.post(

@@ -43,8 +43,17 @@ export const PAYMENT_EXCEPTION_KINDS = [
 ] as const;
 export type PaymentExceptionKind = (typeof PAYMENT_EXCEPTION_KINDS)[number];
 
-/** A `superseded` exception was a partial payment that a later transfer has added to. */
-export const PAYMENT_EXCEPTION_STATES = ['open', 'accepted', 'refunded', 'superseded'] as const;
+/**
+ * A `superseded` exception was a partial payment that a later transfer has added to. A `withdrawn`
+ * one was manual money that the owner had recorded by mistake.
+ */
+export const PAYMENT_EXCEPTION_STATES = [
+  'open',
+  'accepted',
+  'refunded',
+  'superseded',
+  'withdrawn',
+] as const;
 
 export const paymentExceptionSchema = receivedMoneySchema.extend({
   id: z.string(),

@@ -30,6 +30,7 @@ export const ORDER_EVENT_TYPES = [
   'drop_transfer',
   'raise_payment_exception',
   'refund',
+  'withdraw_payment',
   ...ORDER_TRANSITION_NAMES,
 ] as const;
 export type OrderEventType = (typeof ORDER_EVENT_TYPES)[number];

@@ -44,6 +44,7 @@ export interface PaymentsResource {
   listOpenPaymentExceptions(): Promise<Page<PaymentException>>;
   acceptPaymentException(id: string, input?: AcceptExceptionInput): Promise<OrderPayments>;
   refundPaymentException(id: string, input?: RefundExceptionInput): Promise<Refund>;
+  withdrawPaymentException(id: string): Promise<OrderPayments>;
 }
 
 export function createPaymentsResource(http: HttpClient): PaymentsResource {
@@ -66,5 +67,6 @@ export function createPaymentsResource(http: HttpClient): PaymentsResource {
     acceptPaymentException: (id, input) => http.post(`/payment-exceptions/${id}/accept`, input),
     refundPaymentException: (id, input) =>
       http.post(`/payment-exceptions/${id}/refund`, input, CARD_PROCESSOR_TIMEOUT_MS),
+    withdrawPaymentException: (id) => http.post(`/payment-exceptions/${id}/withdraw`),
   };
 }

@@ -43,6 +43,8 @@ export function describeOrderEvent(
       return { title: 'Payment didn’t match the order', icon: TriangleAlert, tone: 'critical' };
     case 'refund':
       return { title: 'Refund made', icon: Undo2, tone: 'neutral' };
+    case 'withdraw_payment':
+      return { title: 'Payment record withdrawn', icon: X, tone: 'neutral' };
     case 'fulfil':
       return { title: 'Order fulfilled', icon: PackageCheck, tone: 'success' };
     case 'cancel':

@@ -106,6 +106,19 @@ test('pays a cancelled order with a manual payment that the owner records and ac
   expect((await shop.client.getOrder(order.id)).state).toBe('paid');
 });
 
+test('offers Mark paid again after a manual record is withdrawn', async () => {
+  const shop = await startOpenShop();
+  const order = await createManualOrder(shop);
+  await shop.client.recordManualPayment(order.id, { amountMinor: 175 });
+  await renderApp(shop);
+  await openOrder(order);
+
+  await pressButton('I recorded this by mistake');
+  await pressSheetButton('Withdraw record');
+
+  expect(await screen.findByRole('button', { name: 'Mark paid' })).toBeOnTheScreen();
+});
+
 test('hides Mark paid while a payment exception is open', async () => {
   const shop = await startOpenShop();
   const order = await createManualOrder(shop);

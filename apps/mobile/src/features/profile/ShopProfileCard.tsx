@@ -1,13 +1,16 @@
 import type { ShopProfile } from '@shop/core/api/profile';
 import type { ReactElement } from 'react';
+import { useIsOffline, useRefreshQueries } from '../../connection/sessionContext.ts';
 import { useDetailNavigation } from '../../navigation/useDetailNavigation.ts';
 import { Card } from '../../ui/Card.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
+import { SkeletonRows } from '../../ui/Skeleton.tsx';
 import { ACCESS_MODE_TEXTS } from './accessModes.ts';
 import { OpenForOrdersRow } from './OpenForOrdersRow.tsx';
+import { useProfileQuery } from './queries.ts';
 import { ShopAvatar } from './ShopAvatar.tsx';
 
-export function ShopProfileCard({ profile }: { profile: ShopProfile }): ReactElement {
+function LoadedProfileCard({ profile }: { profile: ShopProfile }): ReactElement {
   const { openDetail, selectedRoute } = useDetailNavigation();
   const routeName = profile.name === '' ? 'ShopDetails' : 'ShopProfile';
   const username = profile.messengerProfile.username ?? 'No username';
@@ -23,6 +26,26 @@ export function ShopProfileCard({ profile }: { profile: ShopProfile }): ReactEle
         onPress={() => openDetail({ name: routeName })}
       />
       <OpenForOrdersRow profile={profile} />
+    </Card>
+  );
+}
+
+export function ShopProfileCard(): ReactElement | null {
+  const { data: profile, error } = useProfileQuery();
+  const isOffline = useIsOffline();
+  const refreshQueries = useRefreshQueries();
+  if (profile) return <LoadedProfileCard profile={profile} />;
+  if (!error) return <SkeletonRows rowCount={2} />;
+  // `OfflineBanner` already offers a retry.
+  if (isOffline) return null;
+  return (
+    <Card>
+      <ListRow
+        title="Try again"
+        titleColor="accent"
+        subtitle="We couldn’t load this shop’s profile."
+        onPress={() => void refreshQueries()}
+      />
     </Card>
   );
 }

@@ -10,7 +10,6 @@ import { IconButton } from '../../ui/IconButton.tsx';
 import { Screen, ScrollContent } from '../../ui/Screen.tsx';
 import { LargeHeader } from '../../ui/ScreenHeader.tsx';
 import { Section } from '../../ui/Section.tsx';
-import { SkeletonRows } from '../../ui/Skeleton.tsx';
 import { ChecksMenuRow } from '../checks/ChecksMenuRow.tsx';
 import { CustomersMenuRow } from '../customers/CustomersMenuRow.tsx';
 import { DeliveryMenuRow } from '../delivery/DeliveryMenuRow.tsx';
@@ -25,7 +24,7 @@ import { ShopMenuRow } from './ShopMenuRow.tsx';
 /** The menu works without data, so that Settings stays reachable while the server is not. */
 export function ShopScreen(): ReactElement {
   const { openDetail } = useDetailNavigation();
-  const { data: profile, error } = useProfileQuery();
+  const profile = useProfileQuery().data;
   useInitialDetail(profile?.name ? { name: 'ShopProfile' } : undefined);
   return (
     <Screen>
@@ -38,7 +37,7 @@ export function ShopScreen(): ReactElement {
       </LargeHeader>
       <OfflineBanner />
       <ScrollContent onRefresh={useRefreshQueries()}>
-        {profile ? <ShopProfileCard profile={profile} /> : !error && <SkeletonRows rowCount={2} />}
+        <ShopProfileCard />
         <Section title="Selling">
           <Card>
             <PaymentsMenuRow />

@@ -64,7 +64,7 @@ export function setExceptionState(
 export function resolveException(
   context: ShopContext,
   exceptionId: string,
-  state: 'accepted' | 'refunded',
+  state: 'accepted' | 'refunded' | 'withdrawn',
 ): PaymentExceptionRow {
   const exception = requireRecord(
     context.database

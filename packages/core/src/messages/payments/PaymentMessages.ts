@@ -23,6 +23,7 @@ export interface PaymentMessages {
   formatLate(order: OrderReference, amount: string): string;
   formatDuplicate(order: OrderReference, amount: string): string;
   formatMismatch(order: OrderReference, amount: string): string;
+  formatWithdrawal(order: OrderReference, amount: string): string;
 
   formatCardRefund(order: OrderReference, amount: string): string;
   formatRecordedRefund(order: OrderReference, amount: string): string;

@@ -44,6 +44,8 @@ export const germanPaymentMessages: PaymentMessages = {
     `Wir haben ${amount} erhalten, aber Bestellung #${number} war schon bezahlt. ${FOLLOW_UP}`,
   formatMismatch: ({ number }, amount) =>
     `Wir haben ${amount} für Bestellung #${number} erhalten, aber das ist nicht die angeforderte Zahlung. Bitte zahlen Sie nicht noch einmal. ${FOLLOW_UP}`,
+  formatWithdrawal: ({ number }, amount) =>
+    `Korrektur: Wir haben ${amount} für Bestellung #${number} irrtümlich erfasst. Bitte ignorieren Sie unsere Nachricht zu diesem Betrag.`,
 
   formatCardRefund: ({ number }, amount) =>
     `Wir haben ${formatBold(amount)} für Bestellung #${number} auf Ihre Karte erstattet. Das kann 5 bis 10 Werktage dauern.`,

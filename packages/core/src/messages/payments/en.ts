@@ -41,6 +41,8 @@ export const englishPaymentMessages: PaymentMessages = {
     `We’ve received ${amount}, but order #${number} was already paid. ${FOLLOW_UP}`,
   formatMismatch: ({ number }, amount) =>
     `We’ve received ${amount} for order #${number}, which isn’t the payment we asked for. Please don’t pay again. ${FOLLOW_UP}`,
+  formatWithdrawal: ({ number }, amount) =>
+    `Correction: we recorded ${amount} for order #${number} by mistake. Please ignore our message about that amount.`,
 
   formatCardRefund: ({ number }, amount) =>
     `We’ve refunded ${formatBold(amount)} for order #${number} to your card. It can take 5 to 10 business days to appear.`,

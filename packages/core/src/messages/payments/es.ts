@@ -41,6 +41,8 @@ export const spanishPaymentMessages: PaymentMessages = {
     `Hemos recibido ${amount}, pero el pedido #${number} ya estaba pagado. ${FOLLOW_UP}`,
   formatMismatch: ({ number }, amount) =>
     `Hemos recibido ${amount} para el pedido #${number}, pero no es el pago que pedimos. No vuelvas a pagar. ${FOLLOW_UP}`,
+  formatWithdrawal: ({ number }, amount) =>
+    `Corrección: registramos ${amount} para el pedido #${number} por error. Ignora nuestro mensaje sobre ese importe.`,
 
   formatCardRefund: ({ number }, amount) =>
     `Hemos reembolsado ${formatBold(amount)} del pedido #${number} a tu tarjeta. Puede tardar de 5 a 10 días hábiles en aparecer.`,

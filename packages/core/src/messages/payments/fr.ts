@@ -41,6 +41,8 @@ export const frenchPaymentMessages: PaymentMessages = {
     `Nous avons reçu ${amount}, mais la commande #${number} était déjà payée. ${FOLLOW_UP}`,
   formatMismatch: ({ number }, amount) =>
     `Nous avons reçu ${amount} pour la commande #${number}, mais ce n’est pas le paiement demandé. Ne payez pas une seconde fois. ${FOLLOW_UP}`,
+  formatWithdrawal: ({ number }, amount) =>
+    `Nous avons enregistré ${amount} pour la commande #${number} par erreur. Veuillez ignorer notre message concernant ce montant.`,
 
   formatCardRefund: ({ number }, amount) =>
     `Nous avons remboursé ${formatBold(amount)} sur votre carte pour la commande #${number}. Comptez 5 à 10 jours ouvrés.`,

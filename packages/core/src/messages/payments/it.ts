@@ -41,6 +41,8 @@ export const italianPaymentMessages: PaymentMessages = {
     `Abbiamo ricevuto ${amount}, ma l’ordine #${number} era già pagato. ${FOLLOW_UP}`,
   formatMismatch: ({ number }, amount) =>
     `Abbiamo ricevuto ${amount} per l’ordine #${number}, ma non è il pagamento richiesto. Non pagare di nuovo. ${FOLLOW_UP}`,
+  formatWithdrawal: ({ number }, amount) =>
+    `Rettifica: abbiamo registrato ${amount} per l’ordine #${number} per errore. Ignora il nostro messaggio su quell’importo.`,
 
   formatCardRefund: ({ number }, amount) =>
     `Abbiamo rimborsato ${formatBold(amount)} sulla tua carta per l’ordine #${number}. Possono servire da 5 a 10 giorni lavorativi.`,

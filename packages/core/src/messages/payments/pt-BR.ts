@@ -41,6 +41,8 @@ export const portuguesePaymentMessages: PaymentMessages = {
     `Recebemos ${amount}, mas o pedido #${number} já estava pago. ${FOLLOW_UP}`,
   formatMismatch: ({ number }, amount) =>
     `Recebemos ${amount} para o pedido #${number}, mas não é o pagamento que pedimos. Não pague de novo. ${FOLLOW_UP}`,
+  formatWithdrawal: ({ number }, amount) =>
+    `Correção: registramos ${amount} para o pedido #${number} por engano. Desconsidere nossa mensagem sobre esse valor.`,
 
   formatCardRefund: ({ number }, amount) =>
     `Reembolsamos ${formatBold(amount)} do pedido #${number} no seu cartão. Pode levar de 5 a 10 dias úteis para aparecer.`,

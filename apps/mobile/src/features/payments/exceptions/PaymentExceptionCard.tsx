@@ -12,6 +12,7 @@ import { ListRow } from '../../../ui/ListRow.tsx';
 import { AcceptExceptionSheet } from './AcceptExceptionSheet.tsx';
 import { describeException, EXCEPTION_TITLES } from './exceptionLabels.ts';
 import { RefundExceptionSheet } from './RefundExceptionSheet.tsx';
+import { WithdrawExceptionSheet } from './WithdrawExceptionSheet.tsx';
 
 interface PaymentExceptionCardProps {
   order: Order;
@@ -24,7 +25,7 @@ export function PaymentExceptionCard({
   exception,
   invoice,
 }: PaymentExceptionCardProps): ReactElement {
-  const [openSheet, setOpenSheet] = useState<'accept' | 'refund' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'accept' | 'refund' | 'withdraw' | null>(null);
   const isOffline = useIsOffline();
   const sheetProps = { order, exception, onClose: () => setOpenSheet(null) };
   const isRemainderExpected = exception.kind === 'partial' && isUnpaidState(order.state);
@@ -52,8 +53,18 @@ export function PaymentExceptionCard({
           />
         </ButtonRow>
       </CardBlock>
+      {exception.method === 'manual' && (
+        <ListRow
+          title="I recorded this by mistake"
+          titleColor="accent"
+          hasChevron
+          isDisabled={isOffline}
+          onPress={() => setOpenSheet('withdraw')}
+        />
+      )}
       {openSheet === 'accept' && <AcceptExceptionSheet {...sheetProps} />}
       {openSheet === 'refund' && <RefundExceptionSheet {...sheetProps} />}
+      {openSheet === 'withdraw' && <WithdrawExceptionSheet {...sheetProps} />}
     </Card>
   );
 }

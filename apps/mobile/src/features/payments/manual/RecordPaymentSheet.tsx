@@ -43,7 +43,7 @@ export function RecordPaymentSheet({ order, onClose }: RecordPaymentSheetProps):
   return (
     <ConfirmSheet
       title="How much did you receive?"
-      message={`${getCustomerFirstName(order)} is told that it arrived, and you then accept or refund it. The amount can’t be changed later.`}
+      message={`${getCustomerFirstName(order)} is told that it arrived, and you then accept or refund it.`}
       confirmButton={{
         label: 'Record payment',
         onPress: () => void submitForm(),
