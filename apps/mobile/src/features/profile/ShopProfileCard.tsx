@@ -1,5 +1,6 @@
 import type { ShopProfile } from '@shop/core/api/profile';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useIsOffline, useRefreshQueries } from '../../connection/sessionContext.ts';
 import { useDetailNavigation } from '../../navigation/useDetailNavigation.ts';
 import { Card } from '../../ui/Card.tsx';
@@ -9,6 +10,12 @@ import { ACCESS_MODE_TEXTS } from './accessModes.ts';
 import { OpenForOrdersRow } from './OpenForOrdersRow.tsx';
 import { useProfileQuery } from './queries.ts';
 import { ShopAvatar } from './ShopAvatar.tsx';
+
+const CARD_SKELETON = (
+  <View accessible role="progressbar" aria-label="Loading">
+    <SkeletonRows rowCount={2} />
+  </View>
+);
 
 function LoadedProfileCard({ profile }: { profile: ShopProfile }): ReactElement {
   const { openDetail, selectedRoute } = useDetailNavigation();
@@ -35,7 +42,7 @@ export function ShopProfileCard(): ReactElement | null {
   const isOffline = useIsOffline();
   const refreshQueries = useRefreshQueries();
   if (profile) return <LoadedProfileCard profile={profile} />;
-  if (!error) return <SkeletonRows rowCount={2} />;
+  if (!error) return CARD_SKELETON;
   // `OfflineBanner` already offers a retry.
   if (isOffline) return null;
   return (
