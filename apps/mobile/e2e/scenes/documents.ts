@@ -24,6 +24,12 @@ async function openEditor(app) {
   await app.waitForText('View document');
 }
 
+async function openViewer(app) {
+  await openEditor(app);
+  await app.pressButton(/^View document/);
+  await app.page.getByRole('img', { name: 'Page 1' }).waitFor({ state: 'attached' });
+}
+
 async function openScanner(app, expectedText) {
   await openDocuments(app);
   await app.pressButton('Scan');
@@ -53,12 +59,12 @@ export const scenes: Scene[] = [
   { name: 'documents-refused', showState: (app) => addFile(app, 'name,price', 'Not added') },
   { name: 'document-new', showState: (app) => addFile(app, '%PDF-1.4', 'Uploaded ·') },
   { name: 'document-editor', showState: openEditor },
+  { name: 'document-viewer', showState: openViewer },
   {
-    name: 'document-viewer',
+    name: 'document-viewer-zoomed',
     async showState(app) {
-      await openEditor(app);
-      await app.pressButton(/^View document/);
-      await app.page.getByRole('img', { name: 'Page 1' }).waitFor({ state: 'attached' });
+      await openViewer(app);
+      await app.pressButton('Zoom in');
     },
   },
   {

@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar, useColorScheme, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import type { AppConfig } from '../connection/AppConfig.ts';
@@ -8,6 +9,7 @@ import type { PlatformServices } from '../platform/PlatformServices.ts';
 import { PlatformServicesContext } from '../platform/usePlatformServices.ts';
 import { createThemedStyles } from '../ui/theme.ts';
 import { ToastProvider } from '../ui/toast/ToastProvider.tsx';
+import { RenderErrorState } from './RenderErrorState.tsx';
 import { RootNavigator } from './RootNavigator.tsx';
 
 interface AppProps {
@@ -29,7 +31,9 @@ export function App({ platformServices, config }: AppProps): ReactElement {
         <SessionManagerContext value={sessionManager}>
           <ToastProvider>
             <View testID="app" style={styles.root}>
-              <RootNavigator />
+              <ErrorBoundary FallbackComponent={RenderErrorState}>
+                <RootNavigator />
+              </ErrorBoundary>
             </View>
           </ToastProvider>
         </SessionManagerContext>

@@ -15,7 +15,10 @@ import { PairingScannerScreen } from '../features/pairing/PairingScannerScreen.t
 import { PairingScreen } from '../features/pairing/PairingScreen.tsx';
 import { WalletScreen } from '../features/wallet/WalletScreen.tsx';
 import type { RootStackParamList } from '../navigation/routes.ts';
+import { Button } from '../ui/Button.tsx';
+import { ScreenHeader } from '../ui/ScreenHeader.tsx';
 import { useColors } from '../ui/theme.ts';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary.tsx';
 import { TabNavigator } from './TabNavigator.tsx';
 import { useFirstRoute } from './useFirstRoute.ts';
 
@@ -48,7 +51,26 @@ export function RootNavigator(): ReactElement | null {
     // The session is a valtio ref, which a snapshot returns unchanged.
     <SessionContext value={session as ShopSession | null}>
       <NavigationContainer ref={navigation} theme={theme}>
-        <Stack.Navigator initialRouteName={firstRouteName} screenOptions={{ headerShown: false }}>
+        <Stack.Navigator
+          initialRouteName={firstRouteName}
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ route, children }) => (
+            <ScreenErrorBoundary
+              fallbackHeader={route.name !== firstRouteName && <ScreenHeader title="" />}
+              fallbackButton={
+                route.name === 'Tabs' && (
+                  <Button
+                    label="Open wallet"
+                    variant="secondary"
+                    onPress={() => navigation.navigate('Wallet')}
+                  />
+                )
+              }
+            >
+              {children}
+            </ScreenErrorBoundary>
+          )}
+        >
           {firstRouteName === 'Tabs' && (
             <Stack.Screen
               name="Tabs"

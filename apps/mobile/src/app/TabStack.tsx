@@ -7,9 +7,10 @@ import { pickBy, takeWhile } from 'es-toolkit';
 import { useContext, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { Dimensions } from 'react-native';
 import { IsInDetailPaneContext, useWindowLayout } from '../ui/layout.ts';
-import { IsPaneRootContext } from '../ui/ScreenHeader.tsx';
+import { IsPaneRootContext, LargeHeader, ScreenHeader } from '../ui/ScreenHeader.tsx';
 import { DETAIL_SCREENS } from './detailScreens.ts';
 import { EmptyDetailPane } from './EmptyDetailPane.tsx';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary.tsx';
 import { TabBarLayout } from './TabBarLayout.tsx';
 import { TABS, type TabName } from './tabs.ts';
 import { TabStackLayout } from './TabStackLayout.tsx';
@@ -44,7 +45,13 @@ interface DetailScreenLayoutProps {
 function DetailScreenLayout({ routeKey, children }: DetailScreenLayoutProps): ReactElement {
   const isInDetailPane = useContext(IsInDetailPaneContext);
   const isFirstDetail = useNavigationState((state) => state.routes[1]?.key === routeKey);
-  return <IsPaneRootContext value={isInDetailPane && isFirstDetail}>{children}</IsPaneRootContext>;
+  return (
+    <IsPaneRootContext value={isInDetailPane && isFirstDetail}>
+      <ScreenErrorBoundary fallbackHeader={<ScreenHeader title="" />}>
+        {children}
+      </ScreenErrorBoundary>
+    </IsPaneRootContext>
+  );
 }
 
 /**
@@ -61,12 +68,17 @@ export function TabStack({
   const isWide = useWindowLayout().isSplit;
   const isSplit = isWide && TABS[tabName].emptyPaneText !== undefined;
   const editorOptions = getEditorOptions();
+  const listScreen = (
+    <ScreenErrorBoundary fallbackHeader={<LargeHeader title={tabName} />}>
+      {list}
+    </ScreenErrorBoundary>
+  );
 
   function renderFirstScreen(): ReactElement {
     if (isSplit) return <EmptyDetailPane tabName={tabName} />;
     return (
       <TabBarLayout tabName={tabName} isTabBarVisible={!isWide}>
-        {list}
+        {listScreen}
       </TabBarLayout>
     );
   }
@@ -82,7 +94,7 @@ export function TabStack({
       layout={({ state, navigation, children }) => (
         <TabStackLayout
           tabName={tabName}
-          list={isSplit ? list : null}
+          list={isSplit ? listScreen : null}
           stackState={state}
           stackNavigation={navigation}
         >

@@ -1,4 +1,4 @@
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import ServerCrash from 'lucide-react-native/icons/server-crash';
 import type { ReactElement, ReactNode } from 'react';
 import { Button } from '../ui/Button.tsx';
 import { EmptyState } from '../ui/EmptyState.tsx';
@@ -17,7 +17,7 @@ interface LoadErrorProps {
 export function LoadError({ error, onRetry, isRetrying }: LoadErrorProps): ReactElement {
   return (
     <EmptyState
-      icon={CloudAlert}
+      icon={ServerCrash}
       tone="attention"
       title="We couldn’t load this"
       message={describeError(error)}

@@ -46,7 +46,7 @@ export interface RecordForm<Values extends FieldValues, Fields> extends FormCont
 function formatConflictMessage(serverValue: unknown): string {
   const isShortText =
     typeof serverValue === 'string' && serverValue !== '' && serverValue.length <= 40;
-  const change = isShortText ? `This changed to ${serverValue}` : 'This changed';
+  const change = isShortText ? `This changed to “${serverValue}”` : 'This changed';
   return `${change} while you were editing. Save again to keep yours.`;
 }
 

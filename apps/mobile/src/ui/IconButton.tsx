@@ -12,7 +12,7 @@ import {
 
 const ICON_COLOR_BY_VARIANT = { surface: 'text', primary: 'onAccent', plain: 'accent' } as const;
 
-interface IconButtonProps {
+export interface IconButtonProps {
   icon: LucideIcon;
   /** Read by screen readers. */
   label: string;

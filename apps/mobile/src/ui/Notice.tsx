@@ -30,7 +30,9 @@ export function Notice({
   const button = action && <TextButton {...action} variant="secondaryStrong" color={tone} />;
   return (
     <View aria-live="polite" style={[styles.notice, { backgroundColor: colors[`${tone}Fill`] }]}>
-      <Icon size={20} color={colors[tone]} />
+      <View style={isLargeText && styles.topIcon}>
+        <Icon size={20} color={colors[tone]} />
+      </View>
       <View style={styles.texts}>
         {title !== undefined && (
           <Text variant="secondaryStrong" color={tone}>
@@ -55,6 +57,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.control,
   },
+  topIcon: { alignSelf: 'flex-start', paddingTop: 20 },
   texts: { flex: 1, paddingVertical: spacing.md },
   stackedButton: { alignItems: 'flex-start', marginLeft: -spacing.xs, marginBottom: -spacing.sm },
 });

@@ -5,7 +5,6 @@ import {
   KeyboardAvoidingView,
   Modal,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
@@ -13,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IsOnSurfaceContext } from './Card.tsx';
 import { MAX_CONTENT_WIDTH, useWindowLayout, useWindowLayoutLock } from './layout.ts';
 import { SheetHandle } from './SheetHandle.tsx';
+import { SheetScrollView } from './SheetScrollView.tsx';
 import { Text } from './Text.tsx';
 import { createThemedStyles, radii, spacing } from './theme.ts';
 import { ToastHost } from './toast/ToastHost.tsx';
@@ -88,11 +88,7 @@ export function Sheet({ title, message, onClose, children, footer }: SheetProps)
               onDismiss={handleDismiss}
             />
           )}
-          <ScrollView
-            contentContainerStyle={styles.content}
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-          >
+          <SheetScrollView>
             <View style={styles.heading}>
               <Text role="heading" variant="title">
                 {title}
@@ -100,7 +96,7 @@ export function Sheet({ title, message, onClose, children, footer }: SheetProps)
               {message !== undefined && <Text color="textSecondary">{message}</Text>}
             </View>
             <IsOnSurfaceContext value>{children}</IsOnSurfaceContext>
-          </ScrollView>
+          </SheetScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
@@ -124,12 +120,12 @@ const useStyles = createThemedStyles((colors) => ({
   },
   dialog: {
     maxWidth: 480,
+    maxHeight: 760,
     marginBottom: spacing.xl,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xl,
     borderRadius: radii.hero,
   },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   heading: { gap: spacing.xs },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 }));

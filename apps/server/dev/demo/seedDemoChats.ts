@@ -79,12 +79,12 @@ function seedQuestion(context: ServerContext, customer: CustomerRow, question: D
   const { id, messengerHandle, displayName } = customer;
   const timeMs = context.clock.getTime() - question.ageMs;
   const questionContext = createContextAt(context, timeMs);
-  const { attachmentReceived, escalated } = englishChatMessages;
+  const { captionedAttachmentReceived, escalated } = englishChatMessages;
 
   upsertCustomer(questionContext, messengerHandle, displayName);
   insertHandledMessage(context, customer, timeMs, question.message);
   enqueueMessage(questionContext, messengerHandle, {
-    text: question.message.attachmentKind ? attachmentReceived : escalated,
+    text: question.message.attachmentKind ? captionedAttachmentReceived : escalated,
   });
   updateConversation(context, id, { isEscalated: true });
   if (question.hasIdentityChanged) updateCustomer(context, id, { identityChangedAt: timeMs });

@@ -8,5 +8,5 @@ export function ApprovalCardBody({ children }: { children: ReactNode }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  body: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+  body: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
 });

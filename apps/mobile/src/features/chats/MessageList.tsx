@@ -4,9 +4,9 @@ import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } fr
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { formatDay } from '../../format/dates.ts';
 import { Badge } from '../../ui/Badge.tsx';
-import { IconButton } from '../../ui/IconButton.tsx';
+import { FloatingIconButton } from '../../ui/FloatingIconButton.tsx';
 import { useContentColumnStyle } from '../../ui/Screen.tsx';
-import { radii, spacing, useColors } from '../../ui/theme.ts';
+import { spacing, useColors } from '../../ui/theme.ts';
 import { getGroupPosition, type GroupPosition } from './messageGroups.ts';
 import { TranscriptRow } from './TranscriptRow.tsx';
 
@@ -77,9 +77,11 @@ export function MessageList({ messages, onLoadMore, ref }: MessageListProps): Re
         }
       />
       {!isAtLatest && (
-        <View style={styles.latestButton}>
-          <IconButton icon={ChevronDown} label="Go to latest message" onPress={scrollToLatest} />
-        </View>
+        <FloatingIconButton
+          icon={ChevronDown}
+          label="Go to latest message"
+          onPress={scrollToLatest}
+        />
       )}
     </>
   );
@@ -88,11 +90,4 @@ export function MessageList({ messages, onLoadMore, ref }: MessageListProps): Re
 const styles = StyleSheet.create({
   content: { paddingVertical: spacing.md },
   day: { alignItems: 'center', paddingTop: spacing.lg, paddingBottom: spacing.xs },
-  latestButton: {
-    position: 'absolute',
-    right: spacing.lg,
-    bottom: spacing.md,
-    borderRadius: radii.full,
-    boxShadow: '0 2px 8px rgba(0, 0, 0, 0.25)',
-  },
 });

@@ -1,13 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../ui/Chip.tsx';
 import { Text } from '../../ui/Text.tsx';
-import {
-  createThemedStyles,
-  MIN_TOUCH_SIZE,
-  PRESSED_OPACITY,
-  radii,
-  spacing,
-} from '../../ui/theme.ts';
+import { spacing } from '../../ui/theme.ts';
 import type { CheckTemplate } from './checkTypes.ts';
 
 interface CheckTemplatePickerProps {
@@ -22,35 +17,28 @@ export function CheckTemplatePicker({
   value,
   onChange,
 }: CheckTemplatePickerProps): ReactElement {
-  const styles = useStyles();
   return (
     <View role="radiogroup" aria-label="Template" style={styles.row}>
       <Text variant="secondary" color="textSecondary">
         Template
       </Text>
-      {templates.map(({ label, message }) => {
-        const isSelected = message === value;
-        return (
-          <Pressable
+      <View style={styles.chips}>
+        {templates.map(({ label, message }) => (
+          <Chip
             key={label}
             role="radio"
-            aria-checked={isSelected}
+            aria-checked={message === value}
+            label={label}
+            variant={message === value ? 'selected' : 'muted'}
             onPress={() => onChange(message)}
-            style={({ pressed }) => [styles.touchArea, pressed && styles.pressed]}
-          >
-            <View style={[styles.chip, isSelected && styles.selectedChip]}>
-              <Text variant="captionStrong" color={isSelected ? 'onAccent' : 'text'}>
-                {label}
-              </Text>
-            </View>
-          </Pressable>
-        );
-      })}
+          />
+        ))}
+      </View>
     </View>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -58,13 +46,6 @@ const useStyles = createThemedStyles((colors) => ({
     columnGap: spacing.sm,
     marginVertical: -spacing.xs,
   },
-  touchArea: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: spacing.xs },
-  pressed: { opacity: PRESSED_OPACITY },
-  chip: {
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.full,
-    backgroundColor: colors.surfaceMuted,
-  },
-  selectedChip: { backgroundColor: colors.accent },
-}));
+  // The chips move below the label together.
+  chips: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

@@ -1,16 +1,20 @@
 import { range } from 'es-toolkit/math';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import { ActivityIndicator, FlatList, Image, View } from 'react-native';
+import { ActivityIndicator, FlatList, Image, ScrollView, View } from 'react-native';
 import type { PdfRenderer } from '../../platform/onDeviceAi.ts';
 import { usePlatformServices } from '../../platform/usePlatformServices.ts';
+import { FloatingIconButton } from '../../ui/FloatingIconButton.tsx';
 import { Notice } from '../../ui/Notice.tsx';
-import { useBottomInset, useContentColumnStyle } from '../../ui/Screen.tsx';
+import { useBottomInset, useScrollContentStyle } from '../../ui/Screen.tsx';
 import { createThemedStyles, spacing, useColors } from '../../ui/theme.ts';
 import { useTemporaryFile } from './useTemporaryFile.ts';
 
 const PAGE_WIDTH_PIXELS = 1600;
 const A4_ASPECT_RATIO = 210 / 297;
-const MAX_ZOOM_SCALE = 4;
+const BUTTON_ZOOM_SCALE = 2;
+const MAX_PINCH_ZOOM_SCALE = 4;
 
 const PAGE_ERROR = (
   <Notice
@@ -37,6 +41,9 @@ function PageImage({ path, pageIndex }: { path: string; pageIndex: number }): Re
       accessible
       aria-label={`Page ${pageIndex + 1}`}
       resizeMode="contain"
+      // Android decodes the file once, at the view's first size times `resizeMultiplier`.
+      resizeMethod="resize"
+      resizeMultiplier={BUTTON_ZOOM_SCALE}
       accessibilityIgnoresInvertColors
       style={[styles.page, { aspectRatio }]}
     />
@@ -73,30 +80,58 @@ interface DocumentPagesProps {
   pdfRenderer: PdfRenderer | null;
 }
 
-/** Renders only the pages near the viewport, because each one is a large bitmap. */
+/**
+ * Renders only the pages near the viewport, because each one is a large bitmap. A button widens
+ * them, since `ScrollView` supports pinch zoom only on iOS.
+ */
 export function DocumentPages({ path, pageCount, pdfRenderer }: DocumentPagesProps): ReactElement {
-  const paddingBottom = useBottomInset() + spacing.xl;
+  const styles = useStyles();
+  const contentStyle = useScrollContentStyle();
+  const bottomInset = useBottomInset();
+  const [isZoomed, setIsZoomed] = useState(false);
   return (
-    <FlatList
-      data={range(pageCount)}
-      keyExtractor={String}
-      renderItem={({ item: pageIndex }) =>
-        pdfRenderer ? (
-          <PdfPage pdfRenderer={pdfRenderer} pdfPath={path} pageIndex={pageIndex} />
-        ) : (
-          <PageImage path={path} pageIndex={pageIndex} />
-        )
-      }
-      initialNumToRender={2}
-      maxToRenderPerBatch={2}
-      windowSize={3}
-      maximumZoomScale={MAX_ZOOM_SCALE}
-      contentContainerStyle={[useContentColumnStyle(), { gap: spacing.md, paddingBottom }]}
-    />
+    <View style={styles.container}>
+      <ScrollView
+        testID="document-pages"
+        horizontal
+        alwaysBounceHorizontal={false}
+        contentContainerStyle={isZoomed ? styles.zoomedWidth : styles.fittedWidth}
+      >
+        <FlatList
+          data={range(pageCount)}
+          keyExtractor={String}
+          renderItem={({ item: pageIndex }) =>
+            pdfRenderer ? (
+              <PdfPage pdfRenderer={pdfRenderer} pdfPath={path} pageIndex={pageIndex} />
+            ) : (
+              <PageImage path={path} pageIndex={pageIndex} />
+            )
+          }
+          initialNumToRender={2}
+          maxToRenderPerBatch={2}
+          windowSize={3}
+          maximumZoomScale={MAX_PINCH_ZOOM_SCALE}
+          // Keeps the current page in view when the zoom changes the heights of those above it.
+          maintainVisibleContentPosition={{ minIndexForVisible: 0 }}
+          contentContainerStyle={[contentStyle, styles.pages, isZoomed && styles.zoomedPages]}
+        />
+      </ScrollView>
+      <FloatingIconButton
+        icon={isZoomed ? ZoomOut : ZoomIn}
+        label={isZoomed ? 'Zoom out' : 'Zoom in'}
+        bottomInset={bottomInset}
+        onPress={() => setIsZoomed(!isZoomed)}
+      />
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  container: { flex: 1 },
+  fittedWidth: { width: '100%' },
+  zoomedWidth: { width: `${BUTTON_ZOOM_SCALE * 100}%` },
+  pages: { gap: spacing.md },
+  zoomedPages: { maxWidth: '100%' },
   page: { width: '100%', borderRadius: spacing.sm, backgroundColor: colors.surface },
   placeholder: { aspectRatio: A4_ASPECT_RATIO, justifyContent: 'center' },
 }));

@@ -44,6 +44,19 @@ async function addLinkedDocument(services) {
   await screen.findByRole('button', { name: /^Lab report/ });
 }
 
+async function viewTwoScannedPages() {
+  const { services } = await openDocuments();
+  services.camera.capturePhoto.mockImplementation(() => writeJpegFile(services.fileStore));
+  await pressButton('Scan');
+  await pressButton('Take photo');
+  await pressButton('Add page');
+  await pressButton('Use 2 pages');
+  await fillField('Label', 'Source note');
+  await pressButton('Save');
+  await pressButton(/^Source note/);
+  await pressButton(/^View document/);
+}
+
 test('adds a file with its label and product', async () => {
   const { shop, services } = await openDocuments();
 
@@ -92,19 +105,20 @@ test.each([
 );
 
 test('merges scanned pages into one PDF', async () => {
-  const { services } = await openDocuments();
-  services.camera.capturePhoto.mockImplementation(() => writeJpegFile(services.fileStore));
-
-  await pressButton('Scan');
-  await pressButton('Take photo');
-  await pressButton('Add page');
-  await pressButton('Use 2 pages');
-  await fillField('Label', 'Source note');
-  await pressButton('Save');
-  await pressButton(/^Source note/);
-  await pressButton(/^View document/);
+  await viewTwoScannedPages();
 
   expect(await screen.findByLabelText('Page 2')).toBeOnTheScreen();
+});
+
+test('doubles the width of the pages when the zoom button is pressed', async () => {
+  await viewTwoScannedPages();
+  await screen.findByLabelText('Page 2');
+
+  await pressButton('Zoom in');
+
+  expect(screen.getByTestId('document-pages')).toHaveProp('contentContainerStyle', {
+    width: '200%',
+  });
 });
 
 test('shares a PDF that cannot be rendered', async () => {

@@ -1,50 +1,29 @@
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { OfflineBanner } from '../../connection/OfflineBanner.tsx';
-import type { TabParamList } from '../../navigation/routes.ts';
-import { useDetailNavigation } from '../../navigation/useDetailNavigation.ts';
 import { ContentColumn, Screen } from '../../ui/Screen.tsx';
 import { LargeHeader } from '../../ui/ScreenHeader.tsx';
 import { SegmentedControl } from '../../ui/SegmentedControl.tsx';
 import { Skeleton } from '../../ui/Skeleton.tsx';
-import { useHomeSummaryQuery } from '../home/queries.ts';
-import type { InboxSegmentName } from './InboxSegmentName.ts';
 import { INBOX_SEGMENTS } from './inboxSegments.ts';
 import { useInboxChoices } from './useInboxChoices.ts';
+import { useInboxSegment, type InboxScreenProps } from './useInboxSegment.ts';
 
-export function InboxScreen({
-  route,
-  navigation,
-}: BottomTabScreenProps<TabParamList, 'Inbox'>): ReactElement {
-  const { closeDetail } = useDetailNavigation();
+export function InboxScreen(props: InboxScreenProps): ReactElement {
   const choices = useInboxChoices();
-  const summaryQuery = useHomeSummaryQuery();
-  const hasCounts = summaryQuery.data !== undefined;
-  const requestedSegment = route.params?.segment;
-  const firstPendingSegment = choices.find((choice) => choice.count > 0)?.value;
-  const segment = requestedSegment ?? firstPendingSegment ?? 'chats';
-  const isSegmentKnown = requestedSegment !== undefined || hasCounts || summaryQuery.error !== null;
-
-  // Stored in the route, so that a later change of the counts does not switch the segment.
-  useEffect(() => {
-    if (hasCounts && !requestedSegment) navigation.setParams({ segment });
-  }, [navigation, hasCounts, requestedSegment, segment]);
-
-  function handleSegmentChange(nextSegment: InboxSegmentName): void {
-    // On a tablet, the next segment opens its first item in the emptied detail pane.
-    if (nextSegment !== segment) closeDetail();
-    navigation.setParams({ segment: nextSegment });
-  }
-
-  const { component: SegmentContent } = INBOX_SEGMENTS[segment];
+  const segment = useInboxSegment(props);
+  const SegmentContent = segment ? INBOX_SEGMENTS[segment].component : Skeleton;
   return (
     <Screen>
       <LargeHeader title="Inbox" />
       <OfflineBanner />
       <ContentColumn>
-        <SegmentedControl choices={choices} value={segment} onChange={handleSegmentChange} />
+        <SegmentedControl
+          choices={choices}
+          value={segment ?? 'chats'}
+          onChange={(value) => props.navigation.setParams({ segment: value })}
+        />
       </ContentColumn>
-      {isSegmentKnown ? <SegmentContent /> : <Skeleton />}
+      <SegmentContent />
     </Screen>
   );
 }

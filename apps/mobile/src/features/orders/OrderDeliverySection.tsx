@@ -29,7 +29,7 @@ export function OrderDeliverySection({ order }: { order: Order }): ReactElement 
         <ListRow
           leading={<IconTile icon={isPickup ? Store : Truck} />}
           title={order.deliveryName}
-          subtitle={trackingText ?? (isPickup ? 'The customer collects this order.' : undefined)}
+          subtitle={trackingText ?? (isPickup ? 'Customer pickup' : undefined)}
         />
         {!order.isCustomerErased && (
           <MessageCustomerRow customerId={order.customerId} customerName={order.customerName} />

@@ -44,6 +44,17 @@ test('opens the filtered list from a count on Home', async () => {
   expect(screen.queryByText('Marta Díaz')).not.toBeOnTheScreen();
 });
 
+test('selects the first order that matches a count on Home on a tablet', async () => {
+  await renderShopWithTwoOrders({ window: TABLET_WINDOW });
+  await openTab('Orders');
+  await screen.findByText('Order #1002');
+  await openTab('Home');
+
+  await pressButton('1 To fulfil');
+
+  expect(await screen.findByText('Order #1001')).toBeOnTheScreen();
+});
+
 test('reports that nothing is due once the last manual payment is marked paid', async () => {
   const { shop, manualOrder } = await renderShopWithTwoOrders();
   await pressButton('1 Payment due');

@@ -12,10 +12,19 @@ import { NoOrders } from './NoOrders.tsx';
 import { getFilterParameters, listFilterChoices } from './orderFilters.ts';
 import { OrderList } from './OrderList.tsx';
 import { useOrderListQuery } from './queries.ts';
-import { useOrderCriteria, type OrdersScreenProps } from './useOrderCriteria.ts';
+import {
+  useOrderCriteria,
+  type OrderCriteria,
+  type OrdersScreenProps,
+} from './useOrderCriteria.ts';
 
-export function OrdersScreen(props: OrdersScreenProps): ReactElement {
-  const [{ filter, searchText }, setCriteria] = useOrderCriteria(props);
+interface OrderBrowserProps {
+  criteria: OrderCriteria;
+  onChange: (criteria: OrderCriteria) => void;
+}
+
+function OrderBrowser({ criteria, onChange }: OrderBrowserProps): ReactElement {
+  const { filter, searchText } = criteria;
   const query = useDebouncedValue(searchText.trim());
   const listQuery = useOrderListQuery({ ...getFilterParameters(filter), query });
   const summary = useHomeSummaryQuery().data;
@@ -39,13 +48,13 @@ export function OrdersScreen(props: OrdersScreenProps): ReactElement {
         <SearchField
           placeholder="Order number or customer"
           value={searchText}
-          onChange={(text) => setCriteria({ filter, searchText: text })}
+          onChange={(text) => onChange({ filter, searchText: text })}
         />
       </ContentColumn>
       <FilterChips
         choices={listFilterChoices(filter, summary)}
         value={filter}
-        onChange={(value) => setCriteria({ filter: value, searchText })}
+        onChange={(value) => onChange({ filter: value, searchText })}
       />
       <OrderList
         query={listQuery}
@@ -54,10 +63,17 @@ export function OrdersScreen(props: OrdersScreenProps): ReactElement {
           <NoMatchingOrders
             filter={filter}
             hasSearchText={query !== ''}
-            onShowAll={() => setCriteria({ filter: 'all', searchText: '' })}
+            onShowAll={() => onChange({ filter: 'all', searchText: '' })}
           />
         }
       />
     </Screen>
   );
+}
+
+export function OrdersScreen(props: OrdersScreenProps): ReactElement | null {
+  const [criteria, setCriteria] = useOrderCriteria(props);
+  // The list remounts once Home's filter is applied, so that a tablet selects the first match.
+  const hasPendingFilter = props.route.params?.filter !== undefined;
+  return hasPendingFilter ? null : <OrderBrowser criteria={criteria} onChange={setCriteria} />;
 }

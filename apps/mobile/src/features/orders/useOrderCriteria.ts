@@ -3,11 +3,10 @@ import { useEffect } from 'react';
 import type { OrderFilter, TabParamList } from '../../navigation/routes.ts';
 import { useDetailNavigation } from '../../navigation/useDetailNavigation.ts';
 import { useTabState } from '../../navigation/useTabState.ts';
-import { useWindowLayout } from '../../ui/layout.ts';
 
 export type OrdersScreenProps = BottomTabScreenProps<TabParamList, 'Orders'>;
 
-interface OrderCriteria {
+export interface OrderCriteria {
   filter: OrderFilter;
   searchText: string;
 }
@@ -18,7 +17,6 @@ export function useOrderCriteria({
   navigation,
 }: OrdersScreenProps): [OrderCriteria, (criteria: OrderCriteria) => void] {
   const { closeDetail } = useDetailNavigation();
-  const { isSplit } = useWindowLayout();
   const requestedFilter = route.params?.filter;
   const [criteria, setCriteria] = useTabState<OrderCriteria>('criteria', {
     filter: requestedFilter ?? 'all',
@@ -28,11 +26,11 @@ export function useOrderCriteria({
   useEffect(() => {
     if (!requestedFilter) return;
     setCriteria({ filter: requestedFilter, searchText: '' });
-    // An order that was left open would cover the list.
-    if (!isSplit) closeDetail();
+    // An order that was left open may not match the filter.
+    closeDetail();
     // Without the parameter, a later mount does not apply the request again.
     navigation.setParams({ filter: undefined });
-  }, [requestedFilter, setCriteria, isSplit, closeDetail, navigation]);
+  }, [requestedFilter, setCriteria, closeDetail, navigation]);
 
   return [criteria, setCriteria];
 }

@@ -28,7 +28,7 @@ async function saveConflictingStock() {
   await fillField('Stock', '20');
   await createPaidOrder(shop);
   await pressButton('Save');
-  await screen.findByText(/This changed to 2 while you were editing/);
+  await screen.findByText(/This changed to “2” while you were editing/);
   return shop;
 }
 
