@@ -102,6 +102,11 @@ const getTestCatalogue = memoize((language: Language) =>
   ),
 );
 
+/** Returns a catalogue in which each product's id is its name. */
+export function createNamedCatalogue(names: string[]) {
+  return createCatalogueIndex(names.map((name) => ({ id: name, name, category: null })));
+}
+
 export function parseTestMessage(
   text: string,
   language: Language = 'en',
@@ -125,4 +130,8 @@ export function formatChanges(...parameters: Parameters<typeof parseTestMessage>
       return `${operation} ${qty ?? (operation === 'remove' ? 'all' : '?')} ${product}`;
     })
     .join(', ');
+}
+
+export function formatChangesInShop(text: string, language: Language, ...names: string[]) {
+  return formatChanges(text, language, { catalogue: createNamedCatalogue(names) });
 }

@@ -3,6 +3,11 @@ import { readFileSync } from 'node:fs';
 import { LANGUAGES } from '@shop/core/messages/languages';
 import { expect, test } from 'vitest';
 import { sendCustomerMessages } from '../../test/chat.ts';
+import {
+  createNamedCatalogue,
+  formatChanges,
+  parseTestMessage,
+} from '../../test/chatCatalogues.ts';
 import { createOpenShop, updateTestProfile } from '../../test/shop.ts';
 import { createProduct, deleteProduct } from '../catalogue/productCommands.ts';
 import { findVisibleProduct } from '../catalogue/productQueries.ts';
@@ -18,7 +23,7 @@ function readLabelledSet(name) {
   return JSON.parse(readFileSync(url, 'utf8'));
 }
 
-/** The shop asks about these or shows the product, although their labels expect a full cart. */
+/** The shop asks about these or passes them to the owner, although their labels expect a full cart. */
 const UNRESOLVED_TEXTS = readLabelledSet('unresolved');
 
 function replaceProducts(context, productNames) {
@@ -61,6 +66,26 @@ test.each(LANGUAGES)('fills the carts of the model-labelled messages in %s', asy
 
   for (const labelledSet of readLabelledSet(language))
     runInTransaction(shop.context.database, () => assertCarts(shop.context, labelledSet));
+});
+
+function listLabelledProducts(language) {
+  return readLabelledSet(language).flatMap(({ productNames }) => {
+    const catalogue = createNamedCatalogue(productNames);
+    return productNames.map((name) => ({ name, catalogue }));
+  });
+}
+
+test.each(LANGUAGES)('orders nothing for a product name alone in %s', (language) => {
+  for (const { name, catalogue } of listLabelledProducts(language))
+    expect
+      .soft(parseTestMessage(name, language, { catalogue }), name)
+      .toMatchObject({ changes: [], impliedChanges: [] });
+});
+
+test.each(LANGUAGES)('orders the quantity beside each product name in %s', (language) => {
+  for (const { name, catalogue } of listLabelledProducts(language))
+    for (const text of [`3 ${name}`, `3x ${name}`, `${name} x3`])
+      expect.soft(formatChanges(text, language, { catalogue }), text).toBe(`add 3 ${name}`);
 });
 
 test.each(['addresses-2', 'addresses-3'])('reads the model-labelled set %s', async (setName) => {

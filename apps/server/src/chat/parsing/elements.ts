@@ -78,6 +78,13 @@ export function isQty(element: Element | undefined): element is Word & { value: 
   return hasTag(element, 'number', 'one');
 }
 
+/** True for `size` and `number`, after which a number counts nothing. */
+export function isNumberLabel(element: Element | undefined): boolean {
+  return (
+    hasTag(element, 'list_number') || (hasTag(element, 'unit') && hasClass(element, 'variant'))
+  );
+}
+
 export function isUnknownWord(element: Element | undefined): element is Word & { tag: 'unknown' } {
   return element?.tag === 'unknown';
 }

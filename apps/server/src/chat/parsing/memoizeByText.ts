@@ -1,6 +1,6 @@
 import type { Language } from '@shop/core/messages/languages';
 
-const MAX_CACHE_SIZE = 300;
+const MAX_CACHE_SIZE = 600;
 
 /** Caches the results of `compute` for about one long message, so that the memory stays bounded. */
 export function memoizeByText<Result>(

@@ -1,5 +1,9 @@
 import { expect, test } from 'vitest';
-import { formatChanges, parseTestMessage } from '../../../test/chatCatalogues.ts';
+import {
+  formatChanges,
+  formatChangesInShop,
+  parseTestMessage,
+} from '../../../test/chatCatalogues.ts';
 import { createCatalogueIndex } from './CatalogueIndex.ts';
 
 test.each([
@@ -221,9 +225,28 @@ test.each(['skin care', 'skincare', 'what skin care do you have?'])(
 
 test.each([
   ['2 soaps and 1 unicorn horn', ['unicorn horn']],
+  ['unicorn horn and a soap please', ['unicorn horn']],
+  ['I’d like a unicorn horn and 2 soaps', ['unicorn horn']],
+  ['for Saturday 3 unicorns and 2 soaps', ['unicorns']],
+  ['soap 2\nunicorn 1', ['unicorn']],
+  ['soap: 2\nunicorn: 1', ['unicorn']],
+  ['2x soap 1x unicorn', ['unicorn']],
+  ['a soap and a bag', ['bag']],
+  ['hi Sam and Jo, 2 soaps', []],
   ['2 soaps, I’ll be there in 10 minutes', []],
 ])('reports the ordered items of %j that match no product', (text, expectedItems) => {
   expect(parseTestMessage(text).unknownItems).toEqual(expectedItems);
+});
+
+test('asks about a doubtful product that is listed with an order', () => {
+  expect(
+    formatChangesInShop(
+      'banjo strings and a tuner please, one of each',
+      'en',
+      'Ukulele strings',
+      'Tuner',
+    ),
+  ).toBe('add 1 Ukulele strings?, add 1 Tuner');
 });
 
 test.each([

@@ -3,16 +3,24 @@ import type { CartChange, NumberedOptions } from '@shop/core/messages/Prompt';
 import { partition } from 'es-toolkit/array';
 import type { Command } from '../lexicon/Lexicon.ts';
 import type { CatalogueIndex } from './CatalogueIndex.ts';
-import { containsTag, isMention, isUnknownWord, type Mention, type Word } from './elements.ts';
+import {
+  containsClass,
+  containsTag,
+  isMention,
+  isUnknownWord,
+  type Mention,
+  type Word,
+} from './elements.ts';
 import { findCommands } from './findCommands.ts';
 import { applyCurrentProduct, type CurrentProduct } from './items/applyCurrentProduct.ts';
 import { createCartChange, isCartItem, isRemark } from './items/createCartChange.ts';
-import { findUnknownItem } from './items/findUnknownItem.ts';
 import { isImpliedOrder } from './items/isImpliedOrder.ts';
 import type { Item } from './items/Item.ts';
 import { parseItems } from './items/parseItems.ts';
 import { resolveIntents } from './items/resolveIntents.ts';
-import { splitClauses, type Clause } from './items/splitClauses.ts';
+import { followsConjunction, splitClauses, type Clause } from './items/splitClauses.ts';
+import { isUnknownItem, listUnknownItems } from './items/unknownItems.ts';
+import { isRequestVerb } from './items/verbs.ts';
 import { findMentions } from './names/findMentions.ts';
 import { parseAnswer, type Answer } from './parseAnswer.ts';
 import { readWords } from './words/readWords.ts';
@@ -51,16 +59,27 @@ function isInquiry({ mention, verb, clause }: Item, items: Item[]): boolean {
   return unknownWordCount <= (containsTag(clause.elements, 'adjunct', 'with') ? 0 : 1);
 }
 
-/** In `2 lavender and rosehip`, the rosehip is ordered too, and its quantity is asked for. */
-function isListedWithOrder(item: Item, items: Item[], clauses: Clause[]): boolean {
-  const { elements } = item.clause;
-  const previousClause = clauses[clauses.indexOf(item.clause) - 1];
+/** In `2 lavender and rosehip`, the rosehip is ordered too, and the customer is asked about it. */
+function isListedWithOrder({ mention, verb, qty, clause }: Item, clauses: Clause[]): boolean {
+  const { elements } = clause;
+  const [previousClause, nextClause] = [-1, 1].map(
+    (step) => clauses[clauses.indexOf(clause) + step],
+  );
+  if (qty !== null && [clause, nextClause].some(followsConjunction))
+    return verb === null || isRequestVerb(verb);
   const isSignature = containsTag(
     [...(previousClause?.elements ?? []), ...elements.slice(0, 1)],
     'thanks',
   );
-  const isAside = containsTag(elements, 'filler', 'praise') || item.clause.isHedged;
-  return item.verb === null && !isSignature && !isAside && isInquiry(item, items);
+  const isAside =
+    containsTag(elements, 'filler', 'praise') ||
+    containsClass(elements, 'copula') ||
+    clause.isHedged;
+  // A later partial mention in one clause is the rest of the first: `bombillas de luz cálida`.
+  const isItem =
+    mention.confidence === 'certain' ||
+    (mention.confidence === 'partial' && elements.find(isMention) === mention);
+  return verb === null && isItem && !isSignature && !isAside;
 }
 
 function isOpenQuestion(clause: Clause, answeredItems: Item[]): boolean {
@@ -69,7 +88,7 @@ function isOpenQuestion(clause: Clause, answeredItems: Item[]): boolean {
     clause.elements.some(isUnknownWord) &&
     !answeredItems.some((item) => item.clause === clause) &&
     findCommands(clause.elements, [clause]).length === 0 &&
-    findUnknownItem(clause).length === 0
+    !isUnknownItem(clause)
   );
 }
 
@@ -84,7 +103,7 @@ export function parseMessage(text: string, options: ParseOptions): ParsedMessage
   const hasOrder = items.some(isCartItem);
   const [cartItems, otherItems] = partition(
     items,
-    (item) => isCartItem(item) || (hasOrder && isListedWithOrder(item, items, clauses)),
+    (item) => isCartItem(item) || (hasOrder && isListedWithOrder(item, clauses)),
   );
   const inquiryItems = otherItems.filter(
     (item) => isInquiry(item, items) && (cartItems.length === 0 || item.verb === 'ask'),
@@ -103,7 +122,7 @@ export function parseMessage(text: string, options: ParseOptions): ParsedMessage
     changes: currentProduct ? applyCurrentProduct(changes, clauses, currentProduct) : changes,
     impliedChanges: impliedItems.map((item) => createChange({ ...item, qty: 1 })),
     inquiries: inquiryItems.map((item) => item.mention),
-    unknownItems: clauses.flatMap(findUnknownItem),
+    unknownItems: listUnknownItems(clauses),
     unknownWordCount: elements.filter(isUnknownWord).length,
     hasOpenQuestion: clauses.some((clause) =>
       isOpenQuestion(clause, [...cartItems, ...inquiryItems]),

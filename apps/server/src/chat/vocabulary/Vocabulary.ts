@@ -35,6 +35,8 @@ interface FunctionWords {
   price: WordList;
   /** The units that count single pieces and not packs. */
   piece: WordList;
+  /** The `standalone` words that name a variety in a shop with several: `1 apricot` among jams. */
+  flavour: WordList;
 }
 
 interface ContentWords {
@@ -48,6 +50,16 @@ interface ContentWords {
   variant: WordList;
   /** Things that also flavour or describe goods: `honey` alone may not mean the honey lip balm. */
   standalone: WordList;
+  /** Goods that are named after what they are for, so `a pencil` is never the pencil case. */
+  accessory: WordList;
+  /** Goods whose flavour replaces their name after a container: `a jar of apricot`. */
+  flavoured: WordList;
+
+  /** Goods that are sold whole or by the slice. */
+  cake: WordList;
+  slice: WordList;
+  /** The containers that hold only fresh produce. */
+  produceUnit: WordList;
   /** Plural nouns for one product, so that `some scissors` is a quantity of 1. */
   pair: WordList;
   animal: WordList;

@@ -1,5 +1,12 @@
 import type { Vocabulary } from './Vocabulary.ts';
 
+const FLAVOURS = `chocolate cocoa pepper vanilla cinnamon ginger garlic chilli oat olive caramel
+  toffee maple orange lemon lime grapefruit apple pear banana cherry strawberry raspberry blueberry
+  blackberry cranberry peach plum apricot mango fig grape melon pineapple coconut avocado rhubarb
+  almond walnut hazelnut peanut pistachio pecan carrot tomato potato onion pumpkin cucumber lettuce
+  spinach corn mushroom truffle basil chicken beef ham bacon lamb pork turkey duck fish salmon
+  tuna`;
+
 export const englishVocabulary: Vocabulary = {
   tags: {
     want: `wants wanting needs needing needed require requires required request requesting buying
@@ -39,6 +46,7 @@ export const englishVocabulary: Vocabulary = {
     purpose: 'for',
     price: 'much price prices cost costs quote',
     piece: 'piece pieces pc pcs unit units',
+    flavour: FLAVOURS,
   },
   contentWords: {
     praise: `cute gorgeous beautiful pretty adorable fab fabulous fantastic excellent superb yummy
@@ -48,25 +56,30 @@ export const englishVocabulary: Vocabulary = {
       wee`,
     container: `jar tin tub sack carton ball skein hank spool reel bunch bundle punnet block wedge
       wheel stick sheet set pad canister container cup flask jug slab lot portion serving deck tray
-      head net pint pouch kit cone`,
+      head net pint pouch kit cone aerosol bucket pail drum caddy cartridge strip length booklet
+      stem sprig jerrycan coil ream bale`,
     generic: `plant loaf wine beer coffee tea cheese book toy game record vinyl lp album bean blend
-      roast perfume yarn bread`,
+      roast perfume yarn bread film`,
     variant: `black/blk white/wht red blue green yellow pink purple brown grey/gray navy beige gold
       silver teal khaki burgundy ivory xs xl xxl/2xl mini ground whole bean beans sliced loose
       organic raw virgin plain light dark mild hot matte/matt gloss lined dotted blank size
       colour/color fresh dried frozen smoked mature dry brut blanc noir grigio reserva`,
-    standalone: `honey milk butter cream cheese yogurt egg coffee tea chocolate cocoa sugar salt
-      pepper vanilla cinnamon ginger garlic chilli rice oat flour bread wine beer whisky rum gin oil
-      olive vinegar mustard caramel toffee maple orange lemon lime grapefruit apple pear banana
-      cherry strawberry raspberry blueberry blackberry cranberry peach plum apricot mango fig grape
-      melon pineapple coconut avocado rhubarb almond walnut hazelnut peanut pistachio pecan carrot
-      tomato potato onion pumpkin cucumber lettuce spinach corn mushroom truffle basil chicken beef
-      ham bacon lamb pork turkey duck fish salmon tuna rose tulip sunflower flower beeswax wax clay
-      charcoal wool wood leather cotton silk linen paper glass candle soap cake book plant pillow
-      phone laptop bike dog cat day night summer winter christmas hand face body baby home massage
-      sweet sample water dream travel time roll pot box bag tin tube`,
+    standalone: `${FLAVOURS} honey milk butter cream cheese yogurt egg coffee tea sugar salt rice
+      flour bread wine beer whisky rum gin oil vinegar mustard rose tulip sunflower flower beeswax
+      wax clay charcoal wool wood leather cotton silk linen paper glass candle soap cake book plant
+      pillow phone laptop bike dog cat day night summer winter christmas hand face body baby home
+      massage sweet sample water dream travel time roll pot box bag tin tube cider juice jam`,
+    accessory: `case cover holder stand rack hook strap charger cleaner opener sharpener dispenser
+      mat`,
+    flavoured: `jam jelly marmalade curd chutney preserve conserve relish sauce syrup cordial juice
+      smoothie kombucha lemonade soda liqueur yogurt sorbet gelato fudge tea`,
+    cake: 'cake cheesecake tart pie quiche pizza',
+    slice: 'piece slice portion wedge',
+    produceUnit: `bunch bundle punnet head net tray sack stem sprig`,
     pair: `scissors secateurs glasses sunglasses trousers jeans shorts leggings shoes boots gloves
-      earrings headphones`,
+      earrings headphones socks slippers sandals trainers sneakers runners wellies mittens tights
+      laces insoles studs hoops cufflinks earbuds chopsticks drumsticks needles pliers tongs
+      goggles`,
     animal: 'dog cat rabbit bird horse fish hamster parrot chicken',
     recipient: `mum mom mother dad father parent sister brother wife husband partner son daughter
       kid child children girl boy niece nephew gran nan grandma grandad aunt uncle family neighbour
@@ -77,6 +90,8 @@ export const englishVocabulary: Vocabulary = {
     shirt/tee hoodie/hoody doughnut/donut yogurt/yoghurt chilli/chili/chillies whisky/whiskey
     chocolate/choc jumper/sweater trainer/sneaker wool/woollen/woolen/woolly wood/wooden
     stripe/striped/stripy vegetable/veg/veggie decaf/decaffeinated moisturiser/moisturizer saint/st
-    vitamin/vit`,
+    vitamin/vit ukulele/uke cable/lead barbecue/bbq sandwich/sarnie tomato/toms cardigan/cardi
+    mayonnaise/mayo microphone/mic strawberry/strawbs biscuit/bikkie sunglasses/sunnies
+    sauerkraut/kraut`,
   diminutives: [],
 };

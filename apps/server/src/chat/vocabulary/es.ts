@@ -1,5 +1,11 @@
 import { inflectStems, type Vocabulary } from './Vocabulary.ts';
 
+const FLAVOURS = `nata chocolate cacao pimienta vainilla canela jengibre ajo avena oliva aceituna
+  caramelo naranja limón manzana pera plátano cereza fresa frambuesa arándano melocotón ciruela
+  albaricoque mango higo uva melón piña coco aguacate almendra nuez avellana pistacho zanahoria
+  tomate patata cebolla calabaza pepino pimiento lechuga espinaca maíz seta trufa pollo carne jamón
+  cordero cerdo pavo atún salmón`;
+
 export const spanishVocabulary: Vocabulary = {
   tags: {
     want: `${inflectStems(
@@ -43,6 +49,7 @@ export const spanishVocabulary: Vocabulary = {
     purpose: 'para',
     price: 'cuánto precio precios cuesta cuestan valen presupuesto',
     piece: 'unidad unidades ud uds pieza piezas',
+    flavour: FLAVOURS,
   },
   contentWords: {
     praise: `${inflectStems(
@@ -52,23 +59,28 @@ export const spanishVocabulary: Vocabulary = {
     )} tan recién buen buena excelente increíble espectacular artesanal`,
     container: `tarro lata saco cuña ovillo madeja bobina carrete ramo manojo hogaza tableta tarrina
       cartón brik envase pote vaso botellín garrafa estuche juego set pack pliego maceta trozo
-      ración blíster malla bandeja lote kit`,
-    generic: 'planta vino cerveza café té queso libro juego disco vinilo perfume pintura',
+      ración blíster malla bandeja lote kit aerosol bidón cubo cubeta galón garrafón cartucho
+      ampolla pomo tira plancha hoja lámina atado mazo ramillete cabeza cono canasta cestita táper
+      tupper vasito porción resma paca fardo costal bulto pieza tetrabrik bloque cajetilla`,
+    generic: `planta vino cerveza café té queso libro juego disco vinilo perfume pintura carrete
+      película`,
     variant: `negro/negra blanco/blanca rojo/roja amarillo/amarilla morado/morada dorado/dorada
       plateado/plateada azul verde gris marrón rosa beige marino xs xl xxl mini molido/molida
       entero/entera tinto/tinta rubio/rubia seco/seca liso/lisa corto/corta largo/larga dulce
       picante talla/talle tamaño color fresco/fresca`,
-    standalone: `miel leche mantequilla nata queso yogur huevo café té chocolate cacao azúcar sal
-      pimienta vainilla canela jengibre ajo arroz avena harina pan vino cerveza ron aceite oliva
-      aceituna vinagre mostaza caramelo naranja limón manzana pera plátano cereza fresa frambuesa
-      arándano melocotón ciruela albaricoque mango higo uva melón piña coco aguacate almendra nuez
-      avellana pistacho zanahoria tomate patata cebolla calabaza pepino pimiento lechuga espinaca
-      maíz seta trufa pollo carne jamón cordero cerdo pavo atún salmón rosa flor cera arcilla carbón
-      lana tela madera cuero algodón seda lino papel cristal vela jabón libro planta almohada móvil
-      perro gato día noche verano invierno navidad mano cara cuerpo bebé casa masaje muestra agua
-      amor viaje`,
+    standalone: `${FLAVOURS} miel leche mantequilla queso yogur huevo café té azúcar sal arroz
+      harina pan vino cerveza ron aceite vinagre mostaza rosa flor cera arcilla carbón lana tela
+      madera cuero algodón seda lino papel cristal vela jabón libro planta almohada móvil perro gato
+      día noche verano invierno navidad mano cara cuerpo bebé casa masaje muestra agua amor viaje`,
+    accessory: 'funda soporte correa cargador limpiador abridor dispensador molde',
+    flavoured: `mermelada confitura jalea compota salsa sirope jarabe zumo jugo batido kombucha
+      refresco licor yogur helado sorbete té infusión`,
+    cake: 'tarta pastel torta bizcocho tortilla pizza',
+    slice: 'trozo porción ración pedazo',
+    produceUnit: `ramo manojo maceta malla bandeja saco atado mazo ramillete cabeza canasta`,
     pair: `tijeras gafas pantalones vaqueros zapatillas zapatos botas sandalias guantes calcetines
-      pendientes auriculares alicates pinzas`,
+      pendientes auriculares alicates pinzas medias alpargatas manoplas cordones plantillas aretes
+      aros`,
     animal: 'perro perra gato gata conejo pájaro caballo pez hámster loro',
     recipient: `madre mamá padre papá hermano hermana mujer marido esposo esposa pareja novio novia
       hijo hija niño niña peque sobrino sobrina nieto nieta abuelo abuela tío tía suegra familia
@@ -76,7 +88,8 @@ export const spanishVocabulary: Vocabulary = {
       merienda trabajo oficina cole casa`,
   },
   synonyms: `camiseta/playera/remera cuaderno/libreta bolígrafo/boli tarta/pastel zumo/jugo
-    rayado/rayada/raya croissant/cruasán patata/papa chocolate/choco ecológico/ecológica/eco`,
+    rayado/rayada/raya croissant/cruasán patata/papa chocolate/choco ecológico/ecológica/eco
+    persona/pers`,
   pastTensePattern: /(?:(?<!antoj)ó|(?<![aeid]r)é)$/i,
   encliticPattern: /(?:me|te|nos|os|les?)(?:l[oa]s?)?$/,
   diminutives: [

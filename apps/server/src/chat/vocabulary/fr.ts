@@ -1,5 +1,11 @@
 import { inflectStems, type Vocabulary } from './Vocabulary.ts';
 
+const FLAVOURS = `beurre chocolat cacao sucre poivre vanille cannelle gingembre ail avoine olive
+  caramel orange citron pomme poire banane cerise fraise framboise myrtille pêche prune abricot
+  mangue figue raisin melon ananas coco avocat amande noix noisette pistache châtaigne carotte
+  tomate oignon concombre courgette épinard champignon truffe poulet jambon agneau porc bœuf canard
+  thon saumon`;
+
 export const frenchVocabulary: Vocabulary = {
   tags: {
     want: `${inflectStems(
@@ -7,6 +13,7 @@ export const frenchVocabulary: Vocabulary = {
         désir not compt tent goût test dépos donn ajout rajout`,
       'er ez ons erai erais eriez erions erons erait',
     )} ${inflectStems('prend reprend', 's re rai rais rons rions ra rait')}
+      apportes amènes ramènes livres donnes emballes déposes expédies ajoutes rajoutes amène ramène
       prenez reprend reprenons voulons aimerait aurais aurions voulu enverriez envoies prépares
       gardes réserves prépare garde réserve apporte fournir obtenir acquérir choisis déguster faudra
       note mettrez mettriez mettrais offrir tente teste rachète achète plairait renouveler remets
@@ -36,6 +43,7 @@ export const frenchVocabulary: Vocabulary = {
     purpose: 'pour',
     price: 'combien prix tarif coûte coûtent devis',
     piece: 'pièce pièces pcs unité unités',
+    flavour: FLAVOURS,
   },
   contentWords: {
     praise: `joli jolie beau bel belle bon bonne délicieux délicieuse excellent excellente superbe
@@ -44,28 +52,33 @@ export const frenchVocabulary: Vocabulary = {
       ptite`,
     container: `pot bocal barquette sac brique canette pelote écheveau bobine botte bouquet tablette
       plaque miche bidon fiole étui pochette ballotin lot set pack jeu feuille barre morceau
-      plaquette filet kit portion`,
-    generic: 'plante plant pied vin bière café thé tisane fromage livre jeu vinyle parfum',
+      plaquette filet kit portion planche bombe aérosol seau cartouche ampoule bloc tête cône
+      berlingot bac fagot ballot ramette dosette capsule poche bonbonne boule meule bâton coupon`,
+    generic: `plante plant pied vin bière café thé tisane fromage livre jeu vinyle parfum pellicule
+      film`,
     variant: `noir/noire blanc/blanche bleu/bleue vert/verte gris/grise violet/violette brun/brune
       doré/dorée blond/blonde rouge jaune rose marron beige marine kaki xs xl xxl mini moulu/moulue
       entier/entière doux/douce sec/sèche court/courte long/longue bio nature taille pointure
       couleur frais/fraîche`,
-    standalone: `miel lait beurre crème fromage yaourt œuf café thé chocolat cacao sucre sel poivre
-      vanille cannelle gingembre ail riz avoine farine vin bière rhum huile olive vinaigre moutarde
-      caramel orange citron pomme poire banane cerise fraise framboise myrtille pêche prune abricot
-      mangue figue raisin melon ananas coco avocat amande noix noisette pistache châtaigne carotte
-      tomate oignon concombre courgette épinard champignon truffe poulet jambon agneau porc bœuf
-      canard thon saumon rose fleur cire argile charbon laine toile bois cuir coton soie lin papier
-      verre bougie savon livre plante oreiller téléphone vélo chien chat jour nuit été hiver noël
-      main visage corps bébé maison massage échantillon eau amour voyage`,
-    pair: 'ciseaux lunettes chaussures baskets bottes sandales gants boucles écouteurs',
+    standalone: `${FLAVOURS} miel lait crème fromage yaourt œuf café thé sel riz farine vin bière
+      rhum huile vinaigre moutarde rose fleur cire argile charbon laine toile bois cuir coton soie
+      lin papier verre bougie savon livre plante oreiller téléphone vélo chien chat jour nuit été
+      hiver noël main visage corps bébé maison massage échantillon eau amour voyage`,
+    accessory: 'coque housse étui support porte chargeur nettoyant moule',
+    flavoured: `confiture gelée marmelade compote chutney coulis sauce sirop jus nectar kombucha
+      limonade liqueur yaourt glace sorbet thé tisane infusion`,
+    cake: 'gâteau tarte cake flan quiche pizza',
+    slice: 'morceau portion part tranche',
+    produceUnit: `botte bouquet barquette filet tête`,
+    pair: `ciseaux lunettes chaussures baskets bottes sandales gants boucles écouteurs chaussettes
+      chaussons pantoufles espadrilles mitaines moufles collants lacets semelles créoles puces`,
     animal: 'chien chienne chat chatte lapin oiseau cheval poisson hamster',
     recipient: `mère maman père papa parent sœur frère femme mari copain copine fils fille enfant
       nièce neveu mamie papi tante oncle famille voisin voisine ami amie collègue invité
       anniversaire noël pâques mariage fête déjeuner dîner apéro travail bureau école maison`,
   },
   synonyms: `chocolat/choco tisane/infusion affiche/poster déodorant/déo body/bodies
-    shampoing/shampooing décaféiné/déca saint/st sainte/ste`,
+    shampoing/shampooing décaféiné/déca saint/st sainte/ste personne/pers`,
   pastTensePattern: /(?<!côt)ée?s?$/i,
   diminutives: [],
 };

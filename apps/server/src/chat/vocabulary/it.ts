@@ -1,5 +1,11 @@
 import { inflectStems, type Vocabulary } from './Vocabulary.ts';
 
+const FLAVOURS = `panna cioccolato cacao pepe vaniglia cannella zenzero aglio avena oliva caramello
+  arancia limone mela pera banana ciliegia fragola lampone mirtillo pesca prugna albicocca mango
+  fico uva melone ananas cocco avocado mandorla noce nocciola pistacchio castagna carota pomodoro
+  patata cipolla zucca zucchina carciofo spinaci fungo tartufo basilico pollo prosciutto agnello
+  maiale manzo anatra tonno salmone`;
+
 export const italianVocabulary: Vocabulary = {
   tags: {
     want: `${inflectStems(
@@ -41,6 +47,7 @@ export const italianVocabulary: Vocabulary = {
     purpose: 'per',
     price: 'quanto prezzo prezzi costa costano preventivo',
     piece: 'pezzo pezzi pz unità',
+    flavour: FLAVOURS,
   },
   contentWords: {
     praise: `${inflectStems(
@@ -50,30 +57,35 @@ export const italianVocabulary: Vocabulary = {
     )} bel bei eccellente artigianale`,
     container: `vasetto barattolo lattina sacco gomitolo matassa rocchetto bobina mazzo tavoletta
       vaschetta cartone tanica latta astuccio forma pagnotta panetto set kit foglio fiala porzione
-      vaso vassoio cestino rete cespo`,
-    generic: 'pianta piantina vino birra caffè tè formaggio libro gioco vinile profumo',
+      vaso vassoio cestino rete cespo bomboletta secchio bidone fusto cartuccia blister blocco risma
+      rocca mazzetto testa cono coppetta brick boccia stecca balla fascina trancio retina
+      vaschettina`,
+    generic: `pianta piantina vino birra caffè tè formaggio libro gioco vinile profumo rullino
+      pellicola`,
     variant: `nero/nera bianco/bianca rosso/rossa giallo/gialla grigio/grigia azzurro/azzurra
       dorato/dorata biondo/bionda blu verde viola rosa marrone beige xs xl xxl mini
       macinato/macinata intero/intera chiaro/chiara scuro/scura corto/corta lungo/lunga dolce
       piccante bio taglia misura colore fresco/fresca`,
-    standalone: `miele latte burro panna formaggio yogurt uova uovo caffè tè cioccolato cacao
-      zucchero sale pepe vaniglia cannella zenzero aglio riso avena farina pane vino birra rum olio
-      oliva aceto senape caramello arancia limone mela pera banana ciliegia fragola lampone mirtillo
-      pesca prugna albicocca mango fico uva melone ananas cocco avocado mandorla noce nocciola
-      pistacchio castagna carota pomodoro patata cipolla zucca zucchina carciofo spinaci fungo
-      tartufo basilico pollo prosciutto agnello maiale manzo anatra tonno salmone rosa fiore cera
-      argilla carbone lana tela legno cuoio cotone seta lino carta vetro candela sapone libro pianta
-      cuscino telefono cane gatto giorno notte sera estate inverno natale mano viso corpo casa
-      massaggio campione acqua amore viaggio`,
+    standalone: `${FLAVOURS} miele latte burro formaggio yogurt uova uovo caffè tè zucchero sale
+      riso farina pane vino birra rum olio aceto senape rosa fiore cera argilla carbone lana tela
+      legno cuoio cotone seta lino carta vetro candela sapone libro pianta cuscino telefono cane
+      gatto giorno notte sera estate inverno natale mano viso corpo casa massaggio campione acqua
+      amore viaggio`,
+    accessory: 'custodia cover supporto caricatore detergente stampo',
+    flavoured: `marmellata confettura composta gelatina salsa sciroppo succo nettare kombucha
+      liquore yogurt gelato sorbetto granita tè tisana infuso`,
+    cake: 'torta crostata ciambellone focaccia pizza',
+    slice: 'pezzo porzione trancio fetta',
+    produceUnit: `mazzo vaso cestino rete cespo sacco mazzetto testa retina`,
     pair: `forbici cesoie occhiali pantaloni scarpe stivali sandali guanti orecchini auricolari
-      cuffie`,
+      cuffie calze calzini ciabatte pantofole lacci solette bacchette`,
     animal: 'cane gatto gatta coniglio uccello cavallo pesce criceto',
     recipient: `madre mamma padre papà genitore sorella fratello moglie marito figlio figlia nipote
       nonno nonna zio zia suocera famiglia vicino amico amica collega ospite compleanno natale
       pasqua matrimonio festa colazione pranzo cena merenda lavoro ufficio scuola casa`,
   },
   synonyms: `uovo/uova lenzuolo/lenzuola sapone/saponetta cioccolato/cioccolata
-    caricatore/caricabatterie maglietta/shirt marmellata/confettura decaffeinato/deca`,
+    caricatore/caricabatterie maglietta/shirt marmellata/confettura decaffeinato/deca persona/pers`,
   encliticPattern: /(?:[mtcv]i|(?:[mtcv]e)?ne|(?<=r)le)$/,
   diminutives: [
     [/(?:in|ett)[oi]$/, 'o'],

@@ -1,5 +1,10 @@
 import { inflectStems, type Vocabulary } from './Vocabulary.ts';
 
+const FLAVOURS = `chocolate cacau pimenta baunilha canela gengibre alho aveia oliva caramelo laranja
+  limão maçã pera banana cereja morango framboesa pêssego ameixa manga figo uva melão abacaxi goiaba
+  maracujá açaí coco abacate amêndoa noz amendoim pistache castanha cenoura tomate batata cebola
+  abóbora milho espinafre cogumelo palmito frango carne presunto cordeiro salmão atum`;
+
 export const portugueseVocabulary: Vocabulary = {
   tags: {
     want: `${inflectStems(
@@ -35,6 +40,7 @@ export const portugueseVocabulary: Vocabulary = {
     purpose: 'para pra p',
     price: 'quanto qto preço preços valor custa custam orçamento',
     piece: 'unidade unidades un und unid peça peças',
+    flavour: FLAVOURS,
   },
   contentWords: {
     praise: `${inflectStems(
@@ -42,28 +48,34 @@ export const portugueseVocabulary: Vocabulary = {
       'o a',
     )} boa quentinho quentinha excelente incrível artesanal top`,
     container: `pote lata saco copo novelo meada carretel maço buquê tablete bandeja embalagem galão
-      bisnaga cartela estojo jogo kit folha porção vaso muda pé marmita`,
-    generic: 'planta vinho cerveja café chá queijo livro jogo disco vinil perfume',
+      bisnaga cartela estojo jogo kit folha porção vaso muda pé marmita balde bombona garrafão
+      cartucho ampola bloco resma cone cabeça penca cacho blister cumbuca tigela sacola latão`,
+    generic: `planta vinho cerveja café chá queijo livro jogo disco vinil perfume filme`,
     variant: `preto/preta branco/branca vermelho/vermelha amarelo/amarela roxo/roxa dourado/dourada
       prateado/prateada azul verde cinza rosa marrom bege marinho pp gg xg xl mini moído/moída
       inteiro/inteira claro/clara escuro/escura seco/seca liso/lisa curto/curta longo/longa picante
       tamanho cor fresco/fresca`,
-    standalone: `mel leite manteiga queijo iogurte ovo café chá chocolate cacau açúcar sal pimenta
-      baunilha canela gengibre alho arroz aveia farinha pão vinho cerveja óleo azeite oliva vinagre
-      mostarda caramelo laranja limão maçã pera banana cereja morango framboesa pêssego ameixa manga
-      figo uva melão abacaxi goiaba maracujá açaí coco abacate amêndoa noz amendoim pistache
-      castanha cenoura tomate batata cebola abóbora milho espinafre cogumelo palmito frango carne
-      presunto cordeiro salmão atum rosa flor cera argila carvão lã lona madeira couro algodão seda
-      linho papel vela sabonete livro planta travesseiro celular cão gato dia noite verão inverno
-      natal mão rosto corpo bebê casa massagem amostra água amor viagem`,
-    pair: 'óculos sapatos botas sandálias luvas brincos fones',
+    standalone: `${FLAVOURS} mel leite manteiga queijo iogurte ovo café chá açúcar sal arroz farinha
+      pão vinho cerveja óleo azeite vinagre mostarda rosa flor cera argila carvão lã lona madeira
+      couro algodão seda linho papel vela sabonete livro planta travesseiro celular cão gato dia
+      noite verão inverno natal mão rosto corpo bebê casa massagem amostra água amor viagem`,
+    accessory: 'capa capinha suporte porta carregador limpador abridor',
+    flavoured: `geleia doce compota molho xarope suco polpa kombucha refrigerante licor iogurte
+      sorvete picolé chá`,
+    cake: 'bolo torta pudim quiche pizza',
+    slice: 'porção pedaço fatia',
+    produceUnit: `maço buquê bandeja vaso muda pé caixa saco cabeça penca cacho`,
+    pair: `óculos sapatos botas sandálias luvas brincos fones meias chinelos sapatilhas tamancos
+      rasteirinhas argolas alianças palmilhas cadarços baquetas`,
     animal: 'cão cachorra gato gata coelho pássaro cavalo peixe hamster calopsita',
     recipient: `mãe pai irmão irmã mulher marido esposo esposa namorado namorada filho filha
       sobrinho sobrinha neto neta avó vó tio tia sogra família vizinho vizinha amigo amiga visita
       aniversário natal páscoa casamento festa almoço janta lanche trabalho escritório escola casa
       viagem`,
   },
-  synonyms: 'biscoito/bolacha refrigerante/refri cão/cães/cachorro',
+  synonyms: `biscoito/bolacha refrigerante/refri cão/cães/cachorro shampoo/xampu 
+    strogonoff/estrogonofe/strogonofe muçarela/mussarela/mozarela mandioca/aipim/macaxeira
+    tangerina/mexerica/bergamota cerveja/breja hambúrguer/burger`,
   diminutives: [
     [/e?zinh[oa]s?$/, ''],
     [/zinh[oa](s?)$/, '$1'],

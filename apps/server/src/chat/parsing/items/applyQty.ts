@@ -1,18 +1,22 @@
 import type { Language } from '@shop/core/messages/languages';
 import { MAX_LINE_QTY } from '@shop/core/money/limits';
-import { hasClass, hasTag, type Mention, type Word } from '../elements.ts';
+import { hasClass, hasTag, type Element, type Mention, type Word } from '../elements.ts';
 import { isPackagingNoun, MAX_ANALYSED_ENTRY_COUNT, readName } from '../names/headNouns.ts';
-import { narrowMention } from '../names/mentions.ts';
+import { isPluralized, narrowMention } from '../names/mentions.ts';
 import type { NameEntry } from '../names/NameEntry.ts';
+import { containsNounOfClass } from '../words/applyVocabulary.ts';
 import type { Item } from './Item.ts';
 
 /** Spanish and Italian use these both for two and for one pair. */
 const PAIR_PATTERN = / (?:par|paio)$/;
+const PAIR_UNIT_PATTERN = /^(?:paire?s?|par|pares|paar|paia)$/;
 const DOZEN_PATTERN = /dozen|docena|douzaine|dutzend|dozzin|duzia/;
+const DIMENSIONS_PATTERN = /\d ?[x×] ?\d+(?: ?mm)?$/;
 const PLURAL_PATTERN = /^.{3,}[sie]$/;
 
 /** Reads the 6 of `Box of 6 macarons`, `Eggs, 6 pack` or `Eggs (6)`. */
 function findPackSize({ name }: NameEntry, language: Language): number | undefined {
+  if (DIMENSIONS_PATTERN.test(name)) return undefined;
   const tokens = readName(name, language).filter((token) => !hasTag(token, 'connector', 'with'));
   return tokens.find(({ tag, text, value = 0 }, index) => {
     const [previous, next] = [tokens[index - 1], tokens[index + 1]];
@@ -28,7 +32,16 @@ function findPackSize({ name }: NameEntry, language: Language): number | undefin
   })?.value;
 }
 
-function mayBeOnePair({ nameWords: [firstWord] }: Mention, qty: Word): boolean {
+/** True for `a pair of mugs` and `un par de calcetines`, each of which may be one product or two. */
+function isPairAmbiguous(
+  mention: Mention,
+  qty: Word,
+  unit: Element | undefined,
+  language: Language,
+): boolean {
+  if (unit?.tag === 'unit' && PAIR_UNIT_PATTERN.test(unit.text))
+    return isPluralized(mention) && !containsNounOfClass(mention.nameWords, 'pair', language);
+  const [firstWord] = mention.nameWords;
   return (
     PAIR_PATTERN.test(qty.text) &&
     firstWord?.match?.quality === 'exact' &&
@@ -44,9 +57,9 @@ export function applyQty(item: Item, qty: Word & { value: number }, language: La
     (hasTag(unit, 'unit') && !hasClass(unit, 'piece')) ||
     mention.entries.length > MAX_ANALYSED_ENTRY_COUNT ||
     mention.nameWords.some((word) => isPackagingNoun(word) && !hasClass(word, 'variant'));
-  if (countsPacks) return { ...item, qty: qty.value };
-  if (mayBeOnePair(mention, qty))
+  if (isPairAmbiguous(mention, qty, unit, language))
     return { ...item, qty: qty.value, mention: { ...mention, confidence: 'partial' } };
+  if (countsPacks) return { ...item, qty: qty.value };
 
   const packSizes = mention.entries.map((entry) => findPackSize(entry, language) ?? Infinity);
   const isPackNamed = mention.nameWords.some(({ value = 0 }) => packSizes.includes(value));

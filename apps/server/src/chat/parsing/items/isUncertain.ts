@@ -96,7 +96,9 @@ interface Surroundings {
 function mayBeRemark({ clause }: Item, { sentence, laterClauses }: Surroundings): boolean {
   const { elements, isQuestion } = clause;
   const isBareQuestion =
-    isQuestion && laterClauses.length === 0 && !containsTag(elements, 'polite', 'filler');
+    isQuestion &&
+    laterClauses.every((other) => other.isQuestion && !sentence.includes(other)) &&
+    !sentence.some((other) => containsTag(other.elements, 'polite', 'filler'));
   const isCompliment = !containsTag(elements, 'number') && containsTag(elements, 'praise');
   const isPriceQuestion = intersection(laterClauses, sentence).some(
     (other) =>

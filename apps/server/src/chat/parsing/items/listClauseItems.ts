@@ -3,9 +3,9 @@ import { takeWhile } from 'es-toolkit/array';
 import {
   containsTag,
   findNeighbor,
-  hasClass,
   hasTag,
   isMention,
+  isNumberLabel,
   isQty,
   QTY_GAP_TAGS,
   SIZE_TAGS,
@@ -13,6 +13,7 @@ import {
   type ElementTag,
   type Mention,
 } from '../elements.ts';
+import { containsNounOfClass } from '../words/applyVocabulary.ts';
 import { SIZE_PATTERN } from '../words/measures.ts';
 import { joinTokens } from '../words/tokenizeText.ts';
 import { applyQty } from './applyQty.ts';
@@ -37,12 +38,7 @@ function findLeadingQty(elements: Element[], mention: Mention): Element | undefi
   if (mention.confidence !== 'certain') gapTags.push('unknown');
   if (mention.isEllipsis) gapTags.push('with');
   const qty = findNeighbor(elements, elements.indexOf(mention), -1, gapTags);
-  if (!isQty(qty)) return undefined;
-  const previous = elements[elements.indexOf(qty) - 1];
-  // The 8 of `size 8 boots` counts nothing.
-  const isLabel =
-    hasTag(previous, 'list_number') || (hasTag(previous, 'unit') && hasClass(previous, 'variant'));
-  return isLabel ? undefined : qty;
+  return isQty(qty) && !isNumberLabel(elements[elements.indexOf(qty) - 1]) ? qty : undefined;
 }
 
 function findTrailingQty(
@@ -79,11 +75,14 @@ function pairQtys(clause: ResolvedClause, mentions: Mention[]): (Element | undef
   return qtys;
 }
 
-/** `500 g of coffee` is one pack of that size, and `jar of honey` one jar. */
+/** `500 g of coffee` is one pack of that size, `jar of honey` one jar and `ein Paar Schuhe` one pair. */
 function isOnePack(mention: Mention, elements: Element[]): boolean {
   const [firstWord, secondWord] = mention.words;
   if (firstWord?.kind === 'measure' && SIZE_PATTERN.test(firstWord.text))
     return hasTag(secondWord, 'connector', 'unit');
+  const previous = elements[elements.indexOf(mention) - 1];
+  if (previous?.tag === 'vague' && previous.text === 'paar')
+    return containsNounOfClass(mention.nameWords, 'pair', 'de');
   const [unit, connector, next] = elements;
   return (
     next === mention &&

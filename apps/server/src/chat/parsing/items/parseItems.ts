@@ -52,6 +52,9 @@ function applyDetachedQtys(item: Item, laterClauses: ResolvedClause[], language:
     return sumBy(qtys, ({ value }) => value) === item.qty
       ? item
       : { ...item, isQtyAmbiguous: true };
+  // `2 soaps? I only wanted 1` complains about an earlier order.
+  if (isOrdered && item.verb === null && item.clause.isQuestion)
+    return { ...item, isQtyAmbiguous: true };
   const inheritedVerb = item.verb === 'negate' ? 'set' : item.verb;
   const countedItem: Item = {
     ...item,
@@ -125,14 +128,18 @@ function isHeading(heading: Item, followingItems: Item[]): boolean {
       isAmongCandidates(item, heading),
   );
   const totalQty = sumBy(parts, (item) => item.qty ?? 0);
-  return parts.length > 0 && heading.verb === parts[0]?.verb && (qty ?? totalQty) === totalQty;
+  const isPlain = mention.confidence === 'certain' && !heading.isQtyAmbiguous;
+  return (
+    isPlain && parts.length > 0 && heading.verb === parts[0]?.verb && (qty ?? totalQty) === totalQty
+  );
 }
 
 /** True for the second soap of `2 soaps please, I'll get the soap tomorrow`. */
 function isBackReference(reference: Item, items: Item[]): boolean {
-  const { qty, verb } = reference;
+  const { qty, verb, isQtyAmbiguous } = reference;
   return (
     qty === null &&
+    !isQtyAmbiguous &&
     (verb === null || verb === 'want') &&
     items.some((item) => item.qty !== null && isAmongCandidates(item, reference))
   );

@@ -23,10 +23,18 @@ function isPossessive(element: Element | undefined): boolean {
 }
 
 /** True for the `a` of `for Saturday a cake`, but not of `for a cake` or `for icing a cake`. */
-function isItemStart(elements: Element[], index: number): boolean {
+function isItemStart(elements: Element[], index: number, isListed: boolean): boolean {
   const element = elements[index];
   const previous = elements[index - 1];
-  if (!hasTag(element, 'number', 'one', 'article') || !isFollowedByMention(elements, index))
+  const isUnknownItem =
+    isListed &&
+    isQty(element) &&
+    isUnknownWord(elements[index + 1]) &&
+    !elements.slice(0, index).some(isMention);
+  if (
+    !hasTag(element, 'number', 'one', 'article') ||
+    !(isUnknownItem || isFollowedByMention(elements, index))
+  )
     return false;
   if (hasTag(previous, 'adjunct'))
     return isQty(element) && hasTag(elements[index - 2], 'want', 'order');
@@ -39,19 +47,25 @@ function isItemStart(elements: Element[], index: number): boolean {
   return hasTag(element, 'number') || !elements.slice(0, index).some(isMention);
 }
 
-function isAdjunctEnd(elements: Element[], index: number): boolean {
+function isAdjunctEnd(elements: Element[], index: number, isListed: boolean): boolean {
   const element = elements[index];
+  // The verb of `2 Seifen zum Probieren` only gives the purpose.
+  const isPurpose = hasTag(element, 'want') && hasTag(elements[index - 1], 'adjunct');
+  if (isPurpose && elements.slice(0, index).some(isMention)) return false;
   return (
     hasTag(element, ...VERB_TAGS, ...REPORT_TAGS, 'hesitation') ||
     hasClass(element, 'please') ||
     (isUnknownWord(element) && PRICE_PATTERN.test(element.text)) ||
     hasClass(element, 'copula') ||
-    isItemStart(elements, index)
+    isItemStart(elements, index, isListed)
   );
 }
 
-/** Removes phrases such as `for my 3 kids`, whose numbers and nouns are not part of the order. */
-export function removeAdjuncts(elements: Element[]): Element[] {
+/**
+ * Removes phrases such as `for my 3 kids`, whose numbers and nouns are not part of the order.
+ * `isListed` says that `and` follows, so that the clause probably ends with an item.
+ */
+export function removeAdjuncts(elements: Element[], isListed: boolean): Element[] {
   const isAcknowledgement = elements.some(
     (element, index) => element.tag === 'adjunct' && hasTag(elements[index - 1], 'thanks'),
   );
@@ -61,7 +75,7 @@ export function removeAdjuncts(elements: Element[]): Element[] {
     // The number of `setz die Seife auf 3` is the new quantity.
     const isNewQty = containsTag(elements, 'set') && elements.find(isQty) === elements[index + 1];
     if (element.tag === 'adjunct') isInAdjunct = !isNewQty;
-    else if (isInAdjunct && isAdjunctEnd(elements, index)) isInAdjunct = false;
+    else if (isInAdjunct && isAdjunctEnd(elements, index, isListed)) isInAdjunct = false;
     return !isInAdjunct;
   });
 }

@@ -11,6 +11,7 @@ import {
   type Element,
   type ElementTag,
 } from '../elements.ts';
+import { isConjunction } from '../names/NameEntry.ts';
 import { isFollowedByMention, removeAdjuncts } from './removeAdjuncts.ts';
 import { VERB_TAGS } from './verbs.ts';
 
@@ -30,7 +31,7 @@ export interface Clause {
   isQuestion: boolean;
 }
 
-function splitBefore(elements: Element[], isStart: (index: number) => boolean): Element[][] {
+export function splitBefore(elements: Element[], isStart: (index: number) => boolean): Element[][] {
   const groups: Element[][] = [];
   for (const [index, element] of elements.entries()) {
     if (index === 0 || isStart(index)) groups.push([]);
@@ -144,11 +145,21 @@ function asksAboutUse({ elements, isQuestion }: Clause): boolean {
   );
 }
 
+export function followsConjunction(clause: Clause | undefined): boolean {
+  return (
+    clause?.separators.some((separator) => !isMention(separator) && isConjunction(separator)) ??
+    false
+  );
+}
+
 /** Splits a message into clauses, each with at most one verb. */
 export function splitClauses(elements: Element[]): Clause[] {
   const clauses = listClauses(replaceNegatedQtys(elements));
-  const shortClauses = clauses.map((clause) =>
-    asksAboutUse(clause) ? clause : { ...clause, elements: removeAdjuncts(clause.elements) },
-  );
+  const shortClauses = clauses.map((clause, index) => {
+    const isListed = followsConjunction(clauses[index + 1]);
+    return asksAboutUse(clause)
+      ? clause
+      : { ...clause, elements: removeAdjuncts(clause.elements, isListed) };
+  });
   return shortClauses.some((clause) => clause.elements.some(isMention)) ? shortClauses : clauses;
 }

@@ -1,5 +1,12 @@
 import { groupBy, uniq } from 'es-toolkit/array';
-import { getPhoneticKey, isMisspelling, isOmission, isSimilarWord } from '../words/spelling.ts';
+import {
+  getPhoneticKey,
+  isClipping,
+  isMisspelling,
+  isOmission,
+  isSimilarWord,
+} from '../words/spelling.ts';
+import { joinTokens, type Token } from '../words/tokenizeText.ts';
 import type { NameEntry } from './NameEntry.ts';
 
 export interface TermMatch {
@@ -34,9 +41,14 @@ function isAbbreviation(word: string, term: string): boolean {
   return (word.length >= 3 && term.startsWith(word)) || isSuffix(word, term);
 }
 
+function getFirstTwoWords(text: string): string {
+  return text.split(' ', 2).join(' ');
+}
+
 /** An inverted index from terms to the names that contain them. */
 export class NameIndex {
   private readonly entriesByTerm = new Map<string, NameEntry[]>();
+  private readonly entriesByStart: Record<string, NameEntry[]>;
   private readonly termsByAmount: Record<number, string[]>;
   private readonly termsByFirstLetter: Record<string, string[]>;
   private readonly termsBySecondLetter: Record<string, string[]>;
@@ -44,6 +56,7 @@ export class NameIndex {
 
   constructor(entries: NameEntry[]) {
     for (const entry of entries) this.addEntry(entry);
+    this.entriesByStart = groupBy(entries, (entry) => getFirstTwoWords(entry.text));
     const terms = [...this.entriesByTerm.keys()];
     const amounts = terms.filter((term) => /^\d/.test(term));
     const words = terms.filter((term) => term.length >= 3 && !/\d/.test(term));
@@ -62,6 +75,12 @@ export class NameIndex {
       (term) => this.entriesByTerm.get(term) ?? [],
     );
     return otherEntries.length === 0 ? firstEntries : uniq(firstEntries.concat(...otherEntries));
+  }
+
+  /** Returns the entries whose names have the same first two words as `tokens`. */
+  listEntriesStartingWith(tokens: Token[]): NameEntry[] {
+    const start = getFirstTwoWords(joinTokens(tokens));
+    return Object.hasOwn(this.entriesByStart, start) ? (this.entriesByStart[start] ?? []) : [];
   }
 
   /** Returns `30` and `30ml` for the amount 30. */
@@ -112,7 +131,12 @@ export class NameIndex {
     );
     if (misspelledTerms.length > 0) return { terms: misspelledTerms, quality: 'approximate' };
     if (similarTerms.length === 0) return null;
-    const isProbable = similarTerms.every((term) => isOmission(word, term) || isHomophone(term));
+    // Two letters are a code and no typo: `AA` is not `AAA`.
+    const isProbable =
+      word.length > 2 &&
+      similarTerms.every(
+        (term) => isOmission(word, term) || isClipping(word, term) || isHomophone(term),
+      );
     return { terms: similarTerms, quality: isProbable ? 'probable' : 'doubtful' };
   }
 

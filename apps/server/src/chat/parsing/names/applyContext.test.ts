@@ -1,11 +1,5 @@
 import { expect, test } from 'vitest';
-import { formatChanges } from '../../../../test/chatCatalogues.ts';
-import { createCatalogueIndex } from '../CatalogueIndex.ts';
-
-function formatChangesInShop(text, language, ...names) {
-  const catalogue = createCatalogueIndex(names.map((name) => ({ id: name, name, category: null })));
-  return formatChanges(text, language, { catalogue });
-}
+import { formatChangesInShop } from '../../../../test/chatCatalogues.ts';
 
 test.each([
   ['2 jars of honey', 'Honey lip balm, 10 g', 'en'],
@@ -35,6 +29,7 @@ test.each([
 test.each([
   ['12 macarons', 'Box of 6 macarons', 'en'],
   ['6 eggs', 'Eggs, 6 pack', 'en'],
+  ['a pair of mugs', 'Blue mug', 'en'],
   ['un par de calcetines', 'Calcetines de lana', 'es'],
 ])('asks whether %j counts the pieces of %j', (text, name, language) => {
   expect(formatChangesInShop(text, language, name)).toMatch(/\?$/);
@@ -53,6 +48,13 @@ test.each([
   ['2 water tanks', 'Spring water', 'en'],
   ['a collar for my cat', 'Dog collar', 'en'],
   ['trail shoes 45', 'Trail shoes 42', 'en'],
+  ['hooks size 8', 'Hooks size 16', 'en'],
+  ['a pine candle', 'Pineapple candle', 'en'],
+  ['a piece of lemon cake', 'Lemon cake', 'en'],
+  ['2 pilas AA', 'Pilas AAA', 'es'],
+  ['pennello 10', 'Pennello n. 6', 'it'],
+  ['1 parmigiano 36 mesi', 'Parmigiano 24 mesi', 'it'],
+  ['5 sabão em barra', 'Sabão líquido', 'pt-BR'],
   ['2 aguas con gas', 'Agua sin gas', 'es'],
   ['un queso fresco', 'Queso curado', 'es'],
   ['2 empanadas de queso', 'Empanada de carne', 'es'],

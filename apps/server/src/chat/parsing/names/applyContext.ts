@@ -22,7 +22,7 @@ import {
   MAX_ANALYSED_ENTRY_COUNT,
   readName,
 } from './headNouns.ts';
-import { mayNameOtherGoods } from './mayNameOtherGoods.ts';
+import { mayMeanSlice, mayNameOtherGoods } from './mayNameOtherGoods.ts';
 import { narrowMention } from './mentions.ts';
 import type { NameEntry } from './NameEntry.ts';
 import type { NameIndex } from './NameIndex.ts';
@@ -99,8 +99,9 @@ export function applyContext(elements: Element[], names: NameIndex, language: La
     const omitsNoun = hasTag(elements[index - 1], 'connector') && isQty(elements[index - 2]);
     const headedMention = omitsNoun ? element : preferHeadNoun(element, language);
     const mention = applyRelativeSize(headedMention, elements, index, language);
-    return mayNameOtherGoods(mention, elements, index, names, language)
-      ? { ...mention, confidence: 'partial' }
-      : mention;
+    const isPartial =
+      mayNameOtherGoods(mention, elements, index, names, language) ||
+      mayMeanSlice(mention, elements, index, language);
+    return isPartial ? { ...mention, confidence: 'partial' } : mention;
   });
 }

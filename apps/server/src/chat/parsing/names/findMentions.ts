@@ -17,7 +17,9 @@ import {
 import { matchToken } from '../words/matchToken.ts';
 import { applyContext } from './applyContext.ts';
 import { findNameMention } from './findNameMention.ts';
+import { MAX_ANALYSED_ENTRY_COUNT } from './headNouns.ts';
 import { isFullName, isRedundantNoun, narrowMention } from './mentions.ts';
+import { isWritten } from './omittedTerms.ts';
 import { resolveEllipses } from './resolveEllipses.ts';
 
 /** `categoryMention` comes from the index of categories, so its ids are the categories' names. */
@@ -68,7 +70,9 @@ function mergeMentions(first: Mention, gap: Word[], second: Mention, language: L
   const words = [...first.words, ...gap, ...second.words];
   const [kind, product] =
     LEXICONS[language].headNounPosition === 'first' ? [first, second] : [second, first];
-  const mention = containsTag(gap, 'or', 'with') ? null : applyKind(kind, product, language);
+  const mention = containsTag(gap, 'or', 'with', 'number')
+    ? null
+    : applyKind(kind, product, language);
   if (mention) return { ...mention, words };
   const reliableMentions = [first, second].filter(({ confidence }) => confidence !== 'doubtful');
   const [source = first, otherSource = source] =
@@ -83,14 +87,37 @@ function mergeMentions(first: Mention, gap: Word[], second: Mention, language: L
   };
 }
 
+/** True when `second` is the unit of a size that `first` omits: the `mesi` of `Parmigiano 24 mesi`. */
+function isSizeUnit(first: Mention, second: Mention): boolean {
+  if (second.nameWords.length > 1) return false;
+  return first.entries.slice(0, MAX_ANALYSED_ENTRY_COUNT).some(({ terms }) => {
+    const omittedTerms = terms.filter((term) => !isWritten(term, first.nameWords));
+    return omittedTerms.some(
+      (term, index) => /^\d+$/.test(term) && isWritten(omittedTerms[index + 1], second.nameWords),
+    );
+  });
+}
+
+/** Returns the mention that `mention` continues, also across a size that no name has: `parmigiano 36 mesi`. */
+function findContinuedMention(elements: Element[], mention: Mention): Mention | undefined {
+  const followsNumber = hasTag(elements.at(-1), 'number');
+  const previous = followsNumber
+    ? findNeighbor(elements, elements.length - 1, -1, [
+        'connector',
+        'with',
+        'adjunct',
+        'unit',
+        'punctuation',
+      ])
+    : findNeighbor(elements, elements.length, -1, ['connector', 'with', 'article', 'or']);
+  return isMention(previous) && (!followsNumber || isSizeUnit(previous, mention))
+    ? previous
+    : undefined;
+}
+
 function appendMention(elements: Element[], mention: Mention, language: Language): void {
-  const previous = findNeighbor(elements, elements.length, -1, [
-    'connector',
-    'article',
-    'or',
-    'with',
-  ]);
-  if (!isMention(previous)) {
+  const previous = findContinuedMention(elements, mention);
+  if (!previous) {
     elements.push(mention);
     return;
   }

@@ -15,7 +15,7 @@ import {
 } from '../elements.ts';
 import { findPhraseTag } from '../words/tagTokens.ts';
 import { containsHeadNoun, MAX_ANALYSED_ENTRY_COUNT } from './headNouns.ts';
-import { matchName, NOMINAL_TAGS, type NameMatch } from './matchName.ts';
+import { matchName, matchVerbatimName, NOMINAL_TAGS, type NameMatch } from './matchName.ts';
 import { type NameEntry } from './NameEntry.ts';
 import type { NameIndex } from './NameIndex.ts';
 import { isNamedApartFromSize, isNamedInFull } from './omittedTerms.ts';
@@ -23,7 +23,10 @@ import { isNamedApartFromSize, isNamedInFull } from './omittedTerms.ts';
 /** True for the `bottles` of `2 bottles of oil` and of `oil, 2 bottles`. */
 function isBesideOtherName(words: Word[], startIndex: number, endIndex: number): boolean {
   const previous = findNeighbor(words, startIndex, -1, [...QTY_GAP_TAGS, 'number', 'one']);
-  const previousName = previous?.text === ',' ? words[words.indexOf(previous) - 1] : previous;
+  const previousName =
+    previous?.text === ','
+      ? findNeighbor(words, words.indexOf(previous), -1, ['number'])
+      : previous;
   return (
     isNameWord(findNeighbor(words, endIndex - 1, 1, [...QTY_GAP_TAGS, 'number'])) ||
     (hasTag(words[startIndex], 'unit') && isNameWord(previousName))
@@ -70,9 +73,9 @@ function isReliableWord({ match }: Word): boolean {
   return match?.quality !== 'probable' && match?.quality !== 'doubtful';
 }
 
-/** True for a word or a code such as `E14`, and false for a letter, a number or a size. */
+/** True for a word or a code such as `E14` or `70%`, and false for a letter, a number or a size. */
 function canIdentifyProduct(word: Word): boolean {
-  return isReliableWord(word) && !hasTag(word, ...SIZE_TAGS) && /^\p{L}./u.test(word.text);
+  return isReliableWord(word) && !hasTag(word, ...SIZE_TAGS) && /^\p{L}.|^\d\d%$/u.test(word.text);
 }
 
 function rateMatch({ entries, nameWords }: NameMatch): Mention['confidence'] {
@@ -91,6 +94,20 @@ function untagWord(word: Word): Word {
   return hasTag(word, ...SIZE_TAGS) ? word : { ...word, tag: 'unknown', value: undefined };
 }
 
+function findMatch(
+  index: NameIndex,
+  words: Word[],
+  startIndex: number,
+  language: Language,
+): NameMatch | null {
+  const verbatimMatch = matchVerbatimName(index, words, startIndex);
+  const match = matchName(index, words, startIndex);
+  if (!match || match.endIndex <= (verbatimMatch?.endIndex ?? 0)) return verbatimMatch;
+  const isName =
+    match.nameWords.some(isNameWord) || isUsedAsName(match, words, startIndex, language);
+  return isName ? match : null;
+}
+
 /** Returns the mention of a name in `index` that starts at `startIndex`, if there is one. */
 export function findNameMention(
   index: NameIndex,
@@ -98,10 +115,9 @@ export function findNameMention(
   startIndex: number,
   language: Language,
 ): Mention | null {
-  const match = matchName(index, words, startIndex);
+  const match = findMatch(index, words, startIndex, language);
   if (!match) return null;
   const { nameWords, endIndex } = match;
-  if (!nameWords.some(isNameWord) && !isUsedAsName(match, words, startIndex, language)) return null;
   const entries = selectBestEntries(match);
   return {
     tag: 'product',

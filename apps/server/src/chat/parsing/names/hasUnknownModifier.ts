@@ -1,11 +1,13 @@
 import type { Language } from '@shop/core/messages/languages';
 import { LEXICONS } from '../../lexicon/lexicons.ts';
 import {
+  COURTESY_TAGS,
   findNeighbor,
   hasClass,
   hasTag,
   isItemBoundary,
   isMention,
+  isNumberLabel,
   isQty,
   isUnknownWord,
   SIZE_TAGS,
@@ -15,6 +17,7 @@ import {
 } from '../elements.ts';
 import { readName } from './headNouns.ts';
 import { isFullName, isRedundantNoun } from './mentions.ts';
+import { filterEntries, NUMBER_SIGN_TERM } from './NameEntry.ts';
 import { isNamedApartFromSize } from './omittedTerms.ts';
 
 const PHRASE_TAGS: ElementTag[] = ['connector', 'article', 'unit', 'praise', ...SIZE_TAGS];
@@ -46,20 +49,31 @@ function hasUnknownSuffix(elements: Element[], index: number, language: Language
   const numberTags: ElementTag[] = ['connector', 'unit', 'list_number'];
   if (hasTag(next, ...numberTags))
     return hasTag(findNeighbor(elements, index, 1, numberTags), 'number');
-  const isLetter = /^[a-w]$/.test(next.text) && !hasTag(next, 'polite', 'and');
+  const isPreposition = next.tag === 'adjunct' && next.text === 'a';
+  const isLetter =
+    /^[a-w]$/.test(next.text) && !isPreposition && !hasTag(next, 'and', ...COURTESY_TAGS);
   const isMisplacedVerb = language !== 'de' && hasTag(next, 'want', 'menu', 'human');
   return (isLetter || isMisplacedVerb) && isItemBoundary(afterNext);
 }
 
-/** True for `trail shoes 45`, whose number is more likely a size than a quantity. */
+/** True for `hooks size 8` and `trail shoes 45`, whose number is more likely a size than a quantity. */
 function mayHaveOtherSize(mention: Mention, elements: Element[], index: number): boolean {
   const number = elements[index + 1];
+  if (!isQty(number) || isFullName(mention)) return false;
+  const { entries, nameWords } = mention;
+  const omitsNumber =
+    filterEntries(entries, [NUMBER_SIGN_TERM]).length > 0 && !nameWords.some(isQty);
   return (
-    isQty(number) &&
-    number.value > MAX_BARE_QTY &&
-    !isFullName(mention) &&
-    !hasTag(elements[index + 2], 'unit', 'times', 'product')
+    omitsNumber ||
+    isNumberLabel(nameWords.at(-1)) ||
+    (number.value > MAX_BARE_QTY && !hasTag(elements[index + 2], 'unit', 'times', 'product'))
   );
+}
+
+/** Where the head noun comes first, a unit after it tells its kind: `sabão em barra`, `limpa vidros`. */
+function hasTrailingUnit(elements: Element[], index: number): boolean {
+  const unit = findNeighbor(elements, index, 1, ['connector']);
+  return unit?.tag === 'unit' && isItemBoundary(elements[elements.indexOf(unit) + 1]);
 }
 
 /** True for `a soap that is vegan`. */
@@ -106,13 +120,15 @@ export function hasUnknownModifier(
     elements.indexOf(element) > index === isHeadLast;
   const isModifier = (element: Element): boolean =>
     isUnknownWord(element)
-      ? !isOnHeadSide(element) || !isRedundantNoun(element, mention, language)
+      ? !hasClass(element, 'copula') &&
+        !(isOnHeadSide(element) && isRedundantNoun(element, mention, language))
       : // `fresh` praises a baguette, but `fresh mint` is not `Dried mint`.
         element.tag === 'praise' && hasClass(element, 'variant') && !isNamedPrecisely(mention);
   return (
     listPhraseElements(elements, index, -1).some(isModifier) ||
     listPhraseElements(elements, index, 1).some(isModifier) ||
     hasUnknownSuffix(elements, index, language) ||
+    (!isHeadLast && hasTrailingUnit(elements, index) && !isNamedPrecisely(mention)) ||
     mayHaveOtherSize(mention, elements, index) ||
     hasOtherPurpose(mention, elements, index, language) ||
     hasRelativeClause(mention, elements, index)

@@ -12,10 +12,12 @@ import {
   type ElementTag,
   type Word,
 } from '../elements.ts';
+import { joinTokens } from '../words/tokenizeText.ts';
 import {
   CONJUNCTION_TERM,
   filterEntries,
   isStopWord,
+  NUMBER_SIGN_TERM,
   TIMES_TERM,
   type NameEntry,
 } from './NameEntry.ts';
@@ -23,6 +25,7 @@ import type { NameIndex } from './NameIndex.ts';
 import { isNamedApartFromSize, isNamedInFull, isOmittedTerm } from './omittedTerms.ts';
 
 const MAX_GAP_LENGTH = 3;
+const MAX_VERBATIM_LENGTH = 16;
 
 /** The words that a name can continue after: `hoodie in a size L`. */
 const GAP_TAGS: ElementTag[] = [
@@ -123,6 +126,8 @@ function canCrossGap(entry: NameEntry, match: NameMatch, words: Word[], index: n
 }
 
 function canSkipWord(word: Word, { entries, nameWords }: NameMatch, words: Word[]): boolean {
+  // `n` and `no` are also the number sign of `Anzol nº 4`.
+  if (word.tag === 'no') return filterEntries(entries, [NUMBER_SIGN_TERM]).length > 0;
   if (word.tag === 'adjunct') return !containsTag(words, 'swap');
   if (!isPunctuation(word, ',:')) return hasTag(word, ...GAP_TAGS) || isStopWord(word);
   return !entries.some((entry) => isNamedInFull(entry, nameWords));
@@ -166,6 +171,7 @@ function canStartName(entry: NameEntry, nameWords: Word[], words: Word[], index:
   if (hasTag(word, 'number')) return canNumberStartName(entry, words, index);
   if (!nextWord || hasTag(word, 'unknown', ...SIZE_TAGS)) return true;
   if (hasWordPair(entry, word, nextWord)) return true;
+  if (isQty(words[index - 1]) && isNamedInFull(entry, nameWords)) return true;
   // `a box of brownies` is the `Brownie box`, but `a bottle of lavender` is no `Lavender hot bottle`.
   return (
     hasTag(word, ...NOMINAL_TAGS) &&
@@ -189,4 +195,29 @@ export function matchName(index: NameIndex, words: Word[], startIndex: number): 
     canStartName(entry, nameWords, words, startIndex),
   );
   return entries.length === 0 ? null : { ...match, entries };
+}
+
+/** Returns the longest name that is copied exactly: `Zine Vol. 2`, `2 for 1 pass`. */
+export function matchVerbatimName(
+  index: NameIndex,
+  words: Word[],
+  startIndex: number,
+): NameMatch | null {
+  const nextWords = words.slice(startIndex, startIndex + MAX_VERBATIM_LENGTH);
+  // One word is enough only if it cannot be anything else, as the title `1984` cannot.
+  const minLength = (nextWords[0]?.value ?? 0) > MAX_LINE_QTY ? 1 : 2;
+  const candidates = index.listEntriesStartingWith(nextWords.slice(0, minLength));
+  if (candidates.length === 0) return null;
+  for (let length = nextWords.length; length >= minLength; length--) {
+    const run = nextWords.slice(0, length);
+    const text = joinTokens(run);
+    const entries = candidates.filter((entry) => entry.text === text);
+    if (entries.length > 0)
+      return {
+        entries,
+        nameWords: run.filter(({ match }) => match),
+        endIndex: startIndex + length,
+      };
+  }
+  return null;
 }

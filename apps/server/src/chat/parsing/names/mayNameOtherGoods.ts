@@ -1,39 +1,31 @@
 import { LANGUAGES, type Language } from '@shop/core/messages/languages';
 import { LEXICONS } from '../../lexicon/lexicons.ts';
 import {
-  containsTag,
   findNeighbor,
   hasClass,
   hasTag,
-  isMention,
-  isQty,
   isVariant,
   SIZE_TAGS,
   type Element,
   type Mention,
   type Word,
 } from '../elements.ts';
-import { listWordClasses } from '../words/applyVocabulary.ts';
-import {
-  containsHeadNoun,
-  hasSameHeadNoun,
-  isPackagingNoun,
-  listHeadNouns,
-  readName,
-} from './headNouns.ts';
-import { isPluralized } from './mentions.ts';
+import { containsNounOfClass, listWordClasses } from '../words/applyVocabulary.ts';
+import { containsHeadNoun, isPackagingNoun, listHeadNouns, readName } from './headNouns.ts';
 import { filterEntries, isStopWord, type NameEntry } from './NameEntry.ts';
 import type { NameIndex } from './NameIndex.ts';
-import { isNamedApartFromSize } from './omittedTerms.ts';
+import { isNamedApartFromSize, isWritten } from './omittedTerms.ts';
+import {
+  countOtherVarieties,
+  isInListOfVarieties,
+  isMarkedAsVariety,
+  isUsedAsFlavour,
+} from './varieties.ts';
 
-const PRONOUNS = ['one', 'ones'];
+const MIN_OTHER_FLAVOUR_COUNT = 2;
 /** The words for 1 that are not also an indefinite article. */
 const NUMERALS = ['one', 'einmal'];
 const FRUITS = ['apple', 'cherry', 'fig', 'lemon', 'lime', 'orange', 'peach', 'pear', 'plum'];
-
-function isWritten(term: string | undefined, nameWords: Word[]): boolean {
-  return nameWords.some(({ match }) => term !== undefined && match?.terms.includes(term));
-}
 
 /** True when `agua con gas` has matched `Agua sin gas`. */
 function omitsNegation({ name }: NameEntry, nameWords: Word[], language: Language): boolean {
@@ -70,42 +62,6 @@ function mayBeNoun(word: Word, { name }: NameEntry, language: Language): boolean
   return readName(name, language).some(
     (token, index, tokens) => isStopWord(token) && isWritten(tokens[index + 1]?.text, [word]),
   );
-}
-
-function hasSiblings(
-  entry: NameEntry,
-  words: Word[],
-  index: NameIndex,
-  language: Language,
-): boolean {
-  return index
-    .listEntries(listHeadNouns(entry.name, language).map((head) => head.text))
-    .some(({ terms }) => !terms.some((term) => isWritten(term, words)));
-}
-
-/** True when the phrase shows that a noun is left out: `the honey one`, `una de miel`, `2 honey 100g`. */
-function isMarkedAsVariety(mention: Mention, elements: Element[], index: number): boolean {
-  const [previous, next] = [elements[index - 1], elements[index + 1]];
-  if (!isMention(next) && PRONOUNS.includes(next?.text ?? '')) return true;
-  const followsQty = hasTag(previous, 'connector') && isQty(elements[index - 2]);
-  const hasSize = mention.nameWords.some(
-    (word) => word.kind !== 'word' || hasTag(word, ...SIZE_TAGS),
-  );
-  return !isPluralized(mention) && (followsQty || hasSize || containsTag(mention.words, 'and'));
-}
-
-/** True for `1 hazelnut, 1 chocolate`: two words that describe the same kind of product are no coincidence. */
-function isInListOfVarieties(mention: Mention, elements: Element[], language: Language): boolean {
-  const [entry] = mention.entries;
-  return elements.filter(isMention).some((other) => {
-    const [otherEntry] = other.entries;
-    if (!entry || !otherEntry || otherEntry === entry || [mention, other].some(isPluralized))
-      return false;
-    return (
-      hasSameHeadNoun(entry, otherEntry, language) &&
-      !containsHeadNoun(other.nameWords, otherEntry, language)
-    );
-  });
 }
 
 /** True for `a guitar` and `2 guitars`, and false for `2 rosehip`, whose word is only a label. */
@@ -149,18 +105,37 @@ export function mayNameOtherGoods(
   const isVariety =
     isMarkedAsVariety(mention, elements, index) || isInListOfVarieties(mention, elements, language);
   if (isPackagingInName || isVariety || (isEllipsis && !unit)) return false;
+  const varietyCount = countOtherVarieties(entry, words, names, language);
+  if (varietyCount >= MIN_OTHER_FLAVOUR_COUNT && isUsedAsFlavour(mention, entry, unit, language))
+    return false;
   if (isStandaloneModifier(entry, words, language) || isNamedAfterFruit(mention, entry))
     return true;
 
+  if (isEllipsis || containsHeadNoun(nameWords, entry, language)) return false;
+  // Other names have this packaging, so `3 packs of Pokémon` are not the `Pokémon box`.
+  if (unit?.match && nameWords.length === 1) return true;
   const isHeadImplied = listHeadNouns(entry.name, language).every(
     (head) => isPackagingNoun(head) || hasClass(head, 'generic'),
   );
-  if (isEllipsis || isHeadImplied || containsHeadNoun(nameWords, entry, language)) return false;
-  if (unit && nameWords.length === 1 && (unit.match !== null || hasClass(unit, 'container')))
-    return true;
+  if (isHeadImplied) return false;
+  if (hasClass(unit, 'container') && nameWords.length === 1)
+    return words.some((word) => mayBeNoun(word, entry, language));
   // Among several pizzas, `a margherita` is one of them.
+  return isCountedNoun(mention, entry, elements[index - 1], language) && varietyCount === 0;
+}
+
+/** True for `a piece of lemon cake`, unless the name says that the cake is sold by the piece. */
+export function mayMeanSlice(
+  mention: Mention,
+  elements: Element[],
+  index: number,
+  language: Language,
+): boolean {
+  const isSlice = ({ name }: NameEntry): boolean =>
+    readName(name, language).some((token) => hasClass(token, 'slice'));
   return (
-    isCountedNoun(mention, entry, elements[index - 1], language) &&
-    !hasSiblings(entry, words, names, language)
+    hasClass(findNeighbor(elements, index, -1, ['connector', 'article']), 'slice') &&
+    containsNounOfClass(mention.nameWords, 'cake', language) &&
+    !mention.entries.slice(0, 1).some(isSlice)
   );
 }

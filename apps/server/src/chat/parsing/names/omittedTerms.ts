@@ -6,6 +6,11 @@ function isWholeTerm({ match }: Word, term: string): boolean {
   return !match.prefixedTerms?.includes(term) && !match.suffixedTerms?.includes(term);
 }
 
+/** True when the customer has written `term`, or a part of it if it is a compound. */
+export function isWritten(term: string | undefined, nameWords: Word[]): boolean {
+  return nameWords.some(({ match }) => term !== undefined && match?.terms.includes(term));
+}
+
 /** True for a term of a name that the customer has not written. */
 export function isOmittedTerm(term: string, nameWords: Word[]): boolean {
   return (

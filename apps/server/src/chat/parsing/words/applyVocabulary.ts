@@ -6,16 +6,17 @@ import {
   COURTESY_TAGS,
   findNeighbor,
   hasClass,
-  isItemBoundary,
+  hasTag,
   isNameWord,
-  isPunctuation,
   isQty,
   QTY_GAP_TAGS,
+  type ClassifiedToken,
   type Word,
 } from '../elements.ts';
 import { memoizeByText } from '../memoizeByText.ts';
+import { isPackaging } from './containers.ts';
 import { findPhraseTag, isUntaggedWord, type Tag } from './tagTokens.ts';
-import { listDiminutiveBases, listWordForms } from './wordForms.ts';
+import { listCompoundEndings, listDiminutiveBases, listWordForms } from './wordForms.ts';
 
 const MIN_VERB_LENGTH = 3;
 const VERB_TAGS: Tag[] = ['want', 'order', 'add', 'remove', 'cancel', 'question', 'returns'];
@@ -31,6 +32,22 @@ export const listWordClasses = memoizeByText((text: string, language: Language):
       .filter((wordClass) => wordClass === 'container' || wordClass === 'praise'),
   ];
 });
+
+/** True when one of `nouns` has `wordClass`, or is a compound whose last noun has it. */
+export function containsNounOfClass(
+  nouns: ClassifiedToken[],
+  wordClass: WordClass,
+  language: Language,
+): boolean {
+  const { contentClassesByWord } = getVocabularyIndex(language);
+  return nouns.some(
+    (noun) =>
+      hasClass(noun, wordClass) ||
+      listCompoundEndings(noun.text, language).some((ending) =>
+        contentClassesByWord.get(ending)?.includes(wordClass),
+      ),
+  );
+}
 
 function findWordTag(text: string, language: Language): Tag | undefined {
   return findPhraseTag(text, language) ?? getVocabularyIndex(language).tagByWord.get(text);
@@ -56,19 +73,20 @@ export function findForeignCourtesyTag(text: string): Tag | undefined {
   );
 }
 
-/** True for the `cups` of `2 cups of rice` and `rice, 2 cups`, but not of `2 coffee cups`. */
-function isPackaging(words: Word[], index: number): boolean {
-  if (!hasClass(words[index], 'container') || isUntaggedWord(words[index - 1])) return false;
-  const followsName = isNameWord(words[index - 3]) && isPunctuation(words[index - 2], ',');
+/** Formal Italian marks a quantity as it marks a list number: `n. 3 vasetti di miele`. */
+function isQtyMarker(words: Word[], index: number): boolean {
+  const previous = findNeighbor(words, index, -1, ['connector', 'unit']);
   return (
-    isNameWord(findNeighbor(words, index, 1, QTY_GAP_TAGS)) ||
-    (isQty(words[index - 1]) &&
-      isItemBoundary(words[index + 1]) &&
-      (followsName || !isNameWord(words[index])))
+    hasTag(words[index], 'list_number') &&
+    isQty(words[index + 1]) &&
+    !hasTag(previous, 'unknown', 'article', 'number', 'one') &&
+    isNameWord(findNeighbor(words, index + 1, 1, ['unit', 'connector']))
   );
 }
 
 function findTag(word: Word, words: Word[], index: number, language: Language): Tag {
+  if (language === 'it' && isQtyMarker(words, index)) return 'times';
+
   if (!isUntaggedWord(word) && word.tag !== 'filler') return word.tag;
   const neighbors = [words[index - 1], findNeighbor(words, index, 1, [...QTY_GAP_TAGS, 'filler'])];
   if (hasClass(word, 'praise') && neighbors.some(isNameWord)) return 'praise';

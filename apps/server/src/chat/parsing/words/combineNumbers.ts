@@ -1,4 +1,5 @@
 import { hasTag } from '../elements.ts';
+import type { NameIndex } from '../names/NameIndex.ts';
 import type { TaggedToken } from './tagTokens.ts';
 import { mergeTokens } from './tokenizeText.ts';
 
@@ -45,8 +46,14 @@ function appendToken(tokens: TaggedToken[], token: TaggedToken): void {
 }
 
 /** Makes one token of a number or a measure of several words: `thirty six`, `two kilos`. */
-export function combineNumbers(tokens: TaggedToken[]): TaggedToken[] {
+export function combineNumbers(tokens: TaggedToken[], index: NameIndex): TaggedToken[] {
   const combinedTokens: TaggedToken[] = [];
-  for (const token of tokens) appendToken(combinedTokens, token);
+  for (const [tokenIndex, token] of tokens.entries()) {
+    // The `tres` of `3 tres leches` starts a name.
+    const startsName =
+      index.listEntriesStartingWith(tokens.slice(tokenIndex, tokenIndex + 2)).length > 0;
+    if (startsName) combinedTokens.push(token);
+    else appendToken(combinedTokens, token);
+  }
   return combinedTokens;
 }

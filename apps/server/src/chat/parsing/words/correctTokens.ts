@@ -44,15 +44,18 @@ function joinCompounds(tokens: Token[], index: NameIndex, language: Language): T
   return joinedTokens;
 }
 
-/** Reads `teatree` as `tea tree` when a name has both parts. */
+/** Reads `teatree` as `tea tree`, and `fiordilatte` as `fior latte`, when a name has both parts. */
 function splitCompound(word: string, index: NameIndex, language: Language): string[] | null {
   if (word.length > MAX_COMPOUND_LENGTH) return null;
   const listTerms = (part: string): string[] => matchWordOrPart(part, index, language)?.terms ?? [];
   for (let length = MIN_FIRST_PART_LENGTH; length <= word.length - MIN_LAST_PART_LENGTH; length++) {
-    const [firstPart, lastPart] = [word.slice(0, length), word.slice(length)];
+    const [firstPart, rest] = [word.slice(0, length), word.slice(length)];
     const entries = index.listEntries(listTerms(firstPart));
-    if (entries.length > 0 && filterEntries(entries, listTerms(lastPart)).length > 0)
-      return [firstPart, lastPart];
+    if (entries.length === 0) continue;
+    const lastPart = [rest, rest.replace(/^d[eio]/, '')].find(
+      (part) => filterEntries(entries, listTerms(part)).length > 0,
+    );
+    if (lastPart !== undefined) return [firstPart, lastPart];
   }
   return null;
 }

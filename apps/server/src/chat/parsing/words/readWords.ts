@@ -9,6 +9,7 @@ import {
   listWordClasses,
 } from './applyVocabulary.ts';
 import { combineNumbers } from './combineNumbers.ts';
+import { untagListedContainers } from './containers.ts';
 import { correctTokens } from './correctTokens.ts';
 import { matchToken, matchTokenExactly, matchWord, matchWordOrPart } from './matchToken.ts';
 import { splitMeasures } from './splitMeasures.ts';
@@ -72,12 +73,13 @@ export function readWords(
   const findMatch = shouldCorrect ? matchToken : matchTokenExactly;
   const words = combineNumbers(
     shouldCorrect ? correctTokens(tokens, index, language) : tagTokens(tokens, language),
+    index,
   )
     .map((token) => ({ ...token, wordClasses: listWordClasses(token.text, language) }))
     .map((token) => tagForeignCourtesy({ ...token, match: findMatch(token, index, language) }));
   return {
     words: words.some(isReliableName)
-      ? splitMeasures(applyVocabulary(words, language), index)
+      ? splitMeasures(untagListedContainers(applyVocabulary(words, language)), index)
       : words,
     language,
   };

@@ -1,4 +1,12 @@
-import { findNeighbor, isNameWord, isQty, type Word } from '../elements.ts';
+import {
+  findNeighbor,
+  hasTag,
+  isItemBoundary,
+  isNameWord,
+  isQty,
+  isVariant,
+  type Word,
+} from '../elements.ts';
 import { filterEntries } from '../names/NameEntry.ts';
 import type { NameIndex } from '../names/NameIndex.ts';
 import type { Token } from './tokenizeText.ts';
@@ -9,15 +17,21 @@ function createWord(kind: Token['kind'], text: string, fields: Partial<Word>): W
   return { kind, text, sourceText: text, tag: 'unknown', wordClasses: [], match: null, ...fields };
 }
 
+/** Returns the word after the measure, or the earlier name that the `1 L` of `2 tees M and 1 L` continues. */
+function findCountedName(words: Word[], wordIndex: number): Word | undefined {
+  const nextWord = findNeighbor(words, wordIndex, 1, ['connector', 'article', 'praise']);
+  return hasTag(words[wordIndex - 1], 'and', 'punctuation') && isItemBoundary(nextWord)
+    ? words.slice(0, wordIndex).findLast((word) => isNameWord(word) && !isVariant(word))
+    : nextWord;
+}
+
 function splitMeasure(words: Word[], wordIndex: number, index: NameIndex): Word[] | null {
   const word = words[wordIndex];
   const [, amount, unit] = WHOLE_MEASURE_PATTERN.exec(word?.text ?? '') ?? [];
   if (!word || amount === undefined || unit === undefined) return null;
   const previous = findNeighbor(words, wordIndex, -1, ['connector', 'unit', 'times']);
   const followsName = isNameWord(previous);
-  const nameWord = followsName
-    ? words[wordIndex - 1]
-    : findNeighbor(words, wordIndex, 1, ['connector', 'article', 'praise']);
+  const nameWord = followsName ? words[wordIndex - 1] : findCountedName(words, wordIndex);
   if (isQty(previous) || previous?.tag === 'article' || !isNameWord(nameWord)) return null;
 
   const entries = index.listEntries(nameWord.match.terms);

@@ -12,7 +12,7 @@ const UNIT_PATTERNS = {
   ml: 'mls?|mill?ilit[a-z]+',
   l: 'l|lts?|lit(?:re|er|ro|ri)s?',
   g: 'g|grs?|gram(?:m|me|mi|mo|o|a)?s?',
-  kg: 'kgs?|kilos?|quilos?|chil[oi]',
+  kg: 'kgs?|kilos?|quilos?|chilo',
   oz: 'oz|ounces?',
   lb: 'lbs?|pounds?',
   m: 'm|m[eè]t(?:re|er|ro|ri)[sn]?',
@@ -31,14 +31,17 @@ const UNIT_SPELLINGS = Object.entries(UNIT_PATTERNS).map(([unit, pattern]) => ({
 
 /** Each replacement gives one spelling to the notations that its pattern matches. */
 const NOTATIONS: [pattern: RegExp, replacement: string][] = [
-  [/\bn(?: ?[°º]|[or]\.)(?= ?\d)/gi, '#'],
+  [/\bn(?:[ .]?[°º]|[or]?\.)(?= ?\d)/gi, '#'],
   [/[’‘`´]/g, "'"],
   [/(?<=\d ?)\*|\*(?= ?\d)/g, ' × '],
   [/(?<=\b(?:stk|st|pcs?|p[ck][kgt]|pz|uds?|un(?:i?d)?|u|fl|bott?|bout|btl|conf|paq|cx))\./gi, ' '],
   [/(?<=\b(?:(?<!\d ?)gr|tg|tam|ex|r[eé]f))\./gi, ' '],
   // An emoticon, an emoji or a dash between words separates them as a comma does.
   [/[:;]-?[()DP]+(?![a-zà-ÿ])/g, ','],
-  [/(?<=[a-zà-ÿ]{3})(?: [-–—] | ?(?:\p{Extended_Pictographic}\S* )+)(?=[\da-zà-ÿ])/giu, ', '],
+  [
+    /(?<=[a-zà-ÿ]{3})(?: [-–—] (?!\d{1,2}$)| ?(?:\p{Extended_Pictographic}\S* )+)(?=[\da-zà-ÿ])/gimu,
+    ', ',
+  ],
   [/grö(?:ß|ss)e\b/gi, 'Groesse'], // Without its umlaut, `Größe` reads as `große`.
   [/\bhatten?\b(?! gern)/gi, 'war'], // The past tense would read as the request `hätte`.
   [
@@ -49,6 +52,7 @@ const NOTATIONS: [pattern: RegExp, replacement: string][] = [
     /\b(?:half an?|medio|(?:un )?demi|(?:einen )?halben|mezzo|meio)[ -]lit(?:re|er|ro)\b/gi,
     '500ml',
   ],
+  [/\bchili(?= d[i'])|(?<=\bda \w+ )chili\b/gi, 'kg'], // Outside Italian, `chili` is a pepper.
   [/\bwe're\b/gi, 'we are'], // Without its apostrophe, it reads as `were`.
   [/\(((?:[^\s()]+ ){3}[^()]+)\)/g, ', $1,'], // A long parenthesis is a remark, not a variant.
   [/,(?= ob )/gi, ''], // `ich wollte fragen, ob…` is one request.
@@ -56,6 +60,8 @@ const NOTATIONS: [pattern: RegExp, replacement: string][] = [
   [/\bt(?:ee)?[ -]?(?=shirt)/gi, 'T '],
   [/\b(?:extra[ -]?|x-)(?:large|grande)\b/gi, 'XL'],
   [/\b(?:extra[ -]?|x-)small\b/gi, 'XS'],
+  [/\bpb\b/gi, 'peanut butter'],
+  [/(?<!my )\bgf\b/gi, 'gluten free'],
 ];
 
 const TOKEN_PATTERN = new RegExp(
@@ -63,7 +69,7 @@ const TOKEN_PATTERN = new RegExp(
     `(?<measure>${[
       `(?<![\\p{L}\\d])\\d{2,3} ?[x×] ?\\d{2,3}(?: ?cm|(?!\\d| ?(?:${UNIT_PATTERN})(?!\\p{L})))`,
       `\\d+(?:[.,]\\d+)?[ -]?(?:${UNIT_PATTERN})(?!(?!x\\d)[\\p{L}\\d'])`,
-      `(?:${UNIT_PATTERNS.kg.replace('[oi]', 'o')}|lit(?:re|er|ro|ri)s?)\\b`,
+      `(?:${UNIT_PATTERNS.kg}|lit(?:re|er|ro|ri)s?)\\b`,
       '\\d+[a-wyz]\\d+',
       '\\d+(?:x+l|st|nd|rd|th|[ap]m|h|a)(?!\\p{L})',
       '(?<![\\p{L}\\d])[a-wyz]\\d+',
@@ -93,6 +99,7 @@ function normalizeMeasure(sourceText: string): string {
     .replace(/^(?=\D+$)/, '1')
     .replace(/ |-(?=\D)/g, '')
     .replace(/^(\d+)[x×](\d+)(?:cm)?$/, '$1x$2')
+    .replace(/^(\d\d)\/(\d\d)$/, '$1-$2')
     .replace(/^([€$£])(.+)/, '$2$1')
     .replace(',', '.');
   return UNIT_SPELLINGS.reduce((result, { unit, pattern }) => result.replace(pattern, unit), text);

@@ -1,0 +1,25 @@
+import { expect, test } from 'vitest';
+import { formatChangesInShop } from '../../../../test/chatCatalogues.ts';
+
+const NAMES_WITH_NUMBERS = [
+  ['Pennello piatto n. 10', 'it'],
+  ['Zine Vol. 2', 'en'],
+  ['2 for 1 pass', 'en'],
+  ['Tea, Earl Grey, 20', 'en'],
+  ['1984', 'en'],
+  ['Half dozen eggs', 'en'],
+  ['Tres Leches', 'es'],
+  ['Heft Bd. 2', 'de'],
+];
+
+test.each(NAMES_WITH_NUMBERS)('reads no quantity in the name %j', (name, language) => {
+  expect(formatChangesInShop(name, language, name)).toBe('');
+});
+
+test.each(NAMES_WITH_NUMBERS)('reads the quantity before the name %j', (name, language) => {
+  expect(formatChangesInShop(`3 ${name}`, language, name)).toBe(`add 3 ${name}`);
+});
+
+test('reads an Italian number sign before a name as its quantity', () => {
+  expect(formatChangesInShop('vorrei n. 3 tazze', 'it', 'Tazza blu')).toBe('add 3 Tazza blu');
+});
