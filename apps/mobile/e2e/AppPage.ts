@@ -61,6 +61,14 @@ export class AppPage {
     return this.getText(text).waitFor();
   }
 
+  /** The page itself polls for `toastText`, so a stall of this process cannot outlast the toast. */
+  pressButtonAndWaitForToast(buttonName: Name, toastText: string) {
+    return Promise.all([
+      this.page.waitForFunction((text) => document.body.textContent.includes(text), toastText),
+      this.pressButton(buttonName),
+    ]);
+  }
+
   scrollToText(text: Name) {
     this.scrollTarget = text;
     return this.getText(text).evaluate((element) => element.scrollIntoView({ block: 'start' }));

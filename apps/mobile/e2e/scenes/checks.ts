@@ -65,7 +65,7 @@ export const scenes: Scene[] = [
     async showState(app) {
       await openCheckEditor(app, /Licence ·/);
       await app.pressControl('tab', 'Unclear');
-      await app.scrollToText('Unclear');
+      await app.scrollToText('What your customer sees');
     },
   },
   {

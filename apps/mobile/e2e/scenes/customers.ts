@@ -50,9 +50,7 @@ export const scenes: Scene[] = [
   {
     name: 'customer-checks',
     async showState(app) {
-      await openCustomers(app);
-      await app.fillField('Search customers', 'ivo');
-      await app.pressFirstRow(/Ivo Marin.*orders? ·/);
+      await openCustomer(app, /Ivo Marin.*orders? ·/);
       await app.scrollToText('Passed checks');
     },
   },

@@ -4,6 +4,8 @@ import { startLongContentShop } from '../startLongContentShop.ts';
 async function openOrderEditor(app, buttonName) {
   await app.openTab('Orders');
   await app.pressFirstRow(/#\d+/);
+  // This row loads last and moves the rows below it.
+  await app.waitForText(/^Refund$/);
   await app.pressButton(buttonName);
 }
 

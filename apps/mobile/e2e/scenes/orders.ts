@@ -84,8 +84,7 @@ export const scenes: Scene[] = [
       await openManualOrder(app);
       await app.pressButton('Mark paid');
       await app.waitForText('Did you receive');
-      await app.pressButton('Mark paid');
-      await app.waitForText('Marked as paid');
+      await app.pressButtonAndWaitForToast('Mark paid', 'Marked as paid');
     },
   },
   {
@@ -110,9 +109,7 @@ export const scenes: Scene[] = [
   {
     name: 'order-cancelled',
     async showState(app) {
-      await openOrders(app);
-      await app.pressControl('radio', 'Cancelled');
-      await app.pressFirstRow(/Cancelled/);
+      await openOrder(app, /Cancelled/);
       await app.waitForText('went back on sale');
     },
   },
@@ -143,6 +140,8 @@ export const scenes: Scene[] = [
     name: 'order-cancel',
     async showState(app) {
       await openManualOrder(app);
+      // This row loads last and moves the button below it.
+      await app.waitForText('Record a different amount');
       await app.pressButton('Cancel order');
       await app.waitForText('Keep order');
     },

@@ -79,8 +79,7 @@ export const scenes: Scene[] = [
     isTransient: true,
     async showState(app) {
       await openEditor(app);
-      await app.pressButton('Save');
-      await app.waitForText('Product saved');
+      await app.pressButtonAndWaitForToast('Save', 'Product saved');
     },
   },
   {

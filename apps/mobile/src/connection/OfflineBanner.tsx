@@ -1,25 +1,18 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useContext, type ReactElement } from 'react';
 import { formatTimeOrDate } from '../format/dates.ts';
-import { usePlatformServices } from '../platform/usePlatformServices.ts';
 import { IsInDetailPaneContext, useIsShortWindow } from '../ui/layout.ts';
 import { Notice } from '../ui/Notice.tsx';
 import { ContentColumn } from '../ui/Screen.tsx';
-import { useAsyncAction } from '../ui/useAsyncAction.ts';
-import { useIsOffline, useRefreshQueries, useSession } from './sessionContext.ts';
+import { useIsOffline, useSession } from './sessionContext.ts';
+import { useRetryQueries } from './useRetryQueries.ts';
 
 const TITLE = 'Shop server not reachable';
 
 /** In a split layout only the list pane shows it. */
 export function OfflineBanner(): ReactElement | null {
   const { lastResponseAt } = useSession().connection;
-  const { system } = usePlatformServices();
-  const refreshQueries = useRefreshQueries();
-  const retry = useAsyncAction(async () => {
-    // Android can revoke this permission after pairing.
-    await system.requestLocalNetworkAccess();
-    await refreshQueries();
-  });
+  const retry = useRetryQueries();
   const isCompact = useIsShortWindow();
   const isInDetailPane = useContext(IsInDetailPaneContext);
   if (!useIsOffline() || isInDetailPane) return null;

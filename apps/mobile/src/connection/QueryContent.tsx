@@ -3,10 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { Button } from '../ui/Button.tsx';
 import { EmptyState } from '../ui/EmptyState.tsx';
 import { Skeleton } from '../ui/Skeleton.tsx';
-import { useAsyncAction } from '../ui/useAsyncAction.ts';
 import { describeError } from './describeError.ts';
 import type { QueryState } from './SessionCache.ts';
-import { useRefreshQueries } from './sessionContext.ts';
+import { useRetryQueries } from './useRetryQueries.ts';
 
 interface LoadErrorProps {
   error: unknown;
@@ -39,7 +38,7 @@ export function QueryContent<Data>({
   skeleton = <Skeleton />,
   children,
 }: QueryContentProps<Data>): ReactNode {
-  const retry = useAsyncAction(useRefreshQueries());
+  const retry = useRetryQueries();
   if (query.data !== undefined) return children(query.data);
   if (!query.error) return skeleton;
   return <LoadError error={query.error} onRetry={retry.run} isRetrying={retry.isPending} />;

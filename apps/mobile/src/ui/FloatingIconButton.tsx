@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton, type IconButtonProps } from './IconButton.tsx';
-import { radii, spacing } from './theme.ts';
+import { createThemedStyles, radii, spacing } from './theme.ts';
 
 /** An `IconButton` above the bottom right corner of its parent. */
 export function FloatingIconButton({
@@ -9,17 +9,19 @@ export function FloatingIconButton({
   ...buttonProps
 }: IconButtonProps & { bottomInset?: number }): ReactElement {
   return (
-    <View style={[styles.container, { bottom: bottomInset + spacing.md }]}>
+    <View style={[useStyles().container, { bottom: bottomInset + spacing.md }]}>
       <IconButton {...buttonProps} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   container: {
     position: 'absolute',
     right: spacing.lg,
+    borderWidth: 1,
+    borderColor: colors.separator,
     borderRadius: radii.full,
     boxShadow: '0 2px 8px rgba(0, 0, 0, 0.25)',
   },
-});
+}));

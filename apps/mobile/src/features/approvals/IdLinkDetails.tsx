@@ -57,7 +57,7 @@ export function IdLinkDetails({ link }: { link: string | null }): ReactElement {
         <Notice
           tone="attention"
           icon={TriangleAlert}
-          message="This isn’t a plain https link, so the app won’t open it."
+          message="This link doesn’t look safe, so the app won’t open it."
         />
       )}
     </>

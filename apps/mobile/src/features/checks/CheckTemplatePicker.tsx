@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
-    marginVertical: -spacing.xs,
+    marginBottom: -spacing.xs,
   },
   // The chips move below the label together.
   chips: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },

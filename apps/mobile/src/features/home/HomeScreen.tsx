@@ -72,11 +72,13 @@ function HomeContent({ summary }: { summary: HomeSummary }): ReactElement {
 }
 
 export function HomeScreen(): ReactElement {
+  const query = useHomeSummaryQuery();
   return (
     <Screen width="dashboard">
       <HomeHeader />
-      <OfflineBanner />
-      <QueryContent query={useHomeSummaryQuery()} skeleton={HOME_SKELETON}>
+      {/* Without data, the query's error already says that the server is unreachable. */}
+      {query.data && <OfflineBanner />}
+      <QueryContent query={query} skeleton={HOME_SKELETON}>
         {(summary) => <HomeContent summary={summary} />}
       </QueryContent>
     </Screen>

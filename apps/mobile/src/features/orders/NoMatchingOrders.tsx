@@ -8,7 +8,10 @@ import { NoMatches } from '../../ui/NoMatches.tsx';
 /** For these filters an empty list means that the owner's work is done. */
 const COMPLETION_TEXTS: Partial<Record<OrderFilter, { title: string; message: string }>> = {
   paid: { title: 'Nothing to fulfil', message: 'Orders appear here once they’re paid.' },
-  manual_payment_due: { title: 'No payments due', message: 'No order waits for a manual payment.' },
+  manual_payment_due: {
+    title: 'No payments due',
+    message: 'No order is waiting for a manual payment.',
+  },
 };
 
 interface NoMatchingOrdersProps {

@@ -58,6 +58,7 @@ test('switches to the advertised name when another server takes the paired addre
 test('connects to a typed address while offline and stores it', async () => {
   const shop = await startTestShop();
   const services = await renderApp(shop);
+  await screen.findByText('Get ready to open');
   await shop.stop();
   await screen.findByText(OFFLINE_TITLE);
   const { port } = (await startTestShop({ directory: shop.directory })).address;
