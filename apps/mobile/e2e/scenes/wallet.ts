@@ -19,6 +19,13 @@ const FINISHED_TRANSACTIONS = ['confirmed', 'failed', 'replaced'].map((status, i
   outcome: { status, blockNumber: 1n, feeWei: 215_000_000_000n },
 }));
 
+/** Waits for the takings and for the oldest transfer, which the activity search finds last. */
+async function openLoadedWallet(app: AppPage, recordChanges = {}) {
+  await openTestWallet(app, recordChanges);
+  await app.waitForText('in takings');
+  await app.waitForText('+1,238.20 USDC');
+}
+
 async function openSettings(app: AppPage) {
   await openTestWallet(app);
   await app.pressButton('Wallet settings');
@@ -26,14 +33,7 @@ async function openSettings(app: AppPage) {
 }
 
 export const scenes: Scene[] = [
-  {
-    name: 'wallet',
-    async showState(app) {
-      await openTestWallet(app);
-      await app.waitForText('in takings');
-      await app.getText('Looking for transfers').waitFor({ state: 'hidden' });
-    },
-  },
+  { name: 'wallet', showState: (app) => openLoadedWallet(app) },
   {
     name: 'wallet-empty',
     search: 'unpaired',
@@ -49,8 +49,7 @@ export const scenes: Scene[] = [
   {
     name: 'wallet-stale',
     async showState(app, shop) {
-      await openTestWallet(app);
-      await app.waitForText('1,284.20');
+      await openLoadedWallet(app);
       await abortRpcRequests(app, shop, /eth_/);
       await app.waitForText('Stale');
     },
@@ -71,8 +70,7 @@ export const scenes: Scene[] = [
   {
     name: 'wallet-finished-transfers',
     async showState(app) {
-      await openTestWallet(app, { transactions: FINISHED_TRANSACTIONS });
-      await app.waitForText('in takings');
+      await openLoadedWallet(app, { transactions: FINISHED_TRANSACTIONS });
       await app.scrollToText(/^Activity$/);
     },
   },

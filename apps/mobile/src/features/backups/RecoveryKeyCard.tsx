@@ -14,7 +14,7 @@ function ConfirmStoredButton(): ReactElement {
     <ConfirmedActionButton
       label="I’ve stored the key"
       confirmation={{
-        title: 'Is the key off your computer?',
+        title: 'Is the key stored elsewhere?',
         message: 'If your computer is lost and the key with it, nobody can open your backups.',
         confirmLabel: 'Yes, it’s stored safely',
         dismissLabel: 'Not yet',

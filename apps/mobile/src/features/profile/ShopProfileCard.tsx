@@ -1,10 +1,12 @@
 import type { ShopProfile } from '@shop/core/api/profile';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useIsOffline, useRefreshQueries } from '../../connection/sessionContext.ts';
 import { useDetailNavigation } from '../../navigation/useDetailNavigation.ts';
 import { Card } from '../../ui/Card.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
+import { Notice } from '../../ui/Notice.tsx';
 import { SkeletonRows } from '../../ui/Skeleton.tsx';
 import { ACCESS_MODE_TEXTS } from './accessModes.ts';
 import { OpenForOrdersRow } from './OpenForOrdersRow.tsx';
@@ -46,13 +48,11 @@ export function ShopProfileCard(): ReactElement | null {
   // `OfflineBanner` already offers a retry.
   if (isOffline) return null;
   return (
-    <Card>
-      <ListRow
-        title="Try again"
-        titleColor="accent"
-        subtitle="We couldn’t load this shop’s profile."
-        onPress={() => void refreshQueries()}
-      />
-    </Card>
+    <Notice
+      tone="attention"
+      icon={CloudAlert}
+      message="We couldn’t load this shop’s profile."
+      action={{ label: 'Retry', onPress: () => void refreshQueries() }}
+    />
   );
 }

@@ -29,7 +29,7 @@ export function RevertedChangesCard(): ReactElement {
       <ListRow
         leading={<IconTile icon={Bot} />}
         title="Agents"
-        subtitle="Any you removed later have access again."
+        subtitle="Any agent you removed later has access again."
         hasChevron
         onPress={() => navigation.navigate('Agents')}
       />

@@ -26,7 +26,7 @@ function PaymentList({ payments }: { payments: UnmatchedPayment[] }): ReactEleme
       <EmptyState
         icon={Check}
         title="Nothing left to handle"
-        message="Money that arrives without an order will show under Needs you."
+        message="Money that arrives without an order shows up here."
       />
     );
   }

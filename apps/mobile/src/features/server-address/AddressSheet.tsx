@@ -10,7 +10,7 @@ import { useAsyncAction } from '../../ui/useAsyncAction.ts';
 function describeProbeError(error: unknown): string {
   return error instanceof TransportError && error.code === 'pin_mismatch'
     ? 'Something answers at this address, but it isn’t your shop.'
-    : 'Your shop doesn’t answer at this address. Check it, and that your Wi-Fi or VPN is on.';
+    : 'Your shop doesn’t answer at this address. Check the address and your Wi-Fi or VPN.';
 }
 
 /** Takes an address from the owner, and saves it once the paired server has answered there. */

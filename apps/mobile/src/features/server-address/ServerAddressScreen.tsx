@@ -64,8 +64,8 @@ export function ServerAddressScreen(): ReactElement {
           )}
         </Card>
         <Footnote>
-          The app uses whichever address answers, and only if it’s your shop. Add one if your shop
-          has moved to another computer, or to reach it through a VPN.
+          The app uses whichever address reaches your shop. Add one if your shop has moved to
+          another computer, or to reach it through a VPN.
         </Footnote>
         <EnterAddressButton label={customEndpoint ? 'Change added address' : 'Add an address'} />
         {customEndpoint && (

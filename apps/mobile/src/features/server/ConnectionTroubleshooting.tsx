@@ -10,7 +10,7 @@ const STEPS = [
   { title: 'Join the same Wi-Fi', subtitle: 'Away from home, turn on your VPN.' },
   {
     title: 'Check the address',
-    subtitle: 'The shop server shows it when it starts. Enter it if it has changed.',
+    subtitle: 'It may have changed. The shop server shows the current one when it starts.',
   },
 ];
 

@@ -21,8 +21,8 @@ function ServiceStatusList(): ReactElement {
           <Card>
             <StorageRow state={status.storage} />
             <MessengerRows status={status} />
-            <LanguageModelRow status={status.languageModel} />
             <PaymentStatusRows status={status.payments} />
+            <LanguageModelRow status={status.languageModel} />
           </Card>
         </ScrollContent>
       )}

@@ -9,7 +9,7 @@ export const LANGUAGE_MODEL_STATE_DESCRIPTIONS: Record<
   off: {
     badge: { label: 'Off', tone: 'neutral' },
     advice:
-      'Customers can order without it. To have unusual messages understood too, install Ollama on your computer and start the shop server with SHOP_MODEL_NAME set to a model.',
+      'Customers can order without it. For help with unusual messages, install Ollama on your computer and start the shop server with SHOP_MODEL_NAME set.',
   },
   loading: {
     badge: { label: 'Loading', tone: 'info' },

@@ -61,7 +61,7 @@ test('requests a voice call after a second captcha', async () => {
   await pressButton('Call me with the code');
   await submitCaptcha();
 
-  expect(await screen.findByText(/^Signal calls/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Signal is calling/)).toBeOnTheScreen();
 });
 
 test('prompts before leaving once a code has been sent', async () => {

@@ -42,7 +42,7 @@ export function VerificationStep({ registration }: { registration: Registration 
     )();
   const codeIntroduction = {
     title: 'Enter the code',
-    message: `Signal ${channel === 'voice' ? 'calls' : 'texts'} ${phoneNumber} with a six-digit code.`,
+    message: `Signal ${channel === 'voice' ? 'is calling' : 'is texting'} ${phoneNumber} with a six-digit code.`,
   };
 
   return (

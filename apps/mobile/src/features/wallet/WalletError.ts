@@ -13,7 +13,7 @@ const MESSAGE_BY_ERROR_CODE = {
   nonce_used: 'This transfer has already been sent. Check it in Activity.',
   quote_outdated: 'The network fee has been updated. Check it, then confirm again.',
   no_screen_lock:
-    'Your wallet needs a screen lock to protect it. Set one in your phone’s settings. Android needs version 11 or later.',
+    'Your wallet needs a screen lock. Set one in this device’s settings. Android needs version 11 or later.',
   phrase_exists: 'This device already has a wallet. Remove it before you add another.',
   phrase_missing: 'The recovery phrase is no longer on this device. Restore your wallet.',
   no_sweepable_balance: 'There’s nothing to collect right now.',

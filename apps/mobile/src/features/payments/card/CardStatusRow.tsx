@@ -12,7 +12,7 @@ interface StatusDescription {
 const DESCRIPTIONS: Record<CardState | 'test_mode', StatusDescription> = {
   connected: {
     badge: { label: 'Connected', tone: 'success' },
-    advice: 'The shop checks Stripe for payments and marks orders paid by itself.',
+    advice: 'The shop checks Stripe for payments and marks orders paid for you.',
   },
   test_mode: {
     badge: { label: 'Test mode', tone: 'attention' },

@@ -25,7 +25,7 @@ export function ReceivingKeySheet({
       message={
         isFromThisWallet
           ? 'Payments go to a separate part of your wallet, and you collect them from there. Your recovery phrase covers them too.'
-          : 'Compare it with the first address of that account in your wallet. If they differ, you couldn’t reach your customers’ payments.'
+          : 'Compare it with the first address of that account in your wallet. If they differ, you won’t be able to reach your customers’ payments.'
       }
       confirmButton={{ label: 'Use this key', onPress: onConfirm }}
       dismissLabel="Cancel"

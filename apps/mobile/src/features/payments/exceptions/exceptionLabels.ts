@@ -17,7 +17,7 @@ export const EXCEPTION_TITLES: Record<PaymentExceptionKind, string> = {
 
 const EXPLANATIONS: Record<Exclude<PaymentExceptionKind, 'refund_refused'>, string> = {
   partial: ', which is less than the total.',
-  excess: ' on top of the total.',
+  excess: ', in addition to the total.',
   late: ' after the order was cancelled.',
   duplicate: ' after the order was already paid.',
   wrong_chain: ', which isn’t what the shop asked for.',

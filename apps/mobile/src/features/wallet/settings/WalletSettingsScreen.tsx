@@ -21,7 +21,7 @@ export function WalletSettingsScreen(): ReactElement {
         </Card>
         <Footnote>
           Balances and activity come from the provider. It sees your wallet’s addresses and your
-          internet address, and never your recovery phrase.
+          internet address, but never your recovery phrase.
         </Footnote>
         <RemoveWalletButton />
       </ScrollContent>

@@ -40,7 +40,8 @@ const CONTENT_BY_STATUS = {
     icon: TriangleAlert,
     tone: 'critical',
     title: 'We can’t open your wallet',
-    message: 'This device’s secure storage didn’t answer. Nothing has been changed.',
+    message:
+      'This device’s secure storage didn’t answer, and nothing has changed. If this keeps happening, restart the device.',
   },
 } satisfies Record<string, EmptyStateProps>;
 
