@@ -1,11 +1,5 @@
 import { groupBy, uniq } from 'es-toolkit/array';
-import {
-  getPhoneticKey,
-  isClipping,
-  isMisspelling,
-  isOmission,
-  isSimilarWord,
-} from '../words/spelling.ts';
+import { getPhoneticKey, isMisspelling, isOmission, isSimilarWord } from '../words/spelling.ts';
 import { joinTokens, type Token } from '../words/tokenizeText.ts';
 import type { NameEntry } from './NameEntry.ts';
 
@@ -133,10 +127,7 @@ export class NameIndex {
     if (similarTerms.length === 0) return null;
     // Two letters are a code and no typo: `AA` is not `AAA`.
     const isProbable =
-      word.length > 2 &&
-      similarTerms.every(
-        (term) => isOmission(word, term) || isClipping(word, term) || isHomophone(term),
-      );
+      word.length > 2 && similarTerms.every((term) => isOmission(word, term) || isHomophone(term));
     return { terms: similarTerms, quality: isProbable ? 'probable' : 'doubtful' };
   }
 

@@ -23,3 +23,9 @@ test.each(NAMES_WITH_NUMBERS)('reads the quantity before the name %j', (name, la
 test('reads an Italian number sign before a name as its quantity', () => {
   expect(formatChangesInShop('vorrei n. 3 tazze', 'it', 'Tazza blu')).toBe('add 3 Tazza blu');
 });
+
+test('asks before reading a word as the start of a longer one', () => {
+  expect(formatChangesInShop('a pen sticker', 'en', 'Penguin sticker')).toBe(
+    'add 1 Penguin sticker?',
+  );
+});

@@ -12,10 +12,6 @@ const HOMOPHONES: [pattern: RegExp, replacement: string][] = [
   [/^h/g, ''],
 ];
 
-/** Without one of these endings, a compound names something else: `straw`, `pine`, `sandal`. */
-const COMPOUND_ENDING_PATTERN =
-  /^(?:berr|apple|fruit|grass|wood|nut|mint|root|flower|seed|corn|fish|weed|cake|stone|less|free|proof)/;
-
 function collapseRepeatedLetters(word: string): string {
   return word.replace(/(.)\1+/g, '$1');
 }
@@ -49,18 +45,6 @@ function isTransposition(typedWord: string, word: string): boolean {
 
 export function isOmission(typedWord: string, word: string): boolean {
   return typedWord.length < word.length && isWithinDistance(typedWord, word, 1);
-}
-
-/** True for `anniv` and `shuttles`. A short start that ends in `a` or `e` is usually a word: `rose`. */
-export function isClipping(typedWord: string, word: string): boolean {
-  const start = typedWord.replace(/s$/, '');
-  const ending = word.slice(start.length);
-  return (
-    word.startsWith(start) &&
-    /..[^ae]$|.{6}/.test(start) &&
-    ending.length >= 4 &&
-    !COMPOUND_ENDING_PATTERN.test(ending)
-  );
 }
 
 /** True for swapped, doubled or omitted letters, which rarely turn one real word into another. */
