@@ -114,6 +114,17 @@ function mayBeRemark({ clause }: Item, { sentence, laterClauses }: Surroundings)
   );
 }
 
+/** True for `will one cake do?`, `can I take a cake on the bus?` and `the cake, is it big?`. */
+function mayAskAboutProduct({ mention, verb, qty, clause }: Item): boolean {
+  const { elements, isQuestion } = clause;
+  if (!isQuestion) return false;
+  const index = elements.indexOf(mention);
+  const laterElements = elements.slice(index + 1);
+  if (verb !== null) return laterElements.some(isUnexplainedWord);
+  const isSubject = hasTag(elements[0], 'filler') && containsTag(laterElements, 'filler');
+  return isSubject || qty === null;
+}
+
 /** True when the item may be no request at all. */
 function mayBeNoRequest(item: Item, surroundings: Surroundings): boolean {
   const { verb, clause } = item;
@@ -129,6 +140,7 @@ function mayBeNoRequest(item: Item, surroundings: Surroundings): boolean {
   if (isDefinite(item) && (isFollowedByReport || containsTag(listLeadingElements(item), 'number')))
     return true;
   if (sentence.some((other) => containsClass(other.elements, 'please'))) return false;
+  if (mayAskAboutProduct(item)) return true;
   if (verb === null) return isFollowedByReport || mayBeRemark(item, surroundings);
   const asksForAdvice = isQuestion && !nextClause && containsClass(elements, 'need');
   // A final verb without a subject may be a participle: `2 Seifen bekommen`.

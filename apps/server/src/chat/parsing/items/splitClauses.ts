@@ -137,12 +137,9 @@ function listClauses(elements: Element[]): Clause[] {
 
 /** True for `can I take the oil for gout?`, whose adjunct is what the question is about. */
 function asksAboutUse({ elements, isQuestion }: Clause): boolean {
-  return (
-    isQuestion &&
-    !elements.some(isQty) &&
-    !containsClass(elements, 'please') &&
-    !containsClass(elements, 'recipient')
-  );
+  if (!isQuestion || containsTag(elements, 'number')) return false;
+  if (containsClass(elements, 'please') || containsClass(elements, 'recipient')) return false;
+  return !elements.some(isQty) || containsTag(elements, 'unknown', 'other_time');
 }
 
 export function followsConjunction(clause: Clause | undefined): boolean {
