@@ -146,7 +146,7 @@ export const germanLexicon: Lexicon = {
   },
   headNounPosition: 'last',
   withdrawals: `es nicht mehr, das nicht mehr, es doch nicht, das doch nicht, anders überlegt,
-    nur Spaß, Scherz, zu teuer, sobald ich Geld`,
+    nur Spaß, Scherz, zu teuer, sobald ich Geld, mal sehen, mal schauen, mal gucken`,
   languageNames: 'German, alemán, allemand, Deutsch, tedesco, alemão',
   paymentMethods: {
     manual: 'direkt, Überweisung, überweisen, bar, Vorkasse',

@@ -183,7 +183,7 @@ export const englishLexicon: Lexicon = {
   headNounPosition: 'last',
   withdrawals: `don't want it, don't want them, don't want this, don't want that, don't need it,
     no longer want, changed my mind, kidding, joking, too expensive, too pricey, can't afford,
-    when i get paid, once i get paid`,
+    when i get paid, once i get paid, we'll see, i'll see, think about it, not sure yet`,
   languageNames: 'English, inglés, anglais, Englisch, inglese',
   paymentMethods: {
     manual: 'directly, direct, manual, transfer, bank, cash',

@@ -80,7 +80,7 @@ export const spanishLexicon: Lexicon = {
     correction: 'mejor, perdón, perdona, disculpa, en realidad, espera, me equivoqué, dije',
     instead: 'en su lugar, digo, quise decir, quería decir',
     hesitation: `quizá, quizás, tal vez, a lo mejor, pensando, si compro, si pido, demasiados,
-      demasiadas, al menos, por lo menos, como mucho, como máximo`,
+      demasiadas, al menos, por lo menos, como mucho, como máximo, basta para, bastan para`,
     another: 'otro, otra, otros, otras',
     statement: 'tengo, tenemos, tenía, te llevo, os llevo',
     other_time: `luego, más tarde, última vez, que viene, más adelante, algún día, al día, otro día,
@@ -160,7 +160,7 @@ export const spanishLexicon: Lexicon = {
   headNounPosition: 'first',
   withdrawals: `no lo quiero, no la quiero, no los quiero, no las quiero, ya no quiero,
     cambié de idea, cambié de opinión, es broma, era broma, muy caro, muy cara, muy caros,
-    muy caras, cuando cobre`,
+    muy caras, cuando cobre, ya veré, ya veremos, me lo pienso, lo pensaré`,
   languageNames: 'Spanish, español, castellano, espagnol, Spanisch, spagnolo, espanhol',
   paymentMethods: {
     manual: 'directo, transferencia, efectivo, bizum',

@@ -154,7 +154,7 @@ export const frenchLexicon: Lexicon = {
   },
   headNounPosition: 'first',
   withdrawals: `veux plus, changé d'avis, je rigole, je plaisante, trop cher, trop chère,
-    trop chers, trop chères, quand j'aurai`,
+    trop chers, trop chères, quand j'aurai, on verra, je verrai, je réfléchis, vais réfléchir`,
   languageNames: 'French, francés, français, Französisch, francese',
   paymentMethods: {
     manual: 'virement, espèces, directement',

@@ -69,7 +69,8 @@ export const portugueseLexicon: Lexicon = {
       não quero mais`,
     correction: 'na verdade, aliás, melhor, desculpa, ops, pera, peraí, errei',
     instead: 'no lugar, quis dizer, quer dizer',
-    hesitation: `talvez, pensando, se, demais, pelo menos, no mínimo, no máximo`,
+    hesitation: `talvez, pensando, se, demais, pelo menos, no mínimo, no máximo, basta para,
+      basta pra`,
     another: 'outro, outra, outros, outras',
     statement: `tenho, temos, tinha, você quer, vc quer, vocês querem, vou fazer`,
     other_time: `depois, mais tarde, que vem, por dia, algum dia, mais pra frente, outro dia,
@@ -146,7 +147,7 @@ export const portugueseLexicon: Lexicon = {
   },
   headNounPosition: 'first',
   withdrawals: `não quero mais, mudei de ideia, desisti, brincadeira, brincando, muito caro,
-    muito cara, quando eu receber`,
+    muito cara, quando eu receber, vou ver, vamos ver, vou pensar`,
   languageNames: 'Portuguese, português, portugais, Portugiesisch, portoghese',
   paymentMethods: {
     manual: 'direto, pix, dinheiro, boleto',

@@ -28,12 +28,16 @@ test.each([
   ['en', 'would you do 10 soaps for £30?'],
   ['en', 'will one candle do?'],
   ['en', 'can I take a candle on the bus?'],
+  ['en', 'can you post the candle or is it collection only'],
+  ['en', 'put the soap on my beard yesterday, unreal'],
+  ['es', 'igual cojo un jabón el finde, ya veré'],
   ['es', 'qué lleva el jabón'],
   ['fr', 'le savon, c’est une cure de 3 semaines ?'],
   ['de', 'kann ich eine Kerze mit ins Flugzeug nehmen?'],
   ['pt-BR', 'posso levar uma vela no avião?'],
   ['de', '2 Seifen und 1 Kerze bitte entfernen'],
   ['de', 'ich schicke 2 Seifen zurück'],
+  ['it', 'un sapone basta per 3 persone'],
   ['it', 'i 3 saponi di sabato sono ancora bellissimi'],
 ])('adds nothing without a question for the %s message %j', (language, text) => {
   expect(parseTestMessage(text, language).changes).not.toContainEqual(

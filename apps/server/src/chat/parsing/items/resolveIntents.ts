@@ -41,9 +41,8 @@ function readIntent(elements: Element[]): Intent {
     elements.slice(mentionIndex, elements.findLastIndex(isMention)),
     'want',
   );
-  const offersChoice =
-    containsTag(elements, 'or') &&
-    (hasTag(elements[0], 'or') || elements.filter(isMention).length > 1);
+  // The `or` of `2 or 3 soaps` leaves only the quantity open.
+  const offersChoice = hasTag(elements[0], 'or') || containsTag(elements.slice(mentionIndex), 'or');
   const verb = findVerb(elements);
   return {
     verb: (isOpenQuestion || isDescription) && verb !== 'ask' ? 'report' : verb,

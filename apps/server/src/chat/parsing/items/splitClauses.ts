@@ -135,11 +135,16 @@ function listClauses(elements: Element[]): Clause[] {
   return clauses;
 }
 
-/** True for `can I take the oil for gout?`, whose adjunct is what the question is about. */
-function asksAboutUse({ elements, isQuestion }: Clause): boolean {
-  if (!isQuestion || containsTag(elements, 'number')) return false;
+/** True for `can I take a cake on the bus?` and `put the rub on ribs`, whose adjunct is their point. */
+function describesUse({ elements, isQuestion }: Clause): boolean {
   if (containsClass(elements, 'please') || containsClass(elements, 'recipient')) return false;
-  return !elements.some(isQty) || containsTag(elements, 'unknown', 'other_time');
+  const hasUnknownDetail = containsTag(elements, 'unknown', 'other_time');
+  if (isQuestion)
+    return !containsTag(elements, 'number') && (hasUnknownDetail || !elements.some(isQty));
+  const leadingElements = elements.slice(0, elements.findIndex(isMention) + 1);
+  return (
+    hasUnknownDetail && hasTag(leadingElements.at(-2), 'article') && !leadingElements.some(isQty)
+  );
 }
 
 export function followsConjunction(clause: Clause | undefined): boolean {
@@ -154,7 +159,7 @@ export function splitClauses(elements: Element[]): Clause[] {
   const clauses = listClauses(replaceNegatedQtys(elements));
   const shortClauses = clauses.map((clause, index) => {
     const isListed = followsConjunction(clauses[index + 1]);
-    return asksAboutUse(clause)
+    return describesUse(clause)
       ? clause
       : { ...clause, elements: removeAdjuncts(clause.elements, isListed) };
   });

@@ -48,7 +48,10 @@ function isUsedAsName(match: NameMatch, words: Word[], index: number, language: 
     (hasTag(words[endIndex], 'times') && isQty(words[endIndex + 1]));
   if (nameWords.length > 1) return isNominal || isCounted;
   const [word] = nameWords;
-  if (hasTag(word, 'number', 'one', ...SIZE_TAGS)) return false;
+  if (hasTag(word, 'number', 'one')) return false;
+  // `6 medium` is the medium cider when no other name has that size.
+  if (hasTag(word, ...SIZE_TAGS))
+    return isCounted && entries.length === 1 && isItemBoundary(words[endIndex]);
   if (isFullName) return isCounted || (isNominal && !hasTag(word, 'cart', 'menu', 'human'));
   // `2 reserva` counts a product, but `a gift` is one only if that is its head noun.
   if (hasTag(words[index - 1], 'number') && word?.tag === 'want')

@@ -29,3 +29,9 @@ test('asks before reading a word as the start of a longer one', () => {
     'add 1 Penguin sticker?',
   );
 });
+
+test('asks about a counted size that only one name has', () => {
+  expect(formatChangesInShop('6 dry\n6 medium', 'en', 'Dry cider', 'Medium cider')).toBe(
+    'add 6 Dry cider, add 6 Medium cider?',
+  );
+});
