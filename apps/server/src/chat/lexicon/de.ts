@@ -73,7 +73,7 @@ export const germanLexicon: Lexicon = {
     statement: `habe, hab, wir haben, war, waren, hat, ich schicke, ich bringe, ich gebe, ich sende,
       schicke ich, bringe ich, gebe ich, möchten Sie, wollen Sie, brauchen Sie, ich mache`,
     other_time: `später, letztes Mal, am Tag, pro Tag, letzte Woche, letzten Monat, nächstes Mal,
-      nächste Woche, nächsten Monat, nächsten Mal, letzten Mal`,
+      nächste Woche, nächsten Monat, nächsten Mal, letzten Mal, früher oder später, eines Tages`,
     question: `wie viel, wieviel, wie viele, wie teuer, Preis, Preise, kostet, kosten, habt ihr,
       haben Sie, hast du, gibt es, gibt's, verfügbar, vorrätig, lieferbar, auf Lager, noch da,
       verkauft ihr, wissen, Infos, Info, Informationen, Details, über, zeig, zeige, zeigen,

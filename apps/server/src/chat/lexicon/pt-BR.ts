@@ -74,7 +74,7 @@ export const portugueseLexicon: Lexicon = {
     another: 'outro, outra, outros, outras',
     statement: `tenho, temos, tinha, você quer, vc quer, vocês querem, vou fazer`,
     other_time: `depois, mais tarde, que vem, por dia, algum dia, mais pra frente, outro dia,
-      próxima vez, por mês`,
+      próxima vez, por mês, qualquer dia, qualquer hora, um dia desses`,
     question: `quanto, quanta, quantos, quantas, qto, preço, preços, valor, custa, custam, sai, tem,
       teria, há, disponível, disponíveis, estoque, vende, vendem, saber, informações, info,
       detalhes, sobre, ver, mostra, mostrar, qual, quais, procuro, procurando, interesse, orçamento,

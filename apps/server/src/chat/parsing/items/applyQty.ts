@@ -1,4 +1,5 @@
 import type { Language } from '@shop/core/messages/languages';
+import { normalizeText } from '@shop/core/text/normalizeText';
 import { MAX_LINE_QTY } from '@shop/core/money/limits';
 import { hasClass, hasTag, type Element, type Mention, type Word } from '../elements.ts';
 import { isPackagingNoun, MAX_ANALYSED_ENTRY_COUNT, readName } from '../names/headNouns.ts';
@@ -49,6 +50,12 @@ function isPairAmbiguous(
   );
 }
 
+/** True for the 4 of `4 spice` when the product is the `Chinese 4 spice mix`. */
+function mayBelongToName({ entries: [entry], words }: Mention, qty: Word): boolean {
+  const phrase = normalizeText(`${qty.sourceText} ${words[0]?.sourceText}`);
+  return ` ${normalizeText(entry?.name ?? '')} `.includes(` ${phrase} `);
+}
+
 /** Gives `item` the quantity `qty`, which may count the pieces of a pack: `12 eggs` are 2 boxes of 6. */
 export function applyQty(item: Item, qty: Word & { value: number }, language: Language): Item {
   const { mention, clause } = item;
@@ -57,7 +64,7 @@ export function applyQty(item: Item, qty: Word & { value: number }, language: La
     (hasTag(unit, 'unit') && !hasClass(unit, 'piece')) ||
     mention.entries.length > MAX_ANALYSED_ENTRY_COUNT ||
     mention.nameWords.some((word) => isPackagingNoun(word) && !hasClass(word, 'variant'));
-  if (isPairAmbiguous(mention, qty, unit, language))
+  if (isPairAmbiguous(mention, qty, unit, language) || mayBelongToName(mention, qty))
     return { ...item, qty: qty.value, mention: { ...mention, confidence: 'partial' } };
   if (countsPacks) return { ...item, qty: qty.value };
 

@@ -105,8 +105,11 @@ function mayBeRemark({ clause }: Item, { sentence, laterClauses }: Surroundings)
       containsClass(other.elements, 'price') &&
       !containsTag(other.elements, 'product', 'delivery', 'unknown'),
   );
+  const runsIntoQuestion =
+    laterClauses[0]?.verb === 'ask' && laterClauses[0].separators.length === 0;
   return (
     isBareQuestion ||
+    runsIntoQuestion ||
     isCompliment ||
     isPriceQuestion ||
     containsClass(elements, 'copula') ||

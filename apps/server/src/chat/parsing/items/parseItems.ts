@@ -56,9 +56,12 @@ function applyDetachedQtys(item: Item, laterClauses: ResolvedClause[], language:
   if (isOrdered && item.verb === null && item.clause.isQuestion)
     return { ...item, isQtyAmbiguous: true };
   const inheritedVerb = item.verb === 'negate' ? 'set' : item.verb;
+  // In `I ordered the large one and got 2`, the second clause may continue the report.
+  const continuesReport = item.verb === 'report' && containsTag(clause.separators, 'and');
+  const isHedged = clause.isHedged || continuesReport || (!clause.verb && item.clause.isHedged);
   const countedItem: Item = {
     ...item,
-    clause: { ...clause, isHedged: clause.isHedged || (!clause.verb && item.clause.isHedged) },
+    clause: { ...clause, isHedged },
     verb: clause.verb ?? (containsClass(clause.elements, 'please') ? 'want' : inheritedVerb),
     isQtyAmbiguous: isOrdered ? listDetachedQtys(clause).length > 1 : qtys.length > 1,
     isCorrection: item.isCorrection || item.verb === 'negate' || (isCorrection && !isOrdered),

@@ -38,6 +38,9 @@ test.each([
   ['de', '2 Seifen und 1 Kerze bitte entfernen'],
   ['de', 'ich schicke 2 Seifen zurück'],
   ['it', 'un sapone basta per 3 persone'],
+  ['de', 'ich hatte die Seife bestellt und 3 bekommen'],
+  ['fr', '2 savons c’est pour combien de personnes'],
+  ['it', 'prima o poi provo il sapone'],
   ['it', 'i 3 saponi di sabato sono ancora bellissimi'],
 ])('adds nothing without a question for the %s message %j', (language, text) => {
   expect(parseTestMessage(text, language).changes).not.toContainEqual(

@@ -35,3 +35,7 @@ test('asks about a counted size that only one name has', () => {
     'add 6 Dry cider, add 6 Medium cider?',
   );
 });
+
+test('asks when the quantity may be a number of the name', () => {
+  expect(formatChangesInShop('4 épices', 'fr', 'Mélange 4 épices')).toBe('add 4 Mélange 4 épices?');
+});
