@@ -63,6 +63,8 @@ export const paymentExceptionSchema = receivedMoneySchema.extend({
   method: z.enum(PAYMENT_METHODS),
   kind: z.enum(PAYMENT_EXCEPTION_KINDS),
   state: z.enum(PAYMENT_EXCEPTION_STATES),
+  /** For a paid order: whether keeping this money raises the shop's totals. */
+  canAddToTotals: z.boolean(),
   createdAt: timestampSchema,
 });
 export type PaymentException = z.infer<typeof paymentExceptionSchema>;

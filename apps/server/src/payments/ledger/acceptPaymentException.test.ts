@@ -7,7 +7,8 @@ import {
   listOpenExceptions,
   payWithTokens,
 } from '../../../test/payments.ts';
-import { updateTestProduct } from '../../../test/shop.ts';
+import { createPaidOrder, updateTestProduct } from '../../../test/shop.ts';
+import { recordPayment } from './recordPayment.ts';
 
 async function createShopWithException(amount, { isCancelled = false } = {}) {
   const shop = await createCryptoShop();
@@ -91,4 +92,24 @@ test('does not count a refunded partial payment towards the order', async () => 
   await payWithTokens(shop, order, '7.50');
 
   expect(await getLastSentText(shop)).toContain('10.00 USDC is still due');
+});
+
+test.each([
+  ['a live payment', {}, true],
+  ['a test-mode payment', { isTestMode: true }, false],
+  ['a payment in another currency', { currency: 'EUR' }, false],
+])('reports canAddToTotals for %s on a paid live order', async (_title, changes, expected) => {
+  const shop = await createCryptoShop();
+  const { id: orderId, currency } = await createPaidOrder(shop);
+
+  recordPayment(shop.context, {
+    reference: 'second',
+    method: 'card',
+    orderId,
+    amountMinor: 100,
+    currency,
+    ...changes,
+  });
+
+  expect(await listOpenExceptions(shop)).toMatchObject([{ canAddToTotals: expected }]);
 });

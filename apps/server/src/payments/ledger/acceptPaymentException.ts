@@ -1,19 +1,13 @@
 import type { AcceptExceptionInput } from '@shop/core/api/orderPayments';
 import { runInTransaction } from '../../db/Database.ts';
-import type { OrderRow } from '../../db/schema/orders.ts';
-import type { PaymentRow } from '../../db/schema/payments.ts';
 import type { ShopContext } from '../../db/ShopContext.ts';
 import { addOrderAmounts } from '../../orders/addOrderAmounts.ts';
 import { getOrderRow } from '../../orders/orderRows.ts';
 import { assertCurrentVersion } from '../../runtime/errors.ts';
+import { canAddToOrder } from './canAddToOrder.ts';
 import { resolveException } from './paymentExceptions.ts';
 import { getPaymentRow } from './paymentRows.ts';
 import { settleOrder } from './settleOrder.ts';
-
-/** Two currencies do not add up, and neither do test money and real money. */
-function canAddToOrder(payment: PaymentRow, order: OrderRow): boolean {
-  return payment.currency === order.currency && payment.isTestMode === order.isTestPayment;
-}
 
 /**
  * Keeps the exception's money, which then counts as received. An unpaid or cancelled order becomes
@@ -31,7 +25,7 @@ export function acceptPaymentException(
     assertCurrentVersion('order', order.version, orderVersion ?? order.version);
     if (order.paidAt === null) {
       settleOrder(context, payment, exception);
-    } else if (exception.kind !== 'refund_refused' && canAddToOrder(payment, order)) {
+    } else if (canAddToOrder(exception, payment, order)) {
       addOrderAmounts(context, order, { receivedMinor: exception.amountMinor });
     }
     return order.id;

@@ -9,6 +9,7 @@ import type { ShopContext } from '../../db/ShopContext.ts';
 import { getProfile } from '../../profile/profile.ts';
 import { DomainError, requireRecord } from '../../runtime/errors.ts';
 import { formatTimestamp } from '../../runtime/formatTimestamp.ts';
+import { canAddToOrder } from './canAddToOrder.ts';
 
 const isOpen = eq(paymentExceptions.state, 'open');
 
@@ -90,8 +91,8 @@ function listExceptions(context: ShopContext, condition: SQL | undefined): Payme
   return context.database
     .select({
       exception: paymentExceptions,
-      method: payments.method,
-      orderNumber: orders.number,
+      payment: payments,
+      order: orders,
       customerName: customers.displayName,
     })
     .from(paymentExceptions)
@@ -101,10 +102,11 @@ function listExceptions(context: ShopContext, condition: SQL | undefined): Payme
     .where(condition)
     .orderBy(paymentExceptions.paymentId, paymentExceptions.createdAt)
     .all()
-    .map(({ exception, method, orderNumber, customerName }) => ({
+    .map(({ exception, payment, order, customerName }) => ({
       ...exception,
-      method,
-      orderNumber: String(orderNumber),
+      method: payment.method,
+      canAddToTotals: !order.isTestPayment && canAddToOrder(exception, payment, order),
+      orderNumber: String(order.number),
       customerName,
       createdAt: formatTimestamp(exception.createdAt, timeZone),
     }));

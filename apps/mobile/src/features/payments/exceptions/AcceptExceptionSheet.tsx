@@ -7,16 +7,14 @@ import { getButtonState, useMutation } from '../../../connection/useMutation.ts'
 import { ConfirmSheet } from '../../../ui/ConfirmSheet.tsx';
 import { getCustomerFirstName } from '../../orders/orderLabels.ts';
 
-function describeAcceptance(order: Order, { kind, currency }: PaymentException): string {
+function describeAcceptance(order: Order, { canAddToTotals }: PaymentException): string {
   if (order.paidAt === null) {
     const total = formatMoney(order.totalMinor, order.currency);
     return `Order #${order.number} (${total}) becomes paid, and ${getCustomerFirstName(order)} is told. This can’t be undone.`;
   }
-  const isExcludedFromTotals =
-    kind === 'refund_refused' || currency !== order.currency || order.isTestPayment;
-  return isExcludedFromTotals
-    ? 'Your totals stay as they are, and no message is sent.'
-    : 'It counts as money received for this order, and no message is sent.';
+  return canAddToTotals
+    ? 'It counts as money received for this order, and no message is sent.'
+    : 'Your totals stay as they are, and no message is sent.';
 }
 
 interface AcceptExceptionSheetProps {
