@@ -74,6 +74,15 @@ function isCondition({ elements }: ResolvedClause): boolean {
   );
 }
 
+/** True for the first clause of `ich überlege, eine Seife zu kaufen`. */
+function isBareHesitation({ elements }: ResolvedClause): boolean {
+  return (
+    containsTag(elements, 'hesitation') &&
+    !containsClass(elements, 'condition') &&
+    elements.every((element) => hasTag(element, 'hesitation', 'filler', 'another'))
+  );
+}
+
 /** True for a clause that puts the items before it in doubt: `…but I changed my mind`, `…, maybe`. */
 function isWithdrawal({ elements }: ResolvedClause, language: Language): boolean {
   if (containsTag(elements, 'product', 'number')) return false;
@@ -105,8 +114,9 @@ function mayBeRemark({ clause }: Item, { sentence, laterClauses }: Surroundings)
       containsClass(other.elements, 'price') &&
       !containsTag(other.elements, 'product', 'delivery', 'unknown'),
   );
+  const [nextClause] = laterClauses;
   const runsIntoQuestion =
-    laterClauses[0]?.verb === 'ask' && laterClauses[0].separators.length === 0;
+    nextClause?.separators.length === 0 && (isQuestion || nextClause.verb === 'ask');
   return (
     isBareQuestion ||
     runsIntoQuestion ||
@@ -164,7 +174,7 @@ function isQualified(
     .slice(0, 1)
     .filter(({ elements }) => !containsTag(elements, 'product', 'filler', 'article'));
   return (
-    sentence.some(isCondition) ||
+    sentence.some((other) => isCondition(other) || isBareHesitation(other)) ||
     [clause, ...fragments].some(isUnknownVariant) ||
     laterClauses.some((other) => isWithdrawal(other, language))
   );
