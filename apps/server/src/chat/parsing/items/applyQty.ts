@@ -1,6 +1,6 @@
 import type { Language } from '@shop/core/messages/languages';
-import { normalizeText } from '@shop/core/text/normalizeText';
 import { MAX_LINE_QTY } from '@shop/core/money/limits';
+import { normalizeText } from '@shop/core/text/normalizeText';
 import { hasClass, hasTag, type Element, type Mention, type Word } from '../elements.ts';
 import { isPackagingNoun, MAX_ANALYSED_ENTRY_COUNT, readName } from '../names/headNouns.ts';
 import { isPluralized, narrowMention } from '../names/mentions.ts';
